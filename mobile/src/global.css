@@ -1,0 +1,2 @@
+@import 'tailwindcss';
+@import 'uniwind';
