@@ -1,0 +1,63 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { API_LIMITS } from '@journal/core';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ServerContext } from './context';
+import { sendError } from './http/errors';
+import { isLoopbackUrl, servesThisMachineAlone } from './http/exposure';
+import { healthRoutes } from './http/health';
+import { describeRoutes } from './http/openapi';
+import { limitRates, MINUTE } from './http/rate-limit';
+import { serveWebApp } from './http/web-app';
+
+/** The whole server, not yet listening. */
+export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
+  const { settings } = context;
+  const app = Fastify({
+    bodyLimit: API_LIMITS.bodyBytes,
+    requestTimeout: 2 * MINUTE,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    // Room for a 64-character trade id, percent-encoded.
+    routerOptions: { maxParamLength: 1024 },
+    frameworkErrors: sendError,
+    logger: {
+      level: settings.logLevel,
+      stream: { write: (line) => context.print(line.trimEnd()) },
+      // The route's pattern, since a URL can hold a ticker, a handle or a sign-in code.
+      serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+
+  await app.register(helmet, {
+    // Each page sets its own policy.
+    contentSecurityPolicy: false,
+    // It would cut the passkey window off from the app that opened it.
+    crossOriginOpenerPolicy: false,
+    strictTransportSecurity: settings.publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+  });
+  await app.register(cors, {
+    // With no cookies, any origin may call a public server. A private one is kept from the sites its user visits.
+    origin: (origin = '', decide: (error: null, allowed: boolean) => void) =>
+      decide(
+        null,
+        !servesThisMachineAlone(settings) || isLoopbackUrl(origin) || settings.appOrigins.includes(origin),
+      ),
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
+  await describeRoutes(app);
+  await serveWebApp(app, settings.webDir);
+  await app.register(healthRoutes, context);
+
+  // Only the routes below are rate limited.
+  await app.register(async (api) => {
+    await limitRates(api, context);
+  });
+  return app;
+}

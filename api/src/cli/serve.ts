@@ -1,0 +1,24 @@
+import { parseArgs } from 'node:util';
+import { hasWebBuild } from '../http/web-app';
+import { createServer } from '../server';
+import { readSettings, type Settings } from '../settings';
+
+export async function serve(args: string[]): Promise<void> {
+  const { values } = parseArgs({ args, options: { demo: { type: 'boolean' } } });
+  const settings = readSettings(process.env, values);
+  const server = await createServer(settings);
+  const address = await server.listen().catch(async (error: unknown) => {
+    await server.close();
+    throw error;
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
+
+  console.log(`Trade Planning Journal is running at ${address}`);
+  console.log(describeStorage(settings));
+  if (!hasWebBuild(settings.webDir)) console.log(`No web build in ${settings.webDir}: serving the API only.`);
+}
+
+function describeStorage({ demo, databaseUrl, sqliteFile }: Settings): string {
+  if (demo) return 'This is the demo: sample data, held in memory and gone when it stops.';
+  return `Accounts and synced trades are kept in ${databaseUrl ? 'PostgreSQL' : sqliteFile}`;
+}

@@ -1,0 +1,14 @@
+import { Migrator, type Migration } from 'kysely';
+import type { Database } from './database';
+import * as accountsAndSync from './migrations/0001-accounts-and-sync';
+
+/** Listed rather than read from a folder, so that the bundle holds them. Never edit a released one. */
+const migrations: Record<string, Migration> = {
+  '0001-accounts-and-sync': accountsAndSync,
+};
+
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

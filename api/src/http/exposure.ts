@@ -1,0 +1,24 @@
+import type { FastifyRequest } from 'fastify';
+import type { Settings } from '../settings';
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i;
+const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-forwarded-host', 'x-real-ip', 'via'];
+
+export const isLoopbackHost = (host: string): boolean => LOOPBACK_HOST.test(host);
+
+export const isLoopbackUrl = (url: string): boolean =>
+  URL.canParse(url) && isLoopbackHost(new URL(url).hostname);
+
+/** Whether the settings keep the server to this machine. Listening on loopback behind a proxy does not. */
+export function servesThisMachineAlone({ host, publicUrl, trustedProxies }: Settings): boolean {
+  return isLoopbackHost(host) && trustedProxies.length === 0 && (!publicUrl || isLoopbackUrl(publicUrl));
+}
+
+/** As above, and the request shows no sign of a proxy or tunnel that the settings do not mention. */
+export function isLocalRequest(settings: Settings, { headers, hostname }: FastifyRequest): boolean {
+  return (
+    servesThisMachineAlone(settings) &&
+    isLoopbackHost(hostname) &&
+    !PROXY_HEADERS.some((name) => name in headers)
+  );
+}

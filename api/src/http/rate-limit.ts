@@ -1,0 +1,70 @@
+import rateLimit, { type FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { ApiError } from './errors';
+
+export const MINUTE = 60_000;
+
+export function rateLimited(waitMs: number): ApiError {
+  const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  return new ApiError('rate_limited', `Too many requests. Try again in ${retryAfterSeconds} s.`, {
+    retryAfterSeconds,
+  });
+}
+
+/** Counts one hit in the database, in one statement, so that instances and racing requests share a count. */
+export async function countHit(
+  { db, now }: ServerContext,
+  key: string,
+  windowMs: number,
+): Promise<{ current: number; ttl: number }> {
+  const time = now();
+  const counter = await db
+    .insertInto('counters')
+    .values({ key, hits: 1, expires_at: time + windowMs })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet((eb) => {
+        const ifLapsed = eb.case().when('counters.expires_at', '<=', time);
+        return {
+          hits: ifLapsed
+            .then(eb.ref('excluded.hits'))
+            .else(eb('counters.hits', '+', 1))
+            .end(),
+          expires_at: ifLapsed.then(eb.ref('excluded.expires_at')).else(eb.ref('counters.expires_at')).end(),
+        };
+      }),
+    )
+    .returning(['hits', 'expires_at'])
+    .executeTakeFirstOrThrow();
+  return { current: counter.hits, ttl: counter.expires_at - time };
+}
+
+/** Limits every route by client address. A route sets a tighter limit of its own with `config.rateLimit`. */
+export async function limitRates(app: FastifyInstance, context: ServerContext): Promise<void> {
+  const { rateLimit: max, databaseUrl } = context.settings;
+  if (max === 0) return;
+  await app.register(rateLimit, {
+    max,
+    timeWindow: MINUTE,
+    errorResponseBuilder: (_request, { ttl }) => rateLimited(ttl),
+    // SQLite has one process, which can count in memory and spare each request a write to disk.
+    store: databaseUrl ? sharedStore(context, 'all') : undefined,
+  });
+}
+
+function sharedStore(context: ServerContext, scope: string): FastifyRateLimitStoreCtor {
+  return class {
+    incr(
+      address: string,
+      done: (error: Error | null, count?: { current: number; ttl: number }) => void,
+      windowMs = MINUTE,
+    ) {
+      countHit(context, `${scope} ${address}`, windowMs).then((count) => done(null, count), done);
+    }
+
+    child(options: object) {
+      const { routeInfo } = options as { routeInfo: { url: string } };
+      return new (sharedStore(context, routeInfo.url))({});
+    }
+  };
+}

@@ -1,0 +1,5 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { ServerContext } from '../context';
+
+/** A group of routes, typed by their zod schemas: `app.register(someRoutes, context)`. */
+export type Routes = FastifyPluginAsyncZod<ServerContext>;

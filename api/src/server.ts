@@ -1,0 +1,47 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from './app';
+import type { ServerContext } from './context';
+import { openDatabase } from './db/database';
+import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
+
+export interface Server extends ServerContext {
+  app: FastifyInstance;
+  /** Starts listening, and returns the address to open on this machine. */
+  listen: () => Promise<string>;
+  close: () => Promise<void>;
+}
+
+/** Opens the database and builds the server on it. */
+export async function createServer(
+  settings: Settings,
+  { now = Date.now, print = console.log }: Partial<Pick<ServerContext, 'now' | 'print'>> = {},
+): Promise<Server> {
+  const db = await openDatabase(settings);
+  const context = { db, settings, now, print };
+  const app = await buildApp(context);
+  return {
+    ...context,
+    app,
+    listen: () => listen(app, settings),
+    async close() {
+      await app.close();
+      await db.destroy();
+    },
+  };
+}
+
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+  try {
+    await app.listen({ host, port });
+  } catch (cause) {
+    const { code, message } = cause as NodeJS.ErrnoException;
+    const reason = code === 'EADDRINUSE' ? 'it is in use. Set PORT to another.' : message;
+    throw new OperatorError(`Cannot listen on ${host}, port ${port}: ${reason}`, { cause });
+  }
+  // By name where that reaches it: passkeys do not work on a numeric address.
+  const reachedByLocalhost = ['127.0.0.1', '::1', '0.0.0.0', '::'].includes(host);
+  const name = reachedByLocalhost ? 'localhost' : host.includes(':') ? `[${host}]` : host;
+  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+}
