@@ -1,7 +1,31 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const checkout = path.resolve(__dirname, '..');
+const inlinedAppConfig = /\\?"sdkVersion\\?":/;
+
+// Metro shares one cache between checkouts, keyed by each file's own text. Babel also writes the app's config
+// (with its settings) and absolute paths into a few modules, which would go stale there.
+function dependsOnThisBuild({ output }) {
+  return output.some(({ data }) => data.code.includes(checkout) || inlinedAppConfig.test(data.code));
+}
+
+function keepingOnlyPortableModules(store) {
+  return {
+    get: (key) => store.get(key),
+    set: (key, result) => (dependsOnThisBuild(result) ? undefined : store.set(key, result)),
+    clear: () => store.clear(),
+  };
+}
+
+const config = withUniwindConfig(getDefaultConfig(__dirname), {
   cssEntryFile: './src/global.css',
   dtsFile: './uniwind-types.d.ts',
 });
+
+module.exports = {
+  ...config,
+  cacheVersion: 'portable-modules',
+  cacheStores: config.cacheStores.map(keepingOnlyPortableModules),
+};

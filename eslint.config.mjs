@@ -1,0 +1,84 @@
+import { readdirSync } from 'node:fs';
+import { builtinModules } from 'node:module';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const root = import.meta.dirname;
+const app = (folder) => `mobile/src/${folder}`;
+const features = readdirSync(`${root}/mobile/src`, { recursive: true })
+  .map((name) => /^features[/\\]([^/\\]+)$/.exec(name)?.[1])
+  .filter(Boolean);
+
+const importDirections = [
+  { target: 'core', from: ['api', 'mobile'], message: 'core knows neither the app nor the server.' },
+  { target: 'api', from: 'mobile', message: 'The server and the app share code through core.' },
+  { target: 'mobile', from: 'api', message: 'The app and the server share code through core.' },
+  {
+    target: ['components', 'storage', 'api', 'platform', 'i18n'].map(app),
+    from: ['features', 'app'].map(app),
+    message: 'Shared parts know no feature or route.',
+  },
+  { target: app('features'), from: app('app'), message: 'Routes import features, never the reverse.' },
+  ...features.map((feature) => ({
+    target: app(`features/${feature}`),
+    from: app('features'),
+    except: [feature],
+    message: 'Features share through components, storage, api and platform, and routes put them together.',
+  })),
+];
+
+const nodeModules = {
+  group: ['node:*', ...builtinModules.map((name) => `/${name}`)],
+  message: 'This code also runs on phones.',
+};
+const uiLibraries = {
+  regex: '^(react|expo|@expo/|@react-native|@lingui/)',
+  message: 'core has no user interface.',
+};
+const tests = ['**/*.test.{ts,tsx}'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'mobile/{ios,android}', 'mobile/*.d.ts', 'screenshots']),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: `${root}/mobile/tsconfig.json` } },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: root, zones: importDirections }],
+      // These parse every imported package, and find nothing that tsc or a test run does not.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['core/src/**'],
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { patterns: [nodeModules, uiLibraries] }] },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { patterns: [nodeModules] }] },
+  },
+  {
+    // Outside the app there is no React, so `use` names no hook, and no Metro to inline `process.env`.
+    ignores: ['mobile/src/**'],
+    languageOptions: { globals: globals.node },
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
+  },
+  {
+    // A Jest mock's factory is hoisted above the imports.
+    files: ['mobile/tests/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);

@@ -1,0 +1,2 @@
+// Stands in for global.css: Jest compiles no styles, so looks are checked in a browser.
+export {};

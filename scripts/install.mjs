@@ -1,0 +1,4 @@
+import { ensureDependencies } from './lib/dependencies.mjs';
+import { main } from './lib/shell.mjs';
+
+await main(ensureDependencies);
