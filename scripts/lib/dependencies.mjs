@@ -1,5 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { fromRoot, npm, progress } from './shell.mjs';
+import { fromRoot, npm, progress, ROOT } from './shell.mjs';
+
+// A script inherits the flags of the npm that runs it, such as those of `npm install --global`.
+const HERE = ['--global=false', '--location=project', '--dry-run=false', `--prefix=${ROOT}`];
 
 /** @param {string} file */
 const readJson = (file) => JSON.parse(readFileSync(fromRoot(file), 'utf8'));
@@ -20,11 +23,11 @@ export async function ensureDependencies() {
   if (!matchesLockFile()) {
     progress('Installing dependencies. The first time takes a few minutes.');
     const install = existsSync(fromRoot('node_modules')) ? ['install', '--no-save'] : ['ci'];
-    await npm([...install, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']);
+    await npm([...install, ...HERE, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error']);
   }
   // An interrupted install leaves every package in place, but SQLite's binding unbuilt.
   if (!existsSync(fromRoot('node_modules/better-sqlite3/build/Release/better_sqlite3.node'))) {
     progress('Building the SQLite binding');
-    await npm(['rebuild', 'better-sqlite3']);
+    await npm(['rebuild', 'better-sqlite3', ...HERE]);
   }
 }

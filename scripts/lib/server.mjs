@@ -15,7 +15,10 @@ export async function buildServer() {
     external: ['better-sqlite3', 'pg-native'],
     // The CommonJS packages in the bundle still load Node's own modules with `require`.
     banner: {
-      js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+      js: [
+        '#!/usr/bin/env node',
+        "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+      ].join('\n'),
     },
     logLevel: 'warning',
   });

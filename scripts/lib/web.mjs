@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { expoExport } from './expo.mjs';
+import { compress, registerServiceWorker, writeServiceWorker } from './offline.mjs';
 import { fromRoot, progress } from './shell.mjs';
 
 export const WEB_DIR = fromRoot('dist/web');
@@ -39,6 +40,9 @@ function sourceHash() {
  */
 export async function exportWeb(folder, settings) {
   await expoExport(['--platform', 'web', '--output-dir', folder], settings);
+  registerServiceWorker(folder);
+  await writeServiceWorker(folder);
+  compress(folder);
 }
 
 /** Builds dist/web, unless it was built from the same sources and settings. */
