@@ -3,12 +3,17 @@ import helmet from '@fastify/helmet';
 import { API_LIMITS } from '@journal/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/routes';
+import { emailRoutes } from './auth/email-routes';
+import { passkeyRoutes } from './auth/passkey-routes';
+import { requireSession } from './auth/sessions';
 import type { ServerContext } from './context';
+import { MINUTE } from './durations';
 import { sendError } from './http/errors';
 import { isLoopbackUrl, servesThisMachineAlone } from './http/exposure';
 import { healthRoutes } from './http/health';
 import { describeRoutes } from './http/openapi';
-import { limitRates, MINUTE } from './http/rate-limit';
+import { limitRates } from './http/rate-limit';
 import { serveWebApp } from './http/web-app';
 
 /** The whole server, not yet listening. */
@@ -31,7 +36,11 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  app.addHook('onRequest', async ({ headers }, reply) => {
+    reply.header('cache-control', 'no-store');
+    // Clients name a content type even when they send no body, which Fastify would then try to parse.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  });
 
   await app.register(helmet, {
     // Each page sets its own policy.
@@ -58,6 +67,13 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   // Only the routes below are rate limited.
   await app.register(async (api) => {
     await limitRates(api, context);
+    await api.register(emailRoutes, context);
+    await api.register(passkeyRoutes, context);
+
+    await api.register(async (signedIn) => {
+      requireSession(signedIn, context);
+      await signedIn.register(accountRoutes, context);
+    });
   });
   return app;
 }

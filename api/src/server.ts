@@ -3,6 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import type { ServerContext } from './context';
 import { openDatabase } from './db/database';
+import { sweepExpired } from './db/sweep';
+import { MINUTE } from './durations';
+import { describeFault } from './http/errors';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
 
@@ -21,11 +24,15 @@ export async function createServer(
   const db = await openDatabase(settings);
   const context = { db, settings, now, print };
   const app = await buildApp(context);
+  const sweeping = setInterval(() => {
+    sweepExpired(context).catch((error) => app.log.warn({ fault: describeFault(error) }, 'sweep failed'));
+  }, 10 * MINUTE).unref();
   return {
     ...context,
     app,
     listen: () => listen(app, settings),
     async close() {
+      clearInterval(sweeping);
       await app.close();
       await db.destroy();
     },

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 
 /** Sends a page whose policy lets only this origin's scripts and the page's own inline ones run. */
-export function sendPage(reply: FastifyReply, html: string, sources: string[]): FastifyReply {
+export function sendPage(reply: FastifyReply, html: string, sources: string[] = []): FastifyReply {
   const inlineScripts = [...html.matchAll(/<script\b[^>]*>([^]*?)<\/script>/gi)]
     // Browsers hash a script after normalising its line ends.
     .map(([, script = '']) => script.replace(/\r\n?/g, '\n'))

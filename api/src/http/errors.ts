@@ -15,6 +15,8 @@ export class ApiError extends Error {
   }
 }
 
+export const signedOut = (): ApiError => new ApiError('unauthorized', 'Sign in to continue.');
+
 /** Answers every failure with the one envelope. */
 export function sendError(
   error: FastifyError | ApiError,

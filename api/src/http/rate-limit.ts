@@ -1,9 +1,8 @@
 import rateLimit, { type FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { MINUTE } from '../durations';
 import { ApiError } from './errors';
-
-export const MINUTE = 60_000;
 
 export function rateLimited(waitMs: number): ApiError {
   const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
@@ -37,6 +36,11 @@ export async function countHit(
     .returning(['hits', 'expires_at'])
     .executeTakeFirstOrThrow();
   return { current: counter.hits, ttl: counter.expires_at - time };
+}
+
+/** For a route's `config`: a limit that is tighter than the general one, and scales with it. */
+export function signInRateLimit({ settings }: ServerContext): { rateLimit: { max: number } } {
+  return { rateLimit: { max: Math.ceil(settings.rateLimit / 30) } };
 }
 
 /** Limits every route by client address. A route sets a tighter limit of its own with `config.rateLimit`. */

@@ -1,0 +1,29 @@
+import { EMAIL_CODE } from '@journal/core';
+import nodemailer from 'nodemailer';
+import type { Settings } from '../settings';
+
+const TIMEOUT_MS = 10_000;
+
+export async function mailCode(
+  { smtpUrl, mailFrom, publicUrl }: Settings,
+  email: string,
+  code: string,
+): Promise<void> {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  const domain = publicUrl ? new URL(publicUrl).hostname : 'localhost';
+  await transport.sendMail({
+    from: mailFrom ?? { name: 'Trade Planning Journal', address: `no-reply@${domain}` },
+    to: { name: '', address: email },
+    subject: 'Your Trade Planning Journal sign-in code',
+    text: [
+      `Your sign-in code is ${code}`,
+      `It works once, for ${EMAIL_CODE.minutes} minutes.`,
+      'If you did not ask for it, you can ignore this message.',
+    ].join('\n\n'),
+  });
+}
