@@ -1,1 +1,4 @@
+export * from './amounts';
+export * from './plan';
+export * from './trade';
 export * from './wire';

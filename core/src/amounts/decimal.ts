@@ -1,0 +1,59 @@
+import BigNumber from 'bignumber.js';
+
+/** An exact amount as plain text: digits, an optional sign and point, never an exponent. */
+export type Decimal = string;
+
+export type Exact = BigNumber;
+
+// Only averages and ratios divide; 40 places is far below any digit that is shown.
+const ExactNumber = BigNumber.clone({ DECIMAL_PLACES: 40, ROUNDING_MODE: BigNumber.ROUND_HALF_UP });
+
+export const MAX_WHOLE_DIGITS = 15;
+export const MAX_DECIMALS = 18;
+
+export function exact(value: Decimal | number | Exact): Exact {
+  return new ExactNumber(value);
+}
+
+export function toDecimal(value: Exact): Decimal {
+  return value.isZero() ? '0' : value.toFixed();
+}
+
+export function sumOf(values: Iterable<Decimal | Exact>): Exact {
+  let total = exact(0);
+  for (const value of values) total = total.plus(value);
+  return total;
+}
+
+/** Rounds half away from zero. */
+export function roundTo(value: Decimal | number | Exact, places: number): Decimal {
+  return toDecimal(exact(value).decimalPlaces(places, BigNumber.ROUND_HALF_UP));
+}
+
+export function roundUpTo(value: Exact, places: number): Decimal {
+  return toDecimal(value.decimalPlaces(places, BigNumber.ROUND_CEIL));
+}
+
+export function decimalPlaces(value: Decimal): number {
+  const point = value.indexOf('.');
+  return point < 0 ? 0 : value.length - point - 1;
+}
+
+export function signOf(value: Decimal): -1 | 0 | 1 {
+  if (!/[1-9]/.test(value)) return 0;
+  return value.startsWith('-') ? -1 : 1;
+}
+
+/** Drops the leading and trailing zeros of an unsigned amount, so that equal amounts are equal text. */
+export function trimZeros(value: string): Decimal {
+  const [whole = '', fraction = ''] = value.split('.');
+  const digits = whole.replace(/^0+/, '') || '0';
+  let end = fraction.length;
+  while (fraction[end - 1] === '0') end--;
+  return end ? `${digits}.${fraction.slice(0, end)}` : digits;
+}
+
+export function fitsDigitLimits(value: Decimal): boolean {
+  const places = decimalPlaces(value);
+  return places <= MAX_DECIMALS && value.length - (places ? places + 1 : 0) <= MAX_WHOLE_DIGITS;
+}

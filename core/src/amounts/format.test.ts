@@ -1,0 +1,41 @@
+import { expect, it } from 'vitest';
+import { formatMoney, formatPercent, formatPrice, formatR, formatRatio, formatShortMoney } from '.';
+
+it('rounds money half away from zero, to the minor unit', () => {
+  expect(formatMoney('1.005', 'USD', 'en-US')).toBe('$1.01');
+  expect(formatMoney('-1.005', 'USD', 'en-US')).toBe('−$1.01');
+  expect(formatMoney('1234.5', 'JPY', 'en-US')).toBe('¥1,235');
+  expect(formatMoney('1234.5', 'EUR', 'de-DE')).toBe('1.234,50\u00a0€');
+  expect(formatMoney('12345678.9', 'INR', 'en-IN')).toBe('₹1,23,45,678.90');
+  expect(formatMoney('1.2345', 'KWD', 'en-US')).toBe('KWD\u00a01.235');
+});
+
+it('keeps the digits that a float would lose', () => {
+  expect(formatMoney('999999999999999.99', 'USD', 'en-US')).toBe('$999,999,999,999,999.99');
+  expect(formatPrice('0.00000001234', 'USD', 'en-US')).toBe('$0.00000001234');
+  expect(formatPrice('50', 'USD', 'en-US')).toBe('$50.00');
+});
+
+it('signs gains and losses, and leaves zero bare', () => {
+  const signed = (value) => formatMoney(value, 'USD', 'en-US', { signed: true });
+  expect(['200', '-100', '0', '-0.001'].map(signed)).toEqual(['+$200.00', '−$100.00', '$0.00', '−$0.00']);
+});
+
+it('shows R and ratios with one or two decimals', () => {
+  expect([2, 1.569, 1.005, 1e-9].map((r) => formatR(r, 'en-US'))).toEqual(['2.0R', '1.57R', '1.01R', '0.0R']);
+  expect(formatRatio(8 / 3, 'de-DE')).toBe('2,67');
+  expect([formatPercent('33.34', 'en-US'), formatPercent(46.9697, 'en-US', { places: 1 })]).toEqual([
+    '33.34%',
+    '47%',
+  ]);
+});
+
+it('shows a dash for what cannot be computed', () => {
+  const shown = [formatMoney(null, 'USD', 'en-US'), formatR(NaN, 'en-US'), formatPercent(Infinity, 'en-US')];
+  expect(shown).toEqual(['—', '—', '—']);
+});
+
+it('shortens money to three digits', () => {
+  const short = (value) => formatShortMoney(value, 'USD', 'en-US');
+  expect(['0.25', '-1250', '999999', '3400000000'].map(short)).toEqual(['$0.25', '−$1.25K', '$1M', '$3.4B']);
+});

@@ -1,0 +1,95 @@
+import { type Decimal, exact, roundTo, signOf, toDecimal } from './decimal';
+import { currencyStyle, numberStyle } from './number-style';
+
+/** What stands in for a figure that cannot be computed. */
+export const NO_VALUE = '—';
+
+export interface SignOption {
+  /** Puts "+" before a gain. A loss always has its minus. */
+  signed?: boolean;
+}
+
+/** Groups the digits itself: `Intl` would take the amount as a float and lose digits. */
+function digits(value: Decimal, minPlaces: number, locale: string): string {
+  const { decimalMark, groupMark, upperGroupSize } = numberStyle(locale);
+  const [whole = '0', fraction = ''] = value.replace('-', '').split('.');
+  let grouped = whole.slice(-3);
+  for (let end = whole.length - 3; end > 0; end -= upperGroupSize) {
+    grouped = whole.slice(Math.max(0, end - upperGroupSize), end) + groupMark + grouped;
+  }
+  const shown = fraction.padEnd(minPlaces, '0');
+  return shown ? grouped + decimalMark + shown : grouped;
+}
+
+function signText(value: Decimal, { signed = false }: SignOption): string {
+  const sign = signOf(value);
+  if (sign < 0) return '−';
+  return signed && sign > 0 ? '+' : '';
+}
+
+/** Rounds to the currency's minor unit. A loss smaller than that keeps its sign, since it counts as a loss. */
+export function formatMoney(
+  value: Decimal | null,
+  currency: string,
+  locale: string,
+  options: SignOption = {},
+): string {
+  if (value === null) return NO_VALUE;
+  const { prefix, suffix, minorDigits } = currencyStyle(currency, locale);
+  return (
+    signText(value, options) + prefix + digits(roundTo(value, minorDigits), minorDigits, locale) + suffix
+  );
+}
+
+const SCALES = ['', 'K', 'M', 'B', 'T'];
+
+/** Three significant digits ("$1.25K"), for axes and calendar cells. A null currency leaves the symbol out. */
+export function formatShortMoney(
+  value: Decimal | null,
+  currency: string | null,
+  locale: string,
+  options: SignOption = {},
+): string {
+  if (value === null) return NO_VALUE;
+  const size = exact(value).abs().precision(3);
+  const scale = Math.max(0, Math.min(SCALES.length - 1, Math.floor((size.e ?? 0) / 3)));
+  const { prefix, suffix } = currency ? currencyStyle(currency, locale) : { prefix: '', suffix: '' };
+  const short = digits(roundTo(size.shiftedBy(-3 * scale), 2), 0, locale) + SCALES[scale];
+  return signText(value, options) + prefix + short + suffix;
+}
+
+/** Keeps every digit. A null currency leaves the symbol out. */
+export function formatPrice(value: Decimal | null, currency: string | null, locale: string): string {
+  if (value === null) return NO_VALUE;
+  if (currency === null) return signText(value, {}) + digits(value, 0, locale);
+  const { prefix, suffix, minorDigits } = currencyStyle(currency, locale);
+  return signText(value, {}) + prefix + digits(value, minorDigits, locale) + suffix;
+}
+
+export function formatQuantity(value: Decimal | null, locale: string): string {
+  return formatPrice(value, null, locale);
+}
+
+function formatFloat(value: number | null, write: (decimal: Decimal) => string): string {
+  return value === null || !Number.isFinite(value) ? NO_VALUE : write(toDecimal(exact(value)));
+}
+
+/** One or two decimals: 2.0, 1.57. */
+export function formatRatio(value: number | null, locale: string, options: SignOption = {}): string {
+  return formatFloat(value, (ratio) => signText(ratio, options) + digits(roundTo(ratio, 2), 1, locale));
+}
+
+export function formatR(value: number | null, locale: string, options: SignOption = {}): string {
+  return formatFloat(value, () => `${formatRatio(value, locale, options)}R`);
+}
+
+/** Takes a percentage (60 is "60%"), and shows up to two decimals unless told otherwise. */
+export function formatPercent(
+  value: Decimal | number | null,
+  locale: string,
+  options: SignOption & { places?: number } = {},
+): string {
+  const write = (percent: Decimal): string =>
+    `${signText(percent, options)}${digits(roundTo(percent, options.places ?? 2), 0, locale)}%`;
+  return typeof value === 'string' ? write(value) : formatFloat(value, write);
+}

@@ -1,0 +1,5 @@
+export * from './decimal';
+export * from './format';
+export { currencyStyle, numberStyle } from './number-style';
+export * from './read-amount';
+export * from './schemas';

@@ -1,0 +1,84 @@
+import { type Decimal, fitsDigitLimits, trimZeros } from './decimal';
+import { type NumberStyle, numberStyle, withLatinDigits } from './number-style';
+
+export type AmountProblem =
+  | { problem: 'empty' | 'notANumber' | 'negative' | 'tooManyDigits' }
+  | { problem: 'ambiguous'; asDecimal: Decimal; asThousands: Decimal };
+
+export type AmountReading = { ok: true; value: Decimal } | ({ ok: false } & AmountProblem);
+
+const MAX_TYPED_LENGTH = 100;
+const CURRENCY_SIGN = '(?:[A-Z]{0,3}[$¥£]|[¢¤฿\\u20a0-\\u20c0\\uffe0\\uffe1\\uffe5\\uffe6円元])';
+const DECORATED = new RegExp(`^(?:${CURRENCY_SIGN} ?(.*)|% ?(.*)|(.*?) ?(?:${CURRENCY_SIGN}|%))$`);
+const GROUPED_WHOLE = /^[1-9]\d{0,2}(?:_\d{3})+$|^[1-9]\d?(?:_\d{2})+_\d{3}$/;
+const EITHER_READING = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const ARABIC_DECIMAL = '٫';
+
+/** Leaves digits, `.`, `,`, the Arabic decimal mark, and a space for each mark that can only group. */
+function withoutDecoration(text: string): string {
+  const plain = withLatinDigits(text)
+    .replace(/[\uff01-\uff5e]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
+    .replace(/。/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^\+/, '');
+  const match = DECORATED.exec(plain);
+  return (match ? (match[1] ?? match[2] ?? match[3] ?? '') : plain).replace(/['’٬]/g, ' ');
+}
+
+/** The last mark is the decimal one, unless it repeats. */
+function decimalMarkOf(text: string): string | undefined {
+  const marks = text.match(/[.,٫]/g) ?? [];
+  const last = marks[marks.length - 1];
+  return last === ARABIC_DECIMAL || marks.filter((mark) => mark === last).length === 1 ? last : undefined;
+}
+
+function readDigits(text: string, decimalMark: string | undefined): AmountReading {
+  const point = decimalMark ? text.lastIndexOf(decimalMark) : text.length;
+  const whole = text.slice(0, point);
+  const fraction = text.slice(point + 1);
+  const groupMarks = new Set(whole.match(/\D/g));
+  const wholeIsValid =
+    groupMarks.size === 0 || (groupMarks.size === 1 && GROUPED_WHOLE.test(whole.replace(/[., ]/g, '_')));
+  if (!wholeIsValid || /\D/.test(fraction)) return { ok: false, problem: 'notANumber' };
+
+  const value = trimZeros(`${whole.replace(/\D/g, '')}.${fraction}`);
+  return fitsDigitLimits(value) ? { ok: true, value } : { ok: false, problem: 'tooManyDigits' };
+}
+
+/** As `readAmount`, for callers that know the marks rather than the locale. */
+export function readAmountIn(
+  typed: string,
+  marks: Pick<NumberStyle, 'decimalMark' | 'groupMark'>,
+): AmountReading {
+  if (typed.trim() === '') return { ok: false, problem: 'empty' };
+  if (typed.length > MAX_TYPED_LENGTH) return { ok: false, problem: 'tooManyDigits' };
+  const text = withoutDecoration(typed);
+  if (/^[-−–]\D{0,4}\d/.test(text)) return { ok: false, problem: 'negative' };
+  if (!/^[\d., ٫]+$/.test(text) || !/\d/.test(text)) return { ok: false, problem: 'notANumber' };
+
+  const mark = decimalMarkOf(text);
+  if (!EITHER_READING.test(text) || mark === marks.decimalMark) return readDigits(text, mark);
+  if (mark === marks.groupMark) return readDigits(text, undefined);
+  return {
+    ok: false,
+    problem: 'ambiguous',
+    asDecimal: trimZeros(text.replace(',', '.')),
+    asThousands: text.replace(/\D/, ''),
+  };
+}
+
+/** Reads an amount as people type or paste it. It is the whole text or nothing: never a partial number. */
+export function readAmount(typed: string, locale: string): AmountReading {
+  return readAmountIn(typed, numberStyle(locale));
+}
+
+export function parseAmount(typed: string, locale: string): Decimal | null {
+  const reading = readAmount(typed, locale);
+  return reading.ok ? reading.value : null;
+}
+
+/** The text for an input field: no grouping, so that `readAmount` gives the same value back. */
+export function amountAsTyped(value: Decimal, locale: string): string {
+  return value.replace('.', numberStyle(locale).decimalMark);
+}

@@ -1,0 +1,6 @@
+export * from './levels';
+export * from './plan';
+export * from './problems';
+export * from './settings';
+export * from './sizing';
+export * from './split';

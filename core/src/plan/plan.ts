@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import type { Decimal } from '../amounts';
+
+export const MAX_TARGETS = 5;
+export const MAX_TICKER_LENGTH = 20;
+export const MAX_THESIS_LENGTH = 10_000;
+
+export const assetClassSchema = z.enum(['stock', 'crypto']);
+export type AssetClass = z.infer<typeof assetClassSchema>;
+
+export const directionSchema = z.enum(['long', 'short']);
+export type Direction = z.infer<typeof directionSchema>;
+
+export const tickerSchema = z
+  .string()
+  .min(1, 'must not be empty')
+  .max(MAX_TICKER_LENGTH, `must be at most ${MAX_TICKER_LENGTH} characters`)
+  .regex(/^[^\u0000-\u001f\u007f]*$/, 'must be on one line'); // eslint-disable-line no-control-regex
+
+export function normalizeTicker(typed: string): string {
+  return typed.trim().toUpperCase();
+}
+
+export interface WeightedTarget {
+  price: Decimal;
+  weightPct: Decimal;
+}
+
+export interface PlanLevels {
+  direction: Direction;
+  entry: Decimal;
+  stop: Decimal;
+  targets: readonly WeightedTarget[];
+}
+
+/** All that sizing needs. */
+export interface SizablePlan extends PlanLevels {
+  accountSize: Decimal;
+  riskPct: Decimal;
+  assetClass: AssetClass;
+}
+
+/** A target being edited keeps its id, so that a hit on another device still finds it. */
+export interface TargetInput extends WeightedTarget {
+  id?: string;
+}
+
+export interface Plan extends SizablePlan {
+  ticker: string;
+  currency: string;
+  thesis: string;
+  targets: readonly TargetInput[];
+  clonedFromId?: string | null;
+}
+
+export interface TargetDraft {
+  price: Decimal | null;
+  weightPct: Decimal | null;
+}
+
+/** A plan being typed: an amount that is missing or unreadable is null. */
+export interface PlanDraft extends Pick<Plan, 'ticker' | 'assetClass' | 'direction' | 'thesis'> {
+  accountSize: Decimal | null;
+  riskPct: Decimal | null;
+  entry: Decimal | null;
+  stop: Decimal | null;
+  targets: readonly TargetDraft[];
+}

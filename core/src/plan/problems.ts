@@ -1,0 +1,116 @@
+import { type Decimal, exact, fitsDigitLimits, sumOf, toDecimal } from '../amounts';
+import { isBeyond } from './levels';
+import {
+  type Direction,
+  MAX_TARGETS,
+  MAX_THESIS_LENGTH,
+  type PlanDraft,
+  type TargetDraft,
+  normalizeTicker,
+  tickerSchema,
+} from './plan';
+import { isRiskPctInRange } from './settings';
+import { riskPctForOneStep, sizePosition } from './sizing';
+
+type AmountCode = 'required' | 'notPositive';
+
+export type PlanProblem =
+  | { field: 'ticker'; code: 'required' | 'tickerInvalid' }
+  | { field: 'thesis'; code: 'thesisTooLong' }
+  | { field: 'accountSize' | 'entry'; code: AmountCode }
+  | { field: 'riskPct'; code: 'required' | 'riskOutOfRange' }
+  | { field: 'stop'; code: AmountCode | 'stopAtEntry' | 'stopWrongSide' | 'stopPastTarget' }
+  | { field: 'quantity'; code: 'quantityZero'; neededRiskPct: Decimal }
+  | { field: 'quantity'; code: 'quantityTooLarge' }
+  | { field: 'targets'; code: 'targetCount' | 'hitTargetChanged' }
+  | { field: 'targets'; code: 'weightsTotal'; total: Decimal }
+  | { field: 'targetPrice'; code: AmountCode | 'targetWrongSide'; index: number }
+  | { field: 'targetWeight'; code: AmountCode | 'weightTooPrecise'; index: number };
+
+export function isPositive(value: Decimal | null): value is Decimal {
+  return value !== null && exact(value).gt(0);
+}
+
+export function amountCode(value: Decimal | null): AmountCode {
+  return value === null ? 'required' : 'notPositive';
+}
+
+export function thesisProblems(thesis: string): PlanProblem[] {
+  return thesis.length > MAX_THESIS_LENGTH ? [{ field: 'thesis', code: 'thesisTooLong' }] : [];
+}
+
+export function targetProblems(
+  direction: Direction,
+  entry: Decimal | null,
+  targets: readonly TargetDraft[],
+): PlanProblem[] {
+  if (targets.length < 1 || targets.length > MAX_TARGETS) return [{ field: 'targets', code: 'targetCount' }];
+
+  const problems: PlanProblem[] = [];
+  targets.forEach(({ price, weightPct }, index) => {
+    if (!isPositive(price)) problems.push({ field: 'targetPrice', code: amountCode(price), index });
+    else if (isPositive(entry) && !isBeyond(direction, price, entry)) {
+      problems.push({ field: 'targetPrice', code: 'targetWrongSide', index });
+    }
+    if (!isPositive(weightPct)) problems.push({ field: 'targetWeight', code: amountCode(weightPct), index });
+    else if (!exact(weightPct).times(100).isInteger()) {
+      problems.push({ field: 'targetWeight', code: 'weightTooPrecise', index });
+    }
+  });
+  const total = sumOf(targets.map((target) => target.weightPct ?? '0'));
+  if (!total.eq(100)) problems.push({ field: 'targets', code: 'weightsTotal', total: toDecimal(total) });
+  return problems;
+}
+
+/** The price order of a plan: the stop on the losing side of the entry, and the targets on the other. */
+export function levelProblems({
+  direction,
+  entry,
+  stop,
+  targets,
+}: Pick<PlanDraft, 'direction' | 'entry' | 'stop' | 'targets'>): PlanProblem[] {
+  const problems: PlanProblem[] = [];
+  if (!isPositive(entry)) problems.push({ field: 'entry', code: amountCode(entry) });
+  if (!isPositive(stop)) problems.push({ field: 'stop', code: amountCode(stop) });
+  else if (isPositive(entry) && !isBeyond(direction, entry, stop)) {
+    problems.push({ field: 'stop', code: exact(stop).eq(entry) ? 'stopAtEntry' : 'stopWrongSide' });
+  }
+  return [...problems, ...targetProblems(direction, entry, targets)];
+}
+
+function sizeProblems({
+  accountSize,
+  riskPct,
+  assetClass,
+  direction,
+  entry,
+  stop,
+}: PlanDraft): PlanProblem[] {
+  if (!isPositive(accountSize)) return [{ field: 'accountSize', code: amountCode(accountSize) }];
+  if (riskPct === null) return [{ field: 'riskPct', code: 'required' }];
+  if (!isRiskPctInRange(riskPct)) return [{ field: 'riskPct', code: 'riskOutOfRange' }];
+  if (!isPositive(entry) || !isPositive(stop) || !isBeyond(direction, entry, stop)) return [];
+
+  const plan = { accountSize, riskPct, assetClass, entry, stop };
+  const { quantity } = sizePosition(plan);
+  if (quantity === '0') {
+    return [{ field: 'quantity', code: 'quantityZero', neededRiskPct: riskPctForOneStep(plan) }];
+  }
+  return fitsDigitLimits(quantity) ? [] : [{ field: 'quantity', code: 'quantityTooLarge' }];
+}
+
+function tickerProblems(typed: string): PlanProblem[] {
+  const ticker = normalizeTicker(typed);
+  if (tickerSchema.safeParse(ticker).success) return [];
+  return [{ field: 'ticker', code: ticker === '' ? 'required' : 'tickerInvalid' }];
+}
+
+/** Everything that blocks Save. */
+export function planProblems(draft: PlanDraft): PlanProblem[] {
+  return [
+    ...tickerProblems(draft.ticker),
+    ...levelProblems(draft),
+    ...sizeProblems(draft),
+    ...thesisProblems(draft.thesis),
+  ];
+}

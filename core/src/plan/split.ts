@@ -1,0 +1,60 @@
+import { type Decimal, exact, toDecimal } from '../amounts';
+import type { AssetClass } from './plan';
+
+/** Decimals of the smallest size step: one share, or 0.0001 of a coin. */
+export const STEP_PLACES: Record<AssetClass, number> = { stock: 0, crypto: 4 };
+
+const WEIGHT_PLACES = 2;
+
+function wholeSteps(value: Decimal, places: number): bigint {
+  return BigInt(exact(value).shiftedBy(places).idiv(1).toFixed());
+}
+
+/**
+ * Sainte-Laguë: as if each step in turn went to the highest weight ÷ (2 × steps held + 1), ties to the
+ * earlier. The rounded quotas are a point on that path, at most a few steps from the end.
+ */
+function apportion(steps: bigint, weights: readonly bigint[]): bigint[] {
+  const total = weights.reduce((sum, weight) => sum + weight, 0n);
+  const shares = weights.map((weight) => ({ weight, held: (2n * steps * weight + total) / (2n * total) }));
+  let missing = steps - shares.reduce((sum, share) => sum + share.held, 0n);
+
+  for (; missing > 0n; missing--) {
+    const strongest = shares.reduce((best, share) =>
+      share.weight * (2n * best.held + 1n) > best.weight * (2n * share.held + 1n) ? share : best,
+    );
+    strongest.held++;
+  }
+  for (; missing < 0n; missing++) {
+    const weakest = shares
+      .filter((share) => share.held > 0n)
+      .reduce((worst, share) =>
+        share.weight * (2n * worst.held - 1n) <= worst.weight * (2n * share.held - 1n) ? share : worst,
+      );
+    weakest.held--;
+  }
+  return shares.map((share) => share.held);
+}
+
+/**
+ * Shares a quantity among targets, given nearest first, by their weights in whole steps.
+ * A fraction of a step, which only a typed fill can leave, goes to the last.
+ */
+export function splitAcrossTargets(
+  quantity: Decimal,
+  weights: readonly Decimal[],
+  assetClass: AssetClass,
+): Decimal[] {
+  if (weights.length === 0) return [];
+  const places = STEP_PLACES[assetClass];
+  const steps = apportion(
+    wholeSteps(quantity, places),
+    weights.map((weight) => wholeSteps(weight, WEIGHT_PLACES)),
+  );
+  let left = exact(quantity);
+  return steps.map((held, index) => {
+    const slice = index === steps.length - 1 ? left : exact(String(held)).shiftedBy(-places);
+    left = left.minus(slice);
+    return toDecimal(slice);
+  });
+}

@@ -1,0 +1,3 @@
+export function onPreferenceChangedElsewhere(listener: () => void): void {
+  window.addEventListener('storage', listener);
+}
