@@ -1,4 +1,5 @@
 export * from './amounts';
+export * from './backup';
 export * from './plan';
 export * from './trade';
 export * from './wire';

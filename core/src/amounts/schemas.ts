@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_DECIMALS, MAX_WHOLE_DIGITS, exact, toDecimal, trimZeros } from './decimal';
+import { readAmountIn } from './read-amount';
 
 /** An amount that people enter, in the one spelling that is stored and sent. */
 export const amountSchema = z
@@ -17,12 +18,24 @@ export const derivedAmountSchema = z
   .regex(/^(?:0|[1-9]\d{0,39})(?:\.\d{0,39}[1-9])?$/, 'must be a plain decimal')
   .refine((value) => value !== '0', 'must be above 0');
 
-function inStoredSpelling(value: unknown): unknown {
+// In a file a point is a decimal mark; a lone comma before three digits could be either.
+const FILE_MARKS = { decimalMark: '.', groupMark: '' };
+
+function inStoredSpelling(value: unknown, context: z.RefinementCtx): unknown {
   if (typeof value === 'number' && Number.isFinite(value)) return toDecimal(exact(value));
-  return typeof value === 'string' && /^\d*\.?\d+$/.test(value.trim()) ? trimZeros(value.trim()) : value;
+  if (typeof value !== 'string' || value.length > 100) return value;
+  if (/^\d+(?:\.\d+)?$/.test(value)) return trimZeros(value);
+  if (/^\d(?:\.\d+)?e[-+]?\d{1,2}$/i.test(value)) return toDecimal(exact(value));
+
+  const reading = readAmountIn(value, FILE_MARKS);
+  if (reading.ok) return reading.value;
+  if (reading.problem === 'ambiguous')
+    context.addIssue(`could be ${reading.asDecimal} or ${reading.asThousands}`);
+  if (reading.problem === 'negative') context.addIssue('must not be negative');
+  return value;
 }
 
-/** Lets a schema take JSON numbers and padded decimals ("50.00") too. */
+/** Lets a schema take JSON numbers, and amounts as people type them ("$1,234.50"), too. */
 export function lenientAmount<Schema extends z.ZodType<string>>(schema: Schema) {
   return z.preprocess(inStoredSpelling, schema);
 }

@@ -1,0 +1,3 @@
+export * from './generate-journal';
+export * from './seeded-random';
+export * from './trade-script';
