@@ -1,6 +1,11 @@
 import '../global.css';
 import { Stack } from 'expo-router';
+import { AppFrame } from '@/components';
 
 export default function RootLayout() {
-  return <Stack />;
+  return (
+    <AppFrame>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppFrame>
+  );
 }

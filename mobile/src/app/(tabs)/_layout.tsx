@@ -1,0 +1,28 @@
+import { useLingui } from '@lingui/react/macro';
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar, type Tab } from '@/components';
+
+export default function TabsLayout() {
+  const { t } = useLingui();
+  const tabs: Tab[] = [
+    { name: 'index', label: t`Plans`, icon: 'plans' },
+    { name: 'history', label: t`History`, icon: 'history' },
+    { name: 'dashboard', label: t`Dashboard`, icon: 'dashboard' },
+    { name: 'feed', label: t`Feed`, icon: 'feed' },
+    { name: 'settings', label: t`Settings`, icon: 'settings' },
+  ];
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs.filter((tab) => state.routeNames.includes(tab.name))}
+          current={state.routes[state.index]?.name}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      )}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

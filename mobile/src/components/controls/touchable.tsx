@@ -1,0 +1,38 @@
+import { useRef, useState, type Ref } from 'react';
+import { Pressable, type PressableProps, type View } from 'react-native';
+import { cn } from '../theme/cn';
+
+export interface TouchableProps extends PressableProps {
+  ref?: Ref<View>;
+}
+
+/** The base of everything that is tapped: a button by default, which dims under the finger. */
+export function Touchable({ className, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      className={cn('web:select-none', disabled ? 'opacity-40' : 'active:opacity-60', className)}
+      {...props}
+    />
+  );
+}
+
+/** Runs an action one at a time: while the promise that it returned is pending, further taps are ignored. */
+export function useSingleFlight(action: (() => unknown) | undefined): { run: () => void; pending: boolean } {
+  // State alone would let a second tap in before the next render.
+  const inFlight = useRef(false);
+  const [pending, setPending] = useState(false);
+  const run = () => {
+    if (inFlight.current) return;
+    const result = action?.();
+    if (!(result instanceof Promise)) return;
+    inFlight.current = true;
+    setPending(true);
+    void result.finally(() => {
+      inFlight.current = false;
+      setPending(false);
+    });
+  };
+  return { run, pending };
+}

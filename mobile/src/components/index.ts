@@ -1,0 +1,49 @@
+export * from './brand/logo';
+
+export * from './controls/button';
+export * from './controls/eye-button';
+export * from './controls/filter-chip';
+export * from './controls/icon-button';
+export * from './controls/segmented-control';
+export * from './controls/switch';
+export * from './controls/touchable';
+
+export * from './fields/amount-field';
+export * from './fields/amount-problem';
+export * from './fields/date-field';
+export { FieldError } from './fields/field';
+export * from './fields/text-field';
+
+export * from './icon/icon';
+export type { IconName } from './icon/icon-names';
+
+export { choose, confirm } from './overlays/dialog';
+export * from './overlays/overflow-menu';
+export * from './overlays/remember-or-say';
+export * from './overlays/sheet';
+export { dismissToast, toast } from './overlays/toast';
+
+export * from './screens/app-frame';
+export * from './screens/screen';
+export * from './screens/tab-bar';
+export * from './screens/tab-screen';
+
+export * from './surfaces/banner';
+export * from './surfaces/card';
+export * from './surfaces/chip';
+export * from './surfaces/empty-state';
+export * from './surfaces/group';
+export * from './surfaces/tile';
+export * from './surfaces/value-line';
+
+export * from './text/fit-text';
+export * from './text/signed-figure';
+export * from './text/text';
+
+export * from './theme/cn';
+export { toneOf, type Tone } from './theme/tone';
+export * from './theme/use-colors';
+export * from './theme/use-eased';
+
+export * from './trade/trade-chips';
+export * from './trade/trade-row';

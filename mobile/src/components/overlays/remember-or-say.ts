@@ -1,0 +1,13 @@
+import { t } from '@lingui/core/macro';
+import { toast } from './toast';
+
+/** Stores a preference. If the device refuses, says so and returns false. */
+export function rememberOrSay(store: () => void): boolean {
+  try {
+    store();
+    return true;
+  } catch {
+    toast({ kind: 'error', message: t`Could not save that. Free some storage and try again.` });
+    return false;
+  }
+}

@@ -1,0 +1,90 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, type Href } from 'expo-router';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../controls/icon-button';
+import { FitText } from '../text/fit-text';
+import { HeaderBar } from './header-bar';
+
+/** Goes back, or to `fallback` where there is nothing behind, as after a reload or a deep link. */
+export function goBack(fallback: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+interface ScreenProps {
+  title: string;
+  /** Up to two round buttons at the top right. */
+  actions?: ReactNode;
+  /** Replaces `goBack()`. */
+  onBack?: () => unknown;
+  /** Pinned to the bottom, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  /** False for content that brings its own list, which then gets an unpadded box. */
+  scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  testID?: string;
+  /** Laid out 16 apart. */
+  children: ReactNode;
+}
+
+/** A pushed screen: back button, small title, and content that scrolls clear of the keyboard. */
+export function Screen({
+  title,
+  actions,
+  onBack,
+  footer,
+  scroll = true,
+  scrollRef,
+  testID,
+  children,
+}: ScreenProps) {
+  const { t } = useLingui();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View testID={testID} className="flex-1 bg-page">
+      <HeaderBar
+        leading={<IconButton icon="back" label={t`Back`} onPress={onBack ?? (() => goBack())} />}
+        actions={actions}
+      >
+        <FitText variant="title" role="heading" aria-level={1}>
+          {title}
+        </FitText>
+      </HeaderBar>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          // Leaves room under the focused field for its error.
+          bottomOffset={(footer ? footerHeight - bottom : 0) + 56}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+          style={{ flex: 1 }}
+        >
+          <View className="gap-4 px-4 pt-2" style={{ paddingBottom: 24 + (footer ? 0 : bottom) }}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            className="gap-2 border-t border-line bg-page px-4 pt-3"
+            style={{ paddingBottom: bottom + 12 }}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

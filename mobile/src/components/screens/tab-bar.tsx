@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../icon/icon';
+import type { IconName } from '../icon/icon-names';
+import { FitText } from '../text/fit-text';
+import { useEased } from '../theme/use-eased';
+
+const HEIGHT = 64;
+
+function useTabBarLift(): number {
+  return Math.max(useSafeAreaInsets().bottom, 12);
+}
+
+/** The padding that lets a tab's last row scroll clear of the floating bar. */
+export function useTabBarClearance(): number {
+  return useTabBarLift() + HEIGHT + 24;
+}
+
+export interface Tab {
+  name: string;
+  label: string;
+  icon: IconName;
+}
+
+interface TabBarProps {
+  tabs: readonly Tab[];
+  current: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+/** The floating capsule. */
+export function TabBar({ tabs, current, onSelect }: TabBarProps) {
+  const bottom = useTabBarLift();
+  const slide = useEased('left');
+  const share = 100 / tabs.length;
+  const currentAt = tabs.findIndex((tab) => tab.name === current);
+  return (
+    <View
+      className="absolute inset-x-3 rounded-full border border-line bg-raised p-1 shadow-lg"
+      style={{ bottom }}
+    >
+      <View role="tablist" className="flex-row">
+        <Animated.View
+          style={[
+            { position: 'absolute', height: '100%', width: `${share}%`, left: `${currentAt * share}%` },
+            slide,
+          ]}
+        >
+          <View className="flex-1 rounded-full bg-accent-soft" />
+        </Animated.View>
+        {tabs.map(({ name, label, icon }, index) => {
+          const tone = index === currentAt ? 'accent' : 'foreground';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={index === currentAt}
+              onPress={() => onSelect(name)}
+              className="h-13.5 flex-1 items-center justify-center rounded-full px-0.5"
+            >
+              <Icon name={icon} size={23} tone={tone} />
+              <FitText
+                variant="label"
+                tone={tone}
+                maxFontSizeMultiplier={1.2}
+                className="text-[11px] leading-4 normal-case tracking-tight"
+              >
+                {label}
+              </FitText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,128 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
+import { FitText } from '../text/fit-text';
+import { Appear } from '../overlays/appear';
+import { HeaderBar } from './header-bar';
+import { useTabBarClearance } from './tab-bar';
+
+const LARGE_TITLE_HEIGHT = 40;
+
+interface TabRootProps {
+  title: string;
+  /** Round buttons at the top left and the top right. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  testID?: string;
+}
+
+type Scrolling = Pick<
+  ScrollViewProps,
+  'onScroll' | 'scrollEventThrottle' | 'keyboardShouldPersistTaps' | 'contentContainerStyle'
+>;
+
+/** The large title scrolls away with the content, and a small one takes over in the bar. */
+function TabRoot({
+  title,
+  leading,
+  actions,
+  testID,
+  children,
+}: TabRootProps & { children: (scrolling: Scrolling) => ReactNode }) {
+  const [titleGone, setTitleGone] = useState(false);
+  const paddingBottom = useTabBarClearance();
+  const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
+    setTitleGone(event.nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT);
+  return (
+    <View testID={testID} className="flex-1 bg-page">
+      <HeaderBar leading={leading} actions={actions}>
+        {titleGone && (
+          <Appear>
+            <FitText aria-hidden variant="title">
+              {title}
+            </FitText>
+          </Appear>
+        )}
+      </HeaderBar>
+      {children({
+        onScroll,
+        scrollEventThrottle: 32,
+        keyboardShouldPersistTaps: 'handled',
+        contentContainerStyle: { paddingHorizontal: 16, paddingBottom },
+      })}
+    </View>
+  );
+}
+
+function UnderTitle({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="gap-4">
+      <FitText variant="display" role="heading" aria-level={1} className="-mb-1">
+        {title}
+      </FitText>
+      {children}
+    </View>
+  );
+}
+
+/** A tab's root, with its children 16 apart in a scroll view that clears the tab bar. */
+export function TabScreen({ children, ...root }: TabRootProps & { children: ReactNode }) {
+  return (
+    <TabRoot {...root}>
+      {(scrolling) => (
+        <ScrollView automaticallyAdjustKeyboardInsets {...scrolling}>
+          <UnderTitle title={root.title}>{children}</UnderTitle>
+        </ScrollView>
+      )}
+    </TabRoot>
+  );
+}
+
+type TabListProps<Item> = TabRootProps &
+  Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'ListEmptyComponent'> & {
+    /** Under the title, such as filters. */
+    header?: ReactNode;
+    /** Under the header while there are no rows. */
+    empty?: ReactNode;
+  };
+
+export function RowGap() {
+  return <View className="h-3" />;
+}
+
+/** A tab's root for a long list, with its rows 12 apart. Other props go to FlashList. */
+export function TabList<Item>({
+  title,
+  leading,
+  actions,
+  testID,
+  header,
+  empty,
+  ...list
+}: TabListProps<Item>) {
+  return (
+    <TabRoot {...{ title, leading, actions, testID }}>
+      {(scrolling) => (
+        <FlashList
+          // Otherwise a row added at the top would arrive out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={RowGap}
+          ListHeaderComponent={
+            <View className="pb-3">
+              <UnderTitle title={title}>{header}</UnderTitle>
+            </View>
+          }
+          ListEmptyComponent={<>{empty}</>}
+          {...scrolling}
+          {...list}
+        />
+      )}
+    </TabRoot>
+  );
+}

@@ -1,0 +1,88 @@
+import type { TradeSummary } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { useFormat } from '@/i18n/use-format';
+import { Touchable } from '../controls/touchable';
+import { FitText } from '../text/fit-text';
+import { Text } from '../text/text';
+import { Chip } from '../surfaces/chip';
+import { cn } from '../theme/cn';
+import { DIRECTION_NAMES, DirectionChip, STATE_NAMES, StateChip } from './trade-chips';
+import { tradeRowText } from './trade-row-text';
+
+export function openTrade(id: string): void {
+  router.navigate(`/trade/${encodeURIComponent(id)}`);
+}
+
+interface TradeRowProps {
+  trade: TradeSummary;
+  /** Opens Trade Detail unless given. */
+  onPress?: (id: string) => void;
+  /** A card on the page, or a wash inside a sheet. */
+  surface?: 'card' | 'fill';
+}
+
+export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: TradeRowProps) {
+  const { t } = useLingui();
+  const { prices, caption, date, result } = tradeRowText(trade, useFormat());
+  const flag = trade.isFlagged ? t`Needs review` : null;
+  const spoken = [
+    trade.ticker,
+    t(DIRECTION_NAMES[trade.direction]),
+    t(STATE_NAMES[trade.state]),
+    flag,
+    result?.figure,
+    result?.caption,
+    prices,
+    caption,
+    date,
+  ];
+  return (
+    <Touchable
+      testID="trade-row"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onPress(trade.id)}
+      className={cn('flex-row gap-3 rounded-card px-3.5 py-3', surface === 'card' ? 'bg-card' : 'bg-fill')}
+    >
+      <View className="min-w-0 flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 pb-0.5">
+          <Text variant="title" className="mr-0.5 shrink">
+            {trade.ticker}
+          </Text>
+          <DirectionChip direction={trade.direction} />
+          {trade.state !== 'closed' && <StateChip state={trade.state} />}
+          {flag && <Chip label={flag} tone="warning" />}
+        </View>
+        <Text variant="caption" tabular>
+          {prices}
+        </Text>
+        {caption ? (
+          <Text variant="caption" tone="muted" numberOfLines={trade.endedAt === null ? undefined : 1}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      <View className="max-w-[45%] items-end justify-between">
+        <Text variant="label" tabular className="pt-0.5 text-right font-normal normal-case tracking-normal">
+          {date}
+        </Text>
+        {result && (
+          <View className="max-w-full items-end">
+            <FitText variant="title" tone={result.tone}>
+              {result.figure}
+            </FitText>
+            <Text
+              variant="caption"
+              tabular
+              tone={result.tone === 'foreground' ? 'muted' : result.tone}
+              className="text-right"
+            >
+              {result.caption}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
