@@ -1,5 +1,6 @@
 export * from './amounts';
 export * from './backup';
+export * from './ladder';
 export * from './plan';
 export * from './trade';
 export * from './wire';

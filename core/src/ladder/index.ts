@@ -1,0 +1,5 @@
+export * from './geometry';
+export * from './outcomes';
+export * from './prices';
+export * from './templates';
+export * from './weights';

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { fitsDigitLimits, positiveAmountSchema, roundTo } from '../amounts';
+import { MAX_TARGETS, type PlanLevels, gainPerUnit, nearestFirst, perUnitRisk } from '../plan';
+
+export const MAX_TEMPLATES = 20;
+export const MAX_TEMPLATE_NAME_LENGTH = 30;
+
+const R_PLACES = 2;
+
+/** Targets in R and weight, nearest first, which fit any entry and stop. */
+export const ladderShapeSchema = z
+  .array(z.object({ r: positiveAmountSchema, weightPct: positiveAmountSchema }))
+  .min(1)
+  .max(MAX_TARGETS);
+export type LadderShape = z.infer<typeof ladderShapeSchema>;
+
+export const ladderTemplateSchema = z.object({
+  name: z.string().min(1).max(MAX_TEMPLATE_NAME_LENGTH),
+  shape: ladderShapeSchema,
+  isDefault: z.boolean(),
+});
+export type LadderTemplate = z.infer<typeof ladderTemplateSchema>;
+
+const shapeOf = (...rungs: [r: number, weightPct: number][]): LadderShape =>
+  rungs.map(([r, weightPct]) => ({ r: String(r), weightPct: String(weightPct) }));
+
+/** Round numbers to start from. They have no names, since a name would recommend one. */
+export const STARTER_SHAPES: readonly LadderShape[] = [
+  shapeOf([2, 100]),
+  shapeOf([1, 50], [2, 50]),
+  shapeOf([1, 50], [2, 30], [3, 20]),
+  shapeOf([2, 40], [3, 30], [5, 30]),
+  shapeOf([1, 25], [2, 25], [3, 25], [4, 25]),
+];
+
+/** The shape of a valid plan, or null where a target is too near or far to be written in hundredths of R. */
+export function ladderShapeOf(plan: PlanLevels): LadderShape | null {
+  const shape = nearestFirst(plan.direction, plan.targets).map(({ price, weightPct }) => ({
+    r: roundTo(gainPerUnit(plan.direction, plan.entry, price).div(perUnitRisk(plan)), R_PLACES),
+    weightPct,
+  }));
+  return shape.every(({ r }) => r !== '0' && fitsDigitLimits(r)) ? shape : null;
+}
+
+export type TemplateProblem = 'nameRequired' | 'nameTooLong' | 'nameTaken' | 'tooManyTemplates';
+
+export function templateProblem(saved: readonly LadderTemplate[], typedName: string): TemplateProblem | null {
+  const name = typedName.trim();
+  if (name === '') return 'nameRequired';
+  if (name.length > MAX_TEMPLATE_NAME_LENGTH) return 'nameTooLong';
+  if (saved.some((template) => template.name.toLowerCase() === name.toLowerCase())) return 'nameTaken';
+  return saved.length >= MAX_TEMPLATES ? 'tooManyTemplates' : null;
+}
+
+/** At most one template is the default; null leaves none. */
+export function withDefaultTemplate(saved: readonly LadderTemplate[], name: string | null): LadderTemplate[] {
+  return saved.map((template) => ({ ...template, isDefault: template.name === name }));
+}
