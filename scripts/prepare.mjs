@@ -13,9 +13,16 @@ const {
 } = process.env;
 const isPacking = ['pack', 'publish', 'link'].includes(command);
 const isInstalledElsewhere = global === 'true' || path.relative(project, ROOT) !== '';
+// Without that flag, npm links the command to its temporary clone and then deletes the clone.
+const isGlobalLinkToClone =
+  global === 'true' &&
+  '_PACOTE_NO_PREPARE_' in process.env &&
+  process.env.npm_config_install_links !== 'true';
 
 if (isPacking || isInstalledElsewhere) {
   await main(async () => {
+    if (isGlobalLinkToClone)
+      throw new Error('To install a Git URL globally, add --install-links to the npm command.');
     await ensureDependencies();
     await ensureWeb();
     await buildServer();
