@@ -53,9 +53,13 @@ export function specFieldsOf(trade: Trade) {
 const NEVER_SYNCED: SyncFields = { ownerId: null, rev: null, dirty: true };
 
 /** One trade of a backup, as JSON: the spec's fields for readers, and its records for a whole restore. */
-export function backupEntry(log: TradeLog, sync: SyncFields = NEVER_SYNCED): string {
+export function backupEntry(
+  log: TradeLog,
+  sync: SyncFields = NEVER_SYNCED,
+  trade: Trade = foldTrade(log),
+): string {
   return JSON.stringify({
-    ...specFieldsOf(foldTrade(log)),
+    ...specFieldsOf(trade),
     ...sync,
     records: withoutPublishing(log).records,
   });

@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { onPreferenceChangedElsewhere } from '@/platform/other-tabs';
 
 /** Small values that are read at once, before the first frame. In a browser MMKV is localStorage. */
-export const preferenceStorage = createMMKV({ id: 'preferences' });
+export const preferenceStorage = createMMKV({ id: 'preferences', recoveryStrategy: 'recover-on-error' });
 
 export interface Preference<Value> {
   get: () => Value;

@@ -1,0 +1,239 @@
+import {
+  type Command,
+  type CommandContext,
+  type CommandResult,
+  type Refusal,
+  applyCommand,
+  emptyLog,
+  foldTrade,
+} from '@journal/core';
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStore } from '@/platform/key-value';
+import { DAMAGED_PREFIX, META_PREFIX, OPEN_PREFIX, TRADE_PREFIX, idInKey, tradeKey } from './keys';
+import { NEVER_SENT, type StoredTrade, type TradeListing, decodeListing, decodeTrade } from './stored-trade';
+import { type ListingChange, TradeIndex, type TradeLists } from './trade-index';
+import { LOADING, type TradeView, TradeViews } from './trade-views';
+import { type TradeChange, type TradeWrite, planTradeWrite } from './trade-writes';
+
+export type JournalRefusal = Refusal | { code: 'storageFailed' };
+export type RunResult = Extract<CommandResult, { ok: true }> | { ok: false; refusal: JournalRefusal };
+
+export interface JournalState extends TradeLists {
+  /** The open trades are read first, and are all that launch waits for. */
+  loaded: 'nothing' | 'openTrades' | 'everything';
+  loadFailed: boolean;
+  unreadableCount: number;
+  dirtyCount: number;
+}
+
+export interface JournalClock {
+  now: () => string;
+  newId: () => string;
+}
+
+/** One account's trades on this device. Every write is stored before memory, and so any screen, shows it. */
+export class Journal {
+  readonly state = createStore<JournalState>(() => ({
+    open: [],
+    finished: [],
+    loaded: 'nothing',
+    loadFailed: false,
+    unreadableCount: 0,
+    dirtyCount: 0,
+  }));
+  /** Rises when the journal is wiped. A reply to a request made before that must be dropped. */
+  generation = 0;
+
+  private index = new TradeIndex();
+  private readonly views = new TradeViews();
+  private damagedCount = 0;
+  private loadingEverything: Promise<void> | null = null;
+  /** Trades written since the full read began, whose scanned values may be out of date. */
+  private writtenSinceScan: Set<string> | null = null;
+
+  constructor(
+    readonly store: KeyValueStore,
+    private readonly clock: JournalClock,
+  ) {
+    store.onChangeElsewhere((keys) => {
+      if (keys === null) this.forgetEverything();
+      else void this.refresh(keys.filter((key) => key.startsWith(TRADE_PREFIX)).map(idInKey));
+    });
+  }
+
+  async loadOpenTrades(): Promise<void> {
+    try {
+      const ids: string[] = [];
+      await this.store.scan(OPEN_PREFIX, (page) => ids.push(...page.map(([key]) => idInKey(key))));
+      this.remember(await this.readListings(ids));
+      if (this.state.getState().loaded === 'nothing')
+        this.state.setState({ loaded: 'openTrades', loadFailed: false });
+    } catch {
+      this.state.setState({ loadFailed: true });
+    }
+  }
+
+  /** Rejects if the store cannot be read; it may then be called again. */
+  loadEverything(): Promise<void> {
+    this.loadingEverything ??= this.scanTrades().catch((error: unknown) => {
+      this.loadingEverything = null;
+      this.state.setState({ loadFailed: true });
+      throw error;
+    });
+    return this.loadingEverything;
+  }
+
+  /** For previewing a command with `applyCommand`. */
+  commandContext(): CommandContext {
+    return { now: this.clock.now(), newId: this.clock.newId };
+  }
+
+  /** Applies the commands to the stored trade, all or none. A new id starts an empty one, for `savePlan`. */
+  async run(id: string, ...commands: [Command, ...Command[]]): Promise<RunResult> {
+    let result: RunResult = { ok: false, refusal: { code: 'tradeMissing' } };
+    try {
+      await this.update([id], (held) => {
+        let log = held?.log ?? emptyLog(id);
+        for (const command of commands) {
+          result = applyCommand(log, command, this.commandContext());
+          if (!result.ok) return undefined;
+          log = result.log;
+        }
+        return log === held?.log ? undefined : { log, sync: { ...(held?.sync ?? NEVER_SENT), dirty: true } };
+      });
+      return result;
+    } catch {
+      return { ok: false, refusal: { code: 'storageFailed' } };
+    }
+  }
+
+  /** Changes trades from their stored values, which another tab may have written. Rejects if it cannot store. */
+  async update(ids: readonly string[], change: TradeChange): Promise<void> {
+    let planned: TradeWrite[] = [];
+    try {
+      await this.store.update(ids.map(tradeKey), (texts) => {
+        planned = ids.flatMap((id, at) => planTradeWrite(id, texts[at], change, this.clock.newId) ?? []);
+        return planned.flatMap(({ writes }) => writes);
+      });
+    } catch (error) {
+      // On a phone, the first trades of a batch may have been stored.
+      if (ids.length > 1) await this.refresh(ids);
+      throw error;
+    }
+    for (const { id, result, setsDamageAside } of planned) {
+      if (setsDamageAside) this.damagedCount++;
+      if (ids.length > 1 && !this.views.isHeld(id)) continue;
+      const isShown = result && !result.trade.deleted;
+      this.views.set(
+        id,
+        isShown ? { status: 'ready', ...result.stored, trade: result.trade } : { status: 'missing' },
+      );
+    }
+    this.remember(planned.map(({ id, result }) => [id, result?.listing ?? null]));
+  }
+
+  /** Whole trades, deleted ones too; null where missing or unreadable. */
+  async read(ids: readonly string[]): Promise<(StoredTrade | null)[]> {
+    const texts = await this.store.get(ids.map(tradeKey));
+    const stored = texts.map((text, at) => (text === undefined ? null : decodeTrade(ids[at]!, text)));
+    this.remember(
+      ids.filter((_, at) => texts[at] !== undefined && !stored[at]).map((id) => [id, 'unreadable']),
+    );
+    return stored;
+  }
+
+  /** Every readable trade, deleted ones too. Complete once everything is loaded, as is `dirtyIds`. */
+  get listings(): ReadonlyMap<string, TradeListing> {
+    return this.index.listings;
+  }
+
+  get dirtyIds(): ReadonlySet<string> {
+    return this.index.dirtyIds;
+  }
+
+  view(id: string): TradeView {
+    return this.views.get(id);
+  }
+
+  watch(id: string, watcher: () => void): () => void {
+    const stop = this.views.watch(id, watcher);
+    if (this.views.get(id) === LOADING) void this.loadView(id);
+    return stop;
+  }
+
+  /** A small value that belongs with these trades, such as the sync cursor. */
+  async readMeta(name: string): Promise<string | undefined> {
+    return (await this.store.get([META_PREFIX + name]))[0];
+  }
+
+  writeMeta(name: string, value: string | null): Promise<void> {
+    return this.store.update([], () => [[META_PREFIX + name, value]]);
+  }
+
+  async wipe(): Promise<void> {
+    this.generation++;
+    await this.store.clear();
+    this.forgetEverything();
+  }
+
+  private async loadView(id: string): Promise<void> {
+    const [stored] = await this.read([id]).catch(() => [undefined]);
+    const trade = stored && foldTrade(stored.log);
+    if (trade && !trade.deleted) return this.views.set(id, { status: 'ready', ...stored, trade });
+    const isUnreadable = stored === undefined || this.index.unreadableIds.has(id);
+    this.views.set(id, { status: isUnreadable ? 'unreadable' : 'missing' });
+  }
+
+  private async readListings(ids: readonly string[]): Promise<ListingChange[]> {
+    const texts = await this.store.get(ids.map(tradeKey));
+    return texts.map((text, at) => [
+      ids[at]!,
+      text === undefined ? null : (decodeListing(ids[at]!, text) ?? 'unreadable'),
+    ]);
+  }
+
+  private async refresh(ids: readonly string[]): Promise<void> {
+    this.remember(await this.readListings(ids));
+    await Promise.all(ids.filter((id) => this.views.isHeld(id)).map((id) => this.loadView(id)));
+  }
+
+  private async scanTrades(): Promise<void> {
+    const { generation } = this;
+    const written = (this.writtenSinceScan = new Set());
+    const found: ListingChange[] = [];
+    let damagedCount = 0;
+    await this.store.scan(TRADE_PREFIX, (page) => {
+      for (const [key, text] of page)
+        found.push([idInKey(key), decodeListing(idInKey(key), text) ?? 'unreadable']);
+    });
+    await this.store.scan(DAMAGED_PREFIX, (page) => (damagedCount += page.length));
+    this.writtenSinceScan = null;
+
+    if (generation === this.generation) {
+      this.damagedCount = damagedCount;
+      this.index.apply(found.filter(([id]) => !written.has(id)));
+    }
+    this.publish({ loaded: 'everything', loadFailed: false });
+  }
+
+  private remember(changes: readonly ListingChange[]): void {
+    if (changes.length === 0) return;
+    for (const [id] of changes) this.writtenSinceScan?.add(id);
+    this.index.apply(changes);
+    this.publish();
+  }
+
+  private forgetEverything(): void {
+    this.generation++;
+    this.index = new TradeIndex();
+    this.damagedCount = 0;
+    for (const id of this.views.ids()) this.views.set(id, { status: 'missing' });
+    this.publish();
+  }
+
+  private publish(progress: Partial<JournalState> = {}): void {
+    const { lists, unreadableIds, dirtyIds } = this.index;
+    const unreadableCount = unreadableIds.size + this.damagedCount;
+    this.state.setState({ ...lists, unreadableCount, dirtyCount: dirtyIds.size, ...progress });
+  }
+}

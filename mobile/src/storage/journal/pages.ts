@@ -1,0 +1,16 @@
+import { letScreenDraw } from '@/platform/key-value';
+
+const PAGE_SIZE = 200;
+
+/** Works through many trades a page at a time, so that the screen stays alive. */
+export async function inPages<Item>(
+  items: readonly Item[],
+  work: (page: Item[]) => Promise<void>,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += PAGE_SIZE) {
+    if (start > 0) await letScreenDraw();
+    await work(items.slice(start, start + PAGE_SIZE));
+    onProgress?.(Math.min(1, (start + PAGE_SIZE) / items.length));
+  }
+}

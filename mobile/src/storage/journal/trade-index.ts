@@ -1,0 +1,72 @@
+import { type TradeSummary, compareText } from '@journal/core';
+import type { TradeListing } from './stored-trade';
+
+/** `null` where the trade is gone, `'unreadable'` where its value is damaged. */
+export type ListingChange = readonly [id: string, listing: TradeListing | null | 'unreadable'];
+
+export interface TradeLists {
+  /** Planned and active, newest first. */
+  open: readonly TradeSummary[];
+  /** Closed and cancelled, latest first. */
+  finished: readonly TradeSummary[];
+}
+
+export function isOpen(summary: TradeSummary | null): boolean {
+  return summary !== null && summary.endedAt === null;
+}
+
+const listedAt = (summary: TradeSummary): number =>
+  summary.endedAt ?? summary.activatedAt ?? summary.createdAt;
+const newestFirst = (a: TradeSummary, b: TradeSummary): number =>
+  listedAt(b) - listedAt(a) || compareText(a.id, b.id);
+
+/** Returns `list` itself if nothing changes, and never sorts it again. */
+function revised(
+  list: readonly TradeSummary[],
+  removed: ReadonlySet<TradeSummary>,
+  added: TradeSummary[],
+): readonly TradeSummary[] {
+  if (removed.size === 0 && added.length === 0) return list;
+  added.sort(newestFirst);
+  const result: TradeSummary[] = [];
+  let next = 0;
+  for (const summary of list) {
+    while (next < added.length && newestFirst(added[next]!, summary) < 0) result.push(added[next++]!);
+    if (!removed.has(summary)) result.push(summary);
+  }
+  return result.concat(added.slice(next));
+}
+
+/** The journal in memory. A trade that does not change keeps its summary object, and a list its array. */
+export class TradeIndex {
+  lists: TradeLists = { open: [], finished: [] };
+  readonly listings = new Map<string, TradeListing>();
+  readonly dirtyIds = new Set<string>();
+  readonly unreadableIds = new Set<string>();
+
+  apply(changes: Iterable<ListingChange>): void {
+    const edits = {
+      open: { removed: new Set<TradeSummary>(), added: [] as TradeSummary[] },
+      finished: { removed: new Set<TradeSummary>(), added: [] as TradeSummary[] },
+    };
+    const editsFor = (summary: TradeSummary) => (isOpen(summary) ? edits.open : edits.finished);
+
+    for (const [id, change] of new Map(changes)) {
+      const listing = change === 'unreadable' ? null : change;
+      const before = this.listings.get(id)?.summary ?? null;
+      const given = listing?.summary ?? null;
+      const after = before && given && JSON.stringify(before) === JSON.stringify(given) ? before : given;
+      if (before && before !== after) editsFor(before).removed.add(before);
+      if (after && before !== after) editsFor(after).added.push(after);
+
+      if (listing) this.listings.set(id, { summary: after, sync: listing.sync });
+      else this.listings.delete(id);
+      this.dirtyIds[listing?.sync.dirty ? 'add' : 'delete'](id);
+      this.unreadableIds[change === 'unreadable' ? 'add' : 'delete'](id);
+    }
+    this.lists = {
+      open: revised(this.lists.open, edits.open.removed, edits.open.added),
+      finished: revised(this.lists.finished, edits.finished.removed, edits.finished.added),
+    };
+  }
+}

@@ -1,0 +1,45 @@
+import type { Trade } from '@journal/core';
+import type { StoredTrade } from './stored-trade';
+
+export type TradeView =
+  | ({ status: 'ready'; trade: Trade } & StoredTrade)
+  | { status: 'loading' | 'missing' | 'unreadable'; trade?: undefined };
+
+export const LOADING: TradeView = { status: 'loading' };
+
+const UNWATCHED_LIMIT = 20;
+
+/** The whole trades that screens are showing, and the few that they last showed or wrote. */
+export class TradeViews {
+  private readonly views = new Map<string, TradeView>();
+  private readonly watchers = new Map<string, Set<() => void>>();
+
+  get(id: string): TradeView {
+    return this.views.get(id) ?? LOADING;
+  }
+
+  ids(): string[] {
+    return [...this.views.keys()];
+  }
+
+  isHeld(id: string): boolean {
+    return this.views.has(id) || this.watchers.has(id);
+  }
+
+  set(id: string, view: TradeView): void {
+    this.views.delete(id);
+    this.views.set(id, view);
+    const unwatched = this.ids().filter((held) => !this.watchers.has(held));
+    for (const stale of unwatched.slice(0, -UNWATCHED_LIMIT)) this.views.delete(stale);
+    this.watchers.get(id)?.forEach((watcher) => watcher());
+  }
+
+  watch(id: string, watcher: () => void): () => void {
+    const watchers = this.watchers.get(id) ?? new Set();
+    this.watchers.set(id, watchers.add(watcher));
+    return () => {
+      watchers.delete(watcher);
+      if (watchers.size === 0) this.watchers.delete(id);
+    };
+  }
+}
