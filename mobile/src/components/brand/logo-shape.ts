@@ -1,20 +1,10 @@
 export const LOGO_GRID = 64;
 export const LOGO_RADIUS = 14.5;
-export const LOGO_COLOR = { tile: '#4f46e5', rungs: '#ffffff' };
+export const LOGO_COLOR = { tile: '#4f46e5', mark: '#ffffff' };
+export const LOGO_STROKE = 5.5;
 
-const rung = (x: number, y: number, width: number, opacity = 1) => ({
-  x,
-  y,
-  width,
-  height: 6,
-  rx: 3,
-  opacity,
-});
-
-/** A trade's ladder, from the top: two targets stepping up and right, the entry, and the stop. */
-export const LOGO_RUNGS = [
-  rung(35, 13.25, 16),
-  rung(24, 23.75, 27),
-  rung(13, 34.25, 38),
-  rung(13, 44.75, 16, 0.55),
+/** A trade's ladder: the entry and two targets as rising steps, above the stop. */
+export const LOGO_LINES = [
+  { d: 'M15 37H26.5V26.5H37.5V16H49', opacity: 1 },
+  { d: 'M15 48H49', opacity: 0.5 },
 ];
