@@ -12,10 +12,17 @@ export * from './fields/amount-field';
 export * from './fields/amount-problem';
 export * from './fields/date-field';
 export { FieldError } from './fields/field';
+export * from './fields/field-row';
 export * from './fields/text-field';
 
 export * from './icon/icon';
 export type { IconName } from './icon/icon-names';
+
+export * from './ladder/ladder';
+export * from './ladder/level-words';
+export type { Rung } from './ladder/rung';
+export * from './ladder/target-fields';
+export * from './ladder/typed-target';
 
 export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
@@ -39,11 +46,13 @@ export * from './surfaces/value-line';
 export * from './text/fit-text';
 export * from './text/signed-figure';
 export * from './text/text';
+export * from './text/use-text-width';
 
 export * from './theme/cn';
 export { toneOf, type Tone } from './theme/tone';
 export * from './theme/use-colors';
 export * from './theme/use-eased';
 
+export * from './trade/problem-words';
 export * from './trade/trade-chips';
 export * from './trade/trade-row';

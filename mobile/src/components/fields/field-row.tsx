@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTextWidth } from '../text/use-text-width';
+
+const DIGIT_WIDTH = 10;
+const FIELD_PADDING = 46;
+
+/** Fields side by side, which drop to the next line rather than cut a digit off. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap items-start gap-2">{children}</View>;
+}
+
+interface FieldCellProps {
+  /** How many characters the field must show. */
+  digits: number;
+  /** Its share of the spare width. */
+  grow?: number;
+  children: ReactNode;
+}
+
+export function FieldCell({ digits, grow = 1, children }: FieldCellProps) {
+  const flexBasis = useTextWidth()(FIELD_PADDING + digits * DIGIT_WIDTH);
+  return <View style={{ flexBasis, flexGrow: grow, flexShrink: 1, minWidth: 0 }}>{children}</View>;
+}
