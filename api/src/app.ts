@@ -9,12 +9,14 @@ import { passkeyRoutes } from './auth/passkey-routes';
 import { requireSession } from './auth/sessions';
 import type { ServerContext } from './context';
 import { MINUTE } from './durations';
+import { feedRoutes } from './feed/routes';
 import { sendError } from './http/errors';
 import { isLoopbackUrl, servesThisMachineAlone } from './http/exposure';
 import { healthRoutes } from './http/health';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rate-limit';
 import { serveWebApp } from './http/web-app';
+import { syncRoutes } from './sync/routes';
 
 /** The whole server, not yet listening. */
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
@@ -73,6 +75,8 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
     await api.register(async (signedIn) => {
       requireSession(signedIn, context);
       await signedIn.register(accountRoutes, context);
+      await signedIn.register(syncRoutes, context);
+      await signedIn.register(feedRoutes, context);
     });
   });
   return app;

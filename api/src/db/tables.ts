@@ -12,6 +12,7 @@ export interface Tables {
     epoch: string;
     /** The last revision given to one of the user's trades. */
     rev: number;
+    stored_bytes: number;
     created_at: number;
   };
   sessions: { token_hash: string; user_id: string; expires_at: number };

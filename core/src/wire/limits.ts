@@ -5,7 +5,8 @@ export const API_LIMITS = {
   pushTrades: 500,
   /** Of one trade's records as JSON, after merging. */
   tradeBytes: 1024 * 1024,
-  tradesPerAccount: 200_000,
+  /** Of all of an account's trades: room for well over 100,000. */
+  accountBytes: 1024 * 1024 * 1024,
   pullTrades: 1000,
   /** A pull page ends at the first trade that takes it past this. */
   pullBytes: 8 * 1024 * 1024,

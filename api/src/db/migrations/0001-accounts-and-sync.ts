@@ -20,6 +20,7 @@ export async function up(db: Kysely<{ installation: { id_secret: string } }>): P
       .addColumn('handle_key', 'text', (column) => column.notNull().unique())
       .addColumn('epoch', 'text', required)
       .addColumn('rev', 'bigint', required)
+      .addColumn('stored_bytes', 'bigint', required)
       .addColumn('created_at', 'bigint', required),
 
     schema

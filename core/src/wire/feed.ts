@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { positiveAmountSchema } from '../amounts';
+import { assetClassSchema, directionSchema, tickerSchema } from '../plan';
+import { idSchema, instantSchema, tradeStateSchema } from '../trade';
+import { handleSchema } from './account';
+
+/** All that anyone else can learn of a public trade. */
+export const publicSetupSchema = z.object({
+  /** Unique only together with `authorId`. */
+  tradeId: idSchema,
+  authorId: z.string(),
+  authorHandle: z.string(),
+  ticker: tickerSchema,
+  assetClass: assetClassSchema,
+  direction: directionSchema,
+  entry: positiveAmountSchema,
+  /** As it stands now, so on an active trade it may have trailed past the entry. */
+  stop: positiveAmountSchema,
+  targets: z.array(z.object({ price: positiveAmountSchema, weightPct: positiveAmountSchema, hit: z.boolean() })),
+  state: tradeStateSchema,
+  /** The server's time of the last change to the fields above. */
+  updatedAt: instantSchema,
+});
+
+/** `cursor` is the `next` of the page before. */
+export const pageQuerySchema = z.object({
+  cursor: z.string().regex(/^\d{1,40}$/, 'must be the `next` of an earlier page').optional(),
+});
+
+export const feedScopeSchema = z.enum(['followed', 'all']);
+
+/** `GET /feed`: other traders' setups, never the caller's own. */
+export const feedQuerySchema = pageQuerySchema.extend({ scope: feedScopeSchema.default('followed') });
+export const feedPageSchema = z.object({ setups: z.array(publicSetupSchema), next: z.string().nullable() });
+
+/** Of `GET /traders/:handle`, and of `POST` and `DELETE /follows/:handle`, which reply 204. */
+export const handleParamsSchema = z.object({ handle: handleSchema });
+
+export const traderPageSchema = feedPageSchema.extend({
+  trader: z.object({ id: z.string(), handle: z.string(), following: z.boolean() }),
+});
+
+export type PublicSetup = z.infer<typeof publicSetupSchema>;
+export type FeedScope = z.infer<typeof feedScopeSchema>;
+export type FeedPage = z.infer<typeof feedPageSchema>;
+export type TraderPage = z.infer<typeof traderPageSchema>;
