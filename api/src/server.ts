@@ -5,6 +5,7 @@ import type { ServerContext } from './context';
 import { openDatabase } from './db/database';
 import { sweepExpired } from './db/sweep';
 import { MINUTE } from './durations';
+import { addSampleTraders } from './feed/sample-traders';
 import { describeFault } from './http/errors';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
@@ -23,6 +24,7 @@ export async function createServer(
 ): Promise<Server> {
   const db = await openDatabase(settings);
   const context = { db, settings, now, print };
+  if (settings.demo) await addSampleTraders(context);
   const app = await buildApp(context);
   const sweeping = setInterval(() => {
     sweepExpired(context).catch((error) => app.log.warn({ fault: describeFault(error) }, 'sweep failed'));

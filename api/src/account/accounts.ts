@@ -29,7 +29,8 @@ export async function createAccount(
       email: email ?? null,
       ...handleColumns(handle),
       epoch: newEpoch(),
-      rev: 0, stored_bytes: 0,
+      rev: 0,
+      stored_bytes: 0,
       created_at: now(),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())

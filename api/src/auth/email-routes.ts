@@ -7,6 +7,7 @@ import {
 } from '@journal/core';
 import { accountForEmail } from '../account/accounts';
 import { ApiError, describeFault } from '../http/errors';
+import { isLocalRequest } from '../http/exposure';
 import { signInRateLimit } from '../http/rate-limit';
 import type { Routes } from '../http/routes';
 import { issueEmailCode, redeemEmailCode } from './email-codes';
@@ -22,7 +23,7 @@ export const emailRoutes: Routes = async (app, context) => {
     '/auth/methods',
     { schema: { summary: 'List the ways to sign in', response: { 200: signInMethodsSchema } } },
     (request) => ({
-      email: emailDelivery(settings, request),
+      email: emailDelivery(settings, isLocalRequest(settings, request)),
       passkey: passkeyOrigin(settings, request) !== null,
     }),
   );
@@ -39,7 +40,7 @@ export const emailRoutes: Routes = async (app, context) => {
     },
     async (request) => {
       const { email } = request.body;
-      const delivery = emailDelivery(settings, request);
+      const delivery = emailDelivery(settings, isLocalRequest(settings, request));
       if (delivery === 'off') {
         throw new ApiError('email_unavailable', 'E-mail sign-in is off: this server has no SMTP_URL.');
       }

@@ -4,9 +4,9 @@ import type { FastifyRequest } from 'fastify';
 import { isLocalRequest } from '../http/exposure';
 import type { Settings } from '../settings';
 
-export function emailDelivery(settings: Settings, request: FastifyRequest): SignInMethods['email'] {
+export function emailDelivery(settings: Settings, isLocal: boolean): SignInMethods['email'] {
   if (settings.smtpUrl) return 'mail';
-  if (!isLocalRequest(settings, request)) return 'off';
+  if (!isLocal) return 'off';
   return settings.demo ? 'demo' : 'console';
 }
 

@@ -5,11 +5,13 @@ import { openDatabase } from '../db/database';
 import { OperatorError } from '../operator-error';
 import { readSettings } from '../settings';
 
-const AFTER_RESTORE = 'Everyone signs in again; devices then upload what the backup lacks, and setups start private.';
+const AFTER_RESTORE =
+  'Everyone signs in again; devices then upload what the backup lacks, and setups start private.';
 
 function fileArgument(command: string, positionals: string[]): string {
   const [file, ...others] = positionals;
-  if (!file || others.length > 0) throw new OperatorError(`Name one file: trade-planning-journal ${command} FILE`);
+  if (!file || others.length > 0)
+    throw new OperatorError(`Name one file: trade-planning-journal ${command} FILE`);
   return resolve(file);
 }
 
@@ -24,7 +26,11 @@ export async function backup(args: string[]): Promise<void> {
 
 export async function restore(args: string[]): Promise<void> {
   const options = { 'in-place': { type: 'boolean' } } as const;
-  const { values, positionals } = parseArgs({ args, options, allowPositionals: !args.includes('--in-place') });
+  const { values, positionals } = parseArgs({
+    args,
+    options,
+    allowPositionals: !args.includes('--in-place'),
+  });
   const settings = readSettings(process.env);
   if (values['in-place']) {
     const db = await openDatabase(settings);
@@ -32,7 +38,9 @@ export async function restore(args: string[]): Promise<void> {
     return console.log(`Marked the database as restored.\n${AFTER_RESTORE}`);
   }
   if (settings.databaseUrl) {
-    throw new OperatorError('DATABASE_URL is set: load the dump with pg_restore, then run `restore --in-place`.');
+    throw new OperatorError(
+      'DATABASE_URL is set: load the dump with pg_restore, then run `restore --in-place`.',
+    );
   }
   const file = fileArgument('restore', positionals);
   const replaced = await restoreBackup(file, settings.sqliteFile);

@@ -1,4 +1,5 @@
 import { OperatorError } from '../operator-error';
+import { backup, restore } from './backup';
 import { serve } from './serve';
 
 interface Command {
@@ -9,6 +10,16 @@ interface Command {
 
 const commands: Record<string, Command> = {
   serve: { usage: 'serve [--demo]', summary: 'Serve the app and its API (the default)', run: serve },
+  backup: {
+    usage: 'backup FILE',
+    summary: 'Copy the SQLite database, also while the server runs',
+    run: backup,
+  },
+  restore: {
+    usage: 'restore FILE | restore --in-place',
+    summary: 'With the server stopped: load a backup, or mark a database that another tool restored',
+    run: restore,
+  },
 };
 
 const help = [

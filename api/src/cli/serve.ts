@@ -1,4 +1,6 @@
 import { parseArgs } from 'node:util';
+import { emailDelivery } from '../auth/methods';
+import { servesThisMachineAlone } from '../http/exposure';
 import { hasWebBuild } from '../http/web-app';
 import { createServer } from '../server';
 import { readSettings, type Settings } from '../settings';
@@ -15,7 +17,17 @@ export async function serve(args: string[]): Promise<void> {
 
   console.log(`Trade Planning Journal is running at ${address}`);
   console.log(describeStorage(settings));
+  console.log(describeEmail(settings));
   if (!hasWebBuild(settings.webDir)) console.log(`No web build in ${settings.webDir}: serving the API only.`);
+}
+
+function describeEmail(settings: Settings): string {
+  return {
+    mail: 'Sign-in codes are sent through SMTP_URL.',
+    console: 'Sign-in codes are printed here, since SMTP_URL is not set.',
+    demo: 'Sign in with any e-mail address: the app shows the code.',
+    off: 'E-mail sign-in is off: other machines can reach this server, and SMTP_URL is not set.',
+  }[emailDelivery(settings, servesThisMachineAlone(settings))];
 }
 
 function describeStorage({ demo, databaseUrl, sqliteFile }: Settings): string {

@@ -8,7 +8,8 @@ import { createPrivateFile, openDatabase, type Database } from './database';
 
 /** Writes a consistent copy in one file, also while a server is running. */
 export async function backUp(sqliteFile: string, target: string): Promise<void> {
-  if (!existsSync(sqliteFile)) throw new OperatorError(`There is no database at ${sqliteFile}. Check DATA_DIR.`);
+  if (!existsSync(sqliteFile))
+    throw new OperatorError(`There is no database at ${sqliteFile}. Check DATA_DIR.`);
   if (existsSync(target)) throw new OperatorError(`${target} exists already. Choose another name.`);
   await copyDatabase(sqliteFile, target).catch((cause: Error) => {
     throw new OperatorError(`Cannot back up to ${target}: ${cause.message}`, { cause });

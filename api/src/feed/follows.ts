@@ -21,7 +21,11 @@ export async function isFollowing(db: Database, followerId: string, followeeId: 
   return row !== undefined;
 }
 
-export async function follow({ db, now }: ServerContext, followerId: string, followeeId: string): Promise<void> {
+export async function follow(
+  { db, now }: ServerContext,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
   if (followerId === followeeId) {
     throw new ApiError('invalid_request', 'handle: You cannot follow yourself.', { field: 'handle' });
   }
@@ -42,5 +46,9 @@ export async function follow({ db, now }: ServerContext, followerId: string, fol
 }
 
 export async function unfollow(db: Database, followerId: string, followeeId: string): Promise<void> {
-  await db.deleteFrom('follows').where('follower_id', '=', followerId).where('followee_id', '=', followeeId).execute();
+  await db
+    .deleteFrom('follows')
+    .where('follower_id', '=', followerId)
+    .where('followee_id', '=', followeeId)
+    .execute();
 }

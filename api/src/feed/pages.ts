@@ -35,10 +35,18 @@ export function followedSetups(db: Database, viewerId: string, before = FUTURE_P
         query
           .selectFrom('follows')
           .where('follower_id', '=', viewerId)
-          .select((eb) => ['followee_id as id', newestBy(db, eb.ref('followee_id'), before).limit(1).as('newest')]),
+          .select((eb) => [
+            'followee_id as id',
+            newestBy(db, eb.ref('followee_id'), before).limit(1).as('newest'),
+          ]),
     )
     .with('leading', (query) =>
-      query.selectFrom('followed').selectAll().where('newest', 'is not', null).orderBy('newest', 'desc').limit(FETCH),
+      query
+        .selectFrom('followed')
+        .selectAll()
+        .where('newest', 'is not', null)
+        .orderBy('newest', 'desc')
+        .limit(FETCH),
     )
     .with(
       (cte) => cte('spans').materialized(),
@@ -48,7 +56,9 @@ export function followedSetups(db: Database, viewerId: string, before = FUTURE_P
           .select((eb) => [
             'id',
             'newest',
-            eb.fn.coalesce(newestBy(db, eb.ref('id'), before).limit(1).offset(FETCH), sql.lit('')).as('floor'),
+            eb.fn
+              .coalesce(newestBy(db, eb.ref('id'), before).limit(1).offset(FETCH), sql.lit(''))
+              .as('floor'),
           ]),
     )
     .with(

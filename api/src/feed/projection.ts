@@ -32,11 +32,21 @@ export async function projectSetups(
     const fields = setupFields(log, author.epoch);
     const trade_id = tradeKey(log.id);
     if (!fields) withdrawn.push(trade_id);
-    else rows.push({ author_id: author.id, trade_id, position: positionAt(time), fields: JSON.stringify(fields) });
+    else
+      rows.push({
+        author_id: author.id,
+        trade_id,
+        position: positionAt(time),
+        fields: JSON.stringify(fields),
+      });
   }
 
   if (withdrawn.length > 0) {
-    await db.deleteFrom('setups').where('author_id', '=', author.id).where('trade_id', 'in', withdrawn).execute();
+    await db
+      .deleteFrom('setups')
+      .where('author_id', '=', author.id)
+      .where('trade_id', 'in', withdrawn)
+      .execute();
   }
   if (rows.length === 0) return;
   await db

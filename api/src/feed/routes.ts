@@ -22,7 +22,8 @@ export const feedRoutes: Routes = async (app, context) => {
         response: { 200: feedPageSchema },
       },
     },
-    ({ userId, query }) => (query.scope === 'all' ? everyonesSetups : followedSetups)(db, userId, query.cursor),
+    ({ userId, query }) =>
+      (query.scope === 'all' ? everyonesSetups : followedSetups)(db, userId, query.cursor),
   );
 
   app.get(

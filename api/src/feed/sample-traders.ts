@@ -27,25 +27,71 @@ const hit = (index: number, note?: string): Command => markHit(`target-${index}`
 // The tickers are made up, so that no sample can be read as a view on a real market.
 const SAMPLES: Record<string, Sample[]> = {
   sample_stocks: [
-    { ticker: 'DEMO', assetClass: 'stock', direction: 'long', entry: '50', stop: '48', targets: [['54', '60'], ['58', '40']] },
     {
-      ticker: 'SAMPLE', assetClass: 'stock', direction: 'long', entry: '182.5', stop: '176',
-      targets: [['192', '50'], ['201', '30'], ['215', '20']],
+      ticker: 'DEMO',
+      assetClass: 'stock',
+      direction: 'long',
+      entry: '50',
+      stop: '48',
+      targets: [
+        ['54', '60'],
+        ['58', '40'],
+      ],
+    },
+    {
+      ticker: 'SAMPLE',
+      assetClass: 'stock',
+      direction: 'long',
+      entry: '182.5',
+      stop: '176',
+      targets: [
+        ['192', '50'],
+        ['201', '30'],
+        ['215', '20'],
+      ],
       steps: [activate(), hit(0), adjustTrade({ stop: '184' })],
     },
   ],
   sample_crypto: [
     {
-      ticker: 'DEMOCOIN', assetClass: 'crypto', direction: 'long', entry: '2450', stop: '2310',
-      targets: [['2730', '50'], ['3010', '50']],
+      ticker: 'DEMOCOIN',
+      assetClass: 'crypto',
+      direction: 'long',
+      entry: '2450',
+      stop: '2310',
+      targets: [
+        ['2730', '50'],
+        ['3010', '50'],
+      ],
       steps: [activate()],
     },
-    { ticker: 'TINYDEMO', assetClass: 'crypto', direction: 'long', entry: '0.00001234', stop: '0.000011', targets: [['0.000016', '100']] },
+    {
+      ticker: 'TINYDEMO',
+      assetClass: 'crypto',
+      direction: 'long',
+      entry: '0.00001234',
+      stop: '0.000011',
+      targets: [['0.000016', '100']],
+    },
   ],
   sample_shorts: [
-    { ticker: 'EXAMPLE', assetClass: 'stock', direction: 'short', entry: '80', stop: '84', targets: [['76', '40'], ['72', '60']] },
     {
-      ticker: 'DEMO.B', assetClass: 'stock', direction: 'short', entry: '31.2', stop: '32.4',
+      ticker: 'EXAMPLE',
+      assetClass: 'stock',
+      direction: 'short',
+      entry: '80',
+      stop: '84',
+      targets: [
+        ['76', '40'],
+        ['72', '60'],
+      ],
+    },
+    {
+      ticker: 'DEMO.B',
+      assetClass: 'stock',
+      direction: 'short',
+      entry: '31.2',
+      stop: '32.4',
       targets: [['28.8', '100']],
       steps: [activate(), hit(0, 'Reached the target')],
     },
@@ -75,9 +121,12 @@ function sampleLog({ steps = [], targets, ...levels }: Sample, epoch: string, ti
   };
   let count = 0;
   const context = { now: new Date(time).toISOString(), newId: () => `record-${count++}` };
-  return [savePlan(plan), ...steps, publish(epoch)].reduce((log, command) => {
-    const result = applyCommand(log, command, context);
-    if (!result.ok) throw new Error(`The sample ${plan.ticker} was refused: ${result.refusal.code}`);
-    return result.log;
-  }, emptyLog(`sample-${plan.ticker}`));
+  return [savePlan(plan), ...steps, publish(epoch)].reduce(
+    (log, command) => {
+      const result = applyCommand(log, command, context);
+      if (!result.ok) throw new Error(`The sample ${plan.ticker} was refused: ${result.refusal.code}`);
+      return result.log;
+    },
+    emptyLog(`sample-${plan.ticker}`),
+  );
 }

@@ -13,7 +13,11 @@ export async function pull(db: Database, userId: string, { since, epoch, skip }:
   if ((epoch && epoch !== user.epoch) || since > user.rev) throw staleEpoch(user.epoch);
 
   // A trade that changes while this runs moves past `user.rev`, so the next pull finds it.
-  let changes = db.selectFrom('trades').where('owner_id', '=', userId).where('rev', '>', since).orderBy('rev');
+  let changes = db
+    .selectFrom('trades')
+    .where('owner_id', '=', userId)
+    .where('rev', '>', since)
+    .orderBy('rev');
   for (const receipt of skip ? skip.split(',') : []) {
     const [first = 0, last = 0] = receipt.split('-').map(Number);
     changes = changes.where((eb) => eb.not(eb.between('rev', first, last)));
@@ -35,7 +39,10 @@ export async function pull(db: Database, userId: string, { since, epoch, skip }:
 
 function pageLength(sizes: { bytes: number }[]): number {
   let count = 0;
-  for (let bytes = 0; count < Math.min(sizes.length, API_LIMITS.pullTrades) && bytes < API_LIMITS.pullBytes; ) {
+  for (
+    let bytes = 0;
+    count < Math.min(sizes.length, API_LIMITS.pullTrades) && bytes < API_LIMITS.pullBytes;
+  ) {
     bytes += sizes[count++]!.bytes;
   }
   return count;

@@ -27,7 +27,9 @@ export const syncRoutes: Routes = async (app, context) => {
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: pushEnvelopeSchema }),
       async preValidation({ body }) {
         if (Array.isArray(body?.trades) && body.trades.length > API_LIMITS.pushTrades) {
-          throw new ApiError('too_large', `A push may hold ${API_LIMITS.pushTrades} trades.`, { field: 'trades' });
+          throw new ApiError('too_large', `A push may hold ${API_LIMITS.pushTrades} trades.`, {
+            field: 'trades',
+          });
         }
       },
       schema: {

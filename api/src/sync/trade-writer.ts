@@ -95,7 +95,12 @@ export function changeTrades<Result>(
       )
       .execute();
     await db.updateTable('users').set({ stored_bytes: storedBytes }).where('id', '=', userId).execute();
-    await projectSetups(db, user, entries.map(({ log }) => log), context.now());
+    await projectSetups(
+      db,
+      user,
+      entries.map(({ log }) => log),
+      context.now(),
+    );
     return result;
   });
 }

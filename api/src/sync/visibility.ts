@@ -18,7 +18,10 @@ export function setVisibility(
     const held = writer.read(tradeId);
     if (!held) throw noSuchTrade();
     const command: Command = isPublic ? publish(writer.epoch) : hide();
-    const result = applyCommand(held, command, { now: new Date(context.now()).toISOString(), newId: randomUUID });
+    const result = applyCommand(held, command, {
+      now: new Date(context.now()).toISOString(),
+      newId: randomUUID,
+    });
     if (!result.ok) throw result.refusal.code === 'tradeMissing' ? noSuchTrade() : tradeFull();
 
     if (!isPublic && isPublicIn(held, writer.epoch)) writer.writeWithdrawal(result.log);

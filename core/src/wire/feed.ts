@@ -16,7 +16,9 @@ export const publicSetupSchema = z.object({
   entry: positiveAmountSchema,
   /** As it stands now, so on an active trade it may have trailed past the entry. */
   stop: positiveAmountSchema,
-  targets: z.array(z.object({ price: positiveAmountSchema, weightPct: positiveAmountSchema, hit: z.boolean() })),
+  targets: z.array(
+    z.object({ price: positiveAmountSchema, weightPct: positiveAmountSchema, hit: z.boolean() }),
+  ),
   state: tradeStateSchema,
   /** The server's time of the last change to the fields above. */
   updatedAt: instantSchema,
@@ -24,7 +26,10 @@ export const publicSetupSchema = z.object({
 
 /** `cursor` is the `next` of the page before. */
 export const pageQuerySchema = z.object({
-  cursor: z.string().regex(/^\d{1,40}$/, 'must be the `next` of an earlier page').optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{1,40}$/, 'must be the `next` of an earlier page')
+    .optional(),
 });
 
 export const feedScopeSchema = z.enum(['followed', 'all']);
