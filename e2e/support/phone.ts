@@ -2,10 +2,13 @@ import { chromium, type Browser, type BrowserContext, type Page } from 'playwrig
 import { chromiumPath } from '../../scripts/lib/chromium.mjs';
 import { fromRoot } from '../../scripts/lib/shell.mjs';
 import { PATIENCE_MS } from './assertions';
+import { seedJournal } from './seed';
 
 export interface PhoneOptions {
   /** The route to open. */
   path?: string;
+  /** The text of a backup file, whose trades and settings the device starts with. */
+  journal?: string;
   colorScheme?: 'light' | 'dark';
   width?: number;
   height?: number;
@@ -46,7 +49,7 @@ export async function slowCpu(page: Page, rate: number): Promise<void> {
   await session.send('Emulation.setCPUThrottlingRate', { rate });
 }
 
-/** Opens the app on a device of its own: phone-sized, with touch and empty storage. */
+/** Opens the app on a device of its own: phone-sized, with touch and its own storage. */
 export async function openPhone(browser: Browser, url: string, options: PhoneOptions = {}): Promise<Phone> {
   const context = await browser.newContext({
     baseURL: url,
@@ -65,6 +68,7 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
   // tsx wraps named functions in this helper, also inside those that are sent to the page.
   await context.addInitScript('globalThis.__name = (value) => value');
 
+  if (options.journal) await seedJournal(context, options.journal);
   const page = await context.newPage();
   if (options.cpuSlowdown) await slowCpu(page, options.cpuSlowdown);
   await options.prepare?.(page);
