@@ -1,0 +1,2 @@
+/** The server that served the app. A phone app was served by none. */
+export const pageOrigin: string | null = null;
