@@ -1,6 +1,7 @@
 export * from './amounts';
 export * from './backup';
 export * from './ladder';
+export * from './figures';
 export * from './plan';
 export * from './trade';
 export * from './wire';

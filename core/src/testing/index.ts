@@ -1,3 +1,4 @@
+export * from './closed-trade';
 export * from './generate-journal';
 export * from './seeded-random';
 export * from './trade-script';

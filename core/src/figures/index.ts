@@ -1,0 +1,14 @@
+export type { DatedGroup, Group } from './breakdowns';
+export * from './calendar-days';
+export type { Curve, Fall } from './curve';
+export * from './dashboard-figures';
+export type { Streak, TargetHits } from './habits';
+export * from './open-now';
+export type { Amounts, OutcomeFigures } from './outcomes';
+export * from './period';
+export * from './plot';
+export { R_BINS, rBinRange } from './r-bins';
+export { byClose, closedResult, closedResults, closedWithin, hadTarget, hitTarget } from './result';
+export type { ClosedResult } from './result';
+export { currenciesOf, totalsByCurrency, totalsOf } from './totals';
+export type { Totals } from './totals';

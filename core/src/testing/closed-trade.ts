@@ -1,0 +1,48 @@
+import { type Decimal, exact } from '../amounts';
+import { type ClosedResult, closedResult } from '../figures';
+import type { TradeSummary } from '../trade';
+
+const DAY = 86_400_000;
+
+/** The summary of a trade that risked 100 and closed with that P&L, after two days. */
+export function closedSummary(
+  realizedPnl: Decimal,
+  closedAt: string,
+  changes: Partial<TradeSummary> = {},
+): TradeSummary {
+  const endedAt = Date.parse(closedAt);
+  const riskAmount = changes.riskAmount ?? '100';
+  return {
+    id: `${closedAt} ${realizedPnl}`,
+    ticker: 'AAPL',
+    assetClass: 'stock',
+    direction: 'long',
+    state: 'closed',
+    currency: 'USD',
+    entry: '50',
+    stop: '48',
+    riskAmount,
+    plannedRR: 2,
+    quantity: '50',
+    openQuantity: '0',
+    averageEntry: '50',
+    averageExit: '50',
+    fees: '0',
+    realizedPnl,
+    rMultiple: exact(realizedPnl).div(riskAmount).toNumber(),
+    openPnlAtStop: null,
+    targetHits: [false],
+    stopWidened: false,
+    excerpt: '',
+    isPublic: false,
+    isFlagged: false,
+    createdAt: endedAt - 3 * DAY,
+    activatedAt: endedAt - 2 * DAY,
+    endedAt,
+    ...changes,
+  };
+}
+
+export function closedAs(...trade: Parameters<typeof closedSummary>): ClosedResult {
+  return closedResult(closedSummary(...trade))!;
+}

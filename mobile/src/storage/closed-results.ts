@@ -1,0 +1,29 @@
+import { type ClosedResult, type TradeSummary, byClose, closedResult } from '@journal/core';
+import { useFinishedTrades } from './journal-hooks';
+
+// An unchanged trade keeps its summary object, so closing one trade computes only that trade's result.
+const resultBySummary = new WeakMap<TradeSummary, ClosedResult | null>();
+const resultsByList = new WeakMap<readonly TradeSummary[], readonly ClosedResult[]>();
+
+/** The results of the closed trades among some summaries, in the same order. For totals, see `totalsByCurrency`. */
+export function resultsOf(summaries: readonly TradeSummary[]): ClosedResult[] {
+  const results: ClosedResult[] = [];
+  for (const summary of summaries) {
+    let result = resultBySummary.get(summary);
+    if (result === undefined) resultBySummary.set(summary, (result = closedResult(summary)));
+    if (result) results.push(result);
+  }
+  return results;
+}
+
+function orderedResultsOf(finished: readonly TradeSummary[]): readonly ClosedResult[] {
+  let results = resultsByList.get(finished);
+  if (!results) resultsByList.set(finished, (results = resultsOf(finished).reverse().sort(byClose)));
+  return results;
+}
+
+/** The result of every closed trade, oldest close first; null while the journal is being read. */
+export function useClosedResults(): readonly ClosedResult[] | null {
+  const finished = useFinishedTrades();
+  return finished && orderedResultsOf(finished);
+}
