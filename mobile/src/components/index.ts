@@ -24,6 +24,11 @@ export type { Rung } from './ladder/rung';
 export * from './ladder/target-fields';
 export * from './ladder/typed-target';
 
+export * from './journal/export-journal';
+export * from './journal/journal-notices';
+export * from './journal/setting-rows';
+export * from './journal/setting-sheets';
+
 export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
 export * from './overlays/remember-or-say';
@@ -40,6 +45,7 @@ export * from './surfaces/card';
 export * from './surfaces/chip';
 export * from './surfaces/empty-state';
 export * from './surfaces/group';
+export * from './surfaces/loading';
 export * from './surfaces/tile';
 export * from './surfaces/value-line';
 

@@ -1,0 +1,62 @@
+import type { TradeSummary } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import {
+  EyeButton,
+  IconButton,
+  JournalNotices,
+  Loading,
+  STATE_NAMES,
+  SectionLabel,
+  TabList,
+  TradeRow,
+} from '@/components';
+import { useFormat } from '@/i18n/use-format';
+import { useJournalState, useOpenTrades } from '@/storage/journal-hooks';
+import { NoPlans } from './no-plans';
+
+interface Heading {
+  id: string;
+  heading: 'active' | 'planned';
+  count: number;
+}
+
+/** Active trades lead, since they have money at risk. */
+function groupedByState(trades: readonly TradeSummary[]): (Heading | TradeSummary)[] {
+  return (['active', 'planned'] as const).flatMap((state) => {
+    const group = trades.filter((trade) => trade.state === state);
+    return group.length > 0 ? [{ id: state, heading: state, count: group.length }, ...group] : [];
+  });
+}
+
+const kindOf = (item: Heading | TradeSummary) => ('heading' in item ? 'heading' : 'trade');
+const newPlan = () => router.navigate('/editor');
+
+export function PlansScreen() {
+  const { t } = useLingui();
+  const format = useFormat();
+  const trades = useOpenTrades();
+  const loadFailed = useJournalState((state) => state.loadFailed);
+  return (
+    <TabList
+      title={t`Plans`}
+      testID="plans-screen"
+      leading={<EyeButton />}
+      actions={
+        <IconButton icon="add" variant="primary" label={t`New plan`} testID="new-plan" onPress={newPlan} />
+      }
+      header={<JournalNotices />}
+      empty={trades ? <NoPlans onCreate={newPlan} /> : !loadFailed && <Loading />}
+      data={groupedByState(trades ?? [])}
+      keyExtractor={(item) => `${kindOf(item)} ${item.id}`}
+      getItemType={kindOf}
+      renderItem={({ item }) =>
+        'heading' in item ? (
+          <SectionLabel className="-mb-1 px-1 pt-2">{`${t(STATE_NAMES[item.heading])} · ${format.count(item.count)}`}</SectionLabel>
+        ) : (
+          <TradeRow trade={item} />
+        )
+      }
+    />
+  );
+}

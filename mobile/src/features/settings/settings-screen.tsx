@@ -1,0 +1,89 @@
+import { themeSchema } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  AccountSizeRow,
+  DefaultRiskRow,
+  EyeButton,
+  Group,
+  GroupRow,
+  JournalNotices,
+  Logo,
+  SegmentedControl,
+  SettingRow,
+  TabScreen,
+  Text,
+  exportJournal,
+  rememberOrSay,
+} from '@/components';
+import { changeSettings, useSettings } from '@/storage/settings';
+import { CurrencySheet } from './currency-sheet';
+import { askToDeleteAll, type BeforeDelete } from './delete-all';
+import { ImportRow } from './import-row';
+import { THEME_NAMES } from './theme-names';
+
+interface SettingsScreenProps {
+  /** The sync and sign-in section. */
+  account?: ReactNode;
+  beforeDelete?: BeforeDelete;
+}
+
+export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
+  const { t } = useLingui();
+  const { currency, theme } = useSettings();
+  return (
+    <TabScreen title={t`Settings`} testID="settings-screen" leading={<EyeButton />}>
+      <JournalNotices lasting />
+      <Group label={t`Sizing`} footnote={t`These size new plans. Changing them rewrites no trade.`}>
+        <AccountSizeRow />
+        <SettingRow icon="currency" label={t`Currency`} value={currency} sheet={CurrencySheet} />
+        <DefaultRiskRow />
+      </Group>
+      <Group label={t`Theme`}>
+        <SegmentedControl
+          label={t`Theme`}
+          className="m-2.5"
+          value={theme}
+          onChange={(chosen) => rememberOrSay(() => changeSettings({ theme: chosen }))}
+          options={themeSchema.options.map((value) => ({ value, label: t(THEME_NAMES[value]) }))}
+        />
+      </Group>
+      {account}
+      <Group
+        label={t`Your data`}
+        footnote={t`Your journal is stored on this device. An export holds every trade and note, unencrypted.`}
+      >
+        <GroupRow icon="save" label={t`Export JSON`} onPress={exportJournal} />
+        <ImportRow />
+      </Group>
+      <Group>
+        <GroupRow
+          destructive
+          icon="delete"
+          label={t`Delete all local data`}
+          onPress={() => askToDeleteAll(beforeDelete)}
+        />
+      </Group>
+      <About />
+    </TabScreen>
+  );
+}
+
+function About() {
+  const { t } = useLingui();
+  const version = Constants.expoConfig?.version;
+  return (
+    <View className="items-center gap-0.5 px-4 pt-4">
+      <Logo size={36} />
+      <Text variant="strong" className="pt-2 text-center">{t`Trade Planning Journal`}</Text>
+      {version ? <Text variant="caption" tone="muted">{t`Version ${version}`}</Text> : null}
+      <Text
+        variant="caption"
+        tone="muted"
+        className="text-center"
+      >{t`A record of your own decisions. It gives no advice.`}</Text>
+    </View>
+  );
+}
