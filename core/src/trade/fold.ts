@@ -74,6 +74,14 @@ function flagsOf({ fills, closing }: CountedFills): MergeFlag[] {
   return flags;
 }
 
+function closedAtOf({ fills, closing }: CountedFills): string | null {
+  if (!closing) return null;
+  const exitAt = (lastExitOf(fills) ?? closing).fill.at;
+  const entryAt = fills[0]!.fill.at;
+  // The entry that counts may be another device's, timed after this one's exit.
+  return exitAt > entryAt ? exitAt : entryAt;
+}
+
 function stateOf({ fills, closing }: CountedFills, plan: PlanVersion): TradeState {
   if (fills.length > 0) return closing ? 'closed' : 'active';
   return plan.cancelledAt ? 'cancelled' : 'planned';
@@ -121,7 +129,7 @@ export function foldTrade(log: TradeLog): Trade {
     clonedFromId: plan.clonedFromId,
     createdAt: plan.createdAt,
     activatedAt: entry?.at ?? null,
-    closedAt: closing ? (lastExitOf(fills) ?? closing).fill.at : null,
+    closedAt: closedAtOf(counted),
     cancelledAt: state === 'cancelled' ? plan.cancelledAt : null,
     updatedAt: lastFillEdit > plan.updatedAt ? lastFillEdit : plan.updatedAt,
     deleted,

@@ -1,0 +1,160 @@
+import { describe, expect, it } from 'vitest';
+import { backupEntry, readBackup, writeBackup } from '.';
+import { defaultSettings } from '../plan';
+import { generateJournal, plannedTrade } from '../testing';
+import { activate, publish, summarizeTrade } from '../trade';
+
+const entry = { id: 'x1', kind: 'entry', price: '50', quantity: '50', fee: '0', at: '2026-03-02T15:00:00Z' };
+const close = { id: 'x2', kind: 'close', price: '54', quantity: '50', fee: '0', at: '2026-03-09T15:00:00Z' };
+const target = { id: 'g1', price: '54', weightPct: '100', order: 0 };
+const TRADE = {
+  id: 't1',
+  ticker: 'AAPL',
+  assetClass: 'stock',
+  direction: 'long',
+  state: 'closed',
+  currency: 'USD',
+  entry: '50',
+  stop: '48',
+  initialStop: '48',
+  riskPct: '1',
+  riskAmount: '100',
+  quantity: '50',
+  closeNote: 'Reached the target',
+  createdAt: '2026-03-02T14:00:00Z',
+  updatedAt: '2026-03-09T15:00:00Z',
+  targets: [target],
+  executions: [entry, close],
+};
+const settings = { accountSize: '10000', currency: 'USD', defaultRiskPct: '1' };
+const file = (change = {}, head = {}) =>
+  JSON.stringify({
+    format: 'trade-planning-journal',
+    version: 1,
+    settings,
+    trades: [{ ...TRADE, ...change }],
+    ...head,
+  });
+const read = (change) => readBackup(file(change)).trades[0];
+const exported = (...logs) =>
+  writeBackup({
+    settings: defaultSettings(null),
+    exportedAt: '',
+    entries: logs.map((log) => backupEntry(log)),
+  });
+
+describe('a minimal file', () => {
+  it('gives a whole trade', () => {
+    expect(readBackup(file()).settings).toEqual(settings);
+    expect(read({})).toMatchObject({
+      state: 'closed',
+      realizedPnl: '200',
+      rMultiple: 2,
+      plannedRR: 2,
+      accountSize: '10000',
+      closeNote: 'Reached the target',
+      closedAt: '2026-03-09T15:00:00.000Z',
+      updatedAt: '2026-03-09T15:00:00.000Z',
+      executions: [{ id: 'x1' }, { id: 'x2' }],
+      flags: [],
+    });
+  });
+
+  it.each([
+    { entry: 50, stop: '48.00', riskAmount: '$100', quantity: ' 50 ', riskPct: '1%' },
+    { initialStop: '48,0', quantity: '5e1' },
+    { ticker: ' aapl', direction: 'LONG', state: 'Closed', currency: 'usd' },
+    { createdAt: '2026-03-02 22:00+08:00', updatedAt: '2026-03-09t10:00:00.000000-0500' },
+    { executions: [close, entry], isPublic: true, thesis: null, extra: 1 },
+  ])('reads %j as the clean one', (change) => expect(read(change)).toEqual(read({})));
+
+  it('reads past a byte order mark and line ends', () => {
+    expect(readBackup(`\ufeff${file()}\r\n`).trades).toEqual([read({})]);
+  });
+
+  it('keeps a moved stop, a hit target and a coin id', () => {
+    const trade = read({
+      stop: '47',
+      coinId: 'apple',
+      executions: [entry, { ...close, kind: 'targetExit', targetId: 'g1' }],
+    });
+    expect(trade).toMatchObject({ stop: '47', initialStop: '48', coinId: 'apple' });
+    expect(summarizeTrade(trade)).toMatchObject({ stopWidened: true, targetHits: [true] });
+  });
+
+  it('counts every execution, even two of one kind', () => {
+    const half = (execution, id) => ({ ...execution, id, quantity: '25' });
+    const hit = { ...close, kind: 'targetExit', targetId: 'g1' };
+    for (const exit of [close, hit]) {
+      const executions = [half(entry, 'a'), half(entry, 'b'), half(exit, 'c'), half(exit, 'd')];
+      expect(read({ executions })).toMatchObject({ state: 'closed', realizedPnl: '200', flags: [] });
+    }
+  });
+});
+
+describe('a bad file', () => {
+  it.each([
+    ['', 'empty'],
+    ['ticker,price', 'not valid JSON'],
+    [file().slice(0, 200), 'cut off'],
+    [file().slice(0, -2), 'cut off'],
+    ['[]', 'not a journal backup'],
+    ['['.repeat(100_000), 'not valid JSON'],
+    [file({}, { version: 2 }), 'version 2, from a newer app'],
+    [
+      file({}, { settings: { ...settings, defaultRiskPct: 50 } }),
+      'settings.defaultRiskPct must be between 0.1 and 10',
+    ],
+    [file({}, { trades: [TRADE, TRADE] }), 'Trade 2 (AAPL, id t1): id is used by an earlier trade'],
+    [file({ entry: '12abc' }), 'Trade 1 (AAPL, id t1): entry must be a plain decimal'],
+    [file({ riskAmount: '1,000' }), 'riskAmount could be 1 or 1000'],
+    [file({ quantity: undefined }), 'quantity is missing'],
+    [file({ direction: 'up' }), 'direction must be one of long, short'],
+    [file({ initialStop: '50' }), 'initialStop must be below the entry of a long'],
+    [file({ targets: [{ ...target, weightPct: '90' }] }), 'total 90%'],
+    [file({ createdAt: '03/02/2026' }), 'createdAt must be a date and time with its zone'],
+    [file({ createdAt: '2026-02-30T10:00:00Z' }), 'createdAt must be a date'],
+    [file({ executions: [entry, { ...close, price: -1 }] }), 'executions[1].price'],
+    [
+      file({ executions: [entry, { ...close, quantity: '51' }] }),
+      'executions exit a larger quantity than is open',
+    ],
+    [file({ executions: [entry, { ...close, id: 'x1' }] }), 'executions[1].id is used twice'],
+    [file({ executions: [entry] }), 'state is "closed", but the executions leave 50 open'],
+    [file({ executions: [] }), 'executions must include an entry'],
+  ])('is refused with its cause, case %#', (text, cause) => expect(() => readBackup(text)).toThrow(cause));
+
+  it('is refused over 200 MB', () => {
+    expect(() => readBackup(' '.repeat(200_000_001))).toThrow('over 200 MB');
+  });
+
+  it('is refused where a field was edited and its records were not', () => {
+    const edited = JSON.parse(exported(plannedTrade().run(activate()).log));
+    edited.trades[0].executions[0].price = '49';
+    expect(() => readBackup(JSON.stringify(edited))).toThrow('executions[0].price differs');
+    delete edited.trades[0].records;
+    expect(readBackup(JSON.stringify(edited)).trades[0].averageEntry).toBe('49');
+  });
+});
+
+it('never publishes, even from a file with a publish mark', () => {
+  const { log } = plannedTrade().run(publish('e1'));
+  const withMark = JSON.parse(exported(log));
+  withMark.trades[0].records = log.records;
+  expect(readBackup(JSON.stringify(withMark)).trades[0].isPublic).toBe(false);
+});
+
+it('reads a generated journal, and its export, as the same trades', () => {
+  const options = {
+    closed: 200,
+    active: 10,
+    planned: 5,
+    cancelled: 5,
+    now: '2026-06-01T00:00:00Z',
+    accountSize: '2000',
+  };
+  const { trades, logs } = readBackup(generateJournal(options));
+  expect(generateJournal(options)).toBe(generateJournal(options));
+  expect(trades.filter(({ state }) => state === 'closed')).toHaveLength(200);
+  expect(readBackup(exported(...logs)).trades).toEqual(trades);
+});
