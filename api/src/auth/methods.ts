@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import type { SignInMethods } from '@journal/core';
 import type { FastifyRequest } from 'fastify';
-import { isLocalRequest } from '../http/exposure';
+import { isLoopbackHost } from '../http/exposure';
 import type { Settings } from '../settings';
 
 export function emailDelivery(settings: Settings, isLocal: boolean): SignInMethods['email'] {
@@ -16,7 +16,7 @@ export function emailDelivery(settings: Settings, isLocal: boolean): SignInMetho
  */
 export function passkeyOrigin(settings: Settings, request: FastifyRequest): URL | null {
   if (!settings.publicUrl) {
-    return isLocalRequest(settings, request) ? new URL(`http://localhost:${request.port || 80}`) : null;
+    return isLoopbackHost(request.hostname) ? new URL(`http://localhost:${request.port || 80}`) : null;
   }
   const url = new URL(settings.publicUrl);
   const isNumeric = isIP(url.hostname) !== 0 || url.hostname.startsWith('[');

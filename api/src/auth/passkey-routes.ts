@@ -30,7 +30,7 @@ const finishSchema = z.object({
 
 /** Where the page may send a sign-in code: the app's own return addresses, matched exactly. */
 function isAllowedReturn(settings: Settings, request: FastifyRequest, address: string): boolean {
-  const origins = [settings.publicUrl ?? [], settings.appOrigins].flat();
+  const origins = [passkeyOrigin(settings, request)?.origin ?? [], settings.appOrigins].flat();
   // On a server that is private to this machine, the app may be on any local port, as under Metro.
   if (isLocalRequest(settings, request) && isLoopbackUrl(address) && address.startsWith('http:')) {
     origins.push(new URL(address).origin);
