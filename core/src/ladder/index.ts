@@ -1,5 +1,6 @@
 export * from './geometry';
 export * from './outcomes';
+export * from './preview';
 export * from './prices';
 export * from './templates';
 export * from './weights';

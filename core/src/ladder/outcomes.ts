@@ -15,6 +15,8 @@ export interface StoppedAfterTarget {
 
 /** What the plan books on each path, before fees, with every fill at its planned price. */
 export interface PlanOutcomes {
+  /** What each target books, in the order in which they were given. */
+  targetPnls: Decimal[];
   stoppedAtOnce: PlanResult;
   /** Nearest first, for each target that leaves units open. */
   stoppedAfter: StoppedAfterTarget[];
@@ -29,20 +31,23 @@ export function planOutcomes(plan: SizablePlan, sized: SizedPlan): PlanOutcomes 
     pnl: toDecimal(pnl),
     r: pnl.isZero() ? 0 : pnl.div(sized.riskAmount).toNumber(),
   });
+  const targetPnls = plan.targets.map(({ price }, index) =>
+    toDecimal(gainPerUnit(plan.direction, plan.entry, price).times(sized.targetQuantities[index]!)),
+  );
   const targets = plan.targets.map(({ price }, index) => ({ price, index }));
   const stoppedAfter: StoppedAfterTarget[] = [];
   let booked = exact(0);
   let open = exact(sized.quantity);
-  for (const { price, index } of nearestFirst(plan.direction, targets)) {
-    const units = sized.targetQuantities[index]!;
-    booked = booked.plus(gainPerUnit(plan.direction, plan.entry, price).times(units));
-    open = open.minus(units);
+  for (const { index } of nearestFirst(plan.direction, targets)) {
+    booked = booked.plus(targetPnls[index]!);
+    open = open.minus(sized.targetQuantities[index]!);
     if (open.isZero()) break;
     const stopUnmoved = result(booked.minus(open.times(sized.perUnitRisk)));
     stoppedAfter.push({ index, stopUnmoved, stopAtEntry: result(booked) });
   }
   const loss = exact(sized.atRisk);
   return {
+    targetPnls,
     stoppedAtOnce: result(loss.negated()),
     stoppedAfter,
     allHit: result(booked),

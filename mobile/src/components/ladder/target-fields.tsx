@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { IconButton } from '../controls/icon-button';
+import { Touchable } from '../controls/touchable';
 import { AmountField } from '../fields/amount-field';
 import { FieldError } from '../fields/field';
 import { FieldCell, FieldRow } from '../fields/field-row';
@@ -27,6 +28,8 @@ interface TargetFieldsProps {
   priceError?: string;
   weightError?: string;
   onRemove?: () => void;
+  /** Offers to bring the weights to 100 here: see `restOfWeight`. */
+  onGiveRest?: () => void;
   /** Extra props for each input, such as its ref and what the return key does. */
   inputProps?: (part: TargetPart) => Partial<Omit<TextFieldProps, 'value' | 'onChangeText'>>;
   /** Notes and offers, beneath the fields. */
@@ -44,6 +47,7 @@ export function TargetFields({
   priceError,
   weightError,
   onRemove,
+  onGiveRest,
   inputProps,
   children,
 }: TargetFieldsProps) {
@@ -59,11 +63,24 @@ export function TargetFields({
   const rProps = inputProps?.('r');
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap justify-between gap-x-3 px-1">
-        <Text variant="caption" className="font-semibold">{t`Target ${place}`}</Text>
-        <Text variant="caption" tone="muted" tabular testID={`target-units-${index}`} className="shrink">
-          {caption}
-        </Text>
+      <View className="-mb-2 min-h-11 flex-row items-center pl-1">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="strong">{t`Target ${place}`}</Text>
+          <Text variant="caption" tone="muted" tabular testID={`target-units-${index}`} className="shrink">
+            {caption}
+          </Text>
+        </View>
+        {onRemove && (
+          <IconButton
+            icon="close"
+            variant="plain"
+            tone="muted"
+            className="-mr-2"
+            label={t`Remove target ${place}`}
+            testID={`remove-target-${index}`}
+            onPress={onRemove}
+          />
+        )}
       </View>
       <FieldRow>
         <FieldCell digits={Math.max(7, priceText.length)} grow={3}>
@@ -104,8 +121,8 @@ export function TargetFields({
         </FieldCell>
       </FieldRow>
       {priceError ? <FieldError>{priceError}</FieldError> : null}
-      <View className="flex-row items-center gap-2">
-        <FieldCell digits={13} grow={0}>
+      <FieldRow>
+        <FieldCell digits={12} grow={0}>
           <WeightStepper
             label={t`Target ${place} weight`}
             testID={`target-weight-${index}`}
@@ -115,18 +132,16 @@ export function TargetFields({
             {...inputProps?.('weight')}
           />
         </FieldCell>
-        {onRemove && (
-          <IconButton
-            icon="delete"
-            variant="plain"
-            tone="muted"
-            className="ml-auto"
-            label={t`Remove target ${place}`}
-            testID={`remove-target-${index}`}
-            onPress={onRemove}
-          />
+        {onGiveRest && (
+          <FieldCell digits={3}>
+            <Touchable testID={`give-rest-${index}`} onPress={onGiveRest} className="min-h-13 justify-center">
+              <Text variant="caption" tone="accent" className="pl-1 font-semibold leading-tight">
+                {t`Give the rest to this target`}
+              </Text>
+            </Touchable>
+          </FieldCell>
         )}
-      </View>
+      </FieldRow>
       {weightError ? <FieldError>{weightError}</FieldError> : null}
       {children}
     </View>

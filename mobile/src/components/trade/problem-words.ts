@@ -9,11 +9,11 @@ import {
   MAX_WHOLE_DIGITS,
   MIN_RISK_PCT,
   type PlanProblem,
-  type Refusal,
   isRiskPctInRange,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import type { Format } from '@/i18n/use-format';
+import type { JournalRefusal } from '@/storage/journal';
 
 /** The plan or trade that a message is about. */
 interface Subject {
@@ -87,7 +87,7 @@ export function wordPlanProblem(problem: PlanProblem, subject: Subject, format: 
 }
 
 /** Why a command changed nothing. */
-export function wordRefusal(refusal: Refusal, subject: Subject, format: Format): string {
+export function wordRefusal(refusal: JournalRefusal, subject: Subject, format: Format): string {
   const limit = 'limit' in refusal ? format.dateTime(refusal.limit) : '';
   switch (refusal.code) {
     case 'invalidPlan':
@@ -137,6 +137,8 @@ export function wordRefusal(refusal: Refusal, subject: Subject, format: Format):
       return t`That would exit more than was open at the time`;
     case 'fillRequired':
       return t`The other fills depend on this one. Correct it instead`;
+    case 'storageFailed':
+      return t`Could not save that. Free some storage and try again.`;
     case 'tooManyRecords':
       return t`This trade has reached its limit of changes`;
   }
