@@ -1,4 +1,5 @@
 export * from './closed-trade';
+export * from './example-backup';
 export * from './generate-journal';
 export * from './seeded-random';
 export * from './trade-script';

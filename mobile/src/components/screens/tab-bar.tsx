@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
 import { FitText } from '../text/fit-text';
+import { useColors } from '../theme/use-colors';
 import { useEased } from '../theme/use-eased';
 
 const HEIGHT = 64;
@@ -30,6 +32,24 @@ interface TabBarProps {
   onSelect: (name: string) => void;
 }
 
+/** Content fades into the page as it passes under the bar, so that none peeks out around it. */
+function EdgeFade({ height }: { height: number }) {
+  const { page } = useColors();
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-x-0 bottom-0" style={{ height }}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="tab-bar-fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={page} stopOpacity={0} />
+            <Stop offset="0.7" stopColor={page} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#tab-bar-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 /** The floating capsule. */
 export function TabBar({ tabs, current, onSelect }: TabBarProps) {
   const bottom = useTabBarLift();
@@ -37,43 +57,46 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
   const share = 100 / tabs.length;
   const currentAt = tabs.findIndex((tab) => tab.name === current);
   return (
-    <View
-      className="absolute inset-x-3 rounded-full border border-line bg-raised p-1 shadow-lg"
-      style={{ bottom }}
-    >
-      <View role="tablist" className="flex-row">
-        <Animated.View
-          style={[
-            { position: 'absolute', height: '100%', width: `${share}%`, left: `${currentAt * share}%` },
-            slide,
-          ]}
-        >
-          <View className="flex-1 rounded-full bg-accent-soft" />
-        </Animated.View>
-        {tabs.map(({ name, label, icon }, index) => {
-          const tone = index === currentAt ? 'accent' : 'foreground';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={index === currentAt}
-              onPress={() => onSelect(name)}
-              className="h-13.5 flex-1 items-center justify-center rounded-full px-0.5"
-            >
-              <Icon name={icon} size={23} tone={tone} />
-              <FitText
-                variant="label"
-                tone={tone}
-                maxFontSizeMultiplier={1.2}
-                className="text-[11px] leading-4 normal-case tracking-tight"
+    <>
+      <EdgeFade height={bottom + HEIGHT + 8} />
+      <View
+        className="absolute inset-x-3 rounded-full border border-line bg-raised p-1 shadow-lg"
+        style={{ bottom }}
+      >
+        <View role="tablist" className="flex-row">
+          <Animated.View
+            style={[
+              { position: 'absolute', height: '100%', width: `${share}%`, left: `${currentAt * share}%` },
+              slide,
+            ]}
+          >
+            <View className="flex-1 rounded-full bg-accent-soft" />
+          </Animated.View>
+          {tabs.map(({ name, label, icon }, index) => {
+            const tone = index === currentAt ? 'accent' : 'foreground';
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-label={label}
+                aria-selected={index === currentAt}
+                onPress={() => onSelect(name)}
+                className="h-13.5 flex-1 items-center justify-center rounded-full px-0.5"
               >
-                {label}
-              </FitText>
-            </Touchable>
-          );
-        })}
+                <Icon name={icon} size={23} tone={tone} />
+                <FitText
+                  variant="label"
+                  tone={tone}
+                  maxFontSizeMultiplier={1.2}
+                  className="text-[11px] leading-4 normal-case tracking-tight"
+                >
+                  {label}
+                </FitText>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }

@@ -36,7 +36,7 @@ export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
   return (
     <TabScreen title={t`Settings`} testID="settings-screen" leading={<EyeButton />}>
       <JournalNotices lasting />
-      <Group label={t`Sizing`} footnote={t`These size new plans. Changing them rewrites no trade.`}>
+      <Group label={t`Sizing`} footnote={t`For new plans. Saved trades keep their size.`}>
         <AccountSizeRow />
         <SettingRow icon="currency" label={t`Currency`} value={currency} sheet={CurrencySheet} />
         <DefaultRiskRow />
