@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTextWidth } from '../text/use-text-width';
+import { cn } from '../theme/cn';
 
 const DIGIT_WIDTH = 10;
 const FIELD_PADDING = 46;
 
 /** Fields side by side, which drop to the next line rather than cut a digit off. */
-export function FieldRow({ children }: { children: ReactNode }) {
-  return <View className="flex-row flex-wrap items-start gap-2">{children}</View>;
+export function FieldRow({ className, children }: { className?: string; children: ReactNode }) {
+  return <View className={cn('flex-row flex-wrap items-start gap-2', className)}>{children}</View>;
 }
 
 interface FieldCellProps {

@@ -1,0 +1,69 @@
+import { Keyboard, type TextInput, type View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { InputName, Place } from './faults';
+
+/** Keeps a field's label, and what is above it, in view. */
+const HEADROOM = 96;
+
+function inputAfter(name: InputName): InputName {
+  if (name === 'ticker') return 'entry';
+  if (name === 'entry') return 'stop';
+  if (name === 'stop') return 'riskPct';
+  if (name === 'riskPct') return 'price-0';
+  const index = Number(name.split('-')[1]);
+  return name.startsWith('weight') ? `price-${index + 1}` : `weight-${index}`;
+}
+
+/** Moves the caret and the scroll position about the form. */
+export class FormFocus {
+  private scroller: KeyboardAwareScrollViewRef | null = null;
+  private content: View | null = null;
+  private readonly views = new Map<Place, TextInput | View | null>();
+  private readonly refs = new Map<Place, (view: TextInput | View | null) => void>();
+  private awaited: InputName | null = null;
+
+  readonly scrollerRef = (scroller: KeyboardAwareScrollViewRef | null): void => {
+    this.scroller = scroller;
+  };
+
+  readonly contentRef = (content: View | null): void => {
+    this.content = content;
+  };
+
+  refFor(place: Place): (view: TextInput | View | null) => void {
+    const ref =
+      this.refs.get(place) ??
+      ((view) => {
+        this.views.set(place, view);
+        if (!view || place !== this.awaited) return;
+        this.awaited = null;
+        requestAnimationFrame(() => view.focus());
+      });
+    this.refs.set(place, ref);
+    return ref;
+  }
+
+  /** For an input that the next render adds. */
+  focusOnceShown(name: InputName): void {
+    this.awaited = name;
+  }
+
+  focusAfter(name: InputName): void {
+    const next = this.views.get(inputAfter(name));
+    if (next) next.focus();
+    else Keyboard.dismiss();
+  }
+
+  /** Waits a frame, for the messages that were just revealed to take their room. */
+  reveal(place: Place, animated: boolean): void {
+    const view = this.views.get(place);
+    if (place === 'quantity' || place === 'weights') Keyboard.dismiss();
+    else view?.focus();
+    requestAnimationFrame(() => {
+      if (!this.content) return;
+      view?.measureLayout(this.content, (_, top) =>
+        this.scroller?.scrollTo({ y: Math.max(0, top - HEADROOM), animated }),
+      );
+    });
+  }
+}

@@ -1,0 +1,38 @@
+import { type LadderShape, STARTER_SHAPES } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { ChipRow, FilterChip } from '@/components';
+import { useFormat } from '@/i18n/use-format';
+import { usePreference } from '@/storage/preferences';
+import { savedTemplates } from './saved-templates';
+import { wordMultiples, wordShape } from './shape-words';
+
+/** One tap fills the whole ladder. The user's own come first. */
+export function TemplateChips({ onApply }: { onApply: (shape: LadderShape) => void }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const saved = usePreference(savedTemplates);
+  return (
+    <ChipRow scroll>
+      {saved.map(({ name, shape, isDefault }) => (
+        <FilterChip
+          key={name}
+          label={name}
+          icon={isDefault ? 'star' : 'bookmark'}
+          onPress={() => onApply(shape)}
+        />
+      ))}
+      {STARTER_SHAPES.map((shape, index) => {
+        const targets = wordShape(shape, format);
+        return (
+          <FilterChip
+            key={index}
+            label={wordMultiples(shape, format)}
+            accessibilityLabel={t`Use targets ${targets}`}
+            testID={`starter-template-${index}`}
+            onPress={() => onApply(shape)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}
