@@ -26,6 +26,8 @@ interface TargetFieldsProps {
   /** Beside the name: "30 shares". */
   caption?: string;
   priceError?: string;
+  /** Beneath the price's error. */
+  priceRemedy?: ReactNode;
   weightError?: string;
   onRemove?: () => void;
   /** Offers to bring the weights to 100 here: see `restOfWeight`. */
@@ -45,6 +47,7 @@ export function TargetFields({
   currency,
   caption,
   priceError,
+  priceRemedy,
   weightError,
   onRemove,
   onGiveRest,
@@ -104,6 +107,7 @@ export function TargetFields({
             autoComplete="off"
             label={t`Target ${place} R multiple`}
             testID={`target-r-${index}`}
+            placeholder={t`or in`}
             suffix="R"
             inputClassName="tabular-nums"
             value={rText}
@@ -121,6 +125,7 @@ export function TargetFields({
         </FieldCell>
       </FieldRow>
       {priceError ? <FieldError>{priceError}</FieldError> : null}
+      {priceRemedy}
       <FieldRow>
         <FieldCell digits={12} grow={0}>
           <WeightStepper
@@ -132,15 +137,19 @@ export function TargetFields({
             {...inputProps?.('weight')}
           />
         </FieldCell>
-        {onGiveRest && (
-          <FieldCell digits={3}>
+        <FieldCell digits={3}>
+          {onGiveRest ? (
             <Touchable testID={`give-rest-${index}`} onPress={onGiveRest} className="min-h-13 justify-center">
               <Text variant="caption" tone="accent" className="pl-1 font-semibold leading-tight">
                 {t`Give the rest to this target`}
               </Text>
             </Touchable>
-          </FieldCell>
-        )}
+          ) : (
+            <View aria-hidden className="min-h-13 justify-center pl-1">
+              <Text variant="caption" tone="muted">{t`of the position`}</Text>
+            </View>
+          )}
+        </FieldCell>
       </FieldRow>
       {weightError ? <FieldError>{weightError}</FieldError> : null}
       {children}

@@ -79,6 +79,7 @@ export function PlanEditor({
   const faults = faultsToShow(faultsOf(following, format), followingTyping, triedToSave);
   const isSizeSettled = !isSizeUnsettled(followingTyping);
 
+  const { scrollerRef, contentRef } = controls.focus;
   const startOver = () => {
     setRestored(false);
     restart(baseline);
@@ -88,10 +89,10 @@ export function PlanEditor({
       testID="editor"
       title={edited ? t`Edit plan` : t`New plan`}
       actions={<EyeButton />}
-      scrollRef={controls.focus.scrollerRef}
+      scrollRef={scrollerRef}
       footer={<Readout reading={reading} failure={failure} onSave={submit} />}
     >
-      <View ref={controls.focus.contentRef} collapsable={false} className="gap-4">
+      <View ref={contentRef} collapsable={false} className="gap-4">
         {isRestored && (
           <Banner
             testID="draft-restored"

@@ -45,7 +45,7 @@ export function AccountField({ accountSize, currency, controls }: Account & { co
   };
   return (
     <>
-      <FieldFrame label={t`Of account`}>
+      <FieldFrame label={t`Account size`}>
         <Touchable
           aria-label={t`Change account size, now ${shown}`}
           onPress={open}

@@ -25,14 +25,14 @@ function OutcomeLine({ label, pnl, r, currency, testID }: OutcomeLineProps) {
   const textWidth = useTextWidth();
   return (
     <View accessible testID={testID} className="flex-row flex-wrap items-baseline gap-x-2">
-      <Text tone="muted" className="shrink grow">
+      <Text tone="muted" className="shrink grow" style={{ flexBasis: textWidth(96) }}>
         {label}
       </Text>
       <View className="ml-auto max-w-full flex-row items-baseline gap-1">
         <SignedFigure value={pnl} className="font-medium">
           {format.signedMoney(pnl, currency)}
         </SignedFigure>
-        <FitText variant="caption" tone="muted" className="text-right" style={{ minWidth: textWidth(48) }}>
+        <FitText variant="caption" tone="muted" className="text-right" style={{ minWidth: textWidth(52) }}>
           {format.signedR(r)}
         </FitText>
       </View>
@@ -70,7 +70,7 @@ export function OutcomesCard({ outcomes, currency }: { outcomes: PlanOutcomes; c
         return (
           <OutcomeLine
             key={place}
-            label={t`Target ${place}, then stop`}
+            label={t`Stopped after target ${place}`}
             testID={`outcome-after-${path.index}`}
             currency={currency}
             {...path[stop]}

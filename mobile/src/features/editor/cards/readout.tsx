@@ -1,10 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { Platform, View } from 'react-native';
-import { Banner, Button, FitText, type Tone } from '@/components';
+import { View } from 'react-native';
+import { Banner, Button, Text, type Tone } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import type { Reading } from '../form/read-values';
-
-const SHORT_FIGURE = 7;
 
 interface FigureProps {
   label: string;
@@ -13,21 +11,15 @@ interface FigureProps {
   testID: string;
 }
 
-/** A long figure takes width from the others before it has to shrink. */
 function Figure({ label, value, tone, testID }: FigureProps) {
   return (
-    <View
-      accessible
-      role={Platform.OS === 'web' ? 'group' : undefined}
-      aria-label={`${label}, ${value}`}
-      style={{ flex: Math.max(SHORT_FIGURE, value.length), minWidth: 0 }}
-    >
-      <FitText variant="caption" tone="muted">
+    <View accessible className="min-w-14 shrink grow">
+      <Text variant="caption" tone="muted">
         {label}
-      </FitText>
-      <FitText variant="title" tone={tone} testID={testID}>
+      </Text>
+      <Text tabular variant="title" tone={tone} testID={testID}>
         {value}
-      </FitText>
+      </Text>
     </View>
   );
 }
@@ -39,7 +31,7 @@ interface ReadoutProps {
   onSave: () => Promise<void>;
 }
 
-/** Stays above the keyboard, with Save under the thumb. */
+/** Stays above the keyboard, with Save under the thumb. Long figures wrap rather than shrink. */
 export function Readout({ reading, failure, onSave }: ReadoutProps) {
   const { t } = useLingui();
   const format = useFormat();
@@ -51,7 +43,7 @@ export function Readout({ reading, failure, onSave }: ReadoutProps) {
   return (
     <>
       {failure ? <Banner kind="error" message={failure} testID="save-failure" /> : null}
-      <View className="flex-row gap-2 px-1">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1 px-1">
         <Figure
           label={t`Quantity`}
           value={format.quantity(size?.quantity ?? null)}
@@ -68,12 +60,12 @@ export function Readout({ reading, failure, onSave }: ReadoutProps) {
       </View>
       <View className="flex-row items-center gap-3 pl-1">
         <View className="min-w-0 flex-1">
-          <FitText variant="caption" tone="muted" testID="readout-at-risk">
+          <Text tabular variant="caption" tone="muted" testID="readout-at-risk">
             {t`At risk ${atRisk}`}
-          </FitText>
-          <FitText variant="caption" tone="muted" testID="readout-position">
+          </Text>
+          <Text tabular variant="caption" tone="muted" testID="readout-position">
             {share ? t`Position ${value} · ${share}` : t`Position ${value}`}
-          </FitText>
+          </Text>
         </View>
         <Button label={t`Save`} size="small" className="min-w-24 px-6" testID="save-plan" onPress={onSave} />
       </View>

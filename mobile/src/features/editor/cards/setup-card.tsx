@@ -87,7 +87,6 @@ const SizingField = memo(function SizingField({ name, error, controls, ...field 
   return (
     <AmountField
       testID={isRisk ? 'risk-pct' : name}
-      suffix={isRisk ? '%' : undefined}
       selectTextOnFocus={isRisk}
       invalid={Boolean(error)}
       accessibilityHint={error}

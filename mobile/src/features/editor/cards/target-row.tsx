@@ -59,9 +59,9 @@ export const TargetRow = memo(function TargetRow({
         ...controls.input(`${part}-${index}`),
         ...(isLast && part === 'weight' && { returnKeyType: 'done' }),
       })}
+      priceRemedy={offersFlip && <FlipOffer direction={direction} controls={controls} />}
       {...fields}
     >
-      {offersFlip && <FlipOffer direction={direction} controls={controls} />}
       {flagsNoUnits && units === '0' && (
         <Text variant="caption" tone="warning" aria-live="polite" className="px-1">
           {t`This target gets no units: the position is too small to split this way`}

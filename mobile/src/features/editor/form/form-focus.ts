@@ -2,8 +2,8 @@ import { Keyboard, type TextInput, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { InputName, Place } from './faults';
 
-/** Keeps a field's label, and what is above it, in view. */
-const HEADROOM = 96;
+/** Keeps in view what is above: a field's label, or the fields behind a figure. */
+const HEADROOM = { input: 96, figure: 220 };
 
 function inputAfter(name: InputName): InputName {
   if (name === 'ticker') return 'entry';
@@ -57,12 +57,13 @@ export class FormFocus {
   /** Waits a frame, for the messages that were just revealed to take their room. */
   reveal(place: Place, animated: boolean): void {
     const view = this.views.get(place);
-    if (place === 'quantity' || place === 'weights') Keyboard.dismiss();
+    const kind = place === 'quantity' || place === 'weights' ? 'figure' : 'input';
+    if (kind === 'figure') Keyboard.dismiss();
     else view?.focus();
     requestAnimationFrame(() => {
       if (!this.content) return;
       view?.measureLayout(this.content, (_, top) =>
-        this.scroller?.scrollTo({ y: Math.max(0, top - HEADROOM), animated }),
+        this.scroller?.scrollTo({ y: Math.max(0, top - HEADROOM[kind]), animated }),
       );
     });
   }
