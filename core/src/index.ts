@@ -1,5 +1,6 @@
 export * from './amounts';
 export * from './backup';
+export * from './card';
 export * from './ladder';
 export * from './figures';
 export * from './plan';
