@@ -1,7 +1,19 @@
 const SIGNATURE_BYTES = 8;
 /** A chunk's length, type and checksum, around its data. */
 const FRAME_BYTES = 12;
-const PIXELS_AND_COLOR = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND', 'sRGB', 'gAMA', 'cHRM', 'iCCP', 'cICP', 'sBIT'];
+const PIXELS_AND_COLOR = [
+  'IHDR',
+  'PLTE',
+  'tRNS',
+  'IDAT',
+  'IEND',
+  'sRGB',
+  'gAMA',
+  'cHRM',
+  'iCCP',
+  'cICP',
+  'sBIT',
+];
 
 export interface PngChunk {
   type: string;
@@ -12,7 +24,7 @@ export interface PngChunk {
 export function pngChunks(png: Uint8Array): PngChunk[] {
   const view = new DataView(png.buffer, png.byteOffset, png.byteLength);
   const chunks: PngChunk[] = [];
-  for (let start = SIGNATURE_BYTES; start + FRAME_BYTES <= png.length; ) {
+  for (let start = SIGNATURE_BYTES; start + FRAME_BYTES <= png.length;) {
     const bytes = png.subarray(start, start + FRAME_BYTES + view.getUint32(start));
     const type = String.fromCharCode(...bytes.subarray(4, 8));
     chunks.push({ type, bytes });

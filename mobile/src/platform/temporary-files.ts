@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { newId } from './new-id';
 import type { OutgoingFile } from './outgoing-file';
 
 const outbox = () => new Directory(Paths.cache, 'outgoing');
@@ -15,7 +15,7 @@ export function removeTemporaryFiles(): void {
 /** Returns the file's address. Each is new, so an app that was given an earlier one cannot read this one. */
 export function writeTemporaryFile({ name, bytes }: OutgoingFile): string {
   removeTemporaryFiles();
-  const folder = new Directory(outbox(), randomUUID());
+  const folder = new Directory(outbox(), newId());
   folder.create({ intermediates: true });
   const file = new File(folder, name);
   file.create();

@@ -19,7 +19,7 @@ export interface Action {
   onPress: () => unknown;
 }
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   title?: string;
   kind?: keyof typeof KINDS;

@@ -1,0 +1,1 @@
+export { SharePeriodScreen as default } from '@/features/share-card/share-period-screen';

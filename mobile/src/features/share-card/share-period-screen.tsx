@@ -1,0 +1,34 @@
+import { periodCardContent, periodCardDeductions } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { Group } from '@/components';
+import { usePeriodFigures } from '@/storage/period-figures';
+import { NothingToShare, ShareScreen } from './share-screen';
+import { PnlToggle } from './toggle-rows';
+import { useCardToggles } from './use-card-toggles';
+
+/** The card of the period and currency that the Dashboard shows. */
+export function SharePeriodScreen() {
+  const { t } = useLingui();
+  const period = usePeriodFigures();
+  const state = useCardToggles();
+  if (!period) return <NothingToShare />;
+  const content = periodCardContent(period.figures, period.options, state.toggles);
+  if (!content) {
+    const reason = {
+      title: t`No closed trades in this period`,
+      message: t`Close a trade, or pick a longer period on the Dashboard.`,
+    };
+    return <NothingToShare reason={reason} />;
+  }
+  return (
+    <ShareScreen
+      content={content}
+      deductions={periodCardDeductions(content)}
+      currency={period.options.currency}
+    >
+      <Group>
+        <PnlToggle state={state} />
+      </Group>
+    </ShareScreen>
+  );
+}
