@@ -33,6 +33,7 @@ export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
 export * from './overlays/remember-or-say';
 export * from './overlays/sheet';
+export { shieldTaps } from './overlays/tap-shield';
 export { dismissToast, toast } from './overlays/toast';
 
 export * from './screens/app-frame';

@@ -53,6 +53,7 @@ export function Ladder({ direction, rungs, testID = 'ladder' }: LadderProps) {
               onLayout={(event) => measure(rung.key, Math.round(event.nativeEvent.layout.height))}
             >
               <RungLabel rung={rung} />
+              {rung.actions}
             </View>
           );
         })}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { Tone } from '../theme/tone';
 
 /** One level of the ladder, already worded. */
@@ -23,6 +24,8 @@ export interface Rung {
   weightPct?: number;
   /** Ticks the level. Say so in `details` too, for a screen reader. */
   hit?: boolean;
+  /** Buttons beneath the label. */
+  actions?: ReactNode;
   testID?: string;
 }
 

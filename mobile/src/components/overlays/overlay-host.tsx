@@ -1,5 +1,6 @@
 import { DialogHost } from './dialog';
 import { useIsTopLayer } from './layers';
+import { TapShield } from './tap-shield';
 import { ToastHost } from './toast';
 
 /** Mounted by the root layout and by each sheet; only the topmost draws, so nothing opens behind a sheet. */
@@ -10,6 +11,7 @@ export function OverlayHost({ sheetId }: { sheetId?: string }) {
     <>
       <ToastHost atTop={overSheet} />
       <DialogHost overSheet={overSheet} />
+      <TapShield />
     </>
   );
 }

@@ -1,0 +1,40 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { EmptyState, goBack, Screen } from '@/components';
+import { useTrade } from '@/storage/journal-hooks';
+import { TradeDetail, type TradeSlots } from './trade-detail';
+
+export function TradeScreen({ id, ...slots }: TradeSlots & { id: string }) {
+  const { t } = useLingui();
+  const view = useTrade(id);
+  // The screen is still in view while it slides away, and must not call the trade lost.
+  const [wasDeleted, setDeleted] = useState(false);
+  const leave = () => {
+    setDeleted(true);
+    goBack();
+  };
+  if (view.status === 'ready') {
+    return <TradeDetail trade={view.trade} log={view.log} onDeleted={leave} {...slots} />;
+  }
+  return (
+    <Screen title={t`Trade`}>
+      {view.status === 'missing' && !wasDeleted && (
+        <EmptyState
+          icon="search"
+          title={t`This trade is not in your journal`}
+          message={t`It was deleted, or it is on another device or account.`}
+          action={{ label: t`Go to Plans`, onPress: () => router.dismissTo('/') }}
+        />
+      )}
+      {view.status === 'unreadable' && (
+        <EmptyState
+          icon="warning"
+          title={t`This trade can't be read`}
+          message={t`It is kept as it was stored, and Export JSON includes it. Your other trades are not affected.`}
+          action={{ label: t`Go to Settings`, onPress: () => router.dismissTo('/settings') }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { type Command, type Trade, removeFill } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { confirm, shieldTaps, toast, wordRefusal } from '@/components';
+import { useFormat } from '@/i18n/use-format';
+import { haptics } from '@/platform/haptics';
+import { useJournal } from '@/storage/current-journal';
+import type { RunResult } from '@/storage/journal';
+
+export interface Announcement {
+  message: string;
+  /** From the trade as the command left it. Null where it cannot be undone. */
+  undo?: (after: Trade) => Command | null;
+}
+
+/** Undoes the fill that a command added to this trade, unless that fill closed it. */
+export function undoNewFill(before: Trade): Announcement['undo'] {
+  return (after) => {
+    const fill = after.executions.find(({ id }) => !before.executions.some((old) => old.id === id));
+    return fill && after.state === 'active' ? removeFill(fill.id) : null;
+  };
+}
+
+/** A dialog's buttons appear under the finger, and then uncover others. */
+export async function shielded<Answer>(question: Promise<Answer>): Promise<Answer> {
+  shieldTaps();
+  const answer = await question;
+  shieldTaps();
+  return answer;
+}
+
+export function confirmLoss(prompt: Omit<Parameters<typeof confirm>[0], 'destructive'>): Promise<boolean> {
+  return shielded(confirm({ ...prompt, destructive: true }));
+}
+
+/** Stores commands on a trade, and lets the user feel and read that it happened. */
+export function useRecord(trade: Trade) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const journal = useJournal();
+
+  async function store(command: Command): Promise<RunResult> {
+    shieldTaps();
+    const result = await journal.run(trade.id, command);
+    // A slow write can outlast the first shield.
+    shieldTaps();
+    (result.ok ? haptics.success : haptics.error)();
+    return result;
+  }
+
+  function report(result: RunResult): boolean {
+    if (!result.ok) toast({ kind: 'error', message: wordRefusal(result.refusal, trade, format) });
+    return result.ok;
+  }
+
+  async function undoWith(command: Command): Promise<void> {
+    if (report(await store(command))) toast(t`Undone`);
+  }
+
+  /** For a form, which shows a refusal itself. */
+  async function attempt(command: Command, { message, undo }: Announcement): Promise<RunResult> {
+    const result = await store(command);
+    if (!result.ok) return result;
+    const reverse = undo?.(result.trade);
+    toast({ message, action: reverse ? { label: t`Undo`, onPress: () => undoWith(reverse) } : undefined });
+    return result;
+  }
+
+  return {
+    attempt,
+    record: async (command: Command, announcement: Announcement) =>
+      report(await attempt(command, announcement)),
+  };
+}
