@@ -1,3 +1,4 @@
+export * from './backup-of';
 export * from './closed-trade';
 export * from './example-backup';
 export * from './generate-journal';
