@@ -1,4 +1,4 @@
-import type { ClosedResult } from './result';
+import { type ClosedResult, closedWithin } from './result';
 import { withoutDust } from './totals';
 import type { Units } from './units';
 
@@ -76,4 +76,15 @@ export function walkCurve(ordered: readonly ClosedResult[], startsAt: number): W
     drawdown: pnlFall ? exactLevels[pnlFall.peak]! - exactLevels[pnlFall.trough]! : 0n,
     drawdownInR,
   };
+}
+
+/** The trades that take the curve from one place to a later one. */
+export function tradesAlong(
+  ordered: readonly ClosedResult[],
+  { times }: Curve,
+  from: number,
+  to: number,
+): ClosedResult[] {
+  const after = (place: number): number => (place > 0 ? times[place]! + 1 : -Infinity);
+  return closedWithin(ordered, { from: after(from), to: after(to) });
 }

@@ -154,12 +154,12 @@ describe('edge', () => {
     });
   });
 
-  test('the histogram counts at the nearest half R, and its ends are open', () => {
-    const { rHistogram } = figuresOf('-101', '-100', '-900', '20', '-25', '25', '4000');
+  test('the histogram counts at the nearest whole R, and its ends are open', () => {
+    const { rHistogram } = figuresOf('-101', '-100', '-900', '49', '-50', '50', '4000');
     const counts = Object.fromEntries(
       R_BINS.map((r, bin) => [r, rHistogram[bin]]).filter(([, count]) => count),
     );
-    expect(counts).toEqual({ '-2': 1, '-1': 2, '-0.5': 1, 0: 1, 0.5: 1, 5: 1 });
+    expect(counts).toEqual({ '-2': 1, '-1': 3, 0: 1, 1: 1, 4: 1 });
   });
 });
 

@@ -1,5 +1,6 @@
 export type { DatedGroup, Group } from './breakdowns';
 export * from './calendar-days';
+export { tradesAlong } from './curve';
 export type { Curve, Fall } from './curve';
 export * from './dashboard-figures';
 export type { Streak, TargetHits } from './habits';

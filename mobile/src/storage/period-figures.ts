@@ -9,6 +9,7 @@ import {
 } from '@journal/core';
 import { useMemo } from 'react';
 import { z } from 'zod';
+import { useLastShown } from '@/platform/use-last-shown';
 import { useToday } from '@/platform/use-today';
 import { useClosedResults } from './closed-results';
 import { useOpenTrades } from './journal-hooks';
@@ -29,8 +30,8 @@ export interface PeriodFigures {
 
 /** The figures of the remembered period and currency; null while the journal is being read. */
 export function usePeriodFigures(): PeriodFigures | null {
-  const results = useClosedResults();
-  const open = useOpenTrades();
+  const results = useLastShown(useClosedResults());
+  const open = useLastShown(useOpenTrades());
   const period = usePreference(figuresPeriod);
   const picked = usePreference(figuresCurrency);
   const accountCurrency = useSettings().currency;

@@ -1,0 +1,199 @@
+import { generateJournal } from '@journal/core/testing';
+import { expect } from 'vitest';
+import {
+  button,
+  byId,
+  byText,
+  eventually,
+  expectAccessible,
+  expectGone,
+  expectText,
+  expectVisible,
+  tab,
+} from './support';
+import { test } from './support/test';
+
+const NOW = '2026-06-15T12:00:00Z';
+const atNow = (page) => page.clock.setFixedTime(NOW);
+
+/** A long of 50 shares at 50 that risks 100. With no exit price, it was cancelled. */
+function trade(id, exit, closedAt, changes = {}) {
+  const openedAt = new Date(Date.parse(closedAt) - 86_400_000).toISOString();
+  const fill = (kind, price, at) => ({ id: `${id}-${kind}`, kind, price, quantity: '50', fee: '0', at });
+  return {
+    ...{ id, ticker: id, assetClass: 'stock', direction: 'long', currency: 'USD' },
+    ...{ entry: '50', stop: '48', initialStop: '48', riskPct: '1', riskAmount: '100', quantity: '50' },
+    state: exit ? 'closed' : 'cancelled',
+    closeNote: exit ? 'Done' : null,
+    createdAt: openedAt,
+    updatedAt: closedAt,
+    targets: [{ id: `${id}-target`, price: '54', weightPct: '100', order: 0 }],
+    executions: exit ? [fill('entry', '50', openedAt), fill('close', exit, closedAt)] : [],
+    ...changes,
+  };
+}
+
+const journalOf = (...trades) =>
+  JSON.stringify({
+    format: 'trade-planning-journal',
+    version: 1,
+    settings: { accountSize: '10000', currency: 'USD', defaultRiskPct: '1' },
+    trades,
+  });
+
+const WIN = trade('WIN', '54', '2026-06-10T15:00:00Z');
+const LOSS = trade('LOSS', '48', '2026-06-12T15:00:00Z');
+const dashboard = (...trades) => ({ path: '/dashboard', journal: journalOf(...trades), prepare: atNow });
+
+async function expectFigures(page, figures) {
+  for (const [name, text] of Object.entries(figures)) await expectText(byId(page, `figure-${name}`), text);
+}
+
+test('acceptance 7: two closed trades and a cancelled one', async ({ openApp }) => {
+  const { page } = await openApp({ ...dashboard(WIN, LOSS, trade('GONE', null, NOW)), path: '/' });
+  await tab(page, 'Dashboard').click();
+  await expectFigures(page, {
+    realizedPnl: '+$100.00',
+    winRate: '50%',
+    tradeCount: '2',
+    profitFactor: '2.0',
+    avgPlannedRR: '2.0',
+    avgRealizedR: '+0.5R',
+    largestWin: '+$200.00',
+    largestLoss: '−$100.00',
+    maxDrawdown: '$100.00',
+    expectancy: '+$50.00',
+    sqn: '0.33',
+  });
+  await expectAccessible(page);
+});
+
+test('with no closed trades every figure is a dash', async ({ openApp }) => {
+  const { page } = await openApp({ path: '/dashboard' });
+  await expectVisible(byText(page, 'No closed trades yet'));
+  await expectFigures(page, { sqn: '—' });
+  expect(new Set(await page.getByTestId(/^figure-/).allInnerTexts())).toEqual(new Set(['—']));
+});
+
+test('the period and the unit are remembered, and figures show their change', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(WIN, LOSS, trade('MAY', '56', '2026-05-05T15:00:00Z')));
+  await expectFigures(page, { realizedPnl: '+$400.00' });
+  await byId(page, 'period-30d').click();
+  await expectText(byId(page, 'headline-change'), 'Down $200.00 on the 30 days before');
+  await expectVisible(button(page, /^Win rate, 50%, Down 50.0 pts on the 30 days before/));
+  await byId(page, 'unit-r').click();
+  await page.reload();
+  await expectFigures(page, { realizedPnl: '+1.0R', largestWin: '+2.0R', averageLoss: '−1.0R' });
+});
+
+test('a figure explains itself, and leads to its trades and back', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(WIN, LOSS));
+  await byId(page, 'figure-profitFactor').click();
+  await expectText(
+    byId(page, 'explain-sum'),
+    'Gross wins +$200.00 ÷ Gross losses $100.00 = Profit factor 2.0',
+  );
+  await expectAccessible(page);
+  await button(page, /^WIN, Long/).click();
+  await expectText(byId(page, 'trade-pnl'), '+$200.00');
+  await expectGone(byId(page, 'explain-sheet'));
+  await button(page, 'Back').click();
+  await expectText(byId(page, 'explain-value'), '2.0');
+});
+
+test('a day, a bar and a row each open their own trades', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(WIN, LOSS, trade('MAY', '56', '2026-05-05T15:00:00Z')));
+  for (const [card, name, total, count] of [
+    ['calendar', /^Jun 12, 2026, −\$100.00/, '−$100.00', 1],
+    ['month-bars', /^June 2026, \+\$100.00/, '+$100.00', 2],
+    ['r-histogram', '+2.5R to +3.5R, 1 trade', '+$300.00', 1],
+    ['breakdown-direction', /^Long, /, '+$400.00', 3],
+  ]) {
+    await button(byId(page, card), name).click();
+    await expectText(byId(page, 'explain-value'), total);
+    expect(await byId(page, 'trade-row').count()).toBe(count);
+    await button(page, 'Dismiss').click();
+    await expectGone(byId(page, 'explain-sheet'));
+  }
+  await button(page, 'Earlier month').click();
+  await expectVisible(button(byId(page, 'calendar'), /^May 5, 2026, \+\$300.00/));
+});
+
+test('the curve is described, and read by touch', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(WIN, LOSS));
+  await expectVisible(byId(page, 'drawdown-mark'));
+  expect(await byId(page, 'curve').getAttribute('aria-label')).toContain('ending at +$100.00');
+  const { x, y } = await byId(page, 'curve').boundingBox();
+  await page.mouse.move(x + 20, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 60, { steps: 5 });
+  await expectText(byId(page, 'curve-readout'), 'Jun 10, 2026 +$200.00 WIN +$200.00');
+  await page.mouse.move(x + 270, y + 60, { steps: 5 });
+  await expectText(byId(page, 'curve-readout'), 'Jun 12, 2026 +$100.00 LOSS −$100.00');
+  await page.mouse.up();
+  await expectGone(byId(page, 'curve-readout'));
+});
+
+test('the eye hides money from the tab, its sheets and its spoken labels', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(trade('WIN', '67.54', '2026-06-10T15:00:00Z')));
+  await expectFigures(page, { expectancy: '+$877.00' });
+  await button(page, 'Hide amounts').click();
+  await expectFigures(page, { expectancy: '••••', avgRealizedR: '+8.77R' });
+  await byId(page, 'figure-expectancy').click();
+  await expectText(byId(page, 'explain-value'), '••••');
+  const said = await page.evaluate(() => [
+    document.body.innerText,
+    ...[...document.querySelectorAll('[aria-label]')].map((element) => element.getAttribute('aria-label')),
+  ]);
+  expect(said.join(' ')).not.toMatch(/877|\$\d00/);
+});
+
+test('two currencies are shown one at a time', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(WIN, { ...LOSS, currency: 'EUR' }));
+  await expectFigures(page, { realizedPnl: '+$200.00', tradeCount: '1' });
+  await button(page, 'Trades in EUR').click();
+  await expectFigures(page, { realizedPnl: '−€100.00', tradeCount: '1' });
+});
+
+test('a trade leaves the period at the device’s midnight, with the app left open', async ({ openApp }) => {
+  const { page } = await openApp({
+    ...dashboard(WIN, trade('EDGE', '56', '2026-05-17T15:59:00Z')),
+    timeZone: 'Asia/Singapore',
+    prepare: (page) => page.clock.install({ time: '2026-06-15T15:00:00Z' }),
+  });
+  await byId(page, 'period-30d').click();
+  await expectVisible(byText(page, 'Last 30 days'));
+  await expectFigures(page, { tradeCount: '2' });
+  await page.clock.fastForward('01:00:00');
+  await expectFigures(page, { tradeCount: '1' });
+});
+
+test('no figure is cut off on a small phone, at billions and with large text', async ({ openApp }) => {
+  const journal = generateJournal({ closed: 40, active: 2, now: NOW, accountSize: '900000000000' });
+  const { page } = await openApp({
+    path: '/dashboard',
+    journal,
+    prepare: atNow,
+    width: 320,
+    colorScheme: 'dark',
+  });
+  await byId(page, 'period-30d').click();
+  await expectVisible(byId(page, 'calendar'));
+  await expectAccessible(page);
+  for (const fontSize of ['100%', '200%']) {
+    await page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
+    await eventually(async () => {
+      const cutOff = await byId(page, 'dashboard-screen')
+        .locator('[dir=auto]')
+        .evaluateAll((texts) =>
+          texts
+            .filter(
+              (text) =>
+                text.scrollWidth > text.clientWidth || text.getBoundingClientRect().right > innerWidth,
+            )
+            .map((text) => text.textContent),
+        );
+      expect(cutOff).toEqual([]);
+    });
+  }
+});

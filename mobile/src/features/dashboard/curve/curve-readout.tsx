@@ -1,0 +1,84 @@
+import { type Plot, type Series, totalsOf, tradesAlong } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { FitText, cn, toneOf } from '@/components';
+import { levelAt } from '../figures/headline-figures';
+import { type DashboardView, amountText, totalIn } from '../view';
+import { tradeCountText } from '../words';
+
+const LINGER_MS = 2500;
+const HOLD_MS = 180;
+const SLOP = 8;
+
+interface ReadoutProps {
+  view: DashboardView;
+  plot: Plot;
+  series: Series;
+  width: number;
+}
+
+/** Sits beside the marker, on the side that has more room, so that neither it nor the finger hides the other. */
+function Marker({ view, plot, series, width, place }: ReadoutProps & { place: number }) {
+  const { t } = useLingui();
+  const time = series.xs[place]!;
+  const x = plot.xOf(time);
+  const level = levelAt(view, place);
+  const step = tradesAlong(view.trades, view.figures.curve, place - 1, place);
+  const closed = step.length === 1 ? step[0]!.ticker : tradeCountText(step.length);
+  const isLeft = x < width / 2;
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      <View className="absolute inset-y-0 w-px bg-track" style={{ left: x - 0.5 }} />
+      <View
+        className="absolute size-3 rounded-full border-2 border-card bg-foreground"
+        style={{ left: x - 6, top: plot.yOf(series.ys[place]!) - 6 }}
+      />
+      <View
+        className={cn('absolute top-0', isLeft ? 'items-start' : 'items-end')}
+        style={isLeft ? { left: x + 10, right: 0 } : { left: 0, right: width - x + 10 }}
+      >
+        <View
+          testID="curve-readout"
+          className="max-w-full rounded-tile border border-line bg-raised px-2.5 py-1.5 shadow-sm"
+        >
+          <FitText variant="caption" tone="muted">
+            {view.format.date(time)}
+          </FitText>
+          <FitText variant="title" tone={toneOf(level)}>
+            {amountText(view, level)}
+          </FitText>
+          <FitText variant="caption" tone="muted">
+            {place === 0 ? t`Start` : `${closed} ${amountText(view, totalIn(view, totalsOf(step)))}`}
+          </FitText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** A tap, a hold or a sideways drag reads the curve. An upward drag still scrolls the page. */
+export function CurveReadout(props: ReadoutProps) {
+  const [touch, setTouch] = useState<{ x: number; isLifted: boolean } | null>(null);
+  useEffect(() => {
+    const timer = touch?.isLifted ? setTimeout(() => setTouch(null), LINGER_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [touch]);
+
+  const follow = ({ x }: { x: number }) => setTouch({ x, isLifted: false });
+  const lift = ({ x }: { x: number }) => setTouch({ x, isLifted: true });
+  const drag = () => Gesture.Pan().runOnJS(true).onStart(follow).onUpdate(follow).onEnd(lift);
+  const gesture = Gesture.Race(
+    drag().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]),
+    drag().activateAfterLongPress(HOLD_MS),
+    Gesture.Tap().runOnJS(true).maxDistance(SLOP).onEnd(lift),
+  );
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} className="absolute inset-0">
+        {touch && <Marker {...props} place={props.plot.placeAt(touch.x)} />}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,95 @@
+import { openNow, periodResults } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+import { ChipRow, FilterChip, Text, rememberOrSay } from '@/components';
+import { useFormat } from '@/i18n/use-format';
+import { useLastShown } from '@/platform/use-last-shown';
+import { useOpenTrades } from '@/storage/journal-hooks';
+import { type PeriodFigures, figuresCurrency } from '@/storage/period-figures';
+import { usePreference } from '@/storage/preferences';
+import { CurveCard } from './curve/curve-card';
+import { ExplainSheet } from './explain-sheet';
+import { EdgeSection } from './sections/edge';
+import { OpenNowSection } from './sections/open-now';
+import { PlanSection } from './sections/plan-against-outcome';
+import { Scorecard } from './sections/scorecard';
+import { WhenSection, WhereSection } from './sections/when-and-where';
+import { type DashboardView, type Topic, dashboardUnit } from './view';
+
+function CurrencyPicker({ currencies, chosen }: { currencies: readonly string[]; chosen: string }) {
+  const { t } = useLingui();
+  return (
+    <ChipRow scroll>
+      {currencies.map((currency) => (
+        <FilterChip
+          key={currency}
+          label={currency}
+          accessibilityLabel={t`Trades in ${currency}`}
+          selected={currency === chosen}
+          onPress={() => rememberOrSay(() => figuresCurrency.set(currency))}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+function Reports({ view }: { view: DashboardView }) {
+  const { t } = useLingui();
+  return (
+    <>
+      <OpenNowSection view={view} />
+      <EdgeSection view={view} />
+      <PlanSection view={view} />
+      {view.figures.tradeCount > 0 && (
+        <>
+          <WhenSection view={view} />
+          <WhereSection view={view} />
+        </>
+      )}
+      <Text variant="caption" tone="muted" className="px-4 text-center">
+        {t`Tap any figure to see how it is worked out. Figures describe the past only.`}
+      </Text>
+    </>
+  );
+}
+
+export function DashboardBody({ period }: { period: PeriodFigures }) {
+  const { figures, options, results, currencies } = period;
+  const [sheet, setSheet] = useState<{ topic: Topic; open: boolean } | null>(null);
+  // The sheet steps aside while one of its trades is open, and is there again on the way back.
+  const isFocused = useIsFocused();
+  const openTrades = useLastShown(useOpenTrades());
+  const unit = usePreference(dashboardUnit);
+  const format = useFormat();
+  const view: DashboardView = {
+    figures,
+    options,
+    trades: periodResults(results, options),
+    open: openNow(openTrades ?? [], options.currency),
+    unit,
+    format,
+    explain: (topic) => setSheet({ topic, open: true }),
+  };
+  // The first screenful is drawn at once, and the rest follows without holding it up.
+  const laterView = useDeferredValue<DashboardView | null>(view, null);
+  return (
+    <>
+      {currencies.length > 1 && <CurrencyPicker currencies={currencies} chosen={options.currency} />}
+      <CurveCard
+        view={view}
+        hasClosedTrades={results.some(({ currency }) => currency === options.currency)}
+      />
+      <Scorecard view={view} />
+      {laterView && <Reports view={laterView} />}
+      {sheet && (
+        <ExplainSheet
+          view={view}
+          topic={sheet.topic}
+          open={sheet.open && isFocused}
+          onClose={() => setSheet({ ...sheet, open: false })}
+        />
+      )}
+    </>
+  );
+}
