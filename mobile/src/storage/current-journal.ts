@@ -28,6 +28,10 @@ export function journalNames(): readonly string[] {
   return knownNames.get();
 }
 
+export function currentJournalName(): string {
+  return currentName.get();
+}
+
 export function currentJournal(): Journal {
   return journalNamed(currentName.get());
 }

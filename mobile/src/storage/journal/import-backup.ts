@@ -12,7 +12,7 @@ import { letScreenDraw } from '@/platform/key-value';
 import type { Journal } from './journal';
 import { ERASED_PREFIX } from './keys';
 import { inPages } from './pages';
-import { NEVER_SENT } from './stored-trade';
+import { NEVER_SENT, changedLocally } from './stored-trade';
 
 type OnProgress = (share: number) => void;
 
@@ -71,7 +71,7 @@ export async function importTrades(
         const merged = mergeLogs(held.log, recordsNewTo(held.log, imported));
         const revived = applyCommand(merged, undeleteTrade(), journal.commandContext());
         const log = revived.ok ? revived.log : merged;
-        return log === held.log ? undefined : { log, sync: { ...held.sync, dirty: true } };
+        return log === held.log ? undefined : { log, sync: changedLocally(held.sync) };
       });
     },
     onProgress,

@@ -2,6 +2,12 @@ export * from './export-backup';
 export * from './import-backup';
 export * from './journal';
 export * from './pages';
-export { NEVER_SENT, type StoredTrade, type SyncState, type TradeListing } from './stored-trade';
+export {
+  NEVER_SENT,
+  changedLocally,
+  type StoredTrade,
+  type SyncState,
+  type TradeListing,
+} from './stored-trade';
 export type { TradeView } from './trade-views';
 export type { TradeChange } from './trade-writes';

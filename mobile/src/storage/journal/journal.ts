@@ -10,7 +10,13 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/platform/key-value';
 import { DAMAGED_PREFIX, META_PREFIX, OPEN_PREFIX, TRADE_PREFIX, idInKey, tradeKey } from './keys';
-import { NEVER_SENT, type StoredTrade, type TradeListing, decodeListing, decodeTrade } from './stored-trade';
+import {
+  type StoredTrade,
+  type TradeListing,
+  changedLocally,
+  decodeListing,
+  decodeTrade,
+} from './stored-trade';
 import { type ListingChange, TradeIndex, type TradeLists } from './trade-index';
 import { LOADING, type TradeView, TradeViews } from './trade-views';
 import { type TradeChange, type TradeWrite, planTradeWrite } from './trade-writes';
@@ -30,6 +36,14 @@ export interface JournalClock {
   now: () => string;
   newId: () => string;
 }
+
+/** Sees a meta value as it stands at the moment of a write, and stops the write by throwing. */
+export interface WriteGuard {
+  meta: string;
+  check: (value: string | undefined) => void;
+}
+
+const guardKeys = (guard?: WriteGuard): string[] => (guard ? [META_PREFIX + guard.meta] : []);
 
 /** One account's trades on this device. Every write is stored before memory, and so any screen, shows it. */
 export class Journal {
@@ -99,7 +113,7 @@ export class Journal {
           if (!result.ok) return undefined;
           log = result.log;
         }
-        return log === held?.log ? undefined : { log, sync: { ...(held?.sync ?? NEVER_SENT), dirty: true } };
+        return log === held?.log ? undefined : { log, sync: changedLocally(held?.sync) };
       });
       return result;
     } catch {
@@ -108,10 +122,11 @@ export class Journal {
   }
 
   /** Changes trades from their stored values, which another tab may have written. Rejects if it cannot store. */
-  async update(ids: readonly string[], change: TradeChange): Promise<void> {
+  async update(ids: readonly string[], change: TradeChange, guard?: WriteGuard): Promise<void> {
     let planned: TradeWrite[] = [];
     try {
-      await this.store.update(ids.map(tradeKey), (texts) => {
+      await this.store.update([...ids.map(tradeKey), ...guardKeys(guard)], (texts) => {
+        guard?.check(texts[ids.length]);
         planned = ids.flatMap((id, at) => planTradeWrite(id, texts[at], change, this.clock.newId) ?? []);
         return planned.flatMap(({ writes }) => writes);
       });
@@ -166,8 +181,11 @@ export class Journal {
     return (await this.store.get([META_PREFIX + name]))[0];
   }
 
-  writeMeta(name: string, value: string | null): Promise<void> {
-    return this.store.update([], () => [[META_PREFIX + name, value]]);
+  writeMeta(name: string, value: string | null, guard?: WriteGuard): Promise<void> {
+    return this.store.update(guardKeys(guard), ([guarded]) => {
+      guard?.check(guarded);
+      return [[META_PREFIX + name, value]];
+    });
   }
 
   async wipe(): Promise<void> {

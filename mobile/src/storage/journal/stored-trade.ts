@@ -24,10 +24,15 @@ const syncStateSchema = z.object({
   sent: z.boolean(),
   /** Why the server last refused it. */
   refusal: z.string().nullable(),
+  /** The server shows it to others, or may after a push that got no reply. */
+  mayBePublic: z.boolean().optional(),
 });
 export type SyncState = z.infer<typeof syncStateSchema>;
 
 export const NEVER_SENT: SyncState = { rev: null, dirty: true, sent: false, refusal: null };
+
+/** A trade that was refused gets another try once it changes. */
+export const changedLocally = (sync = NEVER_SENT): SyncState => ({ ...sync, dirty: true, refusal: null });
 
 export interface StoredTrade {
   log: TradeLog;

@@ -1,0 +1,71 @@
+import { ApiError, hasCode } from '../api-error';
+import type { ApiClient } from '../client';
+import { type Link, Superseded } from '../sync/link';
+import { type LoopStatus, SyncLoop } from '../sync/loop';
+import { pullChanges } from '../sync/pull';
+import { exchangeTrades, inServerEpoch, withdrawEverything } from '../sync/round';
+import { standingOf, waitingIds } from '../sync/standing';
+import { type Device, type DeviceAccount, accountKey } from './account-state';
+
+interface SyncOwner {
+  call: ApiClient;
+  change: (change: Partial<DeviceAccount>) => void;
+  onStatus: (status: LoopStatus) => void;
+}
+
+export interface RunningSync {
+  loop: SyncLoop;
+  stop: () => void;
+}
+
+/** Syncs one account's own journal, for as long as its session and its sync switch stay as they are. */
+export function startSync(device: Device, account: DeviceAccount, owner: SyncOwner): RunningSync {
+  const journal = device.journals.named(device.state.get().journals[accountKey(account)]!);
+  let isStopped = false;
+
+  async function work(link: Link, options: { thorough: boolean }): Promise<void> {
+    // With no network a push would most likely go nowhere, yet its trades would count as sent.
+    if (!device.network.isOnline()) await pullChanges(link);
+    await (account.sync === 'stopping' ? withdrawEverything(link) : exchangeTrades(link, options));
+  }
+
+  async function round(options: { thorough: boolean }): Promise<boolean> {
+    const { generation } = journal;
+    const isCurrent = (): boolean => !isStopped && journal.generation === generation;
+    try {
+      await inServerEpoch(
+        { journal, call: owner.call, isCurrent, report: device.report },
+        { epoch: device.state.get().account!.epoch, onNewEpoch: (epoch) => owner.change({ epoch }) },
+        (link) => work(link, options),
+      );
+    } catch (error) {
+      const isExpected = error instanceof Superseded || hasCode(error, 'offline', 'unauthorized');
+      // Another kind of error might quote a trade in its message.
+      if (!isExpected) device.report(error instanceof ApiError ? error : new Error('sync_storage_failed'));
+      throw error;
+    }
+    if (account.sync === 'on') return waitingIds(journal).length > 0;
+    if (standingOf(journal).public > 0) return true;
+    if (isCurrent()) owner.change({ sync: 'off' });
+    return false;
+  }
+
+  const loop = new SyncLoop({
+    round,
+    onStatus: owner.onStatus,
+    schedule: device.schedule,
+    random: device.random,
+  });
+  const unsubscribe = journal.state.subscribe(({ dirtyCount }) => {
+    if (dirtyCount > 0) loop.soon();
+  });
+  void loop.now();
+  return {
+    loop,
+    stop() {
+      isStopped = true;
+      unsubscribe();
+      loop.stop();
+    },
+  };
+}

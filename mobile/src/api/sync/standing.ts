@@ -1,0 +1,60 @@
+import { applyCommand, hide } from '@journal/core';
+import { type Journal, type TradeListing, changedLocally, inPages } from '@/storage/journal';
+
+/** Private or deleted here, while others can still see it. */
+export function awaitsWithdrawal({ summary, sync }: TradeListing): boolean {
+  return sync.mayBePublic === true && !summary?.isPublic;
+}
+
+export function idsWhere(
+  journal: Journal,
+  matches: (listing: TradeListing) => boolean | undefined,
+): string[] {
+  const ids: string[] = [];
+  for (const [id, listing] of journal.listings) if (matches(listing)) ids.push(id);
+  return ids;
+}
+
+/** What the next push should hold, withdrawals first. A refused trade waits until it changes. */
+export function waitingIds(journal: Journal, { withRefused = false } = {}): string[] {
+  const withdrawals: string[] = [];
+  const others: string[] = [];
+  for (const id of journal.dirtyIds) {
+    const listing = journal.listings.get(id)!;
+    if (awaitsWithdrawal(listing)) withdrawals.push(id);
+    else if (withRefused || listing.sync.refusal === null) others.push(id);
+  }
+  return withdrawals.concat(others);
+}
+
+/** How a journal stands with the server. */
+export interface Standing {
+  unsynced: number;
+  refused: number;
+  /** Setups that others can see, those that await withdrawal included. */
+  public: number;
+  awaitingWithdrawal: number;
+}
+
+export function standingOf(...journals: Journal[]): Standing {
+  const standing = { unsynced: 0, refused: 0, public: 0, awaitingWithdrawal: 0 };
+  for (const listing of journals.flatMap(({ listings }) => [...listings.values()])) {
+    if (listing.sync.dirty) standing.unsynced++;
+    if (listing.sync.refusal !== null) standing.refused++;
+    if (listing.sync.mayBePublic) standing.public++;
+    if (awaitsWithdrawal(listing)) standing.awaitingWithdrawal++;
+  }
+  return standing;
+}
+
+/** Makes every public trade private, on this device. */
+export function hidePublicTrades(journal: Journal, update = journal.update.bind(journal)): Promise<void> {
+  return inPages(
+    idsWhere(journal, ({ summary }) => summary?.isPublic),
+    (page) =>
+      update(page, (held) => {
+        const hidden = held && applyCommand(held.log, hide(), journal.commandContext());
+        return hidden?.ok ? { log: hidden.log, sync: changedLocally(held?.sync) } : undefined;
+      }),
+  );
+}
