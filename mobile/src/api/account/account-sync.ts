@@ -4,7 +4,7 @@ import { type Link, Superseded } from '../sync/link';
 import { type LoopStatus, SyncLoop } from '../sync/loop';
 import { pullChanges } from '../sync/pull';
 import { exchangeTrades, inServerEpoch, withdrawEverything } from '../sync/round';
-import { standingOf, waitingIds } from '../sync/standing';
+import { publicCount, waitingIds } from '../sync/standing';
 import { type Device, type DeviceAccount, accountKey } from './account-state';
 
 interface SyncOwner {
@@ -45,7 +45,7 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
       throw error;
     }
     if (account.sync === 'on') return waitingIds(journal).length > 0;
-    if (standingOf(journal).public > 0) return true;
+    if (publicCount(journal) > 0) return true;
     if (isCurrent()) owner.change({ sync: 'off' });
     return false;
   }

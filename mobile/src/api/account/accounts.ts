@@ -5,7 +5,7 @@ import type { Journal } from '@/storage/journal';
 import { ApiError, hasCode } from '../api-error';
 import { type ApiClient, type ApiRequest, createClient } from '../client';
 import type { LoopStatus } from '../sync/loop';
-import { type Standing, hidePublicTrades, standingOf } from '../sync/standing';
+import { hidePublicTrades, publicCount } from '../sync/standing';
 import { type Device, type DeviceAccount, accountKey } from './account-state';
 import { type RunningSync, startSync } from './account-sync';
 import { type AskToJoin, detachFromServer, journalFor } from './journal-ownership';
@@ -14,6 +14,11 @@ import { type AskToJoin, detachFromServer, journalFor } from './journal-ownershi
 const PATIENCE_MS = 8000;
 
 const SIGN_OUT = { method: 'POST', path: '/auth/sign-out', reply: z.unknown(), timeoutMs: 4000 } as const;
+
+export interface LeftBehind {
+  unsynced: number;
+  public: number;
+}
 
 /** Who is signed in on a device, and their sync. With nobody signed in it makes no call at all. */
 export class Accounts {
@@ -85,14 +90,16 @@ export class Accounts {
   }
 
   /** Sends what is pending, then tells what leaving would leave behind: in this journal, or in every account's. */
-  async sendPending(scope: 'account' | 'device'): Promise<Standing> {
+  async sendPending(scope: 'account' | 'device'): Promise<LeftBehind> {
     await this.syncBriefly();
     const { account, journals } = this.device.state.get();
     const names =
       scope === 'device' ? Object.values(journals) : account ? [journals[accountKey(account)]!] : [];
     const held = names.map(this.device.journals.named);
     await Promise.all(held.map((journal) => journal.loadEverything()));
-    return standingOf(...held);
+    const total = (count: (journal: Journal) => number): number =>
+      held.reduce((sum, journal) => sum + count(journal), 0);
+    return { unsynced: total(({ dirtyIds }) => dirtyIds.size), public: total(publicCount) };
   }
 
   /** The journal stays open. Offline, the token is forgotten here and lapses on the server. */

@@ -27,24 +27,26 @@ export function waitingIds(journal: Journal, { withRefused = false } = {}): stri
   return withdrawals.concat(others);
 }
 
-/** How a journal stands with the server. */
 export interface Standing {
   unsynced: number;
   refused: number;
-  /** Setups that others can see, those that await withdrawal included. */
-  public: number;
   awaitingWithdrawal: number;
 }
 
-export function standingOf(...journals: Journal[]): Standing {
-  const standing = { unsynced: 0, refused: 0, public: 0, awaitingWithdrawal: 0 };
-  for (const listing of journals.flatMap(({ listings }) => [...listings.values()])) {
-    if (listing.sync.dirty) standing.unsynced++;
-    if (listing.sync.refusal !== null) standing.refused++;
-    if (listing.sync.mayBePublic) standing.public++;
-    if (awaitsWithdrawal(listing)) standing.awaitingWithdrawal++;
+export function standingOf({ dirtyIds, listings }: Journal): Standing {
+  let refused = 0;
+  let awaitingWithdrawal = 0;
+  for (const id of dirtyIds) {
+    const listing = listings.get(id)!;
+    if (listing.sync.refusal !== null) refused++;
+    if (awaitsWithdrawal(listing)) awaitingWithdrawal++;
   }
-  return standing;
+  return { unsynced: dirtyIds.size, refused, awaitingWithdrawal };
+}
+
+/** Setups that others can see, those that await withdrawal included. */
+export function publicCount(journal: Journal): number {
+  return idsWhere(journal, ({ sync }) => sync.mayBePublic).length;
 }
 
 /** Makes every public trade private, on this device. */

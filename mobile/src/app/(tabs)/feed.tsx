@@ -1,0 +1,6 @@
+import { turnSyncOn } from '@/features/account/turn-sync-on';
+import { FeedScreen } from '@/features/feed/feed-screen';
+
+export default function FeedRoute() {
+  return <FeedScreen onTurnOnSync={turnSyncOn} />;
+}

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import { turnSyncOn } from '@/features/account/turn-sync-on';
+import { TraderScreen } from '@/features/feed/trader-screen';
+
+export default function TraderRoute() {
+  const { handle } = useLocalSearchParams<{ handle: string }>();
+  return <TraderScreen handle={handle} onTurnOnSync={turnSyncOn} />;
+}

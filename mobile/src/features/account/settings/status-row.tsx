@@ -1,0 +1,56 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { hasCode, isConnectionError } from '@/api/api-error';
+import { accounts, useSyncStatus } from '@/api/current-account';
+import { wordApiError } from '@/api/error-words';
+import { idsWhere } from '@/api/sync/standing';
+import { Banner, GroupRow, Icon, openTrade } from '@/components';
+import { currentJournal } from '@/storage/current-journal';
+import { useStanding } from '../use-standing';
+
+export function StatusRow() {
+  const { t } = useLingui();
+  const status = useSyncStatus();
+  const { unsynced, refused } = useStanding();
+  const count = unsynced - refused;
+  const waiting = count > 0 ? t`${plural(count, { one: '# trade', other: '# trades' })} waiting.` : '';
+
+  let value = status?.phase === 'syncing' || count > 0 ? t`Syncing…` : refused > 0 ? t`Partly synced` : t`Up to date`;
+  let reason = '';
+  if (status?.phase === 'failed') {
+    value = hasCode(status.error, 'offline') ? t`Offline` : t`Not synced`;
+    reason = hasCode(status.error, 'offline', 'unreachable')
+      ? t`Sync resumes once the server can be reached.`
+      : wordApiError(status.error);
+  }
+  return (
+    <GroupRow
+      icon={status?.phase === 'failed' && isConnectionError(status.error) ? 'offline' : 'cloud'}
+      label={t`Sync now`}
+      testID="sync-status"
+      value={value}
+      description={`${waiting} ${reason}`.trim()}
+      trailing={<Icon name="refresh" size={18} tone="muted" />}
+      onPress={() => accounts.syncNow({ thorough: true })}
+    />
+  );
+}
+
+function openFirstRefused(): void {
+  const [id] = idsWhere(currentJournal(), ({ summary, sync }) => summary !== null && sync.refusal !== null);
+  if (id) openTrade(id);
+}
+
+export function RefusedNotice() {
+  const { t } = useLingui();
+  const { refused } = useStanding();
+  if (refused === 0) return null;
+  return (
+    <Banner
+      kind="warning"
+      title={t`The server refused ${plural(refused, { one: '# trade', other: '# trades' })}`}
+      message={t`Nothing is lost: each stays on this device and says why.`}
+      action={{ label: t`Open one`, onPress: openFirstRefused }}
+    />
+  );
+}
