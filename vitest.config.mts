@@ -3,5 +3,5 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./mobile/src', import.meta.url)) } },
-  test: { include: ['{core,api,mobile}/**/*.test.ts'], testTimeout: 60_000 },
+  test: { include: ['{core,api,mobile,tests}/**/*.test.ts'], testTimeout: 60_000 },
 });

@@ -44,5 +44,7 @@ export async function askForPasskey(
 
 export function wordPasskeyError(error: unknown): string {
   if (error instanceof PageBlocked) return t`The passkey page could not open. Allow pop-ups and try again.`;
-  return hasCode(error, 'sign_in_failed') ? t`That passkey was not accepted. Try again.` : wordApiError(error);
+  return hasCode(error, 'sign_in_failed')
+    ? t`That passkey was not accepted. Try again.`
+    : wordApiError(error);
 }

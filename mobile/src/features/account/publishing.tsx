@@ -1,4 +1,4 @@
-import { type Command, hide, publish } from '@journal/core';
+import { type Command, type Trade, hide, publish } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { accounts, useAccount, useSyncStatus, useSyncingAccount } from '@/api/current-account';
 import { Banner, Group, SwitchRow, toast, wordRefusal } from '@/components';
@@ -36,16 +36,16 @@ export function usePublicSlot(): typeof PUBLIC_SLOT | undefined {
 }
 
 /** For Trade Detail: the public toggle, and what the server has not taken. */
-export function TradeSharing({ tradeId }: { tradeId: string }) {
+export function TradeSharing({ trade }: { trade: Trade }) {
   const { t } = useLingui();
   const format = useFormat();
   const journal = useJournal();
-  const view = useTrade(tradeId);
+  const view = useTrade(trade.id);
   const isSyncing = useSyncingAccount() !== null;
   const status = useSyncStatus();
   if (view.status !== 'ready') return null;
 
-  const { trade, sync } = view;
+  const { sync } = view;
   const isStalled = !status || status.phase === 'failed';
   const refusals: Record<string, string> = {
     trade_too_large: t`Its history is too large for the server.`,
@@ -53,7 +53,7 @@ export function TradeSharing({ tradeId }: { tradeId: string }) {
   };
   const reason = refusals[sync.refusal ?? ''] ?? t`The server could not read it.`;
   const setPublic = async (isPublic: boolean) => {
-    const result = await journal.run(tradeId, commandFor(isPublic));
+    const result = await journal.run(trade.id, commandFor(isPublic));
     if (!result.ok) toast({ kind: 'error', message: wordRefusal(result.refusal, trade, format) });
   };
 

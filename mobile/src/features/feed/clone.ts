@@ -16,7 +16,10 @@ export async function cloneSetup(setup: PublicSetup, format: Format): Promise<vo
   const { accountSize, currency, defaultRiskPct: riskPct } = settings.get();
 
   const id = newId();
-  const result = await currentJournal().run(id, savePlan({ ...seed, accountSize, currency, riskPct, thesis: '' }));
+  const result = await currentJournal().run(
+    id,
+    savePlan({ ...seed, accountSize, currency, riskPct, thesis: '' }),
+  );
   if (result.ok) {
     router.push({ pathname: '/editor', params: { edit: id } });
     toast(t`Added to your plans, at your own size`);

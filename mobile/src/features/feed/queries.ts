@@ -50,7 +50,11 @@ export function useTrader(account: DeviceAccount, handle: string): SetupPages<Tr
   return useSetupPages(traderKey(account, handle), { path, reply: traderPageSchema });
 }
 
-export async function setFollowing(account: DeviceAccount, handle: string, following: boolean): Promise<void> {
+export async function setFollowing(
+  account: DeviceAccount,
+  handle: string,
+  following: boolean,
+): Promise<void> {
   const path = `/follows/${encodeURIComponent(handle)}` as const;
   await accounts.call({ method: following ? 'POST' : 'DELETE', path, reply: z.unknown() });
   const queryKey = traderKey(account, handle);
@@ -58,7 +62,10 @@ export async function setFollowing(account: DeviceAccount, handle: string, follo
   queryClient.setQueryData<InfiniteData<TraderPage>>(
     queryKey,
     (data) =>
-      data && { ...data, pages: data.pages.map((page) => ({ ...page, trader: { ...page.trader, following } })) },
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, trader: { ...page.trader, following } })),
+      },
   );
 }
 
@@ -66,5 +73,7 @@ export const setupKey = ({ authorId, tradeId }: PublicSetup): string => `${autho
 
 /** Each setup once, though one may move between pages while they are read. */
 export function setupsIn(pages: readonly FeedPage[] = []): PublicSetup[] {
-  return [...new Map(pages.flatMap(({ setups }) => setups).map((setup) => [setupKey(setup), setup])).values()];
+  return [
+    ...new Map(pages.flatMap(({ setups }) => setups).map((setup) => [setupKey(setup), setup])).values(),
+  ];
 }

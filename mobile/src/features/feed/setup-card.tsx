@@ -87,7 +87,17 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
   );
 }
 
-function Level({ label, price, tone, isHit }: { label: string; price: string; tone?: Tone; isHit?: boolean }) {
+function Level({
+  label,
+  price,
+  tone,
+  isHit,
+}: {
+  label: string;
+  price: string;
+  tone?: Tone;
+  isHit?: boolean;
+}) {
   const { t } = useLingui();
   return (
     <View accessible className="flex-row flex-wrap items-center gap-x-1.5">

@@ -62,7 +62,10 @@ function Profile({ account, handle }: { account: DeviceAccount; handle: string }
       }
       ListEmptyComponent={
         <NoSetups pages={pages}>
-          <EmptyState title={t`No public setups`} message={t`Any that this trader makes public will appear here.`} />
+          <EmptyState
+            title={t`No public setups`}
+            message={t`Any that this trader makes public will appear here.`}
+          />
         </NoSetups>
       }
       {...list}

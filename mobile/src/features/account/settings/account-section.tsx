@@ -64,18 +64,27 @@ function AccountRows({ account }: { account: DeviceAccount }) {
   const server = serverUrl.replace(/^https?:\/\//, '');
   return (
     <Group label={t`Account`} footnote={email ? t`${email} on ${server}` : t`On ${server}`}>
-      {!expired && <SettingRow icon="handle" label={t`Public handle`} value={`@${handle}`} sheet={HandleSheet} />}
+      {!expired && (
+        <SettingRow icon="handle" label={t`Public handle`} value={`@${handle}`} sheet={HandleSheet} />
+      )}
       {!expired && (
         <GroupRow
           icon="passkey"
           label={t`Add a passkey`}
           value={passkeyCount > 0 ? t`${passkeyCount} added` : undefined}
-          onPress={() => addPasskey().catch((error) => toast({ kind: 'error', message: wordPasskeyError(error) }))}
+          onPress={() =>
+            addPasskey().catch((error) => toast({ kind: 'error', message: wordPasskeyError(error) }))
+          }
         />
       )}
       <GroupRow icon="signOut" label={t`Sign out`} onPress={() => orSayWhy(askToSignOut())} />
       {!expired && (
-        <GroupRow destructive icon="cancel" label={t`Delete account`} onPress={() => orSayWhy(askToDeleteAccount())} />
+        <GroupRow
+          destructive
+          icon="cancel"
+          label={t`Delete account`}
+          onPress={() => orSayWhy(askToDeleteAccount())}
+        />
       )}
     </Group>
   );
@@ -94,7 +103,9 @@ function KeptApart() {
 
   if (others.length === 0) return null;
   return (
-    <Group footnote={t`The journal that is open now stays on this device too. An account’s opens when you sign in to it.`}>
+    <Group
+      footnote={t`The journal that is open now stays on this device too. An account’s opens when you sign in to it.`}
+    >
       {others.map(({ name, count }) => (
         <GroupRow
           key={name}

@@ -3,12 +3,20 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { accounts } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
-import { Button, Sheet, TextField, useSingleFlight } from '@/components';
+import { Button, type SettingSheetProps, Sheet, TextField, useSingleFlight } from '@/components';
 
-export function HandleSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
+export function HandleSheet(sheet: SettingSheetProps) {
   const { t } = useLingui();
-  const [saved] = useState(() => accounts.account?.handle ?? '');
-  const [typed, setTyped] = useState(saved);
+  return (
+    <Sheet title={t`Public handle`} {...sheet}>
+      <HandleForm onSaved={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+function HandleForm({ onSaved }: { onSaved: () => void }) {
+  const { t } = useLingui();
+  const [typed, setTyped] = useState(() => accounts.account?.handle ?? '');
   const [error, setError] = useState<string | null>(null);
   const { min, max } = HANDLE_LENGTH;
 
@@ -17,19 +25,14 @@ export function HandleSheet({ open, onClose }: { open: boolean; onClose: () => v
     if (!handle) return setError(t`Use ${min} to ${max} letters (A to Z), digits or underscores`);
     await accounts
       .updateProfile({ method: 'PUT', path: '/account/handle', body: { handle } })
-      .then(onClose, (failure) => setError(wordApiError(failure)));
+      .then(onSaved, (failure) => setError(wordApiError(failure)));
   });
 
   return (
-    <Sheet
-      open={open}
-      onClose={onClose}
-      title={t`Public handle`}
-      dirty={typed !== saved}
-      footer={<Button label={t`Save`} testID="sheet-submit" busy={save.pending} onPress={save.run} />}
-    >
+    <>
       <TextField
-        label={t`Handle`}
+        hideLabel
+        label={t`Public handle`}
         testID="handle"
         prefix="@"
         value={typed}
@@ -46,6 +49,7 @@ export function HandleSheet({ open, onClose }: { open: boolean; onClose: () => v
         selectTextOnFocus
         enterKeyHint="done"
       />
-    </Sheet>
+      <Button label={t`Save`} busy={save.pending} onPress={save.run} />
+    </>
   );
 }

@@ -62,7 +62,8 @@ export async function leaveBeforeDeleting(): Promise<boolean> {
   const pending = await accounts.sendPending('device');
   const leftBehind = wordLeftBehind(pending);
   if (leftBehind.length > 0) {
-    const loss = pending.unsynced > 0 ? t`What has not synced will be lost.` : t`Your account is not deleted.`;
+    const loss =
+      pending.unsynced > 0 ? t`What has not synced will be lost.` : t`Your account is not deleted.`;
     const agrees = await confirm({
       title: t`Delete anyway?`,
       message: [...leftBehind, loss].join(' '),

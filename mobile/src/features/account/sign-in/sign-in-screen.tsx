@@ -7,7 +7,18 @@ import { useAccount } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
 import { isOnline } from '@/api/online';
 import { canChooseServer, useServerUrl } from '@/api/server';
-import { Banner, Button, EmptyState, Group, GroupRow, Logo, Screen, Text, goBack, useColors } from '@/components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Group,
+  GroupRow,
+  Logo,
+  Screen,
+  Text,
+  goBack,
+  useColors,
+} from '@/components';
 import { askForPasskey, wordPasskeyError } from '../passkey';
 import { WithdrawalNotice } from '../withdrawal-notice';
 import { EmailForm } from './email-form';
@@ -89,7 +100,10 @@ function Methods({ serverUrl, knownEmail }: { serverUrl: string; knownEmail: str
     const body = await askForPasskey(serverUrl, { mode: 'sign-in' });
     if (!body) return;
     const call = createClient({ isOnline }, serverUrl);
-    await finishSignIn(serverUrl, await call({ method: 'POST', path: '/auth/passkey', body, reply: sessionSchema }));
+    await finishSignIn(
+      serverUrl,
+      await call({ method: 'POST', path: '/auth/passkey', body, reply: sessionSchema }),
+    );
   }
 
   return (
