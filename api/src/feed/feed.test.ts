@@ -59,7 +59,7 @@ describe.each(engines)('the Feed on %s', (engine) => {
     const { server, author, viewer } = await start();
     const plan = planned('t', { accountSize: '77700', thesis: 'private thesis' });
     const closing = closeTrade({ price: '53.21', fee: '1.11', note: 'private note' });
-    await author.push(after(plan, activate(), markHit('first'), closing, publish(author.epoch)));
+    await author.push(after(plan, activate(), markHit('g1'), closing, publish(author.epoch)));
 
     const fields = {
       ticker: 'AAPL',

@@ -55,8 +55,8 @@ describe.each(setups)('sync on $name', ({ engine, instances }) => {
   it('merges two edits, and returns only the records that the sender lacked', async () => {
     const { phone, tablet } = await start();
     const shared = after(planned('t'), activate());
-    const onPhone = after(shared, markHit('first'));
-    const onTablet = after(shared, markHit('first'), adjustTrade({ stop: '50' }));
+    const onPhone = after(shared, markHit('g1'));
+    const onTablet = after(shared, markHit('g1'), adjustTrade({ stop: '50' }));
 
     expect((await phone.push(onPhone)).accepted).toEqual([{ id: 't', missing: [] }]);
     expect((await tablet.push(onTablet)).accepted).toEqual([{ id: 't', missing: onPhone.records.slice(-1) }]);
