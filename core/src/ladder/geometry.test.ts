@@ -57,3 +57,12 @@ test('labels never overlap or leave the ladder, and levels stay to scale', () =>
   );
   fc.assert(property, { seed: 7, numRuns: 300 });
 });
+
+test("room for a label's buttons is kept beneath it, and the label stays on its level", () => {
+  const target = { r: 2, labelHeight: 40, footHeight: 50 };
+  const stop = { r: -1, labelHeight: 40, footHeight: 50 };
+  const { height, levels } = ladderGeometry('long', [target, { r: 1.9, labelHeight: 40 }, stop], 300);
+  expect(height).toBe(300);
+  expect(levels.map(({ labelY }) => labelY)).toEqual([20, 110, 230]);
+  expect([levels[0].y, levels[2].y]).toEqual([20, 230]);
+});

@@ -5,6 +5,8 @@ export interface LadderLevel {
   /** The entry is 0 and the initial stop is −1. */
   r: number;
   labelHeight: number;
+  /** Room to keep free beneath the label, for its buttons. */
+  footHeight?: number;
 }
 
 export interface PlacedLevel {
@@ -33,12 +35,12 @@ const shiftOf = ({ count, totalShift }: Cluster): number => totalShift / count;
  * Starts from the labels packed against the top and shifts each down towards its level. Shifts that never
  * decrease cannot overlap, and pooling neighbours that would gives the least total movement.
  */
-function spreadLabels(levels: readonly { y: number; labelHeight: number }[], spare: number): number[] {
+function spreadLabels(levels: readonly (LadderLevel & { y: number })[], spare: number): number[] {
   const clusters: Cluster[] = [];
   let filled = 0;
-  const packed = levels.map(({ y, labelHeight }) => {
+  const packed = levels.map(({ y, labelHeight, footHeight = 0 }) => {
     const middle = filled + labelHeight / 2;
-    filled += labelHeight;
+    filled += labelHeight + footHeight;
     const cluster = { count: 1, totalShift: y - middle };
     while (clusters.length > 0 && shiftOf(clusters[clusters.length - 1]!) > shiftOf(cluster)) {
       const above = clusters.pop()!;
@@ -61,13 +63,13 @@ export function ladderGeometry<Level extends LadderLevel>(
 ): LadderGeometry<Level> {
   const depthOf = ({ r }: Level): number => (direction === 'long' ? -r : r);
   const ordered = [...levels].sort((a, b) => depthOf(a) - depthOf(b));
-  const labelsHeight = ordered.reduce((sum, level) => sum + level.labelHeight, 0);
+  const labelsHeight = ordered.reduce((sum, level) => sum + level.labelHeight + (level.footHeight ?? 0), 0);
   const height = Math.max(wantedHeight, labelsHeight);
   const [first, last] = [ordered[0], ordered[ordered.length - 1]];
   if (!first || !last) return { height, levels: [] };
 
   const top = first.labelHeight / 2;
-  const length = height - top - last.labelHeight / 2;
+  const length = height - top - last.labelHeight / 2 - (last.footHeight ?? 0);
   const span = depthOf(last) - depthOf(first);
   const scaled = ordered.map((level) => ({
     ...level,

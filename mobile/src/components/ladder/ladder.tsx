@@ -1,12 +1,12 @@
 import { type Direction, ladderGeometry } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 import { LadderRail } from './ladder-rail';
 import type { Rung } from './rung';
 import { RungLabel } from './rung-label';
 
-const LABEL_HEIGHT_GUESS = 51;
+const HEIGHT_GUESS = 51;
 /** Room beyond what the labels need, so that the distances between levels show. */
 const SLACK = 72;
 const NARROW_SCREEN = 360;
@@ -26,15 +26,19 @@ export function Ladder({ direction, rungs, testID = 'ladder' }: LadderProps) {
   const { t } = useLingui();
   const { width } = useWindowDimensions();
   const [measured, setMeasured] = useState<Record<string, number>>({});
-  const sized = rungs.map((rung) => ({ ...rung, labelHeight: measured[rung.key] ?? LABEL_HEIGHT_GUESS }));
-  const labelsHeight = sized.reduce((sum, rung) => sum + rung.labelHeight, 0);
+  const sized = rungs.map((rung) => ({
+    ...rung,
+    labelHeight: measured[`label:${rung.key}`] ?? HEIGHT_GUESS,
+    footHeight: rung.actions ? (measured[`foot:${rung.key}`] ?? HEIGHT_GUESS) : 0,
+  }));
+  const labelsHeight = sized.reduce((sum, rung) => sum + rung.labelHeight + rung.footHeight, 0);
   const { height, levels } = ladderGeometry(direction, sized, labelsHeight + SLACK);
 
-  // A screen that is covered by another measures 0 in a browser.
-  const measure = (key: string, labelHeight: number) =>
-    setMeasured((known) =>
-      labelHeight === 0 || known[key] === labelHeight ? known : { ...known, [key]: labelHeight },
-    );
+  const measure = (key: string) => (event: LayoutChangeEvent) => {
+    const found = Math.round(event.nativeEvent.layout.height);
+    // A screen that is covered by another measures 0 in a browser.
+    setMeasured((known) => (found === 0 || known[key] === found ? known : { ...known, [key]: found }));
+  };
 
   return (
     <View testID={testID} className="flex-row gap-1.5">
@@ -44,16 +48,17 @@ export function Ladder({ direction, rungs, testID = 'ladder' }: LadderProps) {
       <View role="list" aria-label={t`Price levels, highest first`} className="min-w-0 flex-1">
         {levels.map((rung, place) => {
           const above = levels[place - 1];
-          const gap = rung.labelY - rung.labelHeight / 2 - (above ? above.labelY + above.labelHeight / 2 : 0);
+          const taken = above ? above.labelY + above.labelHeight / 2 + above.footHeight : 0;
           return (
             <View
               key={rung.key}
               role="listitem"
-              style={{ marginTop: gap }}
-              onLayout={(event) => measure(rung.key, Math.round(event.nativeEvent.layout.height))}
+              style={{ marginTop: rung.labelY - rung.labelHeight / 2 - taken }}
             >
-              <RungLabel rung={rung} />
-              {rung.actions}
+              <View onLayout={measure(`label:${rung.key}`)}>
+                <RungLabel rung={rung} />
+              </View>
+              {rung.actions ? <View onLayout={measure(`foot:${rung.key}`)}>{rung.actions}</View> : null}
             </View>
           );
         })}

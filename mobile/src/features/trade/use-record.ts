@@ -1,6 +1,6 @@
 import { type Command, type Trade, removeFill } from '@journal/core';
-import { useLingui } from '@lingui/react/macro';
-import { confirm, shieldTaps, toast, wordRefusal } from '@/components';
+import { t } from '@lingui/core/macro';
+import { shieldTaps, toast, wordRefusal } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { useJournal } from '@/storage/current-journal';
@@ -20,21 +20,8 @@ export function undoNewFill(before: Trade): Announcement['undo'] {
   };
 }
 
-/** A dialog's buttons appear under the finger, and then uncover others. */
-export async function shielded<Answer>(question: Promise<Answer>): Promise<Answer> {
-  shieldTaps();
-  const answer = await question;
-  shieldTaps();
-  return answer;
-}
-
-export function confirmLoss(prompt: Omit<Parameters<typeof confirm>[0], 'destructive'>): Promise<boolean> {
-  return shielded(confirm({ ...prompt, destructive: true }));
-}
-
 /** Stores commands on a trade, and lets the user feel and read that it happened. */
 export function useRecord(trade: Trade) {
-  const { t } = useLingui();
   const format = useFormat();
   const journal = useJournal();
 

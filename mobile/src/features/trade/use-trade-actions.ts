@@ -16,12 +16,13 @@ import {
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type Href, router } from 'expo-router';
-import { shieldTaps } from '@/components';
+import { dismissToast, shieldTaps } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import type { InlineEdits } from './edits/use-inline-edits';
+import { confirmLoss } from './questions';
 import type { SheetRequest, SheetStore } from './sheets/sheet-store';
 import { wordLot } from './trade-words';
-import { confirmLoss, undoNewFill, useRecord } from './use-record';
+import { undoNewFill, useRecord } from './use-record';
 
 interface Surroundings {
   sheets: SheetStore;
@@ -39,10 +40,14 @@ export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surr
   const { id, ticker } = trade;
   const undo = undoNewFill(trade);
 
-  /** An unsaved stop or ladder would make the action's figures wrong, so it is saved or discarded first. */
-  function whenSaved<Args extends unknown[]>(action: (...args: Args) => unknown) {
+  /**
+   * Unsaved typing is saved or discarded before anything else is done. An action that is `atOnce` then waits
+   * for another tap, as the figures that it would record may just have changed.
+   */
+  function whenSaved<Args extends unknown[]>(action: (...args: Args) => unknown, { atOnce = false } = {}) {
     return (...args: Args): unknown => {
-      if (edits.isDirty) return edits.settle();
+      if (edits.isDirty)
+        return void edits.settle().then((isSettled) => isSettled && !atOnce && action(...args));
       if (edits.isOpen) edits.discard();
       return action(...args);
     };
@@ -55,6 +60,7 @@ export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surr
 
   function openSheet(request: SheetRequest): void {
     shieldTaps();
+    dismissToast();
     sheets.getState().show(request);
   }
 
@@ -95,8 +101,8 @@ export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surr
   const lot = wordLot({ price: trade.entry, quantity: trade.quantity }, trade, format);
   return {
     activate: () => record(activate(), { message: t`Activated: ${lot}`, undo }),
-    markHit: whenSaved(hit),
-    moveStop: whenSaved(moveStop),
+    markHit: whenSaved(hit, { atOnce: true }),
+    moveStop: whenSaved(moveStop, { atOnce: true }),
     openSheet: whenSaved(openSheet),
     share: whenSaved(() => visit({ pathname: '/share/[id]', params: { id } })),
     duplicate: whenSaved(() => visit({ pathname: '/editor', params: { duplicate: id } })),
@@ -105,7 +111,7 @@ export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surr
     keepQuantities: () => record(keepMergedQuantities(), { message: t`Quantities kept` }),
     restoreEdit: whenSaved((editId: string) => record(restoreEdit(editId), { message: t`Edit restored` })),
     dismissEdit: (editId: string) => record(dismissEdit(editId), { message: t`Edit dismissed` }),
-    cancel,
+    cancel: () => void cancel(),
     remove,
   };
 }

@@ -19,7 +19,7 @@ export function LadderCard({ trade, actions, onEditTargets }: LadderCardProps) {
 
   function buttonsOn({ key }: Rung): ButtonProps[] {
     if (trade.state === 'planned' && key === 'entry') {
-      return [{ label: t`Other fill`, onPress: () => actions.openSheet({ kind: 'activate' }) }];
+      return [{ label: t`Filled at another price`, onPress: () => actions.openSheet({ kind: 'activate' }) }];
     }
     if (trade.state !== 'active') return [];
     if (key === 'stop') {
@@ -27,7 +27,12 @@ export function LadderCard({ trade, actions, onEditTargets }: LadderCardProps) {
       const stop = breakevenStop(trade);
       if (stop === null) return [stoppedOut];
       return [
-        { label: t`To breakeven`, variant: 'tinted', onPress: () => actions.moveStop(stop) },
+        {
+          label: t`Breakeven`,
+          accessibilityLabel: t`Move stop to breakeven`,
+          variant: 'tinted',
+          onPress: () => actions.moveStop(stop),
+        },
         stoppedOut,
       ];
     }

@@ -1,11 +1,11 @@
 import { type BookedLot, type Decimal, type Trade, reviewTrade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Card, Divider, FitText, Text, type Tone, toneOf, useTextWidth } from '@/components';
+import { Card, Divider, FitText, Text, type Tone, toneOf, useTextWidth, wordUnits } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { wordFill, wordLot, wordTarget } from '../trade-words';
 
-const NAME_WIDTH = 64;
+const NAME_WIDTH = 76;
 const DIGIT_WIDTH = 7.5;
 
 interface Cell {
@@ -47,7 +47,7 @@ export function ReviewCard({ trade }: { trade: Trade }) {
   const booked = (lot: BookedLot): Cell => ({ ...money(lot.pnl), caption: wordLot(lot, trade, format) });
   const entered = (price: Decimal | null, quantity: Decimal): Cell => ({
     figure: format.price(price, currency),
-    caption: `× ${format.quantity(quantity)}`,
+    caption: wordUnits(quantity, trade.assetClass, format),
   });
 
   const rows: Row[] = [

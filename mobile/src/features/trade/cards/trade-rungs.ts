@@ -10,7 +10,7 @@ import {
 import { t } from '@lingui/core/macro';
 import { type Rung, toneOf, wordDistance, wordUnits } from '@/components';
 import type { Format } from '@/i18n/use-format';
-import { wordFill, wordLot, wordTarget } from '../trade-words';
+import { wordFill, wordTarget } from '../trade-words';
 
 /** The trade's levels as they stand. A target's key is `target:ID`; the others' is their kind. */
 export function tradeRungs(trade: Trade, format: Format): Rung[] {
@@ -41,7 +41,12 @@ export function tradeRungs(trade: Trade, format: Format): Rung[] {
     const fill = fillOfTarget(trade, target.id);
     if (fill) {
       const day = format.dayMonth(fill.at);
-      const details = [distance, t`Hit ${day}`, wordLot(fill, trade, format)];
+      const price = format.price(fill.price, trade.currency);
+      const details = [
+        t`Hit ${day}`,
+        units(fill.quantity),
+        fill.price === target.price ? distance : t`at ${price}`,
+      ];
       return { ...rung, hit: true, details, ...books(exitPnl(trade, fill)) };
     }
     if (trade.state === 'closed') return { ...rung, details: [distance, t`Not hit`] };

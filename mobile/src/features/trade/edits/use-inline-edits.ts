@@ -7,7 +7,8 @@ import { Keyboard } from 'react-native';
 import { choose, shieldTaps, wordRefusal } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
-import { confirmLoss, shielded, useRecord } from '../use-record';
+import { confirmDiscard, shielded } from '../questions';
+import { useRecord } from '../use-record';
 import {
   type EditDraft,
   changesIn,
@@ -63,7 +64,8 @@ export function useInlineEdits(trade: Trade) {
     setShowsErrors(true);
     if (!adjustment) {
       haptics.error();
-      setFailure(Object.values(errors)[0] ?? null);
+      const part = errors.stop ? t`the stop` : errors.thesis ? t`the notes` : t`the targets`;
+      setFailure(t`Not saved. Check ${part}.`);
       return false;
     }
     const result = await attempt(adjustTrade(adjustment), { message: t`Changes saved` });
@@ -73,12 +75,7 @@ export function useInlineEdits(trade: Trade) {
   }
 
   async function askToDiscard(): Promise<void> {
-    const question = {
-      title: t`Discard what you typed?`,
-      confirmLabel: t`Discard`,
-      cancelLabel: t`Keep editing`,
-    };
-    if (!isDirty || (await confirmLoss(question))) discard();
+    if (!isDirty || (await confirmDiscard())) discard();
   }
 
   /** Asks what to do with the typing. False if it is still there. */
@@ -122,7 +119,7 @@ export function useInlineEdits(trade: Trade) {
     revealErrors: () => setShowsErrors(isDirty),
     save,
     discard,
-    askToDiscard,
+    askToDiscard: () => void askToDiscard(),
     settle,
   };
 }

@@ -1,14 +1,21 @@
-import { type Decimal, type Trade, parseAmount, takesLastUnit } from '@journal/core';
+import {
+  type Command,
+  type CommandResult,
+  type Decimal,
+  type Refusal,
+  type Trade,
+  parseAmount,
+  takesLastUnit,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { wordAmountProblem } from '@/components';
+import { wordAmountProblem, wordRefusal } from '@/components';
 import type { Format } from '@/i18n/use-format';
-import type { JournalRefusal } from '@/storage/journal';
 import type { FillInput, FillTask } from './fill-task';
 
 /** The text of a sheet's fields. `at` is an instant, or empty while the user has not changed it. */
 export type FillValues = Record<keyof FillInput, string>;
 export type FillField = keyof FillValues;
-export type FillErrors = Partial<Record<FillField, string>>;
+type FillErrors = Partial<Record<FillField, string>>;
 
 export function startingValues({ start }: FillTask, format: Format): FillValues {
   const typed = (amount: Decimal = '') => format.typed(amount);
@@ -21,14 +28,15 @@ export function startingValues({ start }: FillTask, format: Format): FillValues 
   };
 }
 
-export function closesTrade(task: FillTask, values: FillValues, trade: Trade, locale: string): boolean {
+function closesTrade(task: FillTask, values: FillValues, trade: Trade, locale: string): boolean {
   return (
-    task.exits === true && takesLastUnit(trade, task.fixedQuantity ?? parseAmount(values.quantity, locale))
+    task.preview === 'exit' &&
+    takesLastUnit(trade, task.fixedQuantity ?? parseAmount(values.quantity, locale))
   );
 }
 
 /** The input, or null with the fields that could not be read. */
-export function readFill(
+function readFill(
   task: FillTask,
   values: FillValues,
   format: Format,
@@ -52,7 +60,7 @@ export function readFill(
   return { input: Object.keys(errors).length === 0 ? input : null, errors };
 }
 
-const FIELD_AT_FAULT: Partial<Record<JournalRefusal['code'], FillField>> = {
+const FIELD_AT_FAULT: Partial<Record<Refusal['code'], FillField>> = {
   priceNotPositive: 'price',
   quantityNotPositive: 'quantity',
   exitTooLarge: 'quantity',
@@ -64,7 +72,39 @@ const FIELD_AT_FAULT: Partial<Record<JournalRefusal['code'], FillField>> = {
   noteTooLong: 'note',
 };
 
-/** Undefined for a refusal that is about the whole sheet. */
-export function fieldAtFault({ code }: JournalRefusal): FillField | undefined {
-  return FIELD_AT_FAULT[code];
+/** More typing cannot put these right, so they need not wait for the user to leave the field. */
+const SHOWN_AT_ONCE: readonly Refusal['code'][] = ['exitTooLarge', 'noteTooLong'];
+
+export interface FillSubject {
+  task: FillTask;
+  fillId: string;
+  trade: Trade;
+  /** Runs a command on a copy of the trade. */
+  tryOut: (command: Command) => CommandResult;
+}
+
+/** Runs the real command on a copy, so that the preview is what will be stored. */
+export function checkFill(values: FillValues, { task, fillId, trade, tryOut }: FillSubject, format: Format) {
+  const { input, errors } = readFill(task, values, format);
+  const command = input && task.command({ ...input, fillId });
+  const result = command && tryOut(command);
+  const refusal = result && !result.ok ? result.refusal : null;
+  const field = refusal && FIELD_AT_FAULT[refusal.code];
+  const refusalText = refusal && wordRefusal(refusal, trade, format);
+  if (field && refusalText) errors[field] = refusalText;
+
+  // The result shows before the note is written.
+  const preview =
+    input && field === 'note' ? tryOut(task.command({ ...input, fillId, note: task.title })) : result;
+  return {
+    /** Null while anything is wrong. */
+    command: refusal ? null : command,
+    closes: closesTrade(task, values, trade, format.locale),
+    /** The trade as the fill would leave it. */
+    after: preview?.ok ? preview.trade : null,
+    errors,
+    showsAtOnce: field === 'at' || (refusal !== null && SHOWN_AT_ONCE.includes(refusal.code)),
+    /** A refusal that is about no one field. */
+    obstacle: field ? null : refusalText,
+  };
 }

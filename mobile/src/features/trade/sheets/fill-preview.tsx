@@ -5,11 +5,11 @@ import { type Format, useFormat } from '@/i18n/use-format';
 import { type Figure, exposureFigure } from '../trade-words';
 import type { FillForm } from './use-fill-form';
 
-function bookedFigures(after: Trade | null, currency: string, format: Format): Figure[] {
+function bookedFigures(label: string, after: Trade | null, currency: string, format: Format): Figure[] {
   const pnl = after?.realizedPnl ?? null;
   const tone = toneOf(pnl);
   return [
-    { label: t`Trade P&L`, value: format.signedMoney(pnl, currency), tone, testID: 'preview-pnl' },
+    { label, value: format.signedMoney(pnl, currency), tone, testID: 'preview-pnl' },
     { label: t`R multiple`, value: format.signedR(after?.rMultiple ?? null), tone, testID: 'preview-r' },
   ];
 }
@@ -56,16 +56,18 @@ function positionFigures(before: Trade, after: Trade | null, format: Format): Fi
   ];
 }
 
+function previewFigures({ task, trade, after, closes }: FillForm, format: Format): Figure[] {
+  if (closes || trade.state === 'closed') return bookedFigures(t`Trade P&L`, after, trade.currency, format);
+  if (task.preview === 'realized') return bookedFigures(t`Realized so far`, after, trade.currency, format);
+  return (task.preview === 'exit' ? exitFigures : positionFigures)(trade, after, format);
+}
+
 /** What the fill will do. It keeps its place while the fields are incomplete, so the sheet does not jump. */
-export function FillPreview({ form: { task, trade, after, closes } }: { form: FillForm }) {
+export function FillPreview({ form }: { form: FillForm }) {
   const format = useFormat();
-  const figures =
-    closes || trade.state === 'closed'
-      ? bookedFigures(after, trade.currency, format)
-      : (task.exits ? exitFigures : positionFigures)(trade, after, format);
   return (
     <TileRow>
-      {figures.map((figure) => (
+      {previewFigures(form, format).map((figure) => (
         <Tile key={figure.testID} surface="fill" {...figure} />
       ))}
     </TileRow>

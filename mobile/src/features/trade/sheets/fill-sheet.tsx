@@ -1,5 +1,7 @@
 import { type Trade, type TradeLog, portionOfOpen } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,6 +21,7 @@ import {
 } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
+import { confirmDiscard } from '../questions';
 import { FillPreview } from './fill-preview';
 import type { SheetStore } from './sheet-store';
 import { type FillForm, type FillFormOptions, useFillForm } from './use-fill-form';
@@ -80,6 +83,12 @@ function FillSheet({ isOpen, ...options }: FillFormOptions & { isOpen: boolean }
   const { error: priceError, ...price } = form.field('price');
   const { error: quantityError, ...quantity } = form.field('quantity');
 
+  // A phone's Back reaches the sheet, but a browser's leaves the whole screen.
+  const navigation = useNavigation();
+  usePreventRemove(isOpen && form.isDirty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
   async function submit(): Promise<void> {
     const inputs = { price: priceInput, quantity: quantityInput, fee: feeInput, note: noteInput, at: null };
     if (form.firstFault) inputs[form.firstFault]?.current?.focus();
@@ -130,7 +139,7 @@ function FillSheet({ isOpen, ...options }: FillFormOptions & { isOpen: boolean }
               <FieldCell digits={Math.max(8, values.price.length)}>
                 <AmountField
                   ref={priceInput}
-                  selectTextOnFocus
+                  selectTextOnFocus={task.start.price !== undefined}
                   autoFocus={task.start.price === undefined}
                   label={task.priceLabel}
                   testID="sheet-price"
@@ -145,7 +154,7 @@ function FillSheet({ isOpen, ...options }: FillFormOptions & { isOpen: boolean }
                 {takesQuantity ? (
                   <AmountField
                     ref={quantityInput}
-                    selectTextOnFocus
+                    selectTextOnFocus={task.start.quantity !== undefined}
                     label={t`Quantity`}
                     testID="sheet-quantity"
                     invalid={Boolean(quantityError)}
@@ -158,7 +167,7 @@ function FillSheet({ isOpen, ...options }: FillFormOptions & { isOpen: boolean }
             </FieldRow>
             {priceError ? <FieldError>{priceError}</FieldError> : null}
             {quantityError ? <FieldError>{quantityError}</FieldError> : null}
-            {task.exits && takesQuantity && <Portions form={form} />}
+            {task.preview === 'exit' && takesQuantity && <Portions form={form} />}
           </View>
           <FillPreview form={form} />
         </>

@@ -4,6 +4,7 @@ import {
   type Trade,
   activate,
   addCloseNote,
+  addsUnits,
   closeTrade,
   correctFill,
   markHit,
@@ -34,8 +35,8 @@ export interface FillTask {
   priceLabel: string | null;
   /** Set where the user does not choose the quantity. */
   fixedQuantity?: Decimal;
-  /** Whether it may take the last unit. */
-  exits?: boolean;
+  /** A new exit, which may take the last unit; or the position, or what is realized, after the change. */
+  preview: 'exit' | 'position' | 'realized';
   start: Partial<FillInput>;
   submitLabel: string;
   doneMessage: string;
@@ -48,7 +49,7 @@ export function fillTask(request: SheetRequest, trade: Trade, format: Format): F
   const open = units(trade.openQuantity);
   const average = format.price(trade.averageEntry, trade.currency);
   const subtitle = t`${open} open at ${average}`;
-  const exit = { subtitle, priceLabel: t`Exit price`, exits: true, submitLabel: t`Record exit` };
+  const exit = { subtitle, priceLabel: t`Exit price`, preview: 'exit', submitLabel: t`Record exit` } as const;
 
   switch (request.kind) {
     case 'activate':
@@ -56,6 +57,7 @@ export function fillTask(request: SheetRequest, trade: Trade, format: Format): F
         title: t`Activate ${ticker}`,
         subtitle: t`Enter the fill that you got`,
         priceLabel: t`Fill price`,
+        preview: 'position',
         start: { price: trade.entry, quantity: trade.quantity },
         submitLabel: t`Activate trade`,
         doneMessage: t`Activated`,
@@ -66,6 +68,7 @@ export function fillTask(request: SheetRequest, trade: Trade, format: Format): F
         title: t`Scale in`,
         subtitle,
         priceLabel: t`Fill price`,
+        preview: 'position',
         start: {},
         submitLabel: t`Add to position`,
         doneMessage: t`Scaled in`,
@@ -109,6 +112,7 @@ export function fillTask(request: SheetRequest, trade: Trade, format: Format): F
         title: t`Correct fill`,
         subtitle: `${wordFill(request.fill, trade)} · ${format.dateTime(at)}`,
         priceLabel: t`Fill price`,
+        preview: addsUnits(request.fill) ? 'position' : 'realized',
         start: { price, quantity: recordedQuantity, fee, at },
         submitLabel: t`Save fill`,
         doneMessage: t`Fill corrected`,
@@ -120,6 +124,7 @@ export function fillTask(request: SheetRequest, trade: Trade, format: Format): F
         title: t`Close note`,
         subtitle: t`The trade is read-only once nothing is flagged`,
         priceLabel: null,
+        preview: 'realized',
         start: {},
         submitLabel: t`Save note`,
         doneMessage: t`Note saved`,

@@ -7,8 +7,9 @@ import { wordRefusal } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { useJournal } from '@/storage/current-journal';
-import { confirmLoss, undoNewFill, useRecord } from '../use-record';
-import { type FillField, closesTrade, fieldAtFault, readFill, startingValues } from './fill-form';
+import { confirmLoss } from '../questions';
+import { undoNewFill, useRecord } from '../use-record';
+import { type FillField, checkFill, startingValues } from './fill-form';
 import { fillTask } from './fill-task';
 import type { SheetRequest } from './sheet-store';
 
@@ -22,7 +23,6 @@ export interface FillFormOptions {
 
 export type FillForm = ReturnType<typeof useFillForm>;
 
-/** Checks each keystroke by running the real command on a copy, so the preview is what will be stored. */
 export function useFillForm({ request, fillId, onDone, ...live }: FillFormOptions) {
   const { t } = useLingui();
   const format = useFormat();
@@ -35,27 +35,8 @@ export function useFillForm({ request, fillId, onDone, ...live }: FillFormOption
   const [defaultValues] = useState(() => startingValues(task, format));
   const [failure, setFailure] = useState<string | null>(null);
 
-  const form = useForm({ defaultValues });
-  const values = useStore(form.store, (state) => state.values);
-  const [wasSubmitted, setSubmitted] = useState(false);
-  const [leftFields, setLeftFields] = useState<readonly FillField[]>([]);
-
-  const closes = closesTrade(task, values, trade, format.locale);
-  const { input, errors } = readFill(task, values, format);
   const tryOut = (command: Command) => applyCommand(log, command, journal.commandContext());
-  const command = input && task.command({ ...input, fillId });
-  const checked = command && tryOut(command);
-  // The result shows before the note is written.
-  const preview =
-    input && (checked?.ok ? checked : tryOut(task.command({ ...input, fillId, note: task.title })));
-
-  const refusal = checked && !checked.ok ? checked.refusal : null;
-  const refusedField = refusal && fieldAtFault(refusal);
-  const refusalText = refusal && wordRefusal(refusal, trade, format);
-  const allErrors = refusedField && refusalText ? { [refusedField]: refusalText } : errors;
-  // These cannot be the start of something right, so they need not wait.
-  const isPlain =
-    refusedField === 'at' || refusal?.code === 'exitTooLarge' || refusal?.code === 'noteTooLong';
+  const subject = { task, fillId, trade, tryOut };
 
   async function store(change: Command, message: string): Promise<void> {
     setSubmittedOn(live);
@@ -80,6 +61,19 @@ export function useFillForm({ request, fillId, onDone, ...live }: FillFormOption
     if (isSure) await store(removeFill(executionId), t`Fill removed`);
   }
 
+  const form = useForm({
+    defaultValues,
+    onSubmit: async ({ value }) => {
+      const { command, closes } = checkFill(value, subject, format);
+      if (command) await store(command, closes ? t`Trade closed` : task.doneMessage);
+      else haptics.error();
+    },
+  });
+  const { values, fieldMeta, submissionAttempts } = useStore(form.store, (state) => state);
+  const { closes, after, errors, showsAtOnce, obstacle } = checkFill(values, subject, format);
+  const showsError = (name: FillField) =>
+    submissionAttempts > 0 || showsAtOnce || (fieldMeta[name]?.isBlurred && values[name] !== '');
+
   const removable =
     request.kind === 'correct' && tryOut(removeFill(request.fill.id)).ok ? request.fill : null;
   return {
@@ -87,29 +81,23 @@ export function useFillForm({ request, fillId, onDone, ...live }: FillFormOption
     trade,
     values,
     closes,
-    /** The trade as the fill would leave it. */
-    after: preview?.ok ? preview.trade : null,
+    after,
     isDirty: JSON.stringify(values) !== JSON.stringify(defaultValues),
     hasTypedNote: values.note !== defaultValues.note && values.note !== '',
-    failure: failure ?? (refusedField ? null : refusalText),
-    firstFault: Object.keys(allErrors)[0] as FillField | undefined,
+    failure: failure ?? obstacle,
+    firstFault: Object.keys(errors)[0] as FillField | undefined,
     field: (name: FillField) => ({
       value: values[name],
-      error:
-        wasSubmitted || isPlain || (leftFields.includes(name) && values[name] !== '')
-          ? allErrors[name]
-          : undefined,
+      error: showsError(name) ? errors[name] : undefined,
       onChangeText: (text: string) => {
         setFailure(null);
         form.setFieldValue(name, text);
       },
-      onBlur: () => setLeftFields([...leftFields.filter((left) => left !== name), name]),
+      onBlur: () =>
+        values[name] !== defaultValues[name] &&
+        form.setFieldMeta(name, (meta) => ({ ...meta, isBlurred: true })),
     }),
-    submit: async (): Promise<void> => {
-      setSubmitted(true);
-      if (command && checked?.ok) await store(command, closes ? t`Trade closed` : task.doneMessage);
-      else haptics.error();
-    },
-    remove: removable && (() => removeAfterAsking(removable.id)),
+    submit: () => form.handleSubmit(),
+    remove: removable && (() => void removeAfterAsking(removable.id)),
   };
 }
