@@ -63,6 +63,8 @@ export function Screen({
           ref={scrollRef}
           // Leaves room under the focused field for its error.
           bottomOffset={(footer ? footerHeight - bottom : 0) + 56}
+          // A browser's keyboard must be able to scroll a page that has nothing to focus.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
           style={{ flex: 1 }}
