@@ -161,14 +161,14 @@ test('following a trader fills the followed Feed, and unfollowing empties it', a
   await publish(traders.author.page, 'AAPL');
   const { page } = traders.reader;
   await openAllPublic(page);
-  await button(page, 'Profile of @swing_author').click();
+  await button(page, /^@swing_author/).click();
   await button(page, 'Follow').click();
   await expectVisible(button(page, 'Unfollow'));
   await expectAccessible(page);
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Following' }).click();
 
-  await button(page, 'Profile of @swing_author').click();
+  await button(page, /^@swing_author/).click();
   await button(page, 'Unfollow').click();
   await expectVisible(button(page, 'Follow'));
   await button(page, 'Back').click();

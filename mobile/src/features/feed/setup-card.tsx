@@ -58,7 +58,7 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-line pt-3">
         {showsAuthor ? (
           <Touchable
-            aria-label={t`Profile of @${handle}`}
+            accessibilityHint={t`Opens this trader’s profile`}
             onPress={() => router.push(`/trader/${encodeURIComponent(handle)}`)}
             className="min-h-11 max-w-full flex-row items-center gap-2.5"
           >
