@@ -3,6 +3,10 @@ import { Stack } from 'expo-router';
 import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';
 import { useReturnToSignIn } from '@/features/account/use-return-to-sign-in';
+import { CrashedScreen } from '@/features/crash/crashed-screen';
+
+export { CrashedApp as ErrorBoundary } from '@/features/crash/crashed-screen';
+export const unstable_settings = { screenErrorBoundary: CrashedScreen };
 
 export default function RootLayout() {
   useReturnToSignIn();

@@ -1,0 +1,120 @@
+import { appendFileSync, cpSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { exampleBackup, examplePlanEntry } from '@journal/core/testing';
+import { expect } from 'vitest';
+import { writeServiceWorker } from '../scripts/lib/offline.mjs';
+import { fromRoot } from '../scripts/lib/shell.mjs';
+import { WEB_DIR } from '../scripts/lib/web.mjs';
+import { byId, byText, expectVisible } from './support';
+import { test } from './support/test';
+
+const journal = exampleBackup([examplePlanEntry('aapl')]);
+
+const routes = readdirSync(fromRoot('mobile/src/app'), { recursive: true })
+  .map((file) => `/${file.replaceAll(path.sep, '/')}`)
+  .filter((file) => /\/[^_+/][^/]*\.tsx$/.test(file))
+  .map((file) => file.replace(/\/\(\w+\)|(index)?\.tsx$/g, '').replace(/\[\w+\]/, 'aapl'));
+
+const untilInstalled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+const storedPaths = (page) =>
+  page.evaluate(async () => {
+    const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const stored = await Promise.all(stores.map((store) => store.keys()));
+    return stored.flat().map(({ url }) => new URL(url).pathname);
+  });
+
+async function expectEveryRouteToLoad(page) {
+  expect(routes).toEqual(expect.arrayContaining(['/', '/history', '/share/aapl']));
+  for (const route of routes) {
+    await page.goto(route);
+    await expectVisible(page.getByRole('heading', { level: 1 }));
+    expect(await byText(page, 'Not found').count(), route).toBe(0);
+    expect(new URL(page.url()).pathname).toBe(route);
+  }
+}
+
+test('every route loads from its address', async ({ openApp }) => {
+  const { page } = await openApp({ journal });
+  await expectEveryRouteToLoad(page);
+});
+
+test('the browser can install the app', async ({ openApp }) => {
+  const { page, context } = await openApp();
+  const devtools = await context.newCDPSession(page);
+  const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+  // Tests run in a private window.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+  const { errors, data } = await devtools.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  for (const { src } of JSON.parse(data).icons) expect((await page.request.get(src)).ok(), src).toBe(true);
+});
+
+test('with the server gone, every route starts and the journal is there', async ({ openApp, serve }) => {
+  const server = await serve();
+  const { page } = await openApp({ server, journal, serviceWorker: true });
+  await untilInstalled(page);
+  await server.stop();
+
+  await expectEveryRouteToLoad(page);
+  await page.goto('/');
+  await expectVisible(byText(page, 'AAPL'));
+});
+
+test('no API reply is stored', async ({ openApp, serve }) => {
+  const server = await serve({ args: ['--demo'] });
+  const { page } = await openApp({ server, serviceWorker: true });
+  await untilInstalled(page);
+  const before = await storedPaths(page);
+  const calls = ['/healthz', '/feed?scope=all', '/charts?ticker=AAPL&assetClass=stock&days=90'];
+  const answered = () =>
+    page.evaluate(
+      (urls) =>
+        Promise.all(
+          urls.map((url) =>
+            fetch(url, { cache: 'no-store' }).then(
+              () => true,
+              () => false,
+            ),
+          ),
+        ),
+      calls,
+    );
+
+  expect(await answered()).toEqual([true, true, true]);
+  await server.stop();
+  expect(await answered()).toEqual([false, false, false]);
+  expect(await storedPaths(page)).toEqual(before);
+});
+
+test('a new build shows at the next launch, and then starts offline', async ({
+  openApp,
+  serve,
+  onTestFinished,
+}) => {
+  const webDir = mkdtempSync(path.join(tmpdir(), 'journal-web-'));
+  onTestFinished(() => rmSync(webDir, { recursive: true }));
+  cpSync(WEB_DIR, webDir, { recursive: true });
+  const server = await serve({ env: { WEB_DIR: webDir } });
+  const { page } = await openApp({ server, serviceWorker: true });
+  await untilInstalled(page);
+
+  appendFileSync(path.join(webDir, 'index.html'), '<meta name="second-build" />');
+  await writeServiceWorker(webDir);
+  const isSecondBuild = async () => (await page.locator('meta[name=second-build]').count()) === 1;
+  await page.reload();
+  expect(await isSecondBuild()).toBe(true);
+
+  await expect
+    .poll(() =>
+      page.evaluate(async () => (await caches.match('/index.html', { ignoreSearch: true }))?.text()),
+    )
+    .toContain('second-build');
+  await server.stop();
+  await page.reload();
+  await expectVisible(byId(page, 'new-plan'));
+  expect(await isSecondBuild()).toBe(true);
+});
