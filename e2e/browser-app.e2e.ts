@@ -1,13 +1,14 @@
 import { appendFileSync, cpSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { exampleBackup, examplePlanEntry } from '@journal/core/testing';
+import { exampleActiveEntry, exampleBackup, examplePlanEntry } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { writeServiceWorker } from '../scripts/lib/offline.mjs';
 import { fromRoot } from '../scripts/lib/shell.mjs';
 import { WEB_DIR } from '../scripts/lib/web.mjs';
-import { byId, byText, expectVisible } from './support';
+import { button, byId, byText, expectGone, expectText, expectVisible } from './support';
 import { test } from './support/test';
+import { fillSheet } from './support/trade';
 
 const journal = exampleBackup([examplePlanEntry('aapl')]);
 
@@ -117,4 +118,32 @@ test('a new build shows at the next launch, and then starts offline', async ({
   await page.reload();
   await expectVisible(byId(page, 'new-plan'));
   expect(await isSecondBuild()).toBe(true);
+});
+
+test('two tabs that write to one trade at once lose nothing', async ({ openApp }) => {
+  const { page, context } = await openApp({
+    journal: exampleBackup([exampleActiveEntry('aapl')]),
+    path: '/trade/aapl',
+  });
+  // The second tab never hears of the first one's writes, so what it shows is always out of date.
+  const other = await context.newPage();
+  await other.addInitScript(() => (BroadcastChannel.prototype.addEventListener = () => {}));
+  await other.goto('/trade/aapl');
+
+  for (const quantities of [
+    ['1', '2'],
+    ['4', '8'],
+    ['16', '32'],
+  ]) {
+    for (const [index, each] of [page, other].entries()) {
+      await button(each, 'Scale in').click();
+      await fillSheet(each, { price: '51', quantity: quantities[index] });
+    }
+    await Promise.all([page, other].map((each) => byId(each, 'sheet-submit').click()));
+    for (const each of [page, other]) await expectGone(byId(each, 'fill-sheet'));
+  }
+
+  await expectText(byId(page, 'open-quantity'), '113');
+  await other.reload();
+  await expectText(byId(other, 'open-quantity'), '113');
 });

@@ -8,6 +8,7 @@ import { exampleBackup, exampleClosedEntry, examplePlanEntry } from '@journal/co
 import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { exportWeb } from '../scripts/lib/web.mjs';
 import { button, byId, byText, expectAccessible, expectGone, expectVisible, tab } from './support';
+import { enterPrintedCode, openSignIn } from './support/account';
 import { test } from './support/test';
 
 // No id, time or line number can hold one of these by chance.
@@ -119,4 +120,32 @@ test('crashes and unhandled errors are reported with nothing from the journal', 
 
   await expect.poll(() => errors.length).toBe(2);
   errors.length = 0;
+});
+
+test('a failed sync is reported with the trade id and nothing else of the trade', async ({
+  openApp,
+  serve,
+}) => {
+  const server = await serve({ env: { WEB_DIR: webDir } });
+  const { page } = await openApp({ server, journal });
+  // The first push fails with a reply that quotes it. In the later ones, the server refuses a trade.
+  const pushes = [];
+  await page.route('**/sync/push', async (route) => {
+    const message = route.request().postData();
+    if (pushes.push(message) === 1)
+      return route.fulfill({ status: 500, json: { error: { code: 'internal', message } } });
+    const reply = await (await route.fetch()).json();
+    const accepted = reply.accepted.filter(({ id }) => id !== 'plan-1');
+    return route.fulfill({
+      json: { ...reply, accepted, refused: [{ id: 'plan-1', code: 'invalid_trade', message }] },
+    });
+  });
+  await openSignIn(page);
+  await enterPrintedCode(page, server, 'trader@example.com');
+  await button(page, 'Add to my account').click();
+
+  await expect.poll(() => events().map(({ tags }) => tags)).toEqual([undefined, { tradeId: 'plan-1' }]);
+  for (const marker of Object.values(MARKERS)) expect(pushes[0]).toContain(marker);
+  expect(JSON.stringify(requests)).not.toContain('trader@example.com');
+  expectNothingPrivate();
 });
