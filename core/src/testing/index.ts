@@ -4,5 +4,6 @@ export * from './example-backup';
 export * from './generate-journal';
 export * from './plan-oracle';
 export * from './random-plan';
+export * from './png-file';
 export * from './seeded-random';
 export * from './trade-script';

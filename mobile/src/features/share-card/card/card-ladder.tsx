@@ -80,7 +80,7 @@ function RungLabel({ rung, layout }: { rung: PlacedRung; layout: LadderLayout })
           {name}
           <Row>
             {aside}
-            <View style={{ minWidth: steps(layout.valueWidth + 2), alignItems: 'flex-end' }}>{value}</View>
+            <View style={{ minWidth: steps(layout.valueWidth + LABEL_GAP), alignItems: 'flex-end' }}>{value}</View>
           </Row>
         </Row>
       )}

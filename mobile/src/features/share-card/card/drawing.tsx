@@ -32,6 +32,8 @@ export function CardText({ size, weight = '600', ink = 'text', tracking = 0, chi
     fontSize: steps(size),
     fontWeight: weight,
     letterSpacing: steps(size * tracking),
+    // Tight tracking also narrows the last glyph's box, and a phone would cut the glyph there.
+    paddingRight: steps(size * Math.max(0, -tracking)),
     includeFontPadding: false,
   };
   return (

@@ -40,7 +40,7 @@ function textWidthOf(rung: Rung, { stacked, nameSize, valueSize }: LabelType, va
   const name = textWidth(stacked ? rung.name : rung.shortName, nameSize) + tick;
   const aside = rung.aside ? textWidth(rung.aside, nameSize) + LABEL_GAP : 0;
   if (stacked) return Math.max(name, textWidth(rung.value, valueSize) + aside);
-  return name + LABEL_GAP + aside + valueWidth;
+  return name + 2 * LABEL_GAP + aside + valueWidth;
 }
 
 export function ladderLayout(direction: Direction, rungs: Rung[], height: number): LadderLayout {

@@ -24,7 +24,7 @@ export const FRAMES: Record<CardShape, Frame> = {
   story: { height: 640, margin: 54, gap: 20, titleSize: 30, heroSize: 84 },
 };
 
-export const headerHeight = (frame: Frame): number => frame.titleSize + 4;
+export const headerHeight = (frame: Frame): number => Math.ceil(frame.titleSize * 1.2);
 export const headlineHeight = (frame: Frame): number => frame.heroSize + 14;
 
 /** What is left for the ladder or the curve. Nothing is measured, so a card is whole on its first frame. */
