@@ -37,11 +37,21 @@ async function downloadOf(page, act = () => button(page, 'Save image').click()) 
 
 const samePixels = (a, b) => PNG.sync.read(a.png).data.equals(PNG.sync.read(b.png).data);
 
+/** The dark style as black on white, which OCR reads best whatever colour the text had. */
+function asPrint(png) {
+  const image = PNG.sync.read(png);
+  for (let at = 0; at < image.data.length; at += 4) {
+    const brightness = Math.max(image.data[at], image.data[at + 1], image.data[at + 2]);
+    image.data.fill(brightness > 130 ? 0 : 255, at, at + 3);
+  }
+  return PNG.sync.write(image);
+}
+
 async function textIn(png) {
   const worker = await createWorker('eng', undefined, { langPath: english.langPath, cacheMethod: 'none' });
   try {
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT });
-    return (await worker.recognize(png)).data.text.replaceAll(',', '');
+    await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' });
+    return (await worker.recognize(asPrint(png))).data.text.replaceAll(',', '');
   } finally {
     await worker.terminate();
   }
@@ -197,7 +207,8 @@ test('P&L is unavailable on a plan, and a hit is marked on an active trade', asy
 });
 
 test('the period card shows money only by its toggle', async ({ openApp }) => {
-  const { page } = await openApp({ journal, path: '/share-period' });
+  const { page } = await openApp({ journal, path: '/dashboard' });
+  await byId(page, 'share-period').click();
   await expectText(byId(page, 'share-card'), /TOTAL R \+2\.09R WIN RATE 100% TRADES 1 AVERAGE R \+2\.09R/);
   expect(await textIn((await downloadOf(page)).png)).not.toContain('509.64');
   await toggle(page, 'pnl').click();

@@ -56,7 +56,7 @@ export function DashboardScreen() {
             label={t`Share this period`}
             testID="share-period"
             disabled={!period?.figures.tradeCount}
-            onPress={() => router.navigate('/share/period')}
+            onPress={() => router.navigate('/share-period')}
           />
         </>
       }

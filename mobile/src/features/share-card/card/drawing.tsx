@@ -11,9 +11,9 @@ export const usePalette = () => use(PaletteContext);
 /** Turns steps of the card's grid into layout units, so that the card is laid out at the size of its image. */
 export const steps = (count: number): number => (count * PIXELS_PER_STEP) / viewCapture.pixelsPerUnit;
 
-// A browser would cut off glyphs that overhang their box. A phone shrinks a line that outgrows its estimate.
+// Unhinted text has the same widths in the preview and the image. A phone shrinks a line that outgrows its box.
 const ONE_LINE = Platform.select({
-  web: { className: 'font-sans whitespace-pre' },
+  web: { className: 'font-sans whitespace-pre [text-rendering:geometricPrecision]' },
   default: { numberOfLines: 1, adjustsFontSizeToFit: true },
 });
 
