@@ -14,7 +14,7 @@ import {
 import { test } from './support/test';
 
 const NOW = '2026-06-15T12:00:00Z';
-const atNow = (page) => page.clock.setFixedTime(NOW);
+const atNow = (page) => page.clock.install({ time: NOW });
 
 /** A long of 50 shares at 50 that risks 100. With no exit price, it was cancelled. */
 function trade(id, exit, closedAt, changes = {}) {
@@ -169,7 +169,9 @@ test('a trade leaves the period at the device’s midnight, with the app left op
 });
 
 test('no figure is cut off on a small phone, at billions and with large text', async ({ openApp }) => {
-  const journal = generateJournal({ closed: 40, active: 2, now: NOW, accountSize: '900000000000' });
+  const { trades } = JSON.parse(generateJournal({ closed: 40, active: 2, now: NOW, accountSize: '900000000000' }));
+  // That account would buy more of the cheapest coin than an amount can hold.
+  const journal = journalOf(...trades.filter(({ ticker }) => ticker !== 'SHIB'));
   const { page } = await openApp({
     path: '/dashboard',
     journal,

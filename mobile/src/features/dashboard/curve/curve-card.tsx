@@ -45,7 +45,7 @@ function Headline({ view }: { view: DashboardView }) {
   const start = view.format.date(view.figures.curve.times[0]!);
   const span = period === 'all' && view.figures.tradeCount > 0 ? t`Since ${start}` : periodText(period);
   return (
-    <Touchable aria-label={phrase} onPress={onPress}>
+    <Touchable aria-label={change ? phrase : `${phrase}, ${span}`} onPress={onPress}>
       <Text variant="label">{label}</Text>
       <FitText variant="display" tone={toneOf(sign)} testID={testID}>
         {text}
