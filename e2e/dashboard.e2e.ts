@@ -169,7 +169,9 @@ test('a trade leaves the period at the device’s midnight, with the app left op
 });
 
 test('no figure is cut off on a small phone, at billions and with large text', async ({ openApp }) => {
-  const { trades } = JSON.parse(generateJournal({ closed: 40, active: 2, now: NOW, accountSize: '900000000000' }));
+  const { trades } = JSON.parse(
+    generateJournal({ closed: 40, active: 2, now: NOW, accountSize: '900000000000' }),
+  );
   // That account would buy more of the cheapest coin than an amount can hold.
   const journal = journalOf(...trades.filter(({ ticker }) => ticker !== 'SHIB'));
   const { page } = await openApp({

@@ -82,15 +82,13 @@ function totalsOverTime(
   startOf: (key: number) => number,
 ): DatedGroup<number>[] {
   const groups: DatedGroup<number>[] = [];
-  let key = -Infinity;
-  let to = -Infinity;
+  let key = ordered[0] ? keyAt(ordered[0].closedAt) : 0;
   for (let first = 0; first < ordered.length;) {
-    const next = Math.max(key + 1, keyAt(ordered[first]!.closedAt));
-    const from = next === key + 1 ? to : startOf(next);
-    key = next;
-    to = startOf(key + 1);
-    const end = firstClosedFrom(ordered, to);
-    if (end > first) groups.push({ key, span: { from, to }, ...totalsOf(ordered.slice(first, end)) });
+    const span = { from: startOf(key), to: startOf(key + 1) };
+    const end = firstClosedFrom(ordered, span.to);
+    if (end > first) groups.push({ key, span, ...totalsOf(ordered.slice(first, end)) });
+    // After an empty stretch, jump to the next close.
+    key = end > first ? key + 1 : Math.max(key + 1, keyAt(ordered[first]!.closedAt));
     first = end;
   }
   return groups;

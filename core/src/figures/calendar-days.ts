@@ -33,14 +33,24 @@ export function dayAt(time: number, timeZone?: TimeZone): Day {
   return Math.floor((time + offsetAt(time, timeZone)) / DAY_MS);
 }
 
-/** The first instant of a date, also where a clock change skips or repeats midnight. */
-export function dayStart(day: Day, timeZone?: TimeZone): number {
+function findDayStart(day: Day, timeZone: TimeZone): number {
   const midnight = day * DAY_MS;
   const byOffsetBefore = midnight - offsetAt(midnight - DAY_MS, timeZone);
   const byOffsetAfter = midnight - offsetAt(midnight + DAY_MS, timeZone);
   if (byOffsetBefore === byOffsetAfter) return byOffsetBefore;
   const earlier = Math.min(byOffsetBefore, byOffsetAfter);
   return dayAt(earlier, timeZone) >= day ? earlier : Math.max(byOffsetBefore, byOffsetAfter);
+}
+
+// A look-up in a named zone goes through Intl, which is slow. The device's zone can change, so it is not kept.
+const startsByZone = new Map<string, Map<Day, number>>();
+
+/** The first instant of a date, also where a clock change skips or repeats midnight. */
+export function dayStart(day: Day, timeZone?: TimeZone): number {
+  if (timeZone === undefined) return findDayStart(day, timeZone);
+  const starts = startsByZone.get(timeZone) ?? new Map<Day, number>();
+  if (!starts.has(day)) startsByZone.set(timeZone, starts.set(day, findDayStart(day, timeZone)));
+  return starts.get(day)!;
 }
 
 /** From the start of `first` to the end of `last`. Null leaves that end open. */

@@ -50,10 +50,11 @@ function deepestFall<Level extends number | bigint>(levels: readonly Level[]): F
 }
 
 export function walkCurve(ordered: readonly ClosedResult[], startsAt: number): Walk {
-  const times = [startsAt];
-  const exactLevels = [0n];
-  const pnlLevels = [0];
-  const rLevels = [0];
+  const column = <Level>(first: Level) => Array<Level>(ordered.length + 1).fill(first, 0, 1);
+  const times = column(startsAt);
+  const exactLevels = column(0n);
+  const pnlLevels = column(0);
+  const rLevels = column(0);
   let exact = 0n;
   let pnl = 0;
   let r = 0;
@@ -67,6 +68,7 @@ export function walkCurve(ordered: readonly ClosedResult[], startsAt: number): W
     pnlLevels[place] = pnl += result.roughPnl;
     rLevels[place] = r += result.r;
   }
+  times.length = exactLevels.length = pnlLevels.length = rLevels.length = place + 1;
 
   const pnlFall = deepestFall(exactLevels);
   const rFall = deepestFall(rLevels);

@@ -177,6 +177,11 @@ describe('plan against outcome', () => {
     expect(targetHits.map(({ rate }) => rate)).toEqual([2 / 3, 0.5, 1, null, null]);
   });
 
+  test('a merged trade with six targets counts in the first five places', () => {
+    const { targetHits } = figuresOf(['1', { targetHits: Array(6).fill(true) }]);
+    expect(targetHits.map(({ rate }) => rate)).toEqual([1, 1, 1, 1, 1]);
+  });
+
   test('fees do not push a loss past 1R', () => {
     const figures = figuresOf(['-102', { fees: '2' }], '-100', ['-100.01', { stopWidened: true }]);
     expect(figures).toMatchObject({ lossesPastRisk: 1, stopsWidened: 1, fees: '2' });

@@ -39,7 +39,7 @@ function targetHitsOf(ladderCounts: readonly number[]): TargetHits[] {
 export function habitsOf(results: readonly ClosedResult[], meanR: number): Habits {
   const { length } = results;
   const rHistogram = R_BINS.map(() => 0);
-  const ladderCounts: number[] = [];
+  const ladderCounts = Array<number>(2 ** (MAX_TARGETS + 1)).fill(0);
   let squares = 0;
   let lossesPastRisk = 0;
   let stopsWidened = 0;
@@ -47,11 +47,10 @@ export function habitsOf(results: readonly ClosedResult[], meanR: number): Habit
   let feesInR = 0;
   for (let index = 0; index < length; index++) {
     const result = results[index]!;
-    const { ladder } = result;
     const distance = result.r - meanR;
     squares += distance * distance;
     rHistogram[result.rBin]!++;
-    ladderCounts[ladder] = (ladderCounts[ladder] ?? 0) + 1;
+    ladderCounts[result.ladder]!++;
     if (result.lostPastRisk) lossesPastRisk++;
     if (result.stopWidened) stopsWidened++;
     if (result.feesInR) {

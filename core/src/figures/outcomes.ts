@@ -43,34 +43,51 @@ interface Side {
   count: number;
   pnl: Units;
   r: number;
-  plannedRR: number;
   heldMs: number;
   furthest: Units;
   furthestR: number;
 }
 
-function sideOf(results: readonly ClosedResult[], sign: number): Side {
-  const isGain = sign > 0;
-  let count = 0;
-  let total = 0n;
-  let totalR = 0;
-  let plannedRR = 0;
-  let heldMs = 0;
-  let furthest = 0n;
-  let furthestR = 0;
+interface Sides {
+  won: Side;
+  lost: Side;
+  plannedOnWins: number;
+  plannedOnOthers: number;
+}
+
+/** Sums wins and losses in one pass and in plain variables, which an interpreter reads fastest. */
+function sidesOf(results: readonly ClosedResult[]): Sides {
+  let [wins, wonR, wonMs, bestR, plannedOnWins] = [0, 0, 0, 0, 0];
+  let [losses, lostR, lostMs, worstR, plannedOnOthers] = [0, 0, 0, 0, 0];
+  let [won, best, lost, worst] = [0n, 0n, 0n, 0n];
   for (let index = 0, { length } = results; index < length; index++) {
-    const result = results[index]!;
-    if (result.sign !== sign) continue;
-    const { pnl, r } = result;
-    count++;
-    total += pnl;
-    totalR += r;
-    plannedRR += result.plannedRR;
-    heldMs += result.heldMs;
-    if (isGain ? pnl > furthest : pnl < furthest) furthest = pnl;
-    if (isGain ? r > furthestR : r < furthestR) furthestR = r;
+    const { sign, pnl, r, plannedRR, heldMs } = results[index]!;
+    if (sign > 0) {
+      wins++;
+      won += pnl;
+      wonR += r;
+      wonMs += heldMs;
+      plannedOnWins += plannedRR;
+      if (pnl > best) best = pnl;
+      if (r > bestR) bestR = r;
+      continue;
+    }
+    plannedOnOthers += plannedRR;
+    if (sign < 0) {
+      losses++;
+      lost += pnl;
+      lostR += r;
+      lostMs += heldMs;
+      if (pnl < worst) worst = pnl;
+      if (r < worstR) worstR = r;
+    }
   }
-  return { count, pnl: total, r: totalR, plannedRR, heldMs, furthest, furthestR };
+  return {
+    won: { count: wins, pnl: won, r: wonR, heldMs: wonMs, furthest: best, furthestR: bestR },
+    lost: { count: losses, pnl: lost, r: lostR, heldMs: lostMs, furthest: worst, furthestR: worstR },
+    plannedOnWins,
+    plannedOnOthers,
+  };
 }
 
 function amountsOf<Amount>(
@@ -97,10 +114,8 @@ function amountsOf<Amount>(
 
 export function outcomeFigures(results: readonly ClosedResult[]): OutcomeFigures {
   const count = results.length;
-  const won = sideOf(results, 1);
-  const lost = sideOf(results, -1);
-  const even = sideOf(results, 0);
-  const plannedTotal = won.plannedRR + lost.plannedRR + even.plannedRR;
+  const { won, lost, plannedOnWins, plannedOnOthers } = sidesOf(results);
+  const plannedTotal = plannedOnWins + plannedOnOthers;
 
   const inMoney = (side: Side) => ({
     count: side.count,
@@ -129,13 +144,13 @@ export function outcomeFigures(results: readonly ClosedResult[]): OutcomeFigures
     tradeCount: count,
     wins: won.count,
     losses: lost.count,
-    breakevens: even.count,
+    breakevens: count - won.count - lost.count,
     winRate: ratio(won.count, count),
     avgPlannedRR: ratio(plannedTotal, count),
     avgRealizedR: inR.expectancy,
     plannedTotal,
-    plannedOnWinners: won.plannedRR,
-    planCapture: ratio(won.r, won.plannedRR),
+    plannedOnWinners: plannedOnWins,
+    planCapture: ratio(won.r, plannedOnWins),
     winnersHeldMs: ratio(won.heldMs, won.count),
     losersHeldMs: ratio(lost.heldMs, lost.count),
     inR,

@@ -1,4 +1,4 @@
-import type { AssetClass, Direction } from '../plan';
+import { type AssetClass, type Direction, MAX_TARGETS } from '../plan';
 import { type Trade, type TradeSummary, summarizeTrade } from '../trade';
 import type { TimeSpan } from './calendar-days';
 import { rBinOf } from './r-bins';
@@ -57,7 +57,8 @@ export function closedResult(trade: TradeSummary): ClosedResult | null {
     plannedRR: trade.plannedRR,
     fees,
     feesInR: Number(trade.fees) / Number(trade.riskAmount),
-    ladder: trade.targetHits.reduceRight((bits, hit) => bits * 2 + Number(hit), 1),
+    // Merging two devices' hits can leave more targets than a plan may have.
+    ladder: trade.targetHits.slice(0, MAX_TARGETS).reduceRight((bits, hit) => bits * 2 + Number(hit), 1),
     lostPastRisk: r <= -1 && -(pnl + fees) > toUnits(trade.riskAmount),
     stopWidened: trade.stopWidened,
   };
