@@ -95,7 +95,7 @@ test('the last target is confirmed with an editable note, and books the planned 
 test('a gap past a target, breakeven, then Stopped out: the review tells each', async ({ openApp }) => {
   const { page } = await openApp(on(active()));
   await recordFill(page, 'Other fill for target 1', { price: '55', time: '2026-03-04T14:30' });
-  await expectText(byId(page, 'rung-target-0'), /\+\$150\.00 Hit Mar 4 · 30 shares · at \$55\.00/);
+  await expectText(byId(page, 'rung-target-0'), /\+\$150\.00 \+2\.0R · Hit Mar 4 · 30 shares · at \$55\.00/);
   await button(page, 'Move stop to breakeven').click();
   await expectTexts(page, { 'trade-exposure': '$0.00', 'rung-initialStop': /\$48\.00/ });
 

@@ -13,13 +13,11 @@ import {
   StateChip,
   Text,
   toneOf,
-  useTextWidth,
+  cn,
   wordUnits,
 } from '@/components';
 import { type Format, useFormat } from '@/i18n/use-format';
 import { type Figure, exposureFigure } from '../trade-words';
-
-const LETTER_WIDTH = 10;
 
 function headline(trade: Trade, format: Format): Figure {
   if (trade.realizedPnl === null) {
@@ -65,7 +63,7 @@ function keyFigures(trade: Trade, format: Format): Figure[] {
   }
   const { positionValue } = sizePosition({ ...trade, ...initialLevelsOf(trade) });
   return [
-    { label: t`Risk amount`, value: format.money(trade.riskAmount, currency), testID: 'trade-risk' },
+    { label: t`Risk`, value: format.money(trade.riskAmount, currency), testID: 'trade-risk' },
     { label: t`Planned R:R`, value: format.ratio(trade.plannedRR) },
     { label: t`Position value`, value: format.money(positionValue, currency) },
   ];
@@ -73,9 +71,8 @@ function keyFigures(trade: Trade, format: Format): Figure[] {
 
 /** Three to a line, or fewer where a long figure or large text needs the room. */
 function KeyFigure({ label, value, caption, tone, testID }: Figure) {
-  const flexBasis = useTextWidth()(Math.max(7, value.length) * LETTER_WIDTH);
   return (
-    <View accessible className="min-w-0 shrink grow gap-0.5" style={{ flexBasis }}>
+    <View accessible className="min-w-16 max-w-full grow gap-0.5">
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -98,22 +95,11 @@ export function SummaryCard({ trade, onShare }: { trade: Trade; onShare: () => u
   const isOpen = trade.state === 'planned' || trade.state === 'active';
   return (
     <Card>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
-          <StateChip state={trade.state} testID="trade-state" />
-          <DirectionChip direction={trade.direction} />
-          <Chip label={i18n._(ASSET_CLASS_NAMES[trade.assetClass])} />
-          {trade.isPublic && <Chip label={t`Public`} icon="public" />}
-        </View>
-        {isOpen && (
-          <IconButton
-            icon="share"
-            variant="filled"
-            className="-mb-6 -mr-1 -mt-1"
-            label={t`Share`}
-            onPress={onShare}
-          />
-        )}
+      <View className={cn('flex-row flex-wrap gap-1.5', isOpen && 'pr-12')}>
+        <StateChip state={trade.state} testID="trade-state" />
+        <DirectionChip direction={trade.direction} />
+        <Chip label={i18n._(ASSET_CLASS_NAMES[trade.assetClass])} />
+        {trade.isPublic && <Chip label={t`Public`} icon="public" />}
       </View>
       <View accessible>
         <Text variant="caption" tone="muted">
@@ -136,6 +122,15 @@ export function SummaryCard({ trade, onShare }: { trade: Trade; onShare: () => u
           <KeyFigure key={figure.label} {...figure} />
         ))}
       </View>
+      {isOpen && (
+        <IconButton
+          icon="share"
+          variant="filled"
+          className="absolute right-3 top-3"
+          label={t`Share`}
+          onPress={onShare}
+        />
+      )}
     </Card>
   );
 }

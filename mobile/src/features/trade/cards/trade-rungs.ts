@@ -42,11 +42,8 @@ export function tradeRungs(trade: Trade, format: Format): Rung[] {
     if (fill) {
       const day = format.dayMonth(fill.at);
       const price = format.price(fill.price, trade.currency);
-      const details = [
-        t`Hit ${day}`,
-        units(fill.quantity),
-        fill.price === target.price ? distance : t`at ${price}`,
-      ];
+      const details = [distance, t`Hit ${day}`, units(fill.quantity)];
+      if (fill.price !== target.price) details.push(t`at ${price}`);
       return { ...rung, hit: true, details, ...books(exitPnl(trade, fill)) };
     }
     if (trade.state === 'closed') return { ...rung, details: [distance, t`Not hit`] };
