@@ -21,6 +21,7 @@ const journal = exampleBackup(
       entry: MARKERS.entry,
       stop: MARKERS.stop,
       thesis: MARKERS.note,
+      accountSize: MARKERS.account,
       targets: [{ id: 'g1', price: '70', weightPct: '100' }],
     }),
     exampleClosedEntry('closed-1', '54', '2026-03-09T15:00:00Z', { closeNote: MARKERS.note }),
