@@ -6,6 +6,7 @@ import { caller, signIn } from '../testing/client';
 import { engines } from '../testing/databases';
 import { openMailbox } from '../testing/mailbox';
 import { testServer } from '../testing/test-server';
+import { requiresTls } from './mail';
 
 const email = 'trader@example.com';
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');
@@ -136,6 +137,15 @@ describe('delivery', () => {
       });
       expect(server.printed).toEqual([]);
     }
+  });
+
+  it('requires TLS of a relay on another machine, and sends nothing without it', async () => {
+    expect(requiresTls('smtp://mail.example.com:587')).toBe(true);
+    expect(requiresTls('smtp://mail.example.com?requireTLS=false')).toBe(false);
+    const mailbox = await openMailbox();
+    const server = await testServer('SQLite', { SMTP_URL: `${mailbox.url}?requireTLS=true` });
+    expect((await ask(server)).body.error.code).toBe('email_failed');
+    expect(mailbox.messages).toEqual([]);
   });
 
   it('says when the mail server is down, and logs neither address nor code', async () => {

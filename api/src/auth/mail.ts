@@ -1,16 +1,24 @@
 import { EMAIL_CODE } from '@journal/core';
 import nodemailer from 'nodemailer';
+import { isLoopbackUrl } from '../http/exposure';
 import type { Settings } from '../settings';
 
 const TIMEOUT_MS = 10_000;
 
+/** Codes and the relay's password leave this machine encrypted, unless the URL itself says otherwise. */
+export function requiresTls(smtpUrl: string): boolean {
+  const stated = new URL(smtpUrl).searchParams.get('requireTLS');
+  return stated ? stated !== 'false' : !isLoopbackUrl(smtpUrl);
+}
+
 export async function mailCode(
-  { smtpUrl, mailFrom, publicUrl }: Settings,
+  { smtpUrl = '', mailFrom, publicUrl }: Settings,
   email: string,
   code: string,
 ): Promise<void> {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
+    requireTLS: requiresTls(smtpUrl),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,

@@ -18,6 +18,9 @@ export async function serve(args: string[]): Promise<void> {
   console.log(`Trade Planning Journal is running at ${address}`);
   console.log(describeStorage(settings));
   console.log(describeEmail(settings));
+  if (settings.publicUrl?.startsWith('https:') && settings.trustedProxies.length === 0) {
+    console.log('TRUST_PROXY is not set, so everyone behind your proxy shares one rate limit.');
+  }
   if (!hasWebBuild(settings.webDir)) console.log(`No web build in ${settings.webDir}: serving the API only.`);
 }
 

@@ -10,5 +10,9 @@ const migrations: Record<string, Migration> = {
 export async function migrate(db: Database): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
+  // Kysely's wording for a migration that the database has and this list lacks.
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error('it was written by a newer version of this server', { cause: error });
+  }
   if (error) throw error;
 }
