@@ -14,7 +14,6 @@ test('the Dashboard draws the journal, and explains a figure', async () => {
   expect(await screen.findByTestId('figure-realizedPnl')).toHaveTextContent(total);
   expect(await screen.findByTestId('calendar')).toBeOnTheScreen();
 
-  fireEvent(screen.getByTestId('curve'), 'layout', { nativeEvent: { layout: { width: 326, height: 140 } } });
   expect(screen.getByTestId('curve-line').props.d.split('L')).toHaveLength(13);
 
   fireEvent.press(screen.getByTestId('figure-realizedPnl'));

@@ -1,7 +1,7 @@
-import { openNow, periodResults } from '@journal/core';
+import { closedWithin, openNow, periodResults, spanOfPeriod } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ChipRow, FilterChip, Text, rememberOrSay } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useLastShown } from '@/platform/use-last-shown';
@@ -62,11 +62,18 @@ export function DashboardBody({ period }: { period: PeriodFigures }) {
   const openTrades = useLastShown(useOpenTrades());
   const unit = usePreference(dashboardUnit);
   const format = useFormat();
+  const { currency, now } = options;
+  // Kept across a period switch, which then only takes a slice.
+  const inCurrency = useMemo(
+    () => periodResults(results, { period: 'all', currency, now }),
+    [results, currency, now],
+  );
+  const open = useMemo(() => openNow(openTrades ?? [], currency), [openTrades, currency]);
   const view: DashboardView = {
     figures,
     options,
-    trades: periodResults(results, options),
-    open: openNow(openTrades ?? [], options.currency),
+    trades: closedWithin(inCurrency, spanOfPeriod(options)),
+    open,
     unit,
     format,
     explain: (topic) => setSheet({ topic, open: true }),
@@ -75,11 +82,8 @@ export function DashboardBody({ period }: { period: PeriodFigures }) {
   const laterView = useDeferredValue<DashboardView | null>(view, null);
   return (
     <>
-      {currencies.length > 1 && <CurrencyPicker currencies={currencies} chosen={options.currency} />}
-      <CurveCard
-        view={view}
-        hasClosedTrades={results.some(({ currency }) => currency === options.currency)}
-      />
+      {currencies.length > 1 && <CurrencyPicker currencies={currencies} chosen={currency} />}
+      <CurveCard view={view} hasClosedTrades={inCurrency.length > 0} />
       <Scorecard view={view} />
       {laterView && <Reports view={laterView} />}
       {sheet && (

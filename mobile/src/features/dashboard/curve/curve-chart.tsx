@@ -1,7 +1,7 @@
 import { DAY_MS, type Plot, exact, plotSeries, roundTicks, spanOfPeriod, toDecimal } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { FitText } from '@/components';
 import { fallOf } from '../figures/headline-figures';
 import { type DashboardView, amountText, amountsOf, sizeText } from '../view';
@@ -9,6 +9,7 @@ import { CurveDrawing } from './curve-drawing';
 import { CurveReadout } from './curve-readout';
 
 const HEIGHT = 140;
+const PAGE_AND_CARD_INSETS = 64;
 const MARGIN = 8;
 const AXIS_WIDTH = 44;
 const MOST_TICKS = 4;
@@ -27,16 +28,14 @@ function endOf({ figures: { curve }, options }: DashboardView): number {
   return options.period === 'all' ? curve.times[curve.times.length - 1]! : spanOfPeriod(options).to - 1;
 }
 
-function description(view: DashboardView, plot: Plot | null): string {
+function description(view: DashboardView, plot: Plot): string {
   const from = view.format.date(view.figures.curve.times[0]!);
   const to = view.format.date(endOf(view));
   const end = amountText(view, amountsOf(view).realizedPnl);
   const drawdown = sizeText(view, amountsOf(view).maxDrawdown);
-  const summary = t`Cumulative result from ${from} to ${to}, starting at zero and ending at ${end}. Deepest drawdown ${drawdown}.`;
-  if (!plot) return summary;
   const high = levelText(view, plot.high);
   const low = levelText(view, plot.low);
-  return t`${summary} Highest ${high}, lowest ${low}.`;
+  return t`Cumulative result from ${from} to ${to}, starting at zero and ending at ${end}. Highest ${high}, lowest ${low}, deepest drawdown ${drawdown}.`;
 }
 
 function TimeAxis({ view }: { view: DashboardView }) {
@@ -57,12 +56,13 @@ function TimeAxis({ view }: { view: DashboardView }) {
 }
 
 export function CurveChart({ view }: { view: DashboardView }) {
-  const [width, setWidth] = useState(0);
+  // A guess that is right on a phone, so that the curve is in the first frame.
+  const [width, setWidth] = useState(useWindowDimensions().width - PAGE_AND_CARD_INSETS);
   const { curve } = view.figures;
   const series = { xs: curve.times, ys: view.unit === 'r' ? curve.r : curve.pnl };
   const box = { left: 5, top: MARGIN, width: width - AXIS_WIDTH - 7, height: HEIGHT - 2 * MARGIN };
-  const plot = box.width > 0 ? plotSeries(series, box, { baseline: 0, until: endOf(view) }) : null;
-  const ticks = plot ? roundTicks(plot.low, plot.high, MOST_TICKS).filter(fitsTwoDecimals) : [];
+  const plot = plotSeries(series, box, { baseline: 0, until: endOf(view) });
+  const ticks = roundTicks(plot.low, plot.high, MOST_TICKS).filter(fitsTwoDecimals);
   return (
     <View className="gap-1">
       <View
@@ -72,28 +72,22 @@ export function CurveChart({ view }: { view: DashboardView }) {
         aria-label={description(view, plot)}
         // A hidden tab is laid out at no width in a browser.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        className="overflow-hidden"
         style={{ height: HEIGHT }}
       >
-        {plot && (
-          <>
-            <CurveDrawing {...{ plot, series, box, ticks, width }} height={HEIGHT} fall={fallOf(view)} />
-            {ticks.map((tick) => (
-              <View
-                key={tick}
-                className="absolute right-0 h-4 items-end justify-center"
-                style={{ top: plot.yOf(tick) - TICK_LABEL_RISE, width: AXIS_WIDTH - 4 }}
-              >
-                <FitText
-                  variant="label"
-                  className="max-w-full shrink-0 font-normal normal-case tracking-normal"
-                >
-                  {levelText(view, tick)}
-                </FitText>
-              </View>
-            ))}
-            <CurveReadout key={view.options.period} {...{ view, plot, series, width }} />
-          </>
-        )}
+        <CurveDrawing {...{ plot, series, box, ticks, width }} height={HEIGHT} fall={fallOf(view)} />
+        {ticks.map((tick) => (
+          <View
+            key={tick}
+            className="absolute right-0 h-4 items-end justify-center"
+            style={{ top: plot.yOf(tick) - TICK_LABEL_RISE, width: AXIS_WIDTH - 4 }}
+          >
+            <FitText variant="label" className="max-w-full shrink-0 font-normal normal-case tracking-normal">
+              {levelText(view, tick)}
+            </FitText>
+          </View>
+        ))}
+        <CurveReadout key={view.options.period} {...{ view, plot, series, width }} />
       </View>
       <TimeAxis view={view} />
     </View>

@@ -39,13 +39,14 @@ function DayCell({ view, day, totals }: { view: DashboardView; day: Day; totals?
   const date = isoFromDay(day);
   const isToday = day === dayAt(Date.parse(view.options.now));
   const number = (
-    <FitText
+    <Text
       variant="caption"
+      tabular
       tone={isToday ? 'accent' : totals ? 'foreground' : 'muted'}
       className={cn(isToday && 'font-bold')}
     >
       {Number(date.slice(8))}
-    </FitText>
+    </Text>
   );
   if (!totals) {
     return (
