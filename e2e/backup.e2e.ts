@@ -1,0 +1,172 @@
+import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { exampleBackup, exampleClosedEntry, examplePlanEntry, generateJournal } from '@journal/core/testing';
+import { expect } from 'vitest';
+import {
+  button,
+  byId,
+  byText,
+  expectAccessible,
+  expectGone,
+  expectText,
+  expectVisible,
+  tab,
+} from './support';
+import { test } from './support/test';
+
+const twoPlans = exampleBackup([examplePlanEntry('aapl'), examplePlanEntry('tsla')]);
+
+async function download(page, name = 'Export JSON') {
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  expect(file.suggestedFilename()).toMatch(/^trade-journal-\d{4}-\d\d-\d\d\.json$/);
+  return readFileSync(await file.path(), 'utf8');
+}
+
+async function pick(page, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Import JSON').click(),
+  ]);
+  await chooser.setFiles(file);
+}
+const pickText = (page, text) =>
+  pick(page, { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+
+async function leaveSheet(page, name) {
+  await button(page, name).click();
+  await expectGone(page.getByRole('dialog'));
+}
+
+const contents = (text) => ({ ...JSON.parse(text), exportedAt: null });
+
+/** Writes straight to the browser's store, behind the app's back. */
+function putInStore(page, entries) {
+  return page.evaluate(async (writes) => {
+    const opening = indexedDB.open('journal');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const transaction = opening.result.transaction('entries', 'readwrite');
+    for (const [key, value] of Object.entries(writes)) transaction.objectStore('entries').put(value, key);
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  }, entries);
+}
+
+test('export, delete all and import give the same journal', async ({ openApp }) => {
+  const journal = generateJournal({
+    closed: 20,
+    planned: 2,
+    active: 2,
+    cancelled: 1,
+    now: '2026-06-01T00:00:00Z',
+  });
+  const { page } = await openApp({ journal, path: '/settings' });
+
+  await button(page, 'Delete all local data').click();
+  await expectAccessible(page);
+  const before = await download(page, 'Export first');
+  expect(contents(before).trades).toHaveLength(25);
+  await button(page, 'Delete everything').click();
+  await expectVisible(byText(page, 'All local data deleted'));
+  await page.reload();
+  expect(contents(await download(page))).toMatchObject({ trades: [], settings: { accountSize: '10000' } });
+
+  await pickText(page, before);
+  await expectText(byId(page, 'import-added'), '25');
+  await page.getByRole('switch', { name: 'Replace my Settings' }).click();
+  await expectAccessible(page);
+  await leaveSheet(page, 'Import');
+  await page.reload();
+  expect(contents(await download(page))).toEqual(contents(before));
+
+  await pickText(page, before);
+  await expectText(byId(page, 'import-unchanged'), '25');
+  await expectVisible(byText(page, 'There is nothing new to add.'));
+});
+
+test('backing out of a deletion or an import changes nothing', async ({ openApp }) => {
+  const { page } = await openApp({ journal: twoPlans, path: '/settings' });
+  const before = contents(await download(page));
+  await button(page, 'Delete all local data').click();
+  await button(page, 'Cancel').click();
+  await pickText(page, exampleBackup([examplePlanEntry('nvda')]));
+  await expectText(byId(page, 'import-added'), '1');
+  await leaveSheet(page, 'Dismiss');
+  expect(contents(await download(page))).toEqual(before);
+});
+
+test('import keeps Settings, and leaves a deleted trade out, unless asked', async ({ openApp }) => {
+  const { page } = await openApp({ journal: twoPlans, path: '/settings' });
+  await putInStore(page, { 'erased:nvda': '1' });
+  const settings = { accountSize: '99000', currency: 'EUR', defaultRiskPct: '2' };
+  const file = exampleBackup([examplePlanEntry('nvda'), examplePlanEntry('amd')], { settings });
+  const tickers = async () => contents(await download(page)).trades.map(({ ticker }) => ticker);
+
+  await pickText(page, file);
+  await leaveSheet(page, 'Import');
+  expect(await tickers()).toEqual(['AAPL', 'AMD', 'TSLA']);
+  await expectVisible(byText(page, '$10,000.00'));
+
+  await pickText(page, file);
+  await page.getByRole('switch', { name: 'Bring back 1 deleted trade' }).click();
+  await leaveSheet(page, 'Import');
+  expect(await tickers()).toEqual(['AAPL', 'AMD', 'NVDA', 'TSLA']);
+});
+
+test('a bad file is refused whole, with its cause', async ({ openApp, onTestFinished }) => {
+  const { page } = await openApp({ journal: twoPlans, path: '/settings' });
+  const before = contents(await download(page));
+  const good = examplePlanEntry('nvda');
+  const refusals = [
+    ['', /is empty/],
+    ['ticker,entry\nAAPL,50', /not valid JSON/],
+    ['{"name":"something else"}', /not a backup of this journal/],
+    [exampleBackup([good]).slice(0, -40), /cut off/],
+    [exampleBackup([good], { version: 2 }), /version 2, from a newer app/],
+    [
+      exampleBackup([good, examplePlanEntry('amd', { stop: '52' })]),
+      /trade 2 \(AMD, id amd\), “stop” must be below/,
+    ],
+    [
+      exampleBackup([good, exampleClosedEntry('amd', 'lots', '2026-04-01T12:00:00Z')]),
+      /“executions\[1\]\.price” must/,
+    ],
+  ];
+  for (const [text, cause] of refusals) {
+    await pickText(page, text);
+    await expectText(byId(page, 'import-problem'), cause);
+    await leaveSheet(page, 'Dismiss');
+  }
+
+  const folder = mkdtempSync(path.join(tmpdir(), 'backup-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const huge = path.join(folder, 'huge.json');
+  writeFileSync(huge, '');
+  truncateSync(huge, 200_000_001);
+  await page.evaluate(() => (Blob.prototype.text = () => Promise.reject(new Error('The file was read'))));
+  await pick(page, huge);
+  await expectText(byId(page, 'import-problem'), /over 200 MB/);
+  await leaveSheet(page, 'Dismiss');
+
+  expect(contents(await download(page))).toEqual(before);
+});
+
+test('a damaged stored trade is reported and exported, and the others open', async ({ openApp }) => {
+  const { page } = await openApp({ journal: twoPlans });
+  await putInStore(page, { 'trade:tsla': '{"version":1,"len' });
+  await page.reload();
+  await expectText(byId(page, 'unreadable-notice'), /1 stored trade could not be read/);
+  await expectVisible(button(page, /^AAPL/));
+  await button(page, 'Dismiss').click();
+  await expectGone(byId(page, 'unreadable-notice'));
+
+  await tab(page, 'Settings').click();
+  await expectVisible(byId(byId(page, 'settings-screen'), 'unreadable-notice'));
+  const { trades, unreadable } = contents(await download(page));
+  expect(trades).toHaveLength(1);
+  expect(unreadable).toEqual([{ key: 'trade:tsla', text: '{"version":1,"len' }]);
+
+  await pickText(page, twoPlans);
+  await leaveSheet(page, 'Import');
+  await tab(page, 'Plans').click();
+  await expectVisible(button(page, /^TSLA/));
+});
