@@ -34,7 +34,7 @@ const expectRows = (page, screen, tickers) =>
     const shown = await byId(byId(page, screen), 'trade-row').evaluateAll((rows) =>
       rows
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.ariaLabel.split(',')[0]),
+        .map((row) => row.innerText.split('\n')[0]),
     );
     expect(shown).toEqual(tickers);
   });
@@ -56,7 +56,7 @@ test('Plans groups open trades by state, and a row opens its trade', async ({ op
   await expectVisible(byText(page, 'Planned · 1'));
   await expectAccessible(page);
 
-  await button(page, /^TSLA, Long, Planned, 2\.0, R:R, Entry \$50\.00 · Stop \$48\.00/).click();
+  await button(page, /^TSLA Long Planned Entry \$50\.00 · Stop \$48\.00.* 2\.0 R:R$/).click();
   await page.waitForURL('**/trade/tsla');
 });
 
@@ -65,8 +65,8 @@ test('History lists closed and cancelled trades, newest first, with a net for ea
 }) => {
   const { page } = await openApp({ journal, path: '/history' });
   await expectHistory(page, ['AAPL', 'NVDA', 'MSFT', 'MS', 'SAP']);
-  await expectVisible(button(page, /^AAPL, Long, Closed, \+\$200\.00, \+2\.0R/));
-  await expectVisible(button(page, /^NVDA, Long, Cancelled.*May 14, 2026$/));
+  await expectVisible(button(page, /^AAPL Long .* \+\$200\.00 \+2\.0R$/));
+  await expectVisible(button(page, /^NVDA Long Cancelled.*May 14, 2026$/));
   await expectText(byId(page, 'history-count'), '5 TRADES');
   await expectText(byId(page, 'history-net-USD'), '+$100.00');
   await expectText(byId(page, 'history-net-EUR'), '+€50.00');
@@ -111,7 +111,7 @@ test('the eye hides money from sight and from screen readers, also after a resta
   const { page } = await openApp({ journal, path: '/history' });
   await button(page, 'Hide amounts').click();
   await page.reload();
-  await expectVisible(button(page, /^AAPL, Long, Closed, ••••, \+2\.0R/));
+  await expectVisible(button(page, /^AAPL Long .* •••• \+2\.0R$/));
   await tab(page, 'Settings').click();
   await button(page, /^Account size/).click();
   await expectVisible(byId(page, 'account-size'));

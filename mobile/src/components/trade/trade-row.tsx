@@ -8,7 +8,7 @@ import { FitText } from '../text/fit-text';
 import { Text } from '../text/text';
 import { Chip } from '../surfaces/chip';
 import { cn } from '../theme/cn';
-import { DIRECTION_NAMES, DirectionChip, STATE_NAMES, StateChip } from './trade-chips';
+import { DirectionChip, StateChip } from './trade-chips';
 import { tradeRowText } from './trade-row-text';
 
 export function openTrade(id: string): void {
@@ -26,22 +26,9 @@ interface TradeRowProps {
 export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: TradeRowProps) {
   const { t } = useLingui();
   const { prices, caption, date, result } = tradeRowText(trade, useFormat());
-  const flag = trade.isFlagged ? t`Needs review` : null;
-  const spoken = [
-    trade.ticker,
-    t(DIRECTION_NAMES[trade.direction]),
-    t(STATE_NAMES[trade.state]),
-    flag,
-    result?.figure,
-    result?.caption,
-    prices,
-    caption,
-    date,
-  ];
   return (
     <Touchable
       testID="trade-row"
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onPress(trade.id)}
       className={cn('flex-row gap-3 rounded-card px-3.5 py-3', surface === 'card' ? 'bg-card' : 'bg-fill')}
     >
@@ -52,7 +39,7 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
           </Text>
           <DirectionChip direction={trade.direction} />
           {trade.state !== 'closed' && <StateChip state={trade.state} />}
-          {flag && <Chip label={flag} tone="warning" />}
+          {trade.isFlagged && <Chip label={t`Needs review`} tone="warning" />}
         </View>
         <Text variant="caption" tabular>
           {prices}
