@@ -51,7 +51,7 @@ async function textIn(png) {
   const worker = await createWorker('eng', undefined, { langPath: english.langPath, cacheMethod: 'none' });
   try {
     await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' });
-    return (await worker.recognize(asPrint(png))).data.text.replaceAll(',', '');
+    return (await worker.recognize(asPrint(png))).data.text.replace(/[, ]/g, '');
   } finally {
     await worker.terminate();
   }

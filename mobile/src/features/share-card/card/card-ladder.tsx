@@ -80,7 +80,9 @@ function RungLabel({ rung, layout }: { rung: PlacedRung; layout: LadderLayout })
           {name}
           <Row>
             {aside}
-            <View style={{ minWidth: steps(layout.valueWidth + LABEL_GAP), alignItems: 'flex-end' }}>{value}</View>
+            <View style={{ minWidth: steps(layout.valueWidth + LABEL_GAP), alignItems: 'flex-end' }}>
+              {value}
+            </View>
           </Row>
         </Row>
       )}
