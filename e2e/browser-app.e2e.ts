@@ -1,12 +1,12 @@
 import { appendFileSync, cpSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { exampleActiveEntry, exampleBackup, examplePlanEntry } from '@journal/core/testing';
+import { exampleActiveEntry, exampleBackup, examplePlanEntry, generateJournal } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { writeServiceWorker } from '../scripts/lib/offline.mjs';
 import { fromRoot } from '../scripts/lib/shell.mjs';
 import { WEB_DIR } from '../scripts/lib/web.mjs';
-import { button, byId, byText, expectGone, expectText, expectVisible } from './support';
+import { button, byId, byText, expectGone, expectText, expectVisible, tab } from './support';
 import { test } from './support/test';
 import { fillSheet } from './support/trade';
 
@@ -146,4 +146,21 @@ test('two tabs that write to one trade at once lose nothing', async ({ openApp }
   await expectText(byId(page, 'open-quantity'), '113');
   await other.reload();
   await expectText(byId(other, 'open-quantity'), '113');
+});
+
+test('a long list under a pushed screen draws only a screenful, and is out of reach', async ({ openApp }) => {
+  const { page } = await openApp({
+    journal: generateJournal({ closed: 2000, now: '2026-06-01T00:00:00Z' }),
+    path: '/history',
+  });
+  await expectVisible(byId(page, 'trade-row'));
+  await tab(page, 'Plans').click();
+  await byId(page, 'new-plan').click();
+  await byId(page, 'ticker').fill('AAPL');
+  await expectGone(byId(page, 'trade-row'));
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+  );
+
+  expect(await page.getByTestId('trade-row').count()).toBeLessThan(50);
 });

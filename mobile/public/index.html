@@ -43,6 +43,11 @@
       #root {
         display: flex;
       }
+      /* The navigator collapses a covered screen. Its list would then measure each row as 0 and draw them all. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
