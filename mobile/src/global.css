@@ -25,6 +25,7 @@
   --radius-tile: 10px;
   --radius-card: 14px;
   --radius-group: 20px;
+  --radius-3xl: 24px;
 }
 
 /*

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Touchable, useSingleFlight } from '../controls/touchable';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
+import { FitText } from '../text/fit-text';
 import { Text } from '../text/text';
 import { useColors } from '../theme/use-colors';
 import { Divider, SectionLabel } from './card';
@@ -73,9 +74,7 @@ export function GroupRow({
             {label}
           </Text>
           {value ? (
-            <Text tone="muted" tabular className="shrink">
-              {value}
-            </Text>
+            <FitText tone="muted">{value}</FitText>
           ) : null}
         </View>
         {description ? (

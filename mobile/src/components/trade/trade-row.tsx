@@ -1,7 +1,7 @@
 import type { TradeSummary } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { Touchable } from '../controls/touchable';
 import { FitText } from '../text/fit-text';
@@ -30,11 +30,12 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
     <Touchable
       testID="trade-row"
       onPress={() => onPress(trade.id)}
-      className={cn('flex-row gap-3 rounded-card px-3.5 py-3', surface === 'card' ? 'bg-card' : 'bg-fill')}
+      className={cn('flex-row flex-wrap gap-x-3 gap-y-1 rounded-card px-3.5 py-3', surface === 'card' ? 'bg-card' : 'bg-fill')}
     >
-      <View className="min-w-0 flex-1 gap-0.5">
+      {/* The details keep a width that grows with the text; a result too wide for the rest drops beneath. */}
+<View className="min-w-0 shrink grow gap-0.5 web:basis-[8.5rem]" style={Platform.OS === 'web' ? undefined : { flexBasis: 136 * PixelRatio.getFontScale() }}>
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 pb-0.5">
-          <Text variant="title" className="mr-0.5 shrink">
+          <Text variant="title" className="mr-0.5 min-w-0 shrink">
             {trade.ticker}
           </Text>
           <DirectionChip direction={trade.direction} />
@@ -50,7 +51,7 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
           </Text>
         ) : null}
       </View>
-      <View className="max-w-[45%] items-end justify-between">
+      <View className="ml-auto max-w-full items-end justify-between">
         <Text variant="label" tabular className="pt-0.5 text-right font-normal normal-case tracking-normal">
           {date}
         </Text>
