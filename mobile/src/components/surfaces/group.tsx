@@ -73,9 +73,7 @@ export function GroupRow({
           <Text tone={destructive ? 'loss' : 'foreground'} className="shrink">
             {label}
           </Text>
-          {value ? (
-            <FitText tone="muted">{value}</FitText>
-          ) : null}
+          {value ? <FitText tone="muted">{value}</FitText> : null}
         </View>
         {description ? (
           <Text variant="caption" tone="muted">

@@ -30,10 +30,16 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
     <Touchable
       testID="trade-row"
       onPress={() => onPress(trade.id)}
-      className={cn('flex-row flex-wrap gap-x-3 gap-y-1 rounded-card px-3.5 py-3', surface === 'card' ? 'bg-card' : 'bg-fill')}
+      className={cn(
+        'flex-row flex-wrap gap-x-3 gap-y-1 rounded-card px-3.5 py-3',
+        surface === 'card' ? 'bg-card' : 'bg-fill',
+      )}
     >
       {/* The details keep a width that grows with the text; a result too wide for the rest drops beneath. */}
-<View className="min-w-0 shrink grow gap-0.5 web:basis-[8.5rem]" style={Platform.OS === 'web' ? undefined : { flexBasis: 136 * PixelRatio.getFontScale() }}>
+      <View
+        className="min-w-0 shrink grow gap-0.5 web:basis-[8.5rem]"
+        style={Platform.OS === 'web' ? undefined : { flexBasis: 136 * PixelRatio.getFontScale() }}
+      >
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 pb-0.5">
           <Text variant="title" className="mr-0.5 min-w-0 shrink">
             {trade.ticker}
