@@ -29,7 +29,7 @@ function SumLine({ operator, label, children }: { operator?: string; label: stri
 }
 
 function Working({ explanation }: { explanation: Explanation }) {
-  const { title, definition, value, sign, terms, note, trades } = explanation;
+  const { label, definition, value, sign, terms, note, trades } = explanation;
   return (
     <View className="gap-3">
       <Text className="px-1">{definition}</Text>
@@ -40,7 +40,7 @@ function Working({ explanation }: { explanation: Explanation }) {
           </SumLine>
         ))}
         {terms.length > 0 && <Divider />}
-        <SumLine operator={terms.some((term) => term.operator) ? '=' : undefined} label={title}>
+        <SumLine operator={terms.some((term) => term.operator) ? '=' : undefined} label={label}>
           <FitText variant="figure" tone={toneOf(sign)} testID="explain-value">
             {value}
           </FitText>

@@ -38,6 +38,8 @@ export interface Term {
 export interface Explanation {
   title: string;
   definition: string;
+  /** Names the sum's last line. */
+  label: string;
   value: string;
   /** Gives the value its colour. */
   sign?: Amount | null;

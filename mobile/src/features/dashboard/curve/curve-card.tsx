@@ -61,7 +61,7 @@ function Headline({ view }: { view: DashboardView }) {
 function DrawdownLine({ view }: { view: DashboardView }) {
   const { label, text, phrase, testID, onPress } = readFigure(view, maxDrawdown);
   return (
-    <Touchable aria-label={phrase} onPress={onPress} className="min-h-11 flex-row items-center gap-2">
+    <Touchable aria-label={phrase} onPress={onPress} className="min-h-11 flex-row items-center gap-2 py-2">
       {fallOf(view) && <View className="size-2.5 rounded-full border-2 border-warning" />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="caption" tone="muted">

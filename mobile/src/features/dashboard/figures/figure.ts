@@ -77,7 +77,7 @@ export const losers = latestWhere((trade) => trade.sign < 0);
 export interface Change {
   /** "↑ 0.32" */
   text: string;
-  /** "Up 0.32 on the 30 days before" */
+  /** "0.32 higher than the 30 days before" */
   phrase: string;
 }
 
@@ -97,11 +97,11 @@ function changeOf(view: DashboardView, figure: Figure, value: Value): Change | n
   const days = PERIOD_DAYS[view.options.period]!;
   // A float that differs only past its last shown digit has not moved.
   if (isMoney ? difference.isZero() : amount === differenceText(view, figure.kind, 0)) {
-    return { text: t`same`, phrase: t`The same as in the ${days} days before` };
+    return { text: t`same`, phrase: t`Same as the ${days} days before` };
   }
   return difference.isPositive()
-    ? { text: `↑ ${amount}`, phrase: t`Up ${amount} on the ${days} days before` }
-    : { text: `↓ ${amount}`, phrase: t`Down ${amount} on the ${days} days before` };
+    ? { text: `↑ ${amount}`, phrase: t`${amount} higher than the ${days} days before` }
+    : { text: `↓ ${amount}`, phrase: t`${amount} lower than the ${days} days before` };
 }
 
 /** A figure as it is shown. */
@@ -130,6 +130,7 @@ function figureTopic(figure: Figure): Topic {
     const movement = change?.phrase ?? '';
     return {
       title: label,
+      label,
       definition: t(figure.definition),
       isAboutNow: figure.isAboutNow,
       value: text,

@@ -18,6 +18,7 @@ export function groupTopic(title: string, definition: string, keep: (trade: Clos
     return {
       title,
       definition,
+      label: t`Total`,
       value: amountText(view, total),
       sign: total,
       terms: [

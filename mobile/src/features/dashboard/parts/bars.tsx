@@ -40,7 +40,7 @@ export function Bars({ bars }: { bars: readonly Bar[] }) {
             className="min-w-0 flex-1 items-center opacity-100"
           >
             <View style={{ height: above }} />
-            <FitText variant="label" tone={tone} className="px-0.5 pb-1 tracking-normal">
+            <FitText variant="label" tone={tone} className="max-w-[94%] pb-1 tracking-normal">
               {onPress ? text : NO_BREAK_SPACE}
             </FitText>
             <View
@@ -49,7 +49,7 @@ export function Bars({ bars }: { bars: readonly Bar[] }) {
             />
             <View className="w-full grow justify-end">
               <View className="absolute inset-x-0 h-px bg-line" style={{ top: isDown ? -height : 0 }} />
-              <FitText variant="caption" tone="muted" className="px-0.5 pt-1.5 text-center">
+              <FitText variant="caption" tone="muted" className="mx-0.5 pt-1.5 text-center">
                 {label}
               </FitText>
             </View>

@@ -72,7 +72,7 @@ function DayCell({ view, day, totals }: { view: DashboardView; day: Day; totals?
       )}
     >
       {number}
-      <FitText variant="label" tone={tone} className="max-w-full px-px tracking-tight">
+      <FitText variant="label" tone={tone} className="max-w-[94%] tracking-tight">
         {shortText(view, total)}
       </FitText>
     </Touchable>

@@ -20,7 +20,7 @@ const STATS = [
 function WinRate({ view }: { view: DashboardView }) {
   const { t } = useLingui();
   const { wins, losses, breakevens, tradeCount } = view.figures;
-  const { label, text, change, phrase, testID, onPress } = readFigure(view, headline.winRate);
+  const { label, text, change, testID, onPress } = readFigure(view, headline.winRate);
   const outcomes = [
     { id: 'wins', count: wins, fill: 'bg-gain', name: t`${plural(wins, { one: 'win', other: 'wins' })}` },
     {
@@ -33,11 +33,14 @@ function WinRate({ view }: { view: DashboardView }) {
   ].map((outcome) => ({ ...outcome, text: tradeCount > 0 ? view.format.count(outcome.count) : NO_VALUE }));
   return (
     <Touchable
-      aria-label={[phrase, ...outcomes.map((outcome) => `${outcome.text} ${outcome.name}`)].join(', ')}
+      aria-label={[label, text, change?.text, ...outcomes.map((outcome) => `${outcome.text} ${outcome.name}`)]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityHint={change?.phrase}
       onPress={onPress}
       className="flex-row flex-wrap items-center gap-y-2"
     >
-      <View className="min-w-[34%] max-w-full pr-3">
+      <View className="max-w-full pr-5 min-w-20">
         <Text variant="caption" tone="muted">
           {label}
         </Text>
@@ -59,7 +62,7 @@ function WinRate({ view }: { view: DashboardView }) {
               count > 0 && <View key={id} className={cn('min-w-0.5', fill)} style={{ flex: count }} />,
           )}
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-2">
+        <View className="flex-row flex-wrap gap-x-3">
           {outcomes.map((outcome) => (
             <Text key={outcome.id} variant="caption" tone="muted">
               <Text variant="caption" tabular testID={`figure-${outcome.id}`} className="font-semibold">
