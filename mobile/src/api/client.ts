@@ -12,6 +12,8 @@ export interface ApiRequest<Reply> {
   path: `/${string}`;
   query?: Record<string, string | number | undefined>;
   body?: unknown;
+  /** A longer body is refused as `too_large` without being sent. */
+  maxCharacters?: number;
   /** Checks the reply. Use `z.unknown()` where it has no body. */
   reply: z.ZodType<Reply>;
   signal?: AbortSignal;
@@ -34,20 +36,24 @@ export function createClient(network: Network, serverUrl: string, token?: string
     allowAbsoluteUrls: false,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
+    transformRequest: (json) => json,
     ...(network.adapter && { adapter: network.adapter }),
   });
 
-  return async ({ method, path, query, body, reply, signal, timeoutMs = TIMEOUT_MS }) => {
+  return async ({ method, path, query, body, reply, signal, ...limits }) => {
+    const { timeoutMs = TIMEOUT_MS, maxCharacters = Infinity } = limits;
+    const json = body === undefined ? undefined : JSON.stringify(body);
+    if (json && json.length > maxCharacters) throw new ApiError('too_large');
     // Tried even when the device seems offline: the server may be on this machine.
     const response = await http
       .request({
         method,
         url: path,
         params: query,
-        data: body,
+        data: json,
         signal,
         timeout: timeoutMs,
-        ...(body === undefined && { headers: { 'Content-Type': false } }),
+        headers: { 'Content-Type': json ? 'application/json' : false },
       })
       .catch(() => {
         throw new ApiError(network.isOnline() ? 'unreachable' : 'offline');

@@ -1,4 +1,4 @@
-import type { Journal, TradeChange, WriteGuard } from '@/storage/journal';
+import type { Journal, TradeChange, UpdateOptions, WriteGuard } from '@/storage/journal';
 import type { ApiClient } from '../client';
 
 const EPOCH = 'sync-epoch';
@@ -22,7 +22,11 @@ export interface SyncPair {
 /** A pair within one server epoch. Every write checks, as it is made, that the link still stands. */
 export interface Link extends Omit<SyncPair, 'isCurrent'> {
   epoch: string;
-  update: (ids: readonly string[], change: TradeChange) => Promise<void>;
+  update: (
+    ids: readonly string[],
+    change: TradeChange,
+    lastRead?: UpdateOptions['lastRead'],
+  ) => Promise<void>;
   readCursor: () => Promise<number>;
   moveCursor: (rev: number) => Promise<void>;
 }
@@ -54,7 +58,7 @@ export function openLink({ journal, call, isCurrent, report }: SyncPair, epoch: 
     epoch,
     report,
     call: (request) => (isCurrent() ? call(request) : Promise.reject(new Superseded())),
-    update: (ids, change) => journal.update(ids, change, guard),
+    update: (ids, change, lastRead) => journal.update(ids, change, { guard, lastRead }),
     readCursor: async () => Number(await journal.readMeta(CURSOR)) || 0,
     moveCursor: (rev) => journal.writeMeta(CURSOR, String(rev), guard),
   };

@@ -12,6 +12,9 @@ import { ApiError, hasCode } from '../api-error';
 import { type Link, SYNC_TIMEOUT_MS } from './link';
 import { withServerCopy } from './receive';
 
+export const PUSH_PAGE = 200;
+/** Pages under way at once, so that the device, the network and the server do not wait for each other. */
+const LANES = 3;
 /** Under the 1 MB that many proxies allow. */
 const REQUEST_CHARACTERS = 900_000;
 
@@ -41,16 +44,20 @@ async function storeReply(link: Link, sent: readonly TradeLog[], reply: PushRepl
   const refused = new Map(reply.refused.map(({ id, code }) => [id, code]));
   if (sent.some(({ id }) => !accepted.has(id) && !refused.has(id))) throw new ApiError('bad_reply');
 
-  await link.update([...logs.keys()], (held, id) => {
-    const log = logs.get(id)!;
-    const missing = accepted.get(id);
-    if (missing) return withServerCopy(link, held, mergeLogs(log, { id, records: missing }), reply.receipt);
-    if (!held) return undefined;
-    // One that has changed meanwhile is sent again instead. A withdrawal counts even in a refused trade.
-    const refusal = holdsAll(log, held.log) ? refused.get(id)! : null;
-    const mayBePublic = held.sync.mayBePublic && isPublicIn(log, link.epoch);
-    return { log: held.log, sync: { ...held.sync, refusal, mayBePublic } };
-  });
+  await link.update(
+    [...logs.keys()],
+    (held, id) => {
+      const log = logs.get(id)!;
+      const missing = accepted.get(id);
+      if (missing) return withServerCopy(link, held, mergeLogs(log, { id, records: missing }), reply.receipt);
+      if (!held) return undefined;
+      // One that has changed meanwhile is sent again instead. A withdrawal counts even in a refused trade.
+      const refusal = holdsAll(log, held.log) ? refused.get(id)! : null;
+      const mayBePublic = held.sync.mayBePublic && isPublicIn(log, link.epoch);
+      return { log: held.log, sync: { ...held.sync, refusal, mayBePublic } };
+    },
+    logs,
+  );
   for (const [id, code] of refused) link.report(new ApiError(code), id);
 }
 
@@ -69,11 +76,15 @@ async function refuseUnsent(link: Link, log: TradeLog): Promise<void> {
 
 /** Null where they are too large for one request. */
 async function post(link: Link, trades: readonly TradeLog[]): Promise<PushReply | null> {
-  const limit = trades.length > 1 ? REQUEST_CHARACTERS : API_LIMITS.tradeBytes;
-  if (JSON.stringify(trades).length > limit) return null;
-  const body = { epoch: link.epoch, trades };
   return link
-    .call({ method: 'POST', path: '/sync/push', body, reply: pushReplySchema, timeoutMs: SYNC_TIMEOUT_MS })
+    .call({
+      method: 'POST',
+      path: '/sync/push',
+      body: { epoch: link.epoch, trades },
+      maxCharacters: trades.length > 1 ? REQUEST_CHARACTERS : API_LIMITS.tradeBytes,
+      reply: pushReplySchema,
+      timeoutMs: SYNC_TIMEOUT_MS,
+    })
     .catch((error: unknown) => {
       if (hasCode(error, 'too_large')) return null;
       throw error;
@@ -91,12 +102,22 @@ async function send(link: Link, logs: readonly TradeLog[]): Promise<string[]> {
   return [...(await send(link, logs.slice(0, half))), ...(await send(link, logs.slice(half)))];
 }
 
-/** Sends one page of trades, and returns the receipts of the replies that were stored. */
+/** Sends trades in this order, a page at a time, and returns the receipts of the replies that were stored. */
 export async function pushTrades(
   link: Link,
   ids: readonly string[],
   excerpt: Excerpt = (log) => log,
 ): Promise<string[]> {
-  const logs = await markSent(link, ids, excerpt);
-  return logs.length > 0 ? send(link, logs) : [];
+  const receipts: string[] = [];
+  const failures: unknown[] = [];
+  let next = 0;
+  async function sendPages(): Promise<void> {
+    while (next < ids.length && failures.length === 0) {
+      const logs = await markSent(link, ids.slice(next, (next += PUSH_PAGE)), excerpt);
+      if (logs.length > 0) receipts.push(...(await send(link, logs)));
+    }
+  }
+  await Promise.all(Array.from({ length: LANES }, () => sendPages().catch((error) => failures.push(error))));
+  if (failures.length > 0) throw failures[0];
+  return receipts;
 }

@@ -3,7 +3,7 @@ import { changedLocally, inPages } from '@/storage/journal';
 import { hasCode } from '../api-error';
 import { type Link, Superseded, type SyncPair, forgetEpoch, openLink, readEpoch, writeEpoch } from './link';
 import { pullChanges } from './pull';
-import { pushTrades } from './push';
+import { PUSH_PAGE, pushTrades } from './push';
 import { awaitsWithdrawal, hidePublicTrades, idsWhere, waitingIds } from './standing';
 
 /** Every trade is marked before the epoch is stored, so a start that is cut short is made again. */
@@ -50,16 +50,12 @@ async function refetchIfDamaged(link: Link): Promise<void> {
 /** Pushes what is waiting, then pulls. A thorough round also retries what was refused or damaged. */
 export async function exchangeTrades(link: Link, { thorough }: { thorough: boolean }): Promise<void> {
   if (thorough) await refetchIfDamaged(link);
-  let receipts: string[] = [];
-  await inPages(waitingIds(link.journal, { withRefused: thorough }), async (page) => {
-    const earned = await pushTrades(link, page);
-    if (receipts.length + earned.length > API_LIMITS.pullReceipts) {
-      await pullChanges(link, receipts);
-      receipts = [];
-    }
-    receipts = receipts.concat(earned).slice(0, API_LIMITS.pullReceipts);
-  });
-  await pullChanges(link, receipts);
+  const waiting = waitingIds(link.journal, { withRefused: thorough });
+  // A pull can name only so many receipts. Without its receipt, a page is merely sent back.
+  do {
+    const receipts = await pushTrades(link, waiting.splice(0, API_LIMITS.pullReceipts * PUSH_PAGE));
+    await pullChanges(link, receipts.slice(0, API_LIMITS.pullReceipts));
+  } while (waiting.length > 0);
 }
 
 /** What was written after a trade was withdrawn was written with sync off, and stays on the device. */
@@ -75,10 +71,8 @@ function upToWithdrawal(log: TradeLog): TradeLog {
 /** Withdraws every setup of the account, those that other devices published too, and uploads nothing else. */
 export async function withdrawEverything(link: Link): Promise<void> {
   const withdraw = async (): Promise<void> => {
-    await hidePublicTrades(link.journal, link.update);
-    await inPages(idsWhere(link.journal, awaitsWithdrawal), async (page) => {
-      await pushTrades(link, page, upToWithdrawal);
-    });
+    await hidePublicTrades(link.journal, link);
+    await pushTrades(link, idsWhere(link.journal, awaitsWithdrawal), upToWithdrawal);
   };
   await withdraw();
   await refetchIfDamaged(link);

@@ -1,5 +1,6 @@
 import { applyCommand, hide } from '@journal/core';
 import { type Journal, type TradeListing, changedLocally, inPages } from '@/storage/journal';
+import type { Link } from './link';
 
 /** Private or deleted here, while others can still see it. */
 export function awaitsWithdrawal({ summary, sync }: TradeListing): boolean {
@@ -50,11 +51,14 @@ export function publicCount(journal: Journal): number {
 }
 
 /** Makes every public trade private, on this device. */
-export function hidePublicTrades(journal: Journal, update = journal.update.bind(journal)): Promise<void> {
+export function hidePublicTrades(
+  journal: Journal,
+  writer: Pick<Link, 'update'> | Journal = journal,
+): Promise<void> {
   return inPages(
     idsWhere(journal, ({ summary }) => summary?.isPublic),
     (page) =>
-      update(page, (held) => {
+      writer.update(page, (held) => {
         const hidden = held && applyCommand(held.log, hide(), journal.commandContext());
         return hidden?.ok ? { log: hidden.log, sync: changedLocally(held?.sync) } : undefined;
       }),

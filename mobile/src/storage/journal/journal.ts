@@ -3,6 +3,7 @@ import {
   type CommandContext,
   type CommandResult,
   type Refusal,
+  type TradeLog,
   applyCommand,
   emptyLog,
   foldTrade,
@@ -41,6 +42,12 @@ export interface JournalClock {
 export interface WriteGuard {
   meta: string;
   check: (value: string | undefined) => void;
+}
+
+export interface UpdateOptions {
+  guard?: WriteGuard;
+  /** Logs from an earlier read or update. One that is still current is not parsed again. */
+  lastRead?: ReadonlyMap<string, TradeLog>;
 }
 
 const guardKeys = (guard?: WriteGuard): string[] => (guard ? [META_PREFIX + guard.meta] : []);
@@ -122,12 +129,18 @@ export class Journal {
   }
 
   /** Changes trades from their stored values, which another tab may have written. Rejects if it cannot store. */
-  async update(ids: readonly string[], change: TradeChange, guard?: WriteGuard): Promise<void> {
+  async update(
+    ids: readonly string[],
+    change: TradeChange,
+    { guard, lastRead }: UpdateOptions = {},
+  ): Promise<void> {
     let planned: TradeWrite[] = [];
     try {
       await this.store.update([...ids.map(tradeKey), ...guardKeys(guard)], (texts) => {
         guard?.check(texts[ids.length]);
-        planned = ids.flatMap((id, at) => planTradeWrite(id, texts[at], change, this.clock.newId) ?? []);
+        planned = ids.flatMap(
+          (id, at) => planTradeWrite(id, texts[at], change, this.clock.newId, lastRead?.get(id)) ?? [],
+        );
         return planned.flatMap(({ writes }) => writes);
       });
     } catch (error) {
@@ -138,11 +151,8 @@ export class Journal {
     for (const { id, result, setsDamageAside } of planned) {
       if (setsDamageAside) this.damagedCount++;
       if (ids.length > 1 && !this.views.isHeld(id)) continue;
-      const isShown = result && !result.trade.deleted;
-      this.views.set(
-        id,
-        isShown ? { status: 'ready', ...result.stored, trade: result.trade } : { status: 'missing' },
-      );
+      const trade = result?.listing.summary && (result.trade ?? foldTrade(result.stored.log));
+      this.views.set(id, trade ? { status: 'ready', ...result.stored, trade } : { status: 'missing' });
     }
     this.remember(planned.map(({ id, result }) => [id, result?.listing ?? null]));
   }

@@ -58,8 +58,11 @@ export function listingOf(trade: Trade, sync: SyncState): TradeListing {
   return { summary: trade.deleted ? null : summarizeTrade(trade), sync };
 }
 
+/** The line that a log was read from, so that changing only a trade's sync state is cheap. */
+const linesRead = new WeakMap<TradeLog, string>();
+
 export function encodeTrade(log: TradeLog, { sync, summary }: TradeListing): string {
-  const records = JSON.stringify(log.records);
+  const records = linesRead.get(log) ?? JSON.stringify(log.records);
   const header = {
     version: STORE_VERSION,
     length: records.length,
@@ -76,17 +79,20 @@ function readHeader(text: string): z.infer<typeof headerSchema> {
 
 const recordsLine = (text: string): string => text.slice(text.indexOf('\n') + 1);
 
-/** Null if the value is damaged, or from a newer version of the app. */
-export function decodeTrade(id: string, text: string): StoredTrade | null {
+/** Null if the value is damaged, or from a newer version of the app. `lastRead` is reused if it is current. */
+export function decodeTrade(id: string, text: string, lastRead?: TradeLog): StoredTrade | null {
   try {
-    const records = tradeRecordsSchema.parse(JSON.parse(recordsLine(text)));
-    return { log: { id, records }, sync: readHeader(text).sync };
+    const line = recordsLine(text);
+    const isCurrent = lastRead && linesRead.get(lastRead) === line;
+    const log = isCurrent ? lastRead : { id, records: tradeRecordsSchema.parse(JSON.parse(line)) };
+    linesRead.set(log, line);
+    return { log, sync: readHeader(text).sync };
   } catch {
     return null;
   }
 }
 
-function cachedListing(id: string, text: string): TradeListing | null {
+export function cachedListing(id: string, text: string): TradeListing | null {
   try {
     const { length, sync, summaryVersion, summary: cached } = readHeader(text);
     if (summaryVersion !== SUMMARY_VERSION || length !== text.length - text.indexOf('\n') - 1) return null;

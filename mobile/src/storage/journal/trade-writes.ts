@@ -1,7 +1,14 @@
-import { type Trade, foldTrade } from '@journal/core';
+import { type Trade, type TradeLog, foldTrade } from '@journal/core';
 import type { KeyWrite } from '@/platform/key-value';
 import { DAMAGED_PREFIX, ERASED_PREFIX, OPEN_PREFIX, tradeKey } from './keys';
-import { type StoredTrade, type TradeListing, decodeTrade, encodeTrade, listingOf } from './stored-trade';
+import {
+  type StoredTrade,
+  type TradeListing,
+  cachedListing,
+  decodeTrade,
+  encodeTrade,
+  listingOf,
+} from './stored-trade';
 import { isOpen } from './trade-index';
 
 /** Returns the trade as it should be stored, or nothing to leave it as it is. `held` is null for a new one. */
@@ -10,8 +17,8 @@ export type TradeChange = (held: StoredTrade | null, id: string) => StoredTrade 
 export interface TradeWrite {
   id: string;
   writes: KeyWrite[];
-  /** Null where the trade is erased. */
-  result: { stored: StoredTrade; trade: Trade; listing: TradeListing } | null;
+  /** Null where the trade is erased. It is folded only if that was needed. */
+  result: { stored: StoredTrade; trade?: Trade; listing: TradeListing } | null;
   setsDamageAside: boolean;
 }
 
@@ -24,10 +31,19 @@ export function planTradeWrite(
   text: string | undefined,
   change: TradeChange,
   newId: () => string,
+  lastRead?: TradeLog,
 ): TradeWrite | null {
-  const held = text === undefined ? null : decodeTrade(id, text);
+  const held = text === undefined ? null : decodeTrade(id, text, lastRead);
   const stored = change(held, id);
   if (!stored || stored === held) return null;
+
+  // Where only the sync state changes, the summary and the other keys stand.
+  const cached = stored.log === held?.log && stored.sync.sent && cachedListing(id, text!);
+  if (cached) {
+    const listing = { summary: cached.summary, sync: stored.sync };
+    const writes: KeyWrite[] = [[tradeKey(id), encodeTrade(stored.log, listing)]];
+    return { id, writes, result: { stored, listing }, setsDamageAside: false };
+  }
 
   const trade = foldTrade(stored.log);
   const setsDamageAside = text !== undefined && !held;
