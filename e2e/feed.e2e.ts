@@ -91,7 +91,7 @@ test('acceptance 9: Clone opens a new Planned trade, sized by the user’s own s
   await openAllPublic(page);
   await expectText(
     byId(page, 'setup-card'),
-    /AAPL.*Long.*Planned Entry 50(\.00)? Stop 48(\.00)? Target 1 · 60% 54(\.00)? Target 2 · 40% 58.*@swing_author/,
+    /AAPL.*Long.*Planned Entry 50\.00 Stop 48\.00 Target 1 · 60% 54\.00 Target 2 · 40% 58.*@swing_author/,
   );
   expect(await reply).not.toMatch(/777000|"3885"|thesis|quantity|risk|example\.com/i);
   await expectAccessible(page);

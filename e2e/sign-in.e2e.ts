@@ -129,7 +129,7 @@ test('each account has its own journal, and trades kept apart can be opened agai
 }) => {
   const server = await serve({ env });
   const { page } = await openApp({ server, journal });
-  await signIn(page, server, 'first@example.com', 'Keep them apart');
+  await signIn(page, server, 'first@example.com', 'Keep apart');
   await setHandle(page, 'Taken');
   await expectGone(byId(page, 'handle'));
   await expectPlans(page, null);

@@ -66,6 +66,11 @@ export function formatPrice(value: Decimal | null, currency: string | null, loca
   return signText(value, {}) + prefix + digits(value, minorDigits, locale) + suffix;
 }
 
+/** A price with no currency, to as many decimals as any of its neighbours has and at least two, so that they line up. */
+export function formatPriceAmong(value: Decimal, neighbours: readonly Decimal[], locale: string): string {
+  return digits(value, Math.max(2, ...neighbours.map((price) => exact(price).decimalPlaces() ?? 0)), locale);
+}
+
 export function formatQuantity(value: Decimal | null, locale: string): string {
   return formatPrice(value, null, locale);
 }

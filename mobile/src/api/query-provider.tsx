@@ -1,9 +1,6 @@
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
 import { QueryClient, dehydrate } from '@tanstack/react-query';
-import {
-  PersistQueryClientProvider,
-  type PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
 import { createMMKV } from 'react-native-mmkv';
 import { buildSettings } from '@/platform/build-settings';
@@ -64,5 +61,10 @@ export function QueryProvider({ children }: { children: ReactNode }) {
 export function forgetQueries(queryKey?: readonly string[]): void {
   queryClient.removeQueries({ queryKey });
   const clientState = dehydrate(queryClient, dehydrateOptions);
-  storage.set(CACHE_KEY, serializeCache({ buster, timestamp: Date.now(), clientState }));
+  try {
+    storage.set(CACHE_KEY, serializeCache({ buster, timestamp: Date.now(), clientState }));
+  } catch {
+    // On a full disk, the rest goes too.
+    storage.remove(CACHE_KEY);
+  }
 }

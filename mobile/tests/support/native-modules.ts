@@ -42,3 +42,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 // Its classes extend native ones, so it cannot be imported here.
 jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItem: (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});

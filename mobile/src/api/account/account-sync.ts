@@ -59,7 +59,8 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
   const unsubscribe = journal.state.subscribe(({ dirtyCount }) => {
     if (dirtyCount > 0) loop.soon();
   });
-  void loop.now();
+  // Not at once: a round reads the whole journal, which at launch must wait for the first screen.
+  loop.soon();
   return {
     loop,
     stop() {

@@ -182,5 +182,6 @@ export class Accounts {
       onStatus: (status) => this.status.setState(status, true),
     });
     this.running = { ...sync, key };
+    this.status.setState({ phase: 'syncing' }, true);
   }
 }

@@ -10,12 +10,13 @@ function PublicToggle({ value, onChange }: { value: boolean; onChange: (value: b
   const { t } = useLingui();
   const handle = useAccount()?.handle ?? '';
   return (
-    <Group>
+    <Group
+      footnote={t`A public setup shows other traders the ticker, direction, entry, stop, targets and state, as @${handle}. Never your quantity, risk, account size, P&L or notes.`}
+    >
       <SwitchRow
-        className="px-4 py-3"
+        className="px-4"
         label={t`Public`}
         testID="public-toggle"
-        description={t`Shows other traders the ticker, direction, entry, stop, targets and state, as @${handle}. Never your quantity, risk, account size, P&L or notes.`}
         value={value}
         onChange={onChange}
       />

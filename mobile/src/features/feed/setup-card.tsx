@@ -1,4 +1,4 @@
-import type { PublicSetup } from '@journal/core';
+import { type PublicSetup, formatPriceAmong } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -25,7 +25,8 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
   const { ticker, authorHandle: handle } = setup;
   const updated = format.dateTime(setup.updatedAt);
   // A setup carries no currency.
-  const price = (value: string) => format.price(value, null);
+  const prices = [setup.entry, setup.stop, ...setup.targets.map((target) => target.price)];
+  const price = (value: string) => formatPriceAmong(value, prices, format.locale);
   return (
     <Card testID="setup-card" className="pb-3">
       <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
@@ -55,12 +56,12 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
           );
         })}
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-line pt-3">
+      <View className="flex-row items-center justify-between gap-x-3 border-t border-line pt-3">
         {showsAuthor ? (
           <Touchable
             accessibilityHint={t`Opens this trader’s profile`}
             onPress={() => router.push(`/trader/${encodeURIComponent(handle)}`)}
-            className="min-h-11 max-w-full flex-row items-center gap-2.5"
+            className="min-h-11 shrink flex-row items-center gap-2.5"
           >
             <Avatar handle={handle} />
             <View className="shrink">

@@ -16,7 +16,7 @@ export function StatusRow() {
   const waiting = count > 0 ? t`${plural(count, { one: '# trade', other: '# trades' })} waiting.` : '';
 
   let value =
-    status?.phase === 'syncing' || count > 0 ? t`Syncing…` : refused > 0 ? t`Partly synced` : t`Up to date`;
+    status?.phase !== 'synced' || count > 0 ? t`Syncing…` : refused > 0 ? t`Partly synced` : t`Up to date`;
   let reason = '';
   if (status?.phase === 'failed') {
     value = hasCode(status.error, 'offline') ? t`Offline` : t`Not synced`;

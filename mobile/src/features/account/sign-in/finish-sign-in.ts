@@ -14,7 +14,7 @@ const askToJoin =
       message: t`Added trades sync to ${name} and stay private. Trades kept apart stay on this device only, and you can open them from Settings when signed out.`,
       choices: [
         { value: 'join', label: t`Add to my account` },
-        { value: 'keepApart', label: t`Keep them apart`, variant: 'tinted' },
+        { value: 'keepApart', label: t`Keep apart`, variant: 'tinted' },
       ],
     });
 
