@@ -27,6 +27,7 @@ const journal = backupOf(plannedTrade());
 const env = NO_RATE_LIMIT;
 
 async function expectPlans(page, expected) {
+  await page.bringToFront();
   await tab(page, 'Plans').click();
   await expectVisible(
     expected ? byId(page, 'trade-row').filter({ hasText: expected }) : byText(page, 'No plans yet'),
@@ -170,6 +171,7 @@ test('deleting local data signs every tab out, and deletes nothing on the server
   const { page, context } = await openApp({ server, journal });
   const secondTab = await context.newPage();
   await secondTab.goto('/settings');
+  await page.bringToFront();
   await signIn(page, server, 'trader@example.com', 'Add to my account');
   await expectSynced(secondTab);
 

@@ -3,7 +3,7 @@ import { type AccountState, NO_ACCOUNTS } from '@/api/account/account-state';
 import { Accounts } from '@/api/account/accounts';
 import type { JoinAnswer } from '@/api/account/journal-ownership';
 import type { Network } from '@/api/client';
-import { Journal } from '@/storage/journal';
+import { Journal } from '@/storage/journal/journal';
 import { type MemoryStore, memoryStore } from '@/storage/journal/memory-store';
 
 const FIRST_JOURNAL = 'journal';

@@ -23,7 +23,7 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
   const { t } = useLingui();
   const format = useFormat();
   const { ticker, authorHandle: handle } = setup;
-  const updated = format.dateTime(setup.updatedAt);
+  const updated = format.date(setup.updatedAt);
   // A setup carries no currency.
   const prices = [setup.entry, setup.stop, ...setup.targets.map((target) => target.price)];
   const price = (value: string) => formatPriceAmong(value, prices, format.locale);
@@ -76,13 +76,7 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
             {updated}
           </Text>
         )}
-        <Button
-          variant="tinted"
-          size="small"
-          icon="duplicate"
-          label={t`Clone`}
-          onPress={() => cloneSetup(setup, format)}
-        />
+        <Button variant="tinted" size="small" label={t`Clone`} onPress={() => cloneSetup(setup, format)} />
       </View>
     </Card>
   );
