@@ -94,7 +94,7 @@ test('a figure explains itself, and leads to its trades and back', async ({ open
     'Gross wins +$200.00 ÷ Gross losses $100.00 = Profit factor 2.0',
   );
   await expectAccessible(page);
-  await button(page, /^WIN/).click();
+  await button(byId(page, 'explain-sheet'), /^WIN/).click();
   await expectText(byId(page, 'trade-pnl'), '+$200.00');
   await expectGone(byId(page, 'explain-sheet'));
   await button(page, 'Back').click();
