@@ -71,7 +71,7 @@ export function SegmentedControl<Value extends string | number>({
               haptics.select();
               onChange(option.value);
             }}
-            className="min-h-11 flex-1 flex-row items-center justify-center gap-1 rounded-full px-2 py-2"
+            className="min-h-11 flex-1 flex-row items-center justify-center gap-1 rounded-full px-1.5 py-2"
           >
             {option.icon && <Icon name={option.icon} size={16} tone={chosen ? option.tone : 'muted'} />}
             <FitText
