@@ -37,6 +37,7 @@ export { shieldTaps } from './overlays/tap-shield';
 export { dismissToast, toast } from './overlays/toast';
 
 export * from './screens/app-frame';
+export * from './screens/list-cell';
 export * from './screens/screen';
 export * from './screens/tab-bar';
 export * from './screens/tab-screen';

@@ -10,6 +10,7 @@ import {
 import { FitText } from '../text/fit-text';
 import { Appear } from '../overlays/appear';
 import { HeaderBar } from './header-bar';
+import { ListCell } from './list-cell';
 import { useTabBarClearance } from './tab-bar';
 
 const LARGE_TITLE_HEIGHT = 40;
@@ -110,6 +111,7 @@ export function TabList<Item>({
     <TabRoot {...{ title, leading, actions, testID }}>
       {(scrolling) => (
         <FlashList
+          CellRendererComponent={ListCell}
           // Otherwise a row added at the top would arrive out of sight.
           maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={RowGap}

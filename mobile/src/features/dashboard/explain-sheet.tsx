@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider, FitText, SectionLabel, Sheet, Text, TradeRow, toneOf } from '@/components';
+import { Divider, FitText, SectionLabel, Sheet, Text, TradeRow, toneOf, ListCell } from '@/components';
 import { useFinishedTrades } from '@/storage/journal-hooks';
 import type { DashboardView, Explanation, Topic } from './view';
 import { periodText, tradeCountText } from './words';
@@ -98,6 +98,7 @@ export function ExplainSheet({ view, topic, ...sheet }: ExplainSheetProps) {
         </View>
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           data={trades}
           keyExtractor={(trade) => trade.id}
           renderItem={({ item }) => <Row trade={item} />}

@@ -7,7 +7,17 @@ import type { DeviceAccount } from '@/api/account/account-state';
 import { hasCode } from '@/api/api-error';
 import { useSyncingAccount } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
-import { Button, EmptyState, FitText, RowGap, Screen, SectionLabel, goBack, toast } from '@/components';
+import {
+  Button,
+  EmptyState,
+  FitText,
+  RowGap,
+  Screen,
+  SectionLabel,
+  goBack,
+  toast,
+  ListCell,
+} from '@/components';
 import { Avatar } from './avatar';
 import { setFollowing, useTrader } from './queries';
 import { NoSetups, StaleBanner, useSetupList } from './setup-list';
@@ -48,6 +58,7 @@ function Profile({ account, handle }: { account: DeviceAccount; handle: string }
   }
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 24 }}
       ItemSeparatorComponent={RowGap}
