@@ -15,7 +15,7 @@ export const tickerSchema = z
   .string()
   .min(1, 'must not be empty')
   .max(MAX_TICKER_LENGTH, `must be at most ${MAX_TICKER_LENGTH} characters`)
-  .regex(/^[^\u0000-\u001f\u007f]*$/, 'must be on one line'); // eslint-disable-line no-control-regex
+  .regex(/^[^\u0000-\u001f\u007f]*$/, 'must be on one line');
 
 export function normalizeTicker(typed: string): string {
   return typed.trim().toUpperCase();
