@@ -10,6 +10,8 @@ import { describeFault } from './http/errors';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
 
+const CLOSING_GRACE_MS = 3000;
+
 export interface Server extends ServerContext {
   app: FastifyInstance;
   /** Starts listening, and returns the address to open on this machine. */
@@ -35,7 +37,10 @@ export async function createServer(
     listen: () => listen(app, settings),
     async close() {
       clearInterval(sweeping);
+      // Browsers open spare connections that never send a request, and closing would wait for those.
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS);
       await app.close();
+      clearTimeout(cutOff);
       await db.destroy();
     },
   };

@@ -1,4 +1,5 @@
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { hide, publish } from '@journal/core';
 import { describe, expect, it } from 'vitest';
@@ -63,6 +64,8 @@ it.runIf(engines.includes('PostgreSQL'))(
 it('serves by default, names a port that is taken, and stops cleanly', async () => {
   const env = await testDatabase('SQLite');
   const server = await serveInProcess(env);
+  // Like a browser's spare connection, which must not hold up the stop.
+  connect(Number(new URL(server.url).port), 'localhost').on('error', () => {});
   expect(server.url).toMatch(/^http:\/\/localhost:\d+$/);
   expect((await caller(server.url)('GET', '/healthz')).status).toBe(200);
   expect(await runCommand([], { ...env, PORT: new URL(server.url).port })).toEqual(failure('Set PORT'));

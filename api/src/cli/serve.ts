@@ -13,7 +13,9 @@ export async function serve(args: string[]): Promise<void> {
     await server.close();
     throw error;
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
+  // On `localhost` there is a second listener, whose leftover connections would keep the process alive.
+  const stop = () => server.close().then(() => process.exit());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 
   console.log(`Trade Planning Journal is running at ${address}`);
   console.log(describeStorage(settings));
