@@ -85,7 +85,7 @@ test('acceptance 5: closing at 54 needs a note, and History shows 200 and 2.0R',
   await tapId('sheet-submit');
   await expectText('trade-state', 'Closed');
   act(() => router.dismissTo('/history'));
-  expect(await screen.findByRole('button', { name: /AAPL.*\+\$200\.00.*\+2\.0R/ })).toBeOnTheScreen();
+  await expectText('trade-row', /AAPL.*\+\$200\.00.*\+2\.0R/);
 });
 
 test('acceptance 6: an exit of 25 with 20 open is rejected', async () => {
