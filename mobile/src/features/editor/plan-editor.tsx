@@ -1,6 +1,6 @@
 import type { Trade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Banner, EyeButton, Screen } from '@/components';
@@ -19,6 +19,7 @@ import { type DraftSource, keptDraft } from './form/kept-drafts';
 import { planToSave, readValues } from './form/read-values';
 import { usePlanForm } from './form/use-plan-form';
 import { useSave } from './form/use-save';
+import { useTrailing } from './form/use-trailing';
 import { useUnsavedGuard } from './form/use-unsaved-guard';
 import type { PublicSlot } from './public-slot';
 
@@ -74,10 +75,9 @@ export function PlanEditor({
 
   // A keystroke redraws its field and the readout first. All else that follows from it comes after.
   const reading = read(values);
-  const following = useDeferredValue(reading);
-  const followingTyping = useDeferredValue(typing);
-  const faults = faultsToShow(faultsOf(following, format), followingTyping, triedToSave);
-  const isSizeSettled = !isSizeUnsettled(followingTyping);
+  const following = read(useTrailing(values));
+  const faults = faultsToShow(faultsOf(following, format), typing, triedToSave);
+  const isSizeSettled = !isSizeUnsettled(typing);
 
   const { scrollerRef, contentRef } = controls.focus;
   const startOver = () => {

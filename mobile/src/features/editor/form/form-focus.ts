@@ -56,15 +56,16 @@ export class FormFocus {
 
   /** Waits a frame, for the messages that were just revealed to take their room. */
   reveal(place: Place, animated: boolean): void {
-    const view = this.views.get(place);
     const kind = place === 'quantity' || place === 'weights' ? 'figure' : 'input';
     if (kind === 'figure') Keyboard.dismiss();
-    else view?.focus();
+    else this.views.get(place)?.focus();
     requestAnimationFrame(() => {
       if (!this.content) return;
-      view?.measureLayout(this.content, (_, top) =>
-        this.scroller?.scrollTo({ y: Math.max(0, top - HEADROOM[kind]), animated }),
-      );
+      this.views
+        .get(place)
+        ?.measureLayout(this.content, (_, top) =>
+          this.scroller?.scrollTo({ y: Math.max(0, top - HEADROOM[kind]), animated }),
+        );
     });
   }
 }

@@ -4,7 +4,7 @@ import { ChipRow, FilterChip } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
 import { savedTemplates } from './saved-templates';
-import { wordMultiples, wordShape } from './shape-words';
+import { wordMultiples } from './shape-words';
 
 /** One tap fills the whole ladder. The user's own come first. */
 export function TemplateChips({ onApply }: { onApply: (shape: LadderShape) => void }) {
@@ -22,12 +22,13 @@ export function TemplateChips({ onApply }: { onApply: (shape: LadderShape) => vo
         />
       ))}
       {STARTER_SHAPES.map((shape, index) => {
-        const targets = wordShape(shape, format);
+        const multiples = wordMultiples(shape, format);
+        const weights = shape.map(({ weightPct }) => format.percent(weightPct)).join(', ');
         return (
           <FilterChip
             key={index}
-            label={wordMultiples(shape, format)}
-            accessibilityLabel={t`Use targets ${targets}`}
+            label={multiples}
+            accessibilityLabel={t`Use targets ${multiples}, weighted ${weights}`}
             testID={`starter-template-${index}`}
             onPress={() => onApply(shape)}
           />
