@@ -7,6 +7,7 @@ import { accountRoutes } from './account/routes';
 import { emailRoutes } from './auth/email-routes';
 import { passkeyRoutes } from './auth/passkey-routes';
 import { requireSession } from './auth/sessions';
+import { chartRoutes } from './charts/routes';
 import type { ServerContext } from './context';
 import { MINUTE } from './durations';
 import { feedRoutes } from './feed/routes';
@@ -71,6 +72,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
     await limitRates(api, context);
     await api.register(emailRoutes, context);
     await api.register(passkeyRoutes, context);
+    await api.register(chartRoutes, context);
 
     await api.register(async (signedIn) => {
       requireSession(signedIn, context);

@@ -27,6 +27,9 @@ const proxyAddress = z.union(
   },
 );
 
+const URL_TEMPLATE_HINT = 'must be an http(s) address with {ticker} or {ticker_lower} after its host';
+const priceUrl = z.string().regex(/^https?:\/\/[^/?#{}]+[/?].*\{ticker(_lower)?\}/, URL_TEMPLATE_HINT);
+
 const environmentSchema = z.object({
   PORT: wholeNumber(65_535).default(8080),
   HOST: z.string().default('localhost'),
@@ -41,6 +44,9 @@ const environmentSchema = z.object({
   TRUST_PROXY: commaList.pipe(z.array(proxyAddress)).default([]),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().includes('@', { error: 'must be an e-mail address' }).optional(),
+  STOCK_PRICES_URL: priceUrl.optional(),
+  CRYPTO_PRICES_URL: priceUrl.optional(),
+  PRICES_TIMEOUT_MS: wholeNumber(60_000).default(8000),
   RATE_LIMIT: wholeNumber(1_000_000).default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
@@ -69,6 +75,8 @@ export function readSettings(environment: Environment, { demo = false } = {}) {
     trustedProxies: values.TRUST_PROXY,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
+    priceUrls: { stock: values.STOCK_PRICES_URL, crypto: values.CRYPTO_PRICES_URL },
+    priceTimeoutMs: values.PRICES_TIMEOUT_MS,
     /** Requests a minute from one address; 0 turns every per-address limit off. */
     rateLimit: values.RATE_LIMIT,
     logLevel: values.LOG_LEVEL,

@@ -1,5 +1,6 @@
 import { OperatorError } from '../operator-error';
 import { backup, restore } from './backup';
+import { PRICES_USAGE, prices } from './prices';
 import { serve } from './serve';
 
 interface Command {
@@ -10,6 +11,7 @@ interface Command {
 
 const commands: Record<string, Command> = {
   serve: { usage: 'serve [--demo]', summary: 'Serve the app and its API (the default)', run: serve },
+  prices: { usage: PRICES_USAGE, summary: 'Load daily closes for the charts, or print them', run: prices },
   backup: {
     usage: 'backup FILE',
     summary: 'Copy the SQLite database, also while the server runs',

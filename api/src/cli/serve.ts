@@ -1,14 +1,20 @@
 import { parseArgs } from 'node:util';
 import { emailDelivery } from '../auth/methods';
+import { hasNoPrices } from '../charts/routes';
 import { servesThisMachineAlone } from '../http/exposure';
 import { hasWebBuild } from '../http/web-app';
 import { createServer } from '../server';
 import { readSettings, type Settings } from '../settings';
 
+const NO_PRICES =
+  'Charts are empty: no prices are loaded and no source is set. ' +
+  'Run "prices import", or set STOCK_PRICES_URL or CRYPTO_PRICES_URL.';
+
 export async function serve(args: string[]): Promise<void> {
   const { values } = parseArgs({ args, options: { demo: { type: 'boolean' } } });
   const settings = readSettings(process.env, values);
   const server = await createServer(settings);
+  const needsPrices = await hasNoPrices(server);
   const address = await server.listen().catch(async (error: unknown) => {
     await server.close();
     throw error;
@@ -23,6 +29,7 @@ export async function serve(args: string[]): Promise<void> {
   if (settings.publicUrl?.startsWith('https:') && settings.trustedProxies.length === 0) {
     console.log('TRUST_PROXY is not set, so everyone behind your proxy shares one rate limit.');
   }
+  if (needsPrices) console.log(NO_PRICES);
   if (!hasWebBuild(settings.webDir)) console.log(`No web build in ${settings.webDir}: serving the API only.`);
 }
 

@@ -30,4 +30,8 @@ export interface Tables {
     fields: string;
   };
   follows: { follower_id: string; followee_id: string; created_at: number };
+  /** A ticker's daily closes, as a list of [days since 1970, close], oldest first. */
+  prices: { asset_class: string; ticker: string; closes: string };
+  /** What the price source last said of a ticker. It is not asked again until this lapses. */
+  price_checks: { key: string; answer: 'found' | 'unknown' | 'failed'; expires_at: number };
 }

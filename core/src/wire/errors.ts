@@ -7,6 +7,8 @@ export const API_ERROR_STATUS = {
   sign_in_failed: 400,
   unauthorized: 401,
   not_found: 404,
+  /** The server has no prices at all, and no source to fetch them from. */
+  no_prices: 404,
   handle_taken: 409,
   /** The server's copy was restored: adopt the error's `epoch`, reset the cursor and push everything. */
   stale_epoch: 409,
@@ -16,6 +18,7 @@ export const API_ERROR_STATUS = {
   internal: 500,
   email_unavailable: 503,
   email_failed: 503,
+  prices_unavailable: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUS;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { assetClassSchema, tickerSchema } from '../plan';
+
+export const MAX_CHART_DAYS = 3660;
+const DAY_MS = 86_400_000;
+
+export const chartQuerySchema = z.object({
+  ticker: z.string().trim().toUpperCase().pipe(tickerSchema),
+  assetClass: assetClassSchema,
+  days: z.coerce.number().int().min(1).max(MAX_CHART_DAYS).default(90),
+});
+
+const chartPointSchema = z.object({
+  /** Midnight UTC of the trading day, in epoch milliseconds. */
+  t: z.number(),
+  close: z.number().positive(),
+});
+export type ChartPoint = z.infer<typeof chartPointSchema>;
+
+export const chartReplySchema = z.object({
+  /** Oldest first. */
+  points: z.array(chartPointSchema).min(1).max(MAX_CHART_DAYS),
+  /** Only from the demo server, whose prices are made up. */
+  sample: z.literal(true).optional(),
+});
+export type ChartReply = z.infer<typeof chartReplySchema>;
+
+/** The last `days` calendar days, up to the newest close. */
+export function lastDays(points: readonly ChartPoint[], days: number): ChartPoint[] {
+  const after = (points[points.length - 1]?.t ?? 0) - days * DAY_MS;
+  return points.filter((point) => point.t > after);
+}
