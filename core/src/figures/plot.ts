@@ -28,6 +28,8 @@ export interface Plot {
 export interface PlotOptions {
   /** A value that is always in view, such as 0. */
   baseline?: number;
+  /** Other values to keep in view. */
+  levels?: readonly number[];
   /** Holds the last value up to this x. */
   until?: number;
 }
@@ -68,10 +70,14 @@ function nearestPlace(xs: readonly number[], x: number): number {
 }
 
 /** Scales at least one point into a box, thinned to its width. A flat line runs through the middle. */
-export function plotSeries(series: Series, box: PlotBox, { baseline, until }: PlotOptions = {}): Plot {
+export function plotSeries(
+  series: Series,
+  box: PlotBox,
+  { baseline, levels = [], until }: PlotOptions = {},
+): Plot {
   const { xs, ys } = series;
   const kept = thinSeries(series, Math.ceil(box.width));
-  const values = kept.map((place) => ys[place]!).concat(baseline ?? []);
+  const values = kept.map((place) => ys[place]!).concat(baseline ?? [], levels);
   const low = Math.min(...values);
   const high = Math.max(...values);
   const start = xs[0]!;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { DAY_MS } from '../figures';
 import { assetClassSchema, tickerSchema } from '../plan';
 
 export const MAX_CHART_DAYS = 3660;
-const DAY_MS = 86_400_000;
 
 export const chartQuerySchema = z.object({
   ticker: z.string().trim().toUpperCase().pipe(tickerSchema),

@@ -9,6 +9,8 @@ export const ICONS = {
   back: ['chevron.left', 'arrow_back_ios_new'],
   chevronLeft: ['chevron.left', 'chevron_left'],
   chevronRight: ['chevron.right', 'chevron_right'],
+  chevronDown: ['chevron.down', 'expand_more'],
+  chevronUp: ['chevron.up', 'expand_less'],
   more: ['ellipsis', 'more_horiz'],
   plans: ['list.bullet.rectangle', 'list_alt'],
   history: ['clock.arrow.circlepath', 'history'],
