@@ -37,6 +37,10 @@ function dayOfNumber(digits: string, now: number): number {
 }
 
 function readDay(text: string, order: DateOrder, now: number): number {
+  // A UTC day's start, written in another zone: "2024-03-11T20:00-04:00" is the bar of the 12th.
+  const instant = /:\d\d(?:\.\d+)?[+-]\d\d:\d\d$/.test(text) ? Date.parse(text) : NaN;
+  if (instant % DAY === 0) return instant;
+
   const yearFirst = YEAR_FIRST.exec(text);
   if (yearFirst) return dayOf(yearFirst[1]!, yearFirst[2]!, yearFirst[3]!, now);
 

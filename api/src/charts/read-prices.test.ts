@@ -18,6 +18,7 @@ describe('a download', () => {
     'close\tdate\r1 234,5\t12/03/24\r1 240\t13/03/24',
     '"Date","Price"\n"Mar 12, 2024","1,234.50"\n"Wednesday, March 13, 2024","1,240"',
     'Date,Close\n12-Mar-24,1.2345E+03\n13 March 2024,1240 USD\nTotal,2474.5',
+    'Date,Close\n2024-03-11T20:00:00-04:00,1234.5\n2024-03-13 00:00:00+09:00,1240',
     'time,close\n1710201600,1234.5\n1710288000000,1240',
     '<DATE>,<CLOSE>\n20240312,1234.5\n45364,1240\n45364,1240',
   ])('reads as the clean file, case %#', (text) => expect(read(text)).toEqual(CLEAN));
