@@ -41,6 +41,19 @@ it('opens a version 1 database, with its sessions, trades, setups and follows', 
   expect(await followed()).toMatchObject([{ state: 'closed' }]);
 });
 
+it('serves the closes in a version 1 database', async () => {
+  const call = caller(await testServer('SQLite', await version1Database()));
+  const closes = async (query) => (await call('GET', `/charts?days=30&${query}`)).body.points;
+  expect(await closes('ticker=MSFT&assetClass=stock')).toEqual([
+    { t: Date.parse('2026-03-06'), close: 50.25 },
+    { t: Date.parse('2026-03-09'), close: 52 },
+    { t: Date.parse('2026-03-10'), close: 54.125 },
+  ]);
+  expect(await closes('ticker=SHIB&assetClass=crypto')).toEqual([
+    { t: Date.parse('2026-03-10'), close: 0.00001234 },
+  ]);
+});
+
 it('refuses a database that a newer version has changed', async () => {
   const env = await version1Database("insert into kysely_migration values ('9999-future', '2099-01-01');");
   await expect(testServer('SQLite', env)).rejects.toThrow(/newer version/);
