@@ -69,6 +69,7 @@ function FromTrade({ id, edits, publicSlot }: { id: string; edits: boolean; publ
     ready: t`Only a planned trade can be edited here`,
     missing: t`This trade is not in your journal`,
     unreadable: t`This trade could not be read`,
+    readFailed: t`This trade could not be opened`,
   };
   const refusal = refusals[view.status];
   const leave = () => goBack(view.trade ? `/trade/${encodeURIComponent(id)}` : '/');

@@ -10,7 +10,7 @@ import {
   scaleIn,
 } from '@journal/core';
 import { EXAMPLE_PLAN, generateJournal } from '@journal/core/testing';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { Journal, exportBackup, importTrades, previewImport } from '.';
 import { memoryStore } from './memory-store';
 
@@ -50,6 +50,16 @@ describe('the journal', () => {
     expect(listed(after)).toEqual({ open: ['active', 'planned'], finished: [], unreadableCount: 0 });
     await after.loadEverything();
     expect(after.state.getState()).toEqual(before.state.getState());
+  });
+
+  it('reads a trade again after a failed read, and does not call it damaged', async () => {
+    const journal = await launch((await withTrades()).store);
+    vi.spyOn(journal.store, 'get').mockRejectedValueOnce(new Error('The connection was lost'));
+    const statusOnOpening = () =>
+      new Promise((resolve) => journal.watch('active', () => resolve(journal.view('active').status)));
+    expect(await statusOnOpening()).toBe('readFailed');
+    expect(listed(journal).unreadableCount).toBe(0);
+    expect(await statusOnOpening()).toBe('ready');
   });
 
   it('leaves other trades’ summaries and the other list untouched by a write', async () => {

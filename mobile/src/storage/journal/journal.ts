@@ -19,7 +19,7 @@ import {
   decodeTrade,
 } from './stored-trade';
 import { type ListingChange, TradeIndex, type TradeLists } from './trade-index';
-import { LOADING, type TradeView, TradeViews } from './trade-views';
+import { type TradeView, TradeViews } from './trade-views';
 import { type TradeChange, type TradeWrite, planTradeWrite } from './trade-writes';
 
 export type JournalRefusal = Refusal | { code: 'storageFailed' };
@@ -182,8 +182,18 @@ export class Journal {
 
   watch(id: string, watcher: () => void): () => void {
     const stop = this.views.watch(id, watcher);
-    if (this.views.get(id) === LOADING) void this.loadView(id);
+    const { status } = this.views.get(id);
+    if (status === 'loading' || status === 'readFailed') void this.loadView(id);
     return stop;
+  }
+
+  /** Also what "Try again" calls after `readFailed`. */
+  async loadView(id: string): Promise<void> {
+    const [stored] = await this.read([id]).catch(() => [undefined]);
+    if (stored === undefined) return this.views.set(id, { status: 'readFailed' });
+    const trade = stored && foldTrade(stored.log);
+    if (trade && !trade.deleted) return this.views.set(id, { status: 'ready', ...stored, trade });
+    this.views.set(id, { status: this.index.unreadableIds.has(id) ? 'unreadable' : 'missing' });
   }
 
   /** A small value that belongs with these trades, such as the sync cursor. */
@@ -202,14 +212,6 @@ export class Journal {
     this.generation++;
     await this.store.clear();
     this.forgetEverything();
-  }
-
-  private async loadView(id: string): Promise<void> {
-    const [stored] = await this.read([id]).catch(() => [undefined]);
-    const trade = stored && foldTrade(stored.log);
-    if (trade && !trade.deleted) return this.views.set(id, { status: 'ready', ...stored, trade });
-    const isUnreadable = stored === undefined || this.index.unreadableIds.has(id);
-    this.views.set(id, { status: isUnreadable ? 'unreadable' : 'missing' });
   }
 
   private async readListings(ids: readonly string[]): Promise<ListingChange[]> {

@@ -3,9 +3,10 @@ import type { StoredTrade } from './stored-trade';
 
 export type TradeView =
   | ({ status: 'ready'; trade: Trade } & StoredTrade)
-  | { status: 'loading' | 'missing' | 'unreadable'; trade?: undefined };
+  /** `unreadable` is a damaged value. `readFailed` is the store's refusal, which may pass. */
+  | { status: 'loading' | 'missing' | 'unreadable' | 'readFailed'; trade?: undefined };
 
-export const LOADING: TradeView = { status: 'loading' };
+const LOADING: TradeView = { status: 'loading' };
 
 const UNWATCHED_LIMIT = 20;
 
