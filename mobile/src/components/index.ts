@@ -29,6 +29,7 @@ export * from './journal/journal-notices';
 export * from './journal/setting-rows';
 export * from './journal/setting-sheets';
 
+export * from './overlays/confirm-discard';
 export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
 export * from './overlays/remember-or-say';

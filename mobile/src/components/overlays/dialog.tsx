@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button, type ButtonProps } from '../controls/button';
 import { Text } from '../text/text';
+import { shieldTaps } from './tap-shield';
 
 interface Prompt {
   title: string;
@@ -38,8 +39,11 @@ export function choose<const Value extends string>(
 ): Promise<Value | null> {
   cancelDialog();
   Keyboard.dismiss();
+  // The buttons appear under the finger, and then uncover others.
+  shieldTaps();
   return new Promise((resolve) => {
     const answer = (value: string | null) => {
+      shieldTaps();
       useDialog.setState({ dialog: null });
       resolve(value as Value | null);
     };

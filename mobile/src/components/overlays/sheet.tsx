@@ -16,7 +16,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../text/text';
-import { cancelDialog, confirm } from './dialog';
+import { confirmDiscard } from './confirm-discard';
+import { cancelDialog } from './dialog';
 import { layers, useIsPresented } from './layers';
 import { OverlayHost } from './overlay-host';
 
@@ -80,12 +81,7 @@ function PresentedSheet({
 
   const askToClose = async () => {
     if (cancelDialog()) return;
-    const discard = {
-      title: t`Discard what you typed?`,
-      confirmLabel: t`Discard`,
-      cancelLabel: t`Keep editing`,
-    };
-    if (!dirty || (await confirm({ ...discard, destructive: true }))) onClose();
+    if (!dirty || (await confirmDiscard())) onClose();
   };
   const settle = () => Animated.timing(drop, { toValue: 0, duration, useNativeDriver }).start();
   const drag = PanResponder.create({

@@ -16,10 +16,9 @@ import {
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type Href, router } from 'expo-router';
-import { dismissToast, shieldTaps } from '@/components';
+import { confirm, dismissToast, shieldTaps } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import type { InlineEdits } from './edits/use-inline-edits';
-import { confirmLoss } from './questions';
 import type { SheetRequest, SheetStore } from './sheets/sheet-store';
 import { wordLot } from './trade-words';
 import { undoNewFill, useRecord } from './use-record';
@@ -78,20 +77,22 @@ export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surr
   }
 
   async function cancel(): Promise<void> {
-    const isSure = await confirmLoss({
+    const isSure = await confirm({
       title: t`Cancel this plan?`,
       message: t`It moves to History and counts in no figure. It can be duplicated, but not reopened.`,
       confirmLabel: t`Cancel plan`,
       cancelLabel: t`Keep plan`,
+      destructive: true,
     });
     if (isSure) await record(cancelPlan(), { message: t`Plan cancelled` });
   }
 
   async function remove(): Promise<void> {
-    const isSure = await confirmLoss({
+    const isSure = await confirm({
       title: t`Delete ${ticker}?`,
       message: t`Its plan, fills and notes are removed from your journal. This can't be undone.`,
       confirmLabel: t`Delete`,
+      destructive: true,
     });
     if (!isSure || !(await record(deleteTrade(), { message: t`${ticker} deleted` }))) return;
     edits.discard();

@@ -4,10 +4,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { choose, shieldTaps, wordRefusal } from '@/components';
+import { choose, confirmDiscard, shieldTaps, wordRefusal } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
-import { confirmDiscard, shielded } from '../questions';
 import { useRecord } from '../use-record';
 import {
   type EditDraft,
@@ -80,17 +79,15 @@ export function useInlineEdits(trade: Trade) {
 
   /** Asks what to do with the typing. False if it is still there. */
   async function settle(): Promise<boolean> {
-    const answer = await shielded(
-      choose({
-        title: t`Save your changes first?`,
-        message: t`What you typed is not part of the trade yet.`,
-        choices: [
-          { value: 'save', label: t`Save` },
-          { value: 'discard', label: t`Discard`, variant: 'dangerTinted' },
-        ],
-        cancelLabel: t`Keep editing`,
-      }),
-    );
+    const answer = await choose({
+      title: t`Save your changes first?`,
+      message: t`What you typed is not part of the trade yet.`,
+      choices: [
+        { value: 'save', label: t`Save` },
+        { value: 'discard', label: t`Discard`, variant: 'dangerTinted' },
+      ],
+      cancelLabel: t`Keep editing`,
+    });
     if (answer === 'discard') discard();
     return answer === 'save' ? save() : answer === 'discard';
   }

@@ -17,11 +17,11 @@ import {
   FilterChip,
   Sheet,
   TextField,
+  confirmDiscard,
   shieldTaps,
 } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
-import { confirmDiscard } from '../questions';
 import { FillPreview } from './fill-preview';
 import type { SheetStore } from './sheet-store';
 import { type FillForm, type FillFormOptions, useFillForm } from './use-fill-form';

@@ -3,11 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { wordRefusal } from '@/components';
+import { confirm, wordRefusal } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { useJournal } from '@/storage/current-journal';
-import { confirmLoss } from '../questions';
 import { undoNewFill, useRecord } from '../use-record';
 import { type FillField, checkFill, startingValues } from './fill-form';
 import { fillTask } from './fill-task';
@@ -50,13 +49,14 @@ export function useFillForm({ request, fillId, onDone, ...live }: FillFormOption
   }
 
   async function removeAfterAsking(executionId: string): Promise<void> {
-    const isSure = await confirmLoss({
+    const isSure = await confirm({
       title: t`Remove this fill?`,
       message:
         trade.executions.length === 1
           ? t`The trade goes back to Planned.`
           : t`The position and the result are worked out again without it.`,
       confirmLabel: t`Remove`,
+      destructive: true,
     });
     if (isSure) await store(removeFill(executionId), t`Fill removed`);
   }
