@@ -1,6 +1,7 @@
-import { API_LIMITS, activate, deleteTrade, hide, publish, savePlan } from '@journal/core';
+import { API_LIMITS, activate, defaultSettings, deleteTrade, hide, publish, savePlan } from '@journal/core';
 import { EXAMPLE_PLAN } from '@journal/core/testing';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { exportBackup } from '@/storage/journal';
 import { tradeKey } from '@/storage/journal/keys';
 import { TestDevice } from './device';
 import { settle } from './faulty-network';
@@ -280,7 +281,10 @@ it('deleting the account keeps the trades, private and unsent, and erases the de
   await device.publish('kept');
   await device.sync();
   await device.journal.run('deleted', deleteTrade());
+  const exported = async () => JSON.parse(await exportBackup(device.journal, defaultSettings(null))).trades;
+  expect(await exported()).toMatchObject([{ ownerId: device.accounts.account.userId }]);
   await device.accounts.deleteAccount();
+  expect(await exported()).toMatchObject([{ ownerId: null }]);
   expect([...device.journal.listings.values()]).toMatchObject([
     { summary: { id: 'kept', isPublic: false }, sync: { sent: false } },
   ]);

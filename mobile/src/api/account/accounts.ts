@@ -1,7 +1,7 @@
 import { type Account, type Session, accountSchema } from '@journal/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Journal } from '@/storage/journal';
+import { type Journal, OWNER_META } from '@/storage/journal';
 import { ApiError, hasCode } from '../api-error';
 import { type ApiClient, type ApiRequest, createClient } from '../client';
 import type { LoopStatus } from '../sync/loop';
@@ -59,6 +59,7 @@ export class Accounts {
     // Whoever signs in again only to finish withdrawing still wants sync off.
     const wasStopping = this.account?.sync === 'stopping' && accountKey(this.account) === key;
     const sessionId = newId();
+    await journals.named(name).writeMeta(OWNER_META, profile.userId);
     await secret.write(`${sessionId} ${token}`);
     journals.switchTo(name);
     state.set({

@@ -1,4 +1,4 @@
-import { type Journal, NEVER_SENT, importTrades, inPages } from '@/storage/journal';
+import { type Journal, NEVER_SENT, OWNER_META, importTrades, inPages } from '@/storage/journal';
 import { forgetEpoch } from '../sync/link';
 import { hidePublicTrades, idsWhere } from '../sync/standing';
 import type { Device } from './account-state';
@@ -55,6 +55,7 @@ export async function journalsKeptApart(device: Device): Promise<{ name: string;
 export async function detachFromServer(journal: Journal): Promise<void> {
   await journal.loadEverything();
   await forgetEpoch(journal);
+  await journal.writeMeta(OWNER_META, null);
   await hidePublicTrades(journal);
   await inPages([...journal.listings.keys()], (page) =>
     journal.update(page, (held) => (held ? { log: held.log, sync: NEVER_SENT } : undefined)),
