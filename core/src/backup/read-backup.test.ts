@@ -158,3 +158,8 @@ it('reads a generated journal, and its export, as the same trades', () => {
   expect(trades.filter(({ state }) => state === 'closed')).toHaveLength(200);
   expect(readBackup(exported(...logs)).trades).toEqual(trades);
 });
+
+it('reads a generated journal of a vast account', () => {
+  const text = generateJournal({ closed: 100, now: '2026-06-01T00:00:00Z', accountSize: '900000000000' });
+  expect(readBackup(text).trades).toHaveLength(100);
+});

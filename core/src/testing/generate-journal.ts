@@ -1,4 +1,4 @@
-import { type Decimal, exact, roundTo, toDecimal } from '../amounts';
+import { type Decimal, exact, fitsDigitLimits, roundTo, toDecimal } from '../amounts';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../backup';
 import { type AssetClass, type Direction, sizePlan } from '../plan';
 import type { ExecutionKind, TradeState } from '../trade';
@@ -127,8 +127,9 @@ function generateTrade(
   accountSize: Decimal,
 ) {
   let made = generatePlan(random, id, accountSize);
-  // A small account cannot afford one share of everything.
-  while (made.plan.quantity === '0') made = generatePlan(random, id, accountSize);
+  // A small account cannot afford one share of everything, and a vast one buys more of a coin than can be stored.
+  while (made.plan.quantity === '0' || !fitsDigitLimits(made.plan.quantity))
+    made = generatePlan(random, id, accountSize);
 
   const openedAt = endedAt - random.between(0.5, 15) * DAY;
   const dates = { createdAt: iso(openedAt - random.between(0, 2) * DAY), updatedAt: iso(endedAt) };
