@@ -3,6 +3,7 @@ import {
   API_LIMITS,
   activate,
   adjustTrade,
+  closeTrade,
   deleteTrade,
   foldTrade,
   hide,
@@ -138,7 +139,14 @@ describe.each(setups)('sync on $name', ({ engine, instances }) => {
   it('stores any id and text, whatever the database dislikes', async () => {
     const { phone, tablet, viewer } = await start();
     const ids = ['nul\0', 'half\ud83d', 'half\ud83e', `"'; drop table trades --\\`, 'a/b?c', '📈'.repeat(32)];
-    const trades = ids.map((id) => after(planned(id, { thesis: `${id}.` }), publish(phone.epoch)));
+    const trades = ids.map((id) =>
+      after(
+        planned(id, { thesis: `${id}.` }),
+        activate(),
+        closeTrade({ price: '54', note: `${id}.` }),
+        publish(phone.epoch),
+      ),
+    );
     await phone.push(...trades);
     expect((await tablet.pull()).trades).toEqual(trades);
     expect((await feedOf(viewer)).map((setup) => setup.tradeId).sort()).toEqual([...ids].sort());
