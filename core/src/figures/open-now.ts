@@ -14,7 +14,7 @@ export interface OpenNow extends OpenAmounts<Decimal> {
 }
 
 /** A stop that locks in a gain risks nothing, and offsets no other trade's risk. */
-export function riskAtStop({ openPnlAtStop }: TradeSummary): Decimal {
+function riskAtStop({ openPnlAtStop }: TradeSummary): Decimal {
   return openPnlAtStop !== null && signOf(openPnlAtStop) < 0 ? toDecimal(exact(openPnlAtStop).abs()) : '0';
 }
 

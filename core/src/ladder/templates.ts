@@ -8,7 +8,7 @@ export const MAX_TEMPLATE_NAME_LENGTH = 30;
 const R_PLACES = 2;
 
 /** Targets in R and weight, nearest first, which fit any entry and stop. */
-export const ladderShapeSchema = z
+const ladderShapeSchema = z
   .array(z.object({ r: positiveAmountSchema, weightPct: positiveAmountSchema }))
   .min(1)
   .max(MAX_TARGETS);

@@ -3,7 +3,7 @@ import { amountSchema, currencySchema, derivedAmountSchema, positiveAmountSchema
 import { MAX_TARGETS, MAX_THESIS_LENGTH, assetClassSchema, directionSchema, tickerSchema } from '../plan';
 
 export const MAX_NOTE_LENGTH = 1000;
-export const MAX_ID_LENGTH = 64;
+const MAX_ID_LENGTH = 64;
 /** Far above a real trade, whose every edit and fill is one record. */
 export const MAX_RECORDS_PER_TRADE = 5000;
 

@@ -5,7 +5,7 @@ import { idSchema, instantSchema, tradeStateSchema } from '../trade';
 import { handleSchema } from './account';
 
 /** All that anyone else can learn of a public trade. */
-export const publicSetupSchema = z.object({
+const publicSetupSchema = z.object({
   /** Unique only together with `authorId`. */
   tradeId: idSchema,
   authorId: z.string(),

@@ -12,7 +12,7 @@ export const pushRequestSchema = z.object({
   trades: z.array(tradeLogSchema).max(API_LIMITS.pushTrades),
 });
 
-export const tradeRefusalSchema = z.object({
+const tradeRefusalSchema = z.object({
   id: z.string(),
   code: z.enum(['invalid_trade', 'trade_too_large', 'account_full']),
   message: z.string(),
@@ -55,7 +55,6 @@ export const pullReplySchema = z.object({
 export const setupParamsSchema = z.object({ tradeId: idSchema });
 export const setupReplySchema = z.object({ trade: tradeLogSchema });
 
-export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushReply = z.infer<typeof pushReplySchema>;
 export type TradeRefusal = z.infer<typeof tradeRefusalSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;

@@ -5,7 +5,7 @@ import { Journal } from './journal';
 import { clearPreferences, definePreference, usePreference } from './preferences';
 
 /** The journal of a fresh install. It may later join an account; other accounts get stores of their own. */
-export const DEVICE_JOURNAL = 'journal';
+const DEVICE_JOURNAL = 'journal';
 
 // Long enough for the first screen to draw before the rest of the journal is read.
 const FULL_LOAD_DELAY_MS = 400;

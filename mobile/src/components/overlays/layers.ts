@@ -6,7 +6,7 @@ interface Layer {
 }
 
 /** The sheets on screen, lowest first. Each is a native modal, which covers everything drawn beneath it. */
-export const useLayers = create<{ sheets: Layer[] }>(() => ({ sheets: [] }));
+const useLayers = create<{ sheets: Layer[] }>(() => ({ sheets: [] }));
 
 const update = (change: (sheets: Layer[]) => Layer[]) =>
   useLayers.setState(({ sheets }) => ({ sheets: change(sheets) }));

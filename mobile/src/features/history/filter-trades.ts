@@ -21,7 +21,7 @@ export interface HistoryFilter extends DayRange {
 
 export const NO_FILTER: HistoryFilter = { ticker: '', outcome: null, from: null, to: null };
 
-export function isFiltering({ ticker, outcome, from, to }: HistoryFilter): boolean {
+function isFiltering({ ticker, outcome, from, to }: HistoryFilter): boolean {
   return Boolean(ticker.trim() || outcome || from || to);
 }
 
