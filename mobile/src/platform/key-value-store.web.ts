@@ -1,4 +1,4 @@
-import { type IDBPDatabase, openDB } from 'idb';
+import { type IDBPDatabase, openDB, unwrap } from 'idb';
 import { type KeyValueStore, SCAN_PAGE_SIZE } from './key-value';
 
 const ENTRIES = 'entries';
@@ -48,9 +48,12 @@ export function openKeyValueStore(name: string): KeyValueStore {
       const { store, done } = (await connect()).transaction(ENTRIES, 'readwrite', { durability: 'strict' });
       const write = async (): Promise<string[]> => {
         const writes = change(await Promise.all(keys.map((key) => store.get(key))));
-        await Promise.all(
-          writes.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key))),
-        );
+        // A failed write aborts the transaction, so none needs a promise and listeners of its own.
+        const plainStore: IDBObjectStore = unwrap(store);
+        for (const [key, value] of writes) {
+          if (value === null) plainStore.delete(key);
+          else plainStore.put(value, key);
+        }
         return writes.map(([key]) => key);
       };
       const [written] = await Promise.all([write(), done]);
