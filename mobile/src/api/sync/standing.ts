@@ -34,10 +34,10 @@ export interface Standing {
   awaitingWithdrawal: number;
 }
 
-export function standingOf({ dirtyIds, listings }: Journal): Standing {
+export function standingOf({ dirtyIds, notableIds, listings }: Journal): Standing {
   let refused = 0;
   let awaitingWithdrawal = 0;
-  for (const id of dirtyIds) {
+  for (const id of notableIds) {
     const listing = listings.get(id)!;
     if (listing.sync.refusal !== null) refused++;
     if (awaitsWithdrawal(listing)) awaitingWithdrawal++;

@@ -176,6 +176,10 @@ export class Journal {
     return this.index.dirtyIds;
   }
 
+  get notableIds(): ReadonlySet<string> {
+    return this.index.notableIds;
+  }
+
   view(id: string): TradeView {
     return this.views.get(id);
   }

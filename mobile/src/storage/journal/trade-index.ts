@@ -42,6 +42,8 @@ export class TradeIndex {
   lists: TradeLists = { open: [], finished: [] };
   readonly listings = new Map<string, TradeListing>();
   readonly dirtyIds = new Set<string>();
+  /** The few dirty trades that were refused or may be public, so that counting those is not a pass over all. */
+  readonly notableIds = new Set<string>();
   readonly unreadableIds = new Set<string>();
 
   apply(changes: Iterable<ListingChange>): void {
@@ -61,7 +63,9 @@ export class TradeIndex {
 
       if (listing) this.listings.set(id, { summary: after, sync: listing.sync });
       else this.listings.delete(id);
-      this.dirtyIds[listing?.sync.dirty ? 'add' : 'delete'](id);
+      const sync = listing?.sync;
+      this.dirtyIds[sync?.dirty ? 'add' : 'delete'](id);
+      this.notableIds[sync?.dirty && (sync.refusal !== null || sync.mayBePublic) ? 'add' : 'delete'](id);
       this.unreadableIds[change === 'unreadable' ? 'add' : 'delete'](id);
     }
     this.lists = {
