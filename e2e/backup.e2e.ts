@@ -170,3 +170,16 @@ test('a damaged stored trade is reported and exported, and the others open', asy
   await tab(page, 'Plans').click();
   await expectVisible(button(page, /^TSLA/));
 });
+
+test('ladder templates travel in a backup, and a second import adds none', async ({ openApp }) => {
+  const templates = [{ name: 'Runner', shape: [{ r: '3', weightPct: '100' }], isDefault: true }];
+  const text = JSON.stringify({ ...JSON.parse(twoPlans), templates });
+  const { page } = await openApp({ path: '/settings' });
+  await pickText(page, text);
+  await expectVisible(byText(page, 'Also adds 1 ladder template.'));
+  await leaveSheet(page, 'Import');
+  expect(contents(await download(page)).templates).toEqual(templates);
+
+  await pickText(page, text);
+  await expectVisible(byText(page, 'There is nothing new to add.'));
+});

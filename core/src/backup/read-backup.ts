@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { type LadderTemplate, ladderTemplateSchema } from '../ladder';
 import { type Trade, type TradeLog, foldTrade } from '../trade';
 import {
   BACKUP_FORMAT,
@@ -20,6 +21,7 @@ import { specFieldsOf, withoutPublishing } from './write-backup';
 
 export interface Backup {
   settings: BackupSettings;
+  templates: LadderTemplate[];
   trades: Trade[];
   /** The records of each trade, in the same order. */
   logs: TradeLog[];
@@ -115,9 +117,10 @@ export function* readBackupInSteps(text: string): Generator<number, Backup> {
   if (version !== BACKUP_VERSION) refuse('version', `must be ${BACKUP_VERSION}`);
 
   const settings = parsed(fileSettingsSchema, file.settings, 'settings', refuse);
+  const templates = parsed(ladderTemplateSchema.array(), file.templates ?? [], 'templates', refuse);
   const entries: unknown[] = Array.isArray(file.trades) ? file.trades : refuse('trades', 'must be a list');
   const unreadableCount = Array.isArray(file.unreadable) ? file.unreadable.length : 0;
-  const backup: Backup = { settings, trades: [], logs: [], unreadableCount };
+  const backup: Backup = { settings, templates, trades: [], logs: [], unreadableCount };
   const ids = new Set<string>();
 
   for (const [index, entry] of entries.entries()) {

@@ -1,3 +1,4 @@
+import type { LadderTemplate } from '../ladder';
 import type { Settings } from '../plan';
 import { type Trade, type TradeLog, foldTrade } from '../trade';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup-error';
@@ -67,18 +68,26 @@ export function backupEntry(
 
 export interface BackupParts {
   settings: Settings;
+  templates?: readonly LadderTemplate[];
   exportedAt: string;
   /** From `backupEntry`, so that a large journal can be written a page at a time. */
   entries: readonly string[];
   unreadable?: readonly UnreadableEntry[];
 }
 
-export function writeBackup({ settings, exportedAt, entries, unreadable = [] }: BackupParts): string {
+export function writeBackup({
+  settings,
+  templates = [],
+  exportedAt,
+  entries,
+  unreadable = [],
+}: BackupParts): string {
   const head = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     exportedAt,
     settings,
+    templates,
     unreadable,
   });
   return `${head.slice(0, -1)},"trades":[\n${entries.join(',\n')}\n]}\n`;

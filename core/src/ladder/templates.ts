@@ -56,3 +56,17 @@ export function templateProblem(saved: readonly LadderTemplate[], typedName: str
 export function withDefaultTemplate(saved: readonly LadderTemplate[], name: string | null): LadderTemplate[] {
   return saved.map((template) => ({ ...template, isDefault: template.name === name }));
 }
+
+/** The imported templates that can join the saved ones. None replaces a saved one, or its place as the default. */
+export function templatesNewTo(
+  saved: readonly LadderTemplate[],
+  imported: readonly LadderTemplate[],
+): LadderTemplate[] {
+  const all = [...saved];
+  for (const template of imported) {
+    if (templateProblem(all, template.name)) continue;
+    const isDefault = template.isDefault && !all.some((held) => held.isDefault);
+    all.push({ ...template, name: template.name.trim(), isDefault });
+  }
+  return all.slice(saved.length);
+}

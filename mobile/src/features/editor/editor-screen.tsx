@@ -9,7 +9,7 @@ import { settings } from '@/storage/settings';
 import { blankValues, duplicateSeed, valuesFromSeed } from './form/editor-values';
 import { PlanEditor } from './plan-editor';
 import type { PublicSlot } from './public-slot';
-import { defaultShape } from './templates/saved-templates';
+import { defaultShape } from '@/storage/saved-templates';
 
 export type EditorParams = {
   /** The id of a planned trade to change. */

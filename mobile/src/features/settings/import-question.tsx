@@ -23,6 +23,7 @@ export function ImportQuestion({ offer, busy, onAccept, onDone }: ImportQuestion
   const current = useSettings();
   const [answers, setAnswers] = useState<ImportAnswers>({ replaceSettings: false, restoreDeleted: false });
   const { trades, settings, unreadableCount } = offer;
+  const templateCount = offer.templates.length;
 
   const settingsDiffer = Object.entries(settings).some(
     ([name, value]) => current[name as keyof Settings] !== value,
@@ -31,7 +32,8 @@ export function ImportQuestion({ offer, busy, onAccept, onDone }: ImportQuestion
   const risk = format.percent(settings.defaultRiskPct);
   const theme = t(THEME_NAMES[settings.theme ?? current.theme]);
   const deletedCount = trades.deleted.length;
-  const changesAnything = answers.replaceSettings || tradesToImport(offer, answers).length > 0;
+  const changesAnything =
+    answers.replaceSettings || templateCount > 0 || tradesToImport(offer, answers).length > 0;
 
   return (
     <>
@@ -76,6 +78,13 @@ export function ImportQuestion({ offer, busy, onAccept, onDone }: ImportQuestion
             />
           )}
         </View>
+      )}
+      {templateCount > 0 && (
+        <Banner
+          kind="neutral"
+          icon="bookmark"
+          message={t`Also adds ${plural(templateCount, { one: '# ladder template', other: '# ladder templates' })}.`}
+        />
       )}
       {unreadableCount > 0 && (
         <Banner

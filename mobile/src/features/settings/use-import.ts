@@ -1,12 +1,13 @@
-import { BackupError, MAX_BACKUP_BYTES, type Backup } from '@journal/core';
+import { BackupError, MAX_BACKUP_BYTES, templatesNewTo, type Backup } from '@journal/core';
 import { useRef, useState } from 'react';
 import type { PickedFile } from '@/platform/json-file-types';
 import { jsonFiles } from '@/platform/json-files';
 import { currentJournal } from '@/storage/current-journal';
 import { importTrades, previewImport, readBackupFile, type ImportPreview } from '@/storage/journal';
+import { savedTemplates } from '@/storage/saved-templates';
 import { changeSettings } from '@/storage/settings';
 
-export interface ImportOffer extends Pick<Backup, 'settings' | 'unreadableCount'> {
+export interface ImportOffer extends Pick<Backup, 'settings' | 'templates' | 'unreadableCount'> {
   trades: ImportPreview;
 }
 
@@ -25,8 +26,12 @@ export type ImportStep =
 async function readOffer(file: PickedFile, onProgress: (share: number) => void): Promise<ImportOffer> {
   try {
     if (file.bytes > MAX_BACKUP_BYTES) throw new BackupError({ code: 'tooLarge' });
-    const { settings, unreadableCount, logs } = await readBackupFile(await file.text(), onProgress);
-    return { settings, unreadableCount, trades: await previewImport(currentJournal(), logs) };
+    const { settings, templates, unreadableCount, logs } = await readBackupFile(
+      await file.text(),
+      onProgress,
+    );
+    const trades = await previewImport(currentJournal(), logs);
+    return { settings, templates: templatesNewTo(savedTemplates.get(), templates), unreadableCount, trades };
   } finally {
     file.release();
   }
@@ -42,6 +47,8 @@ async function storeOffer(
   onProgress: (share: number) => void,
 ): Promise<void> {
   await importTrades(currentJournal(), tradesToImport(offer, answers), onProgress);
+  const saved = savedTemplates.get();
+  if (offer.templates.length > 0) savedTemplates.set([...saved, ...templatesNewTo(saved, offer.templates)]);
   if (answers.replaceSettings) changeSettings(offer.settings);
 }
 

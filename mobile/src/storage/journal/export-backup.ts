@@ -1,4 +1,11 @@
-import { type Settings, type UnreadableEntry, backupEntry, foldTrade, writeBackup } from '@journal/core';
+import {
+  type LadderTemplate,
+  type Settings,
+  type UnreadableEntry,
+  backupEntry,
+  foldTrade,
+  writeBackup,
+} from '@journal/core';
 import type { Journal } from './journal';
 import { DAMAGED_PREFIX, TRADE_PREFIX, idInKey } from './keys';
 import { decodeTrade } from './stored-trade';
@@ -7,7 +14,11 @@ import { decodeTrade } from './stored-trade';
 export const OWNER_META = 'owner';
 
 /** The text of a backup file. It reads the store, not memory, so it works even after a crash. */
-export async function exportBackup(journal: Journal, settings: Settings): Promise<string> {
+export async function exportBackup(
+  journal: Journal,
+  settings: Settings,
+  templates: readonly LadderTemplate[] = [],
+): Promise<string> {
   const ownerId = (await journal.readMeta(OWNER_META)) ?? null;
   const entries: string[] = [];
   const unreadable: UnreadableEntry[] = [];
@@ -27,5 +38,5 @@ export async function exportBackup(journal: Journal, settings: Settings): Promis
   await journal.store.scan(DAMAGED_PREFIX, (page) =>
     unreadable.push(...page.map(([key, text]) => ({ key, text }))),
   );
-  return writeBackup({ settings, exportedAt: journal.commandContext().now, entries, unreadable });
+  return writeBackup({ settings, templates, exportedAt: journal.commandContext().now, entries, unreadable });
 }

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { Chip, IconButton, Text, Touchable, confirm, rememberOrSay } from '@/components';
 import { useFormat } from '@/i18n/use-format';
-import { savedTemplates } from './saved-templates';
+import { savedTemplates } from '@/storage/saved-templates';
 import { wordShape } from './shape-words';
 
 export function SavedTemplateRow({ template, onApply }: { template: LadderTemplate; onApply: () => void }) {

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { ChipRow, FilterChip } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
-import { savedTemplates } from './saved-templates';
+import { savedTemplates } from '@/storage/saved-templates';
 import { wordMultiples } from './shape-words';
 
 /** One tap fills the whole ladder. The user's own come first. */

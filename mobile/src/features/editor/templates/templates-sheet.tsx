@@ -12,7 +12,7 @@ import { Banner, Button, Sheet, TextField, rememberOrSay } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
 import { SavedTemplateRow } from './saved-template-row';
-import { savedTemplates } from './saved-templates';
+import { savedTemplates } from '@/storage/saved-templates';
 import { wordShape } from './shape-words';
 
 function NewTemplate({ shape }: { shape: LadderShape }) {

@@ -1,6 +1,6 @@
 import { type LadderShape, ladderTemplateSchema } from '@journal/core';
 import { z } from 'zod';
-import { definePreference } from '@/storage/preferences';
+import { definePreference } from './preferences';
 
 export const savedTemplates = definePreference('ladder-templates', z.array(ladderTemplateSchema), []);
 
