@@ -34,12 +34,12 @@ export function useChart(
   const server = useServerUrl();
   const keyFor = (range: ChartRange) => [...CHARTS, server, assetClass, ticker, range];
 
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch } = useQuery<ChartReply>({
     queryKey: keyFor(days),
     // Made-up prices are asked for again at once, so that they never outstay the demo.
     staleTime: ({ state }) => (state.data?.sample ? 0 : FRESH_FOR_MS),
     enabled: server !== null,
-    queryFn: async ({ signal }): Promise<ChartReply> => {
+    queryFn: async ({ signal }) => {
       const query = { ticker, assetClass, days };
       const reply = await callServer({
         method: 'GET',
