@@ -16,7 +16,13 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'classN
 }
 
 function Affix({ children }: { children: ReactNode }) {
-  return typeof children === 'string' ? <Text tone="muted">{children}</Text> : children;
+  if (typeof children !== 'string') return children;
+  // The input's size, so that the two share a baseline.
+  return (
+    <Text variant="title" tone="muted" className="font-normal">
+      {children}
+    </Text>
+  );
 }
 
 export function TextField({
@@ -62,7 +68,7 @@ export function TextField({
         // The size has no line height, which would set iOS's text off centre.
         className={cn(
           'min-w-0 flex-1 self-stretch px-0 text-[1.0625rem] text-foreground web:font-sans web:outline-none',
-          input.multiline ? 'min-h-24 py-3 web:resize-none' : 'min-h-12 py-0',
+          input.multiline ? 'min-h-24 py-3 web:resize-none' : 'min-h-12 py-0 web:leading-[1.375rem]',
           inputClassName,
         )}
         {...input}

@@ -66,7 +66,7 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
             ) : (
               <Icon name="success" tone="accent" />
             )}
-            <Text className="shrink py-3 font-medium">{shown.message}</Text>
+            <Text className="min-w-0 shrink py-3 font-medium">{shown.message}</Text>
             {shown.action && (
               <Button
                 variant="plain"

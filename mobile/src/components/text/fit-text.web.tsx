@@ -29,7 +29,7 @@ export function FitText({ className, children, ...props }: FitTextProps) {
       tabular
       numberOfLines={1}
       onLayout={refit}
-      className={cn('min-w-0 shrink', className)}
+      className={cn('max-w-full min-w-0 shrink', className)}
       {...props}
     >
       {children}
