@@ -109,6 +109,7 @@ test('a gap past a target, breakeven, then Stopped out: the review tells each', 
   });
   await expectText(byId(page, 'review-row').nth(1), 'Target 1 +$120.00 30 @ $54.00 +$150.00 30 @ $55.00');
   await expectText(byId(page, 'review-row').nth(2), 'Target 2 +$160.00 20 @ $58.00 Not hit');
+  await eventually(async () => expect((await byId(page, 'trade-pnl').boundingBox()).y).toBeGreaterThan(0));
 });
 
 test('Scale in previews the average and the risk, reads decimal commas, and re-splits the targets', async ({

@@ -1,7 +1,8 @@
 import type { Trade, TradeLog } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useFocusEffect } from 'expo-router';
-import { type ComponentType, useState } from 'react';
+import { type ComponentType, useEffect, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { EyeButton, OverflowMenu, Screen, shieldTaps } from '@/components';
 import { ExecutionsCard } from './cards/executions-card';
 import { LadderCard } from './cards/ladder-card';
@@ -41,10 +42,18 @@ export function TradeDetail({ trade, log, onDeleted, ChartSection, PublicToggle 
   // Activate appears where the Editor's Save was, and Mark hit where a list's row was.
   useFocusEffect(shieldTaps);
 
+  // A trade is often closed from far down the page, and its result is at the top.
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const isClosed = trade.state === 'closed';
+  useEffect(() => {
+    if (isClosed) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [isClosed]);
+
   return (
     <Screen
       title={trade.ticker}
       testID="trade-screen"
+      scrollRef={scroller}
       footer={<TradeFooter trade={trade} actions={actions} edits={edits} />}
       actions={
         <>
