@@ -177,3 +177,33 @@ test('the default template starts each new plan', async ({ openApp }) => {
   await fill(page, { entry: '100', stop: '95' });
   await expectValue(byId(page, 'target-price-0'), '110');
 });
+
+test('Duplicate starts a new plan from a trade, sized on the account size chosen here', async ({
+  openApp,
+}) => {
+  const journal = exampleBackup([exampleActiveEntry('aapl')]);
+  const { page } = await openApp({ journal, path: '/trade/aapl' });
+  await button(page, 'More actions').click();
+  await page.getByRole('menuitem', { name: 'Duplicate' }).click();
+  await expectValue(byId(page, 'entry'), '50');
+
+  await button(page, /account size/i).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('20,000');
+  await button(page.getByRole('dialog'), 'Save').click();
+  await expectText(byId(page, 'readout-quantity'), '100');
+  await save(page);
+  await expectText(byId(page, 'trade-state'), 'Planned');
+  await page.goto('/');
+  await expectVisible(byText(page, /Planned · 1/i));
+  await expectVisible(byText(page, /Active · 1/i));
+});
+
+test('the browser’s Back button loses no unsaved plan', async ({ openApp }) => {
+  const { page } = await openApp();
+  await byId(page, 'new-plan').click();
+  await fill(page, PLAN);
+  await expectText(byId(page, 'readout-rr'), '2.0');
+  await page.goBack();
+  await page.goto('/editor');
+  await expectValue(byId(page, 'target-price-0'), '54');
+});

@@ -5,11 +5,11 @@ import { EmptyState, Screen, goBack } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useTrade } from '@/storage/journal-hooks';
 import { handedOverPlan } from '@/storage/plan-handover';
+import { defaultShape } from '@/storage/saved-templates';
 import { settings } from '@/storage/settings';
 import { blankValues, duplicateSeed, valuesFromSeed } from './form/editor-values';
 import { PlanEditor } from './plan-editor';
 import type { PublicSlot } from './public-slot';
-import { defaultShape } from '@/storage/saved-templates';
 
 export type EditorParams = {
   /** The id of a planned trade to change. */

@@ -1,6 +1,6 @@
 import type { Trade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Banner, EyeButton, Screen } from '@/components';
@@ -51,8 +51,11 @@ export function PlanEditor({
   const [start] = useState(kept?.values ?? prefilled ?? baseline);
   const [isRestored, setRestored] = useState(kept !== null);
   const { save, isSaved, failure } = useSave(edited);
-  const read = (typed: EditorValues) =>
-    readValues(typed, edited && !typed.resized ? edited : settings, format.locale);
+  const { locale } = format;
+  const read = useCallback(
+    (typed: EditorValues) => readValues(typed, edited && !typed.resized ? edited : settings, locale),
+    [edited, settings, locale],
+  );
 
   const { values, typing, triedToSave, controls, submit, restart } = usePlanForm(
     start,
@@ -75,8 +78,13 @@ export function PlanEditor({
 
   // A keystroke redraws its field and the readout first. All else that follows from it comes after.
   const reading = read(values);
-  const following = read(useTrailing(values));
-  const faults = faultsToShow(faultsOf(following, format), typing, triedToSave);
+  // Memoized by hand: React Compiler would compute both again with `values`, on every keystroke.
+  const trailing = useTrailing(values);
+  const following = useMemo(() => read(trailing), [read, trailing]);
+  const faults = useMemo(
+    () => faultsToShow(faultsOf(following, format), typing, triedToSave),
+    [following, format, typing, triedToSave],
+  );
   const isSizeSettled = !isSizeUnsettled(typing);
 
   const { scrollerRef, contentRef } = controls.focus;
