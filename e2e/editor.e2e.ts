@@ -189,7 +189,7 @@ test('Duplicate starts a new plan from a trade, sized on the account size chosen
 
   await button(page, /account size/i).click();
   await page.getByRole('dialog').getByRole('textbox').fill('20,000');
-  await button(page.getByRole('dialog'), 'Save').click();
+  await button(page, 'Use this size').click();
   await expectText(byId(page, 'readout-quantity'), '100');
   await save(page);
   await expectText(byId(page, 'trade-state'), 'Planned');

@@ -186,7 +186,7 @@ test('a double tap records one fill, and hits nothing that moved under the finge
 
   await doubleTap(button(page, 'Activate'), button(page, 'Close'));
   expect(await byId(page, 'fill-sheet').count()).toBe(0);
-  await doubleTap(byId(page, 'mark-hit-0'), byText(page, /^Target 1 hit/));
+  await doubleTap(byId(page, 'mark-hit-0'), byText(page, /^AAPL · Target 1 hit/));
   await expectFills(page, 2);
 
   await button(page, 'Scale in').click();

@@ -48,7 +48,9 @@ export function useRecord(trade: Trade) {
     const result = await store(command);
     if (!result.ok) return result;
     const reverse = undo?.(result.trade);
-    toast({ message, action: reverse ? { label: t`Undo`, onPress: () => undoWith(reverse) } : undefined });
+    const action = reverse ? { label: t`Undo`, onPress: () => undoWith(reverse) } : undefined;
+    // A toast can outlast this screen, so an Undo says whose it is.
+    toast({ message: action ? `${trade.ticker} · ${message}` : message, action });
     return result;
   }
 

@@ -119,7 +119,10 @@ describe('a version 1 device store', () => {
 });
 
 it('restores a version 1 backup file, with every trade private', async () => {
-  const { settings, logs } = readBackup(fixture('backup.json'));
+  const { settings, templates, logs } = readBackup(fixture('backup.json'));
+  expect(templates).toMatchObject([
+    { name: 'Two steps', shape: [{ r: '1.5' }, { r: '3' }], isDefault: true },
+  ]);
   expect(settings).toEqual(SETTINGS);
   const journal = journalOf();
   await importTrades(journal, logs);
