@@ -119,16 +119,21 @@ test('a plan is re-sized on request, edited, cancelled, duplicated and deleted',
   await expectVisible(byText(page, 'This trade is not in your journal'));
 });
 
-test('a trade that cannot be read says that it is kept', async ({ openApp }) => {
+test('a read that fails says so, and can be tried again', async ({ openApp }) => {
   const { page } = await openApp(on(active()));
   await expectText(byId(page, 'trade-state'), 'Active');
   await page.addInitScript(() => {
-    IDBObjectStore.prototype.get = (key) => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (globalThis.readsWork) return get.call(this, key);
       throw new DOMException(`Cannot read ${key}`, 'NotReadableError');
     };
   });
   await page.reload();
-  await expectVisible(byText(page, "This trade can't be read"));
+  await expectVisible(byText(page, 'This trade could not be opened'));
+  await page.evaluate(() => (globalThis.readsWork = true));
+  await button(page, 'Try again').click();
+  await expectText(byId(page, 'trade-state'), 'Active');
 });
 
 test('the eye hides every amount, and leaves prices and R', async ({ openApp }) => {
