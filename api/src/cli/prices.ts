@@ -1,7 +1,7 @@
 import { readFile, readdir, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { assetClassSchema, chartQuerySchema, exact, toDecimal } from '@journal/core';
+import { assetClassSchema, chartQuerySchema, exact, toDecimal, tradingDayOf } from '@journal/core';
 import { z } from 'zod';
 import { type SeriesKey, storeCloses, storedCloses } from '../charts/price-store';
 import { type ReadOptions, readPrices } from '../charts/read-prices';
@@ -31,14 +31,12 @@ const flagsSchema = z.object({
 });
 type Flags = z.infer<typeof flagsSchema>;
 
-const dayText = (t: number): string => new Date(t).toISOString().slice(0, 10);
-
 async function importFile(db: Database, path: string, key: SeriesKey, options: ReadOptions): Promise<string> {
   if ((await stat(path)).size > MAX_FILE_BYTES)
     throw new OperatorError(`The file is over ${MAX_FILE_BYTES / 1e6} MB.`);
   const { points, skipped } = readPrices(await readFile(path, 'utf8'), options);
   const { added, changed } = await storeCloses(db, key, points);
-  const span = `${dayText(points[0]!.t)} to ${dayText(points.at(-1)!.t)}`;
+  const span = `${tradingDayOf(points[0]!)} to ${tradingDayOf(points.at(-1)!)}`;
   return `${key.ticker}: ${points.length} closes, ${span} (${added} new, ${changed} changed, ${skipped} skipped as blank or zero)`;
 }
 
@@ -86,7 +84,7 @@ async function showPrices(db: Database, { ticker, 'asset-class': assetClass }: F
   if (!ticker) throw new OperatorError('--ticker is required.');
   const points = await storedCloses(db, { assetClass, ticker });
   if (points.length === 0) throw new OperatorError(`No ${assetClass} closes are stored for ${ticker}.`);
-  console.log(points.map(({ t, close }) => `${dayText(t)},${toDecimal(exact(close))}`).join('\n'));
+  console.log(points.map((point) => `${tradingDayOf(point)},${toDecimal(exact(point.close))}`).join('\n'));
 }
 
 export async function prices(args: string[]): Promise<void> {

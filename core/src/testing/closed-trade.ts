@@ -1,8 +1,7 @@
 import { type Decimal, exact } from '../amounts';
 import { type ClosedResult, closedResult } from '../figures';
+import { DAY_MS } from '../figures';
 import type { TradeSummary } from '../trade';
-
-const DAY = 86_400_000;
 
 /** The summary of a trade that risked 100 and closed with that P&L, after two days. */
 export function closedSummary(
@@ -36,8 +35,8 @@ export function closedSummary(
     excerpt: '',
     isPublic: false,
     isFlagged: false,
-    createdAt: endedAt - 3 * DAY,
-    activatedAt: endedAt - 2 * DAY,
+    createdAt: endedAt - 3 * DAY_MS,
+    activatedAt: endedAt - 2 * DAY_MS,
     endedAt,
     ...changes,
   };

@@ -1,5 +1,6 @@
 import { type Decimal, exact, fitsDigitLimits, roundTo, toDecimal } from '../amounts';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../backup';
+import { DAY_MS } from '../figures';
 import { type AssetClass, type Direction, sizePlan } from '../plan';
 import type { ExecutionKind, TradeState } from '../trade';
 import { type SeededRandom, seededRandom } from './seeded-random';
@@ -19,7 +20,6 @@ export interface JournalOptions {
   currency?: string;
 }
 
-const DAY = 86_400_000;
 const MARKETS: readonly [ticker: string, assetClass: AssetClass, price: number, places: number][] = [
   ['AAPL', 'stock', 190, 2],
   ['NVDA', 'stock', 120, 2],
@@ -131,8 +131,8 @@ function generateTrade(
   while (made.plan.quantity === '0' || !fitsDigitLimits(made.plan.quantity))
     made = generatePlan(random, id, accountSize);
 
-  const openedAt = endedAt - random.between(0.5, 15) * DAY;
-  const dates = { createdAt: iso(openedAt - random.between(0, 2) * DAY), updatedAt: iso(endedAt) };
+  const openedAt = endedAt - random.between(0.5, 15) * DAY_MS;
+  const dates = { createdAt: iso(openedAt - random.between(0, 2) * DAY_MS), updatedAt: iso(endedAt) };
   const trade = { ...made.plan, initialStop: made.plan.stop, state, thesis: random.pick(THESES), ...dates };
   if (state === 'planned' || state === 'cancelled') return { ...trade, executions: [] };
 
@@ -168,7 +168,7 @@ export function generateJournal(options: JournalOptions): string {
   const trades = Object.entries({ closed, cancelled, active, planned })
     .flatMap(([state, count]) => Array<TradeState>(count).fill(state as TradeState))
     .map((state, index) => {
-      const age = random.between(0, state === 'active' || state === 'planned' ? 5 : days) * DAY;
+      const age = random.between(0, state === 'active' || state === 'planned' ? 5 : days) * DAY_MS;
       return { ...generateTrade(random, `s${seed}-${index}`, state, latest - age, accountSize), currency };
     })
     .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));

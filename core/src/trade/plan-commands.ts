@@ -53,7 +53,13 @@ function planFieldsOf(trade: Trade): PlanFields {
   return {
     ...termsOf(trade),
     targets: targets.length > 0 ? targets : trade.plannedTargets,
-    ...{ stop, thesis, coinId, clonedFromId, createdAt, cancelledAt, deleted },
+    stop,
+    thesis,
+    coinId,
+    clonedFromId,
+    createdAt,
+    cancelledAt,
+    deleted,
   };
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS } from '../figures';
+import { DAY_MS, isoFromDay } from '../figures';
 import { assetClassSchema, tickerSchema } from '../plan';
 
 export const MAX_CHART_DAYS = 3660;
@@ -29,4 +29,9 @@ export type ChartReply = z.infer<typeof chartReplySchema>;
 export function lastDays(points: readonly ChartPoint[], days: number): ChartPoint[] {
   const after = (points[points.length - 1]?.t ?? 0) - days * DAY_MS;
   return points.filter((point) => point.t > after);
+}
+
+/** `YYYY-MM-DD`. A close belongs to the day that the market names, wherever the device is. */
+export function tradingDayOf(point: ChartPoint): string {
+  return isoFromDay(point.t / DAY_MS);
 }

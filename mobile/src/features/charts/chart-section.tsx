@@ -1,4 +1,4 @@
-import { type Trade, exact, toDecimal } from '@journal/core';
+import { type Trade, exact, toDecimal, tradingDayOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { Banner, Card, Chip, IconButton, Loading, SegmentedControl, Text, rememb
 import { useFormat } from '@/i18n/use-format';
 import { definePreference, usePreference } from '@/storage/preferences';
 import { wordChartProblem } from './chart-problem';
-import { PriceChart, dayOf } from './price-chart';
+import { PriceChart } from './price-chart';
 import { CHART_RANGES, useChart } from './use-chart';
 
 const isExpanded = definePreference('chart-expanded', z.boolean(), true);
@@ -29,7 +29,7 @@ function ChartBody({ trade }: { trade: Trade }) {
 
   const last = chart?.points[chart.points.length - 1];
   const close = last && format.price(toDecimal(exact(last.close)), null);
-  const day = last && format.date(dayOf(last));
+  const day = last && format.date(tradingDayOf(last));
   const isOffline = hasCode(error, 'offline');
   return (
     <>

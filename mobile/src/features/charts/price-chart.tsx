@@ -7,6 +7,7 @@ import {
   formatPriceAmong,
   ladderGeometry,
   plotSeries,
+  tradingDayOf,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
@@ -38,9 +39,6 @@ function levelsOf({ entry, stop, targets }: Trade): Level[] {
     }),
   ];
 }
-
-/** A close belongs to the day that the market names, wherever the device is. */
-export const dayOf = (point: ChartPoint): string => new Date(point.t).toISOString().slice(0, 10);
 
 export function PriceChart({ trade, points }: { trade: Trade; points: readonly ChartPoint[] }) {
   const colors = useColors();
@@ -86,7 +84,7 @@ export function PriceChart({ trade, points }: { trade: Trade; points: readonly C
   ).levels.flatMap(({ level, y, labelY }) => (level ? [{ ...level, y, labelY }] : []));
 
   const { ticker } = trade;
-  const [from, to] = [format.date(dayOf(first)), format.date(dayOf(last))];
+  const [from, to] = [format.date(tradingDayOf(first)), format.date(tradingDayOf(last))];
   const marked = levels.map(labelOf).join(', ');
   return (
     <View className="gap-1">
