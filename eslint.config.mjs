@@ -16,15 +16,20 @@ const importDirections = [
   { target: 'mobile', from: 'api', message: 'The app and the server share code through core.' },
   {
     target: ['components', 'storage', 'api', 'platform', 'i18n'].map(app),
+    from: ['domain', 'features', 'app'].map(app),
+    message: 'The kit, storage and the client know no domain code, feature or route.',
+  },
+  {
+    target: app('domain'),
     from: ['features', 'app'].map(app),
-    message: 'Shared parts know no feature or route.',
+    message: 'Domain code knows no feature or route.',
   },
   { target: app('features'), from: app('app'), message: 'Routes import features, never the reverse.' },
   ...features.map((feature) => ({
     target: app(`features/${feature}`),
     from: app('features'),
     except: [feature],
-    message: 'Features share through components, storage, api and platform, and routes put them together.',
+    message: 'Features share through domain, and routes put them together.',
   })),
 ];
 

@@ -1,7 +1,6 @@
 export * from './brand/logo';
 
 export * from './controls/button';
-export * from './controls/eye-button';
 export * from './controls/filter-chip';
 export * from './controls/icon-button';
 export * from './controls/segmented-control';
@@ -11,28 +10,17 @@ export * from './controls/touchable';
 export * from './fields/amount-field';
 export * from './fields/amount-problem';
 export * from './fields/date-field';
-export { FieldError } from './fields/field';
+export { FieldError, FieldFrame } from './fields/field';
 export * from './fields/field-row';
 export * from './fields/text-field';
 
 export * from './icon/icon';
 export type { IconName } from './icon/icon-names';
 
-export * from './ladder/ladder';
-export * from './ladder/level-words';
-export type { Rung } from './ladder/rung';
-export * from './ladder/target-fields';
-export * from './ladder/typed-target';
-
-export * from './journal/export-journal';
-export * from './journal/journal-notices';
-export * from './journal/setting-rows';
-export * from './journal/setting-sheets';
-
 export * from './overlays/confirm-discard';
 export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
-export * from './overlays/remember-or-say';
+export * from './overlays/store-or-warn';
 export * from './overlays/sheet';
 export { shieldTaps } from './overlays/tap-shield';
 export { dismissToast, toast } from './overlays/toast';
@@ -52,7 +40,7 @@ export * from './surfaces/loading';
 export * from './surfaces/tile';
 export * from './surfaces/value-line';
 
-export * from './text/fit-text';
+export * from './text/one-line-text';
 export * from './text/signed-figure';
 export * from './text/text';
 export * from './text/use-text-width';
@@ -61,7 +49,3 @@ export * from './theme/cn';
 export { toneOf, type Tone } from './theme/tone';
 export * from './theme/use-colors';
 export * from './theme/use-eased';
-
-export * from './trade/problem-words';
-export * from './trade/trade-chips';
-export * from './trade/trade-row';

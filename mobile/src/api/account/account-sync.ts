@@ -4,7 +4,7 @@ import { type Link, Superseded } from '../sync/link';
 import { type LoopStatus, SyncLoop } from '../sync/loop';
 import { pullChanges } from '../sync/pull';
 import { exchangeTrades, inServerEpoch, withdrawEverything } from '../sync/round';
-import { publicCount, waitingIds } from '../sync/standing';
+import { publicCount, waitingIds } from '../sync/backlog';
 import { type Device, type DeviceAccount, accountKey } from './account-state';
 
 interface SyncOwner {

@@ -5,7 +5,7 @@ import { type Journal, OWNER_META } from '@/storage/journal';
 import { ApiError, hasCode } from '../api-error';
 import { type ApiClient, type ApiRequest, createClient } from '../client';
 import type { LoopStatus } from '../sync/loop';
-import { hidePublicTrades, publicCount } from '../sync/standing';
+import { hidePublicTrades, publicCount } from '../sync/backlog';
 import { type Device, type DeviceAccount, accountKey } from './account-state';
 import { type RunningSync, startSync } from './account-sync';
 import { type AskToJoin, detachFromServer, journalFor } from './journal-ownership';

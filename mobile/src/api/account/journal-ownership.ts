@@ -1,6 +1,6 @@
 import { type Journal, NEVER_SENT, OWNER_META, importTrades, inPages } from '@/storage/journal';
 import { forgetEpoch } from '../sync/link';
-import { hidePublicTrades, idsWhere } from '../sync/standing';
+import { hidePublicTrades, idsWhere } from '../sync/backlog';
 import type { Device } from './account-state';
 
 export type JoinAnswer = 'join' | 'keepApart';

@@ -4,7 +4,7 @@ import { hasCode } from '../api-error';
 import { type Link, Superseded, type SyncPair, forgetEpoch, openLink, readEpoch, writeEpoch } from './link';
 import { pullChanges } from './pull';
 import { PUSH_PAGE, pushTrades } from './push';
-import { awaitsWithdrawal, hidePublicTrades, idsWhere, waitingIds } from './standing';
+import { awaitsWithdrawal, hidePublicTrades, idsWhere, waitingIds } from './backlog';
 
 /** Every trade is marked before the epoch is stored, so a start that is cut short is made again. */
 async function startOver({ journal, isCurrent }: SyncPair, epoch: string): Promise<void> {

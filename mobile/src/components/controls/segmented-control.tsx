@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import { haptics } from '@/platform/haptics';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { cn } from '../theme/cn';
 import type { Tone } from '../theme/tone';
 import { useEased } from '../theme/use-eased';
@@ -74,13 +74,13 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 flex-1 flex-row items-center justify-center gap-1 rounded-full px-1.5 py-2"
           >
             {option.icon && <Icon name={option.icon} size={16} tone={chosen ? option.tone : 'muted'} />}
-            <FitText
+            <OneLineText
               variant={small ? 'caption' : 'body'}
               tone={chosen ? 'foreground' : 'muted'}
               className="font-semibold"
             >
               {option.label}
-            </FitText>
+            </OneLineText>
           </Touchable>
         );
       })}

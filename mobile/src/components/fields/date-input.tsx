@@ -4,7 +4,7 @@ import { Keyboard, Platform, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon/icon';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { useScheme } from '../theme/use-colors';
 import type { DateInputProps } from './date-input-props';
 import { FieldFrame } from './field';
@@ -60,9 +60,9 @@ export function DateInput({
           onPress={pick}
           className="min-h-12 flex-1 flex-row items-center justify-between gap-2"
         >
-          <FitText variant="title" tone={value ? 'foreground' : 'muted'} className="font-normal">
+          <OneLineText variant="title" tone={value ? 'foreground' : 'muted'} className="font-normal">
             {shown}
-          </FitText>
+          </OneLineText>
           <Icon name="calendar" size={18} tone="muted" />
         </Touchable>
       </FieldFrame>

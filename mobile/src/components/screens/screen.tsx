@@ -9,7 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { HeaderBar } from './header-bar';
 
 /** Goes back, or to `fallback` where there is nothing behind, as after a reload or a deep link. */
@@ -54,9 +54,9 @@ export function Screen({
         leading={<IconButton icon="back" label={t`Back`} onPress={onBack ?? (() => goBack())} />}
         actions={actions}
       >
-        <FitText variant="title" role="heading" aria-level={1}>
+        <OneLineText variant="title" role="heading" aria-level={1}>
           {title}
-        </FitText>
+        </OneLineText>
       </HeaderBar>
       {scroll ? (
         <KeyboardAwareScrollView

@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { useColors } from '../theme/use-colors';
 import { useEased } from '../theme/use-eased';
 
@@ -84,14 +84,14 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
                 className="h-13.5 flex-1 items-center justify-center rounded-full px-0.5"
               >
                 <Icon name={icon} size={23} tone={tone} />
-                <FitText
+                <OneLineText
                   variant="label"
                   tone={tone}
                   maxFontSizeMultiplier={1.2}
                   className="text-[11px] leading-4 normal-case tracking-tight"
                 >
                   {label}
-                </FitText>
+                </OneLineText>
               </Touchable>
             );
           })}

@@ -7,7 +7,7 @@ import {
   type NativeSyntheticEvent,
   type ScrollViewProps,
 } from 'react-native';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { Appear } from '../overlays/appear';
 import { HeaderBar } from './header-bar';
 import { ListCell } from './list-cell';
@@ -45,9 +45,9 @@ function TabRoot({
       <HeaderBar leading={leading} actions={actions}>
         {titleGone && (
           <Appear>
-            <FitText aria-hidden variant="title">
+            <OneLineText aria-hidden variant="title">
               {title}
-            </FitText>
+            </OneLineText>
           </Appear>
         )}
       </HeaderBar>
@@ -64,9 +64,9 @@ function TabRoot({
 function UnderTitle({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View className="gap-4">
-      <FitText variant="display" role="heading" aria-level={1} className="-mb-1">
+      <OneLineText variant="display" role="heading" aria-level={1} className="-mb-1">
         {title}
-      </FitText>
+      </OneLineText>
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Touchable, useSingleFlight } from '../controls/touchable';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { Text } from '../text/text';
 import { useColors } from '../theme/use-colors';
 import { Divider, SectionLabel } from './card';
@@ -73,7 +73,7 @@ export function GroupRow({
           <Text tone={destructive ? 'loss' : 'foreground'} className="shrink">
             {label}
           </Text>
-          {value ? <FitText tone="muted">{value}</FitText> : null}
+          {value ? <OneLineText tone="muted">{value}</OneLineText> : null}
         </View>
         {description ? (
           <Text variant="caption" tone="muted">

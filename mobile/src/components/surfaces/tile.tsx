@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Touchable } from '../controls/touchable';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { Text } from '../text/text';
 import { cn } from '../theme/cn';
 import type { Tone } from '../theme/tone';
@@ -43,9 +43,9 @@ export function Tile({
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <FitText variant="figure" tone={tone} testID={testID}>
+      <OneLineText variant="figure" tone={tone} testID={testID}>
         {value}
-      </FitText>
+      </OneLineText>
       {caption ? (
         <Text variant="caption" tone="muted" tabular>
           {caption}

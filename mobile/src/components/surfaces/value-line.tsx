@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon/icon';
-import { FitText } from '../text/fit-text';
+import { OneLineText } from '../text/one-line-text';
 import { Text } from '../text/text';
 import type { Tone } from '../theme/tone';
 
@@ -27,9 +27,9 @@ export function ValueLine({ label, value, caption, tone, onPress, testID }: Valu
         {label}
       </Text>
       <View className="max-w-full grow items-end">
-        <FitText tone={tone} testID={testID} className="font-medium">
+        <OneLineText tone={tone} testID={testID} className="font-medium">
           {value}
-        </FitText>
+        </OneLineText>
         {caption ? (
           <Text variant="caption" tone="muted" tabular className="text-right">
             {caption}

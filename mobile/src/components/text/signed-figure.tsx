@@ -1,7 +1,7 @@
 import { toneOf } from '../theme/tone';
-import { FitText, type FitTextProps } from './fit-text';
+import { OneLineText, type OneLineTextProps } from './one-line-text';
 
-interface SignedFigureProps extends Omit<FitTextProps, 'tone'> {
+interface SignedFigureProps extends Omit<OneLineTextProps, 'tone'> {
   /** Gives the colour. */
   value: string | number | null | undefined;
   /** The value as text, with its sign: `format.signedMoney(…)` or `format.signedR(…)`. */
@@ -9,5 +9,5 @@ interface SignedFigureProps extends Omit<FitTextProps, 'tone'> {
 }
 
 export function SignedFigure({ value, ...props }: SignedFigureProps) {
-  return <FitText tone={toneOf(value)} {...props} />;
+  return <OneLineText tone={toneOf(value)} {...props} />;
 }

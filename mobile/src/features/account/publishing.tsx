@@ -1,7 +1,8 @@
 import { type Command, type Trade, hide, publish } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { accounts, useAccount, useSyncStatus, useSyncingAccount } from '@/api/current-account';
-import { Banner, Group, SwitchRow, toast, wordRefusal } from '@/components';
+import { Banner, Group, SwitchRow, toast } from '@/components';
+import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { useJournal } from '@/storage/current-journal';
 import { useTrade } from '@/storage/journal-hooks';

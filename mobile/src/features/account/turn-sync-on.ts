@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { accounts } from '@/api/current-account';
-import { rememberOrSay } from '@/components';
+import { storeOrWarn } from '@/components';
 
 /** Opens Sign-in, unless this device is signed in already. */
 export function turnSyncOn(): void {
-  if (accounts.account && !accounts.account.expired) rememberOrSay(() => accounts.turnSyncOn());
+  if (accounts.account && !accounts.account.expired) storeOrWarn(() => accounts.turnSyncOn());
   else router.navigate('/sign-in');
 }

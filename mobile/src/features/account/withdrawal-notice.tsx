@@ -2,14 +2,14 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useAccount, useSyncStatus } from '@/api/current-account';
 import { Banner } from '@/components';
-import { useStanding } from './use-standing';
+import { useSyncBacklog } from './use-sync-backlog';
 
 /** Says so while setups that were made private here can still be seen by others. */
 export function WithdrawalNotice() {
   const { t } = useLingui();
   const account = useAccount();
   const status = useSyncStatus();
-  const count = useStanding().awaitingWithdrawal;
+  const count = useSyncBacklog().awaitingWithdrawal;
   if (count === 0 || (status && status.phase !== 'failed')) return null;
   return (
     <Banner

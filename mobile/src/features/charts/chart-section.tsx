@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { hasCode } from '@/api/api-error';
 import { useOnline } from '@/api/online';
-import { Banner, Card, Chip, IconButton, Loading, SegmentedControl, Text, rememberOrSay } from '@/components';
+import { Banner, Card, Chip, IconButton, Loading, SegmentedControl, Text, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { definePreference, usePreference } from '@/storage/preferences';
 import { wordChartProblem } from './chart-problem';
@@ -38,7 +38,7 @@ function ChartBody({ trade }: { trade: Trade }) {
         size="small"
         options={CHART_RANGES.map((days) => ({ value: days, label: t`${days} days` }))}
         value={range}
-        onChange={(days) => rememberOrSay(() => chosenRange.set(days))}
+        onChange={(days) => storeOrWarn(() => chosenRange.set(days))}
       />
       {chart && <PriceChart trade={trade} points={chart.points} />}
       {chart && (
@@ -83,7 +83,7 @@ export function ChartSection({ trade }: { trade: Trade }) {
           icon={expanded ? 'chevronUp' : 'chevronDown'}
           label={expanded ? t`Hide chart` : t`Show chart`}
           aria-expanded={expanded}
-          onPress={() => rememberOrSay(() => isExpanded.set(!expanded))}
+          onPress={() => storeOrWarn(() => isExpanded.set(!expanded))}
         />
       }
     >

@@ -13,7 +13,7 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { FitText, useColors } from '@/components';
+import { OneLineText, useColors } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 
 const HEIGHT = 200;
@@ -132,17 +132,17 @@ export function PriceChart({ trade, points }: { trade: Trade; points: readonly C
               className="absolute right-0 justify-center"
               style={{ top: level.labelY - MARGIN, height: LABEL_HEIGHT, width: labelsWidth }}
             >
-              <FitText variant="label" tone={level.tone} tabular className={`shrink-0 ${SMALL_TEXT}`}>
+              <OneLineText variant="label" tone={level.tone} tabular className={`shrink-0 ${SMALL_TEXT}`}>
                 {labelOf(level)}
-              </FitText>
+              </OneLineText>
             </View>
           ))}
       </View>
       <View aria-hidden className="flex-row justify-between gap-2" style={{ marginRight: width - right }}>
         {[...new Set([from, to])].map((day) => (
-          <FitText key={day} variant="label" className={SMALL_TEXT}>
+          <OneLineText key={day} variant="label" className={SMALL_TEXT}>
             {day}
-          </FitText>
+          </OneLineText>
         ))}
       </View>
     </View>

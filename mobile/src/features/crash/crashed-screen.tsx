@@ -3,7 +3,8 @@ import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppFrame, Button, EmptyState, exportJournal } from '@/components';
+import { AppFrame, Button, EmptyState } from '@/components';
+import { exportJournal } from '@/domain/backup/export-journal';
 import { reportCrash } from '@/platform/crash-reports';
 
 function CrashNotice({ error, retry, onLeave }: ErrorBoundaryProps & { onLeave?: () => void }) {

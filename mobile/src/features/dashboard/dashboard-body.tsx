@@ -2,11 +2,11 @@ import { closedWithin, openNow, periodResults, spanOfPeriod } from '@journal/cor
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { ChipRow, FilterChip, Text, rememberOrSay } from '@/components';
+import { ChipRow, FilterChip, Text, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useOpenTrades } from '@/storage/journal-hooks';
-import { type PeriodFigures, figuresCurrency } from '@/storage/period-figures';
+import { type PeriodFigures, figuresCurrency } from '@/domain/figures/period-figures';
 import { usePreference } from '@/storage/preferences';
 import { CurveCard } from './curve/curve-card';
 import { ExplainSheet } from './explain-sheet';
@@ -27,7 +27,7 @@ function CurrencyPicker({ currencies, chosen }: { currencies: readonly string[];
           label={currency}
           accessibilityLabel={t`Trades in ${currency}`}
           selected={currency === chosen}
-          onPress={() => rememberOrSay(() => figuresCurrency.set(currency))}
+          onPress={() => storeOrWarn(() => figuresCurrency.set(currency))}
         />
       ))}
     </ChipRow>

@@ -1,17 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import {
-  EyeButton,
-  IconButton,
-  JournalNotices,
-  Loading,
-  SegmentedControl,
-  TabScreen,
-  rememberOrSay,
-} from '@/components';
+import { IconButton, Loading, SegmentedControl, TabScreen, storeOrWarn } from '@/components';
+import { JournalNotices } from '@/domain/journal/journal-notices';
+import { EyeButton } from '@/domain/mask/eye-button';
 import { useFormat } from '@/i18n/use-format';
 import { useJournalState } from '@/storage/journal-hooks';
-import { usePeriodFigures } from '@/storage/period-figures';
+import { usePeriodFigures } from '@/domain/figures/period-figures';
 import { usePreference } from '@/storage/preferences';
 import { useSettings } from '@/storage/settings';
 import { DashboardBody } from './dashboard-body';
@@ -33,7 +27,7 @@ function UnitSwitch({ currency }: { currency: string }) {
         { value: 'r', label: 'R', accessibilityLabel: t`R multiples`, testID: 'unit-r' },
       ]}
       value={usePreference(dashboardUnit)}
-      onChange={(unit) => rememberOrSay(() => dashboardUnit.set(unit))}
+      onChange={(unit) => storeOrWarn(() => dashboardUnit.set(unit))}
     />
   );
 }

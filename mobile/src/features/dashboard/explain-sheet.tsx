@@ -3,7 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider, FitText, SectionLabel, Sheet, Text, TradeRow, toneOf, ListCell } from '@/components';
+import { Divider, OneLineText, SectionLabel, Sheet, Text, toneOf, ListCell } from '@/components';
+import { TradeRow } from '@/domain/trade/trade-row';
 import { useFinishedTrades } from '@/storage/journal-hooks';
 import type { DashboardView, Explanation, Topic } from './view';
 import { periodText, tradeCountText } from './words';
@@ -36,14 +37,14 @@ function Working({ explanation }: { explanation: Explanation }) {
       <View testID="explain-sum" className="gap-2 rounded-card bg-fill p-3.5">
         {terms.map((term, index) => (
           <SumLine key={index} operator={term.operator} label={term.label}>
-            <FitText className="font-medium">{term.value}</FitText>
+            <OneLineText className="font-medium">{term.value}</OneLineText>
           </SumLine>
         ))}
         {terms.length > 0 && <Divider />}
         <SumLine operator={terms.some((term) => term.operator) ? '=' : undefined} label={label}>
-          <FitText variant="figure" tone={toneOf(sign)} testID="explain-value">
+          <OneLineText variant="figure" tone={toneOf(sign)} testID="explain-value">
             {value}
-          </FitText>
+          </OneLineText>
         </SumLine>
       </View>
       {note ? (

@@ -8,7 +8,7 @@ import {
 } from '@journal/core';
 import { z } from 'zod';
 import type { Format } from '@/i18n/use-format';
-import type { PeriodFigures } from '@/storage/period-figures';
+import type { PeriodFigures } from '@/domain/figures/period-figures';
 import { definePreference } from '@/storage/preferences';
 
 const unitSchema = z.enum(['money', 'r']);

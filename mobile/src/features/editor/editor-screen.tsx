@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { EmptyState, Screen, goBack } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useTrade } from '@/storage/journal-hooks';
-import { handedOverPlan } from '@/storage/plan-handover';
+import { handedOverPlan } from '@/domain/drafts/plan-handover';
 import { defaultShape } from '@/storage/saved-templates';
 import { settings } from '@/storage/settings';
 import { blankValues, duplicateSeed, valuesFromSeed } from './form/editor-values';

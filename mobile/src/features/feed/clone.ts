@@ -1,11 +1,12 @@
 import { type PublicSetup, savePlan } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { toast, wordRefusal } from '@/components';
+import { toast } from '@/components';
+import { wordRefusal } from '@/domain/trade/problem-words';
 import type { Format } from '@/i18n/use-format';
 import { newId } from '@/platform/new-id';
 import { currentJournal } from '@/storage/current-journal';
-import { type PlanSeed, handOverPlan } from '@/storage/plan-handover';
+import { type PlanSeed, handOverPlan } from '@/domain/drafts/plan-handover';
 import { settings } from '@/storage/settings';
 
 /** Saves a setup as a private plan, sized by the user's own settings, and opens the Editor. It needs no server. */

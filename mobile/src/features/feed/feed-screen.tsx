@@ -2,7 +2,7 @@ import { feedScopeSchema } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import type { DeviceAccount } from '@/api/account/account-state';
 import { useSyncingAccount } from '@/api/current-account';
-import { EmptyState, IconButton, SegmentedControl, TabList, TabScreen, rememberOrSay } from '@/components';
+import { EmptyState, IconButton, SegmentedControl, TabList, TabScreen, storeOrWarn } from '@/components';
 import { definePreference, usePreference } from '@/storage/preferences';
 import { useFeed } from './queries';
 import { NoSetups, StaleBanner, useSetupList } from './setup-list';
@@ -26,7 +26,7 @@ function Feed({ account }: { account: DeviceAccount }) {
   const scope = usePreference(feedScope);
   const pages = useFeed(account, scope);
   const list = useSetupList(pages, { showsAuthor: true });
-  const setScope = (chosen: typeof scope) => rememberOrSay(() => feedScope.set(chosen));
+  const setScope = (chosen: typeof scope) => storeOrWarn(() => feedScope.set(chosen));
   return (
     <TabList
       title={t`Feed`}

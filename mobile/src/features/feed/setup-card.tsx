@@ -2,18 +2,8 @@ import { type PublicSetup, formatPriceAmong } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import {
-  ASSET_CLASS_NAMES,
-  Button,
-  Card,
-  Chip,
-  DirectionChip,
-  FitText,
-  StateChip,
-  Text,
-  type Tone,
-  Touchable,
-} from '@/components';
+import { Button, Card, Chip, OneLineText, Text, type Tone, Touchable } from '@/components';
+import { ASSET_CLASS_NAMES, DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
 import { Avatar } from './avatar';
 import { cloneSetup } from './clone';
@@ -101,9 +91,9 @@ function Level({
       </Text>
       {isHit && <Chip label={t`Hit`} icon="check" tone="gain" />}
       <View className="max-w-full grow items-end">
-        <FitText tone={tone} className="font-medium">
+        <OneLineText tone={tone} className="font-medium">
           {price}
-        </FitText>
+        </OneLineText>
       </View>
     </View>
   );

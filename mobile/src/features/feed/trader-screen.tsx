@@ -10,7 +10,7 @@ import { wordApiError } from '@/api/error-words';
 import {
   Button,
   EmptyState,
-  FitText,
+  OneLineText,
   RowGap,
   Screen,
   SectionLabel,
@@ -94,7 +94,7 @@ function Identity({ account, trader }: { account: DeviceAccount; trader: TraderP
   return (
     <View className="items-center gap-3 py-3">
       <Avatar handle={handle} large />
-      <FitText variant="figure">{`@${handle}`}</FitText>
+      <OneLineText variant="figure">{`@${handle}`}</OneLineText>
       {id !== account.userId && (
         <Button
           size="small"

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ChipRow, FilterChip, Icon, IconButton, TextField } from '@/components';
 import { useFormat } from '@/i18n/use-format';
-import { DateRangeSheet } from './date-range-sheet';
+import { DaySpanSheet } from '@/domain/calendar/day-span-sheet';
 import { changeFilter, useHistoryFilter } from './use-history-filter';
 
 function DateRangeChip() {
@@ -28,7 +28,7 @@ function DateRangeChip() {
         selected={Boolean(from ?? to)}
         onPress={() => setOpen(true)}
       />
-      <DateRangeSheet open={open} onClose={() => setOpen(false)} />
+      <DaySpanSheet open={open} onClose={() => setOpen(false)} />
     </>
   );
 }

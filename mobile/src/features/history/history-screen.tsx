@@ -1,6 +1,9 @@
 import type { TradeSummary } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { EmptyState, EyeButton, JournalNotices, Loading, TabList, TradeRow } from '@/components';
+import { EmptyState, Loading, TabList } from '@/components';
+import { JournalNotices } from '@/domain/journal/journal-notices';
+import { EyeButton } from '@/domain/mask/eye-button';
+import { TradeRow } from '@/domain/trade/trade-row';
 import { useFinishedTrades, useJournalState } from '@/storage/journal-hooks';
 import { FilterBar } from './filter-bar';
 import { filterTrades } from './filter-trades';

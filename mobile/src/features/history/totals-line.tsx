@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { SignedFigure, Text } from '@/components';
 import { useFormat } from '@/i18n/use-format';
-import { resultsOf } from '@/storage/closed-results';
+import { resultsOf } from '@/domain/figures/closed-results';
 
 /** The count on the left, and on the right the net of each currency. */
 export function TotalsLine({ trades }: { trades: readonly TradeSummary[] }) {

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { AccountSizeRow, DefaultRiskRow, EmptyState, Group } from '@/components';
+import { EmptyState, Group } from '@/components';
+import { AccountSizeRow, DefaultRiskRow } from '@/domain/settings/setting-rows';
 import { LadderSketch } from './ladder-sketch';
 
 export function NoPlans({ onCreate }: { onCreate: () => void }) {

@@ -1,16 +1,11 @@
 import type { TradeSummary } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import {
-  EyeButton,
-  IconButton,
-  JournalNotices,
-  Loading,
-  STATE_NAMES,
-  SectionLabel,
-  TabList,
-  TradeRow,
-} from '@/components';
+import { IconButton, Loading, SectionLabel, TabList } from '@/components';
+import { JournalNotices } from '@/domain/journal/journal-notices';
+import { EyeButton } from '@/domain/mask/eye-button';
+import { STATE_NAMES } from '@/domain/trade/trade-chips';
+import { TradeRow } from '@/domain/trade/trade-row';
 import { useFormat } from '@/i18n/use-format';
 import { useJournalState, useOpenTrades } from '@/storage/journal-hooks';
 import { NoPlans } from './no-plans';

@@ -1,15 +1,8 @@
 import { currencySchema } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import {
-  Button,
-  ChipRow,
-  FilterChip,
-  Sheet,
-  TextField,
-  rememberOrSay,
-  type SettingSheetProps,
-} from '@/components';
+import { Button, ChipRow, FilterChip, Sheet, TextField, storeOrWarn } from '@/components';
+import type { SettingSheetProps } from '@/domain/settings/setting-sheets';
 import { changeSettings, useSettings } from '@/storage/settings';
 
 const COMMON = ['USD', 'EUR', 'GBP', 'JPY', 'CAD', 'AUD', 'CHF', 'INR', 'HKD', 'SGD'];
@@ -23,7 +16,7 @@ function CurrencyForm({ onSaved }: { onSaved: () => void }) {
 
   const save = () => {
     setTried(true);
-    if (valid && rememberOrSay(() => changeSettings({ currency }))) onSaved();
+    if (valid && storeOrWarn(() => changeSettings({ currency }))) onSaved();
   };
   return (
     <>

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { choose, exportJournal, toast } from '@/components';
+import { choose, toast } from '@/components';
+import { exportJournal } from '@/domain/backup/export-journal';
 import { deleteAllLocalData } from '@/storage/current-journal';
 
 /** Runs once the user has agreed, to send what is pending and sign out. False calls the deletion off. */

@@ -3,21 +3,11 @@ import { useLingui } from '@lingui/react/macro';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  AccountSizeRow,
-  DefaultRiskRow,
-  EyeButton,
-  Group,
-  GroupRow,
-  JournalNotices,
-  Logo,
-  SegmentedControl,
-  SettingRow,
-  TabScreen,
-  Text,
-  exportJournal,
-  rememberOrSay,
-} from '@/components';
+import { Group, GroupRow, Logo, SegmentedControl, TabScreen, Text, storeOrWarn } from '@/components';
+import { exportJournal } from '@/domain/backup/export-journal';
+import { JournalNotices } from '@/domain/journal/journal-notices';
+import { EyeButton } from '@/domain/mask/eye-button';
+import { AccountSizeRow, DefaultRiskRow, SettingRow } from '@/domain/settings/setting-rows';
 import { changeSettings, useSettings } from '@/storage/settings';
 import { CurrencySheet } from './currency-sheet';
 import { askToDeleteAll, type BeforeDelete } from './delete-all';
@@ -46,7 +36,7 @@ export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
           label={t`Theme`}
           className="m-2.5"
           value={theme}
-          onChange={(chosen) => rememberOrSay(() => changeSettings({ theme: chosen }))}
+          onChange={(chosen) => storeOrWarn(() => changeSettings({ theme: chosen }))}
           options={themeSchema.options.map((value) => ({ value, label: t(THEME_NAMES[value]) }))}
         />
       </Group>

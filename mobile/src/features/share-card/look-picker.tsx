@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { SegmentedControl, Touchable, cn, rememberOrSay } from '@/components';
+import { SegmentedControl, Touchable, cn, storeOrWarn } from '@/components';
 import { definePreference, usePreference } from '@/storage/preferences';
 import { CARD_STYLES, PALETTES } from './card/palettes';
 import { CARD_SHAPES } from './card/shapes';
@@ -22,7 +22,7 @@ export function LookPicker() {
             role="radio"
             aria-label={styleNames[style]}
             aria-checked={style === chosenStyle}
-            onPress={() => rememberOrSay(() => rememberedStyle.set(style))}
+            onPress={() => storeOrWarn(() => rememberedStyle.set(style))}
             className="size-11 items-center justify-center rounded-full"
           >
             <View
@@ -44,7 +44,7 @@ export function LookPicker() {
         size="small"
         className="flex-1"
         value={usePreference(rememberedShape)}
-        onChange={(shape) => rememberOrSay(() => rememberedShape.set(shape))}
+        onChange={(shape) => storeOrWarn(() => rememberedShape.set(shape))}
         options={[
           { value: 'square', label: '1:1', accessibilityLabel: t`Square, 1:1` },
           { value: 'portrait', label: '4:5', accessibilityLabel: t`Portrait, 4:5` },

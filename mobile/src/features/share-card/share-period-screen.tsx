@@ -1,7 +1,7 @@
 import { periodCardContent, periodCardDeductions } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Group } from '@/components';
-import { usePeriodFigures } from '@/storage/period-figures';
+import { usePeriodFigures } from '@/domain/figures/period-figures';
 import { NothingToShare, ShareScreen } from './share-screen';
 import { PnlToggle } from './toggle-rows';
 import { useCardToggles } from './use-card-toggles';

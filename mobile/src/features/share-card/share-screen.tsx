@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { EmptyState, EyeButton, Screen, goBack } from '@/components';
+import { EmptyState, Screen, goBack } from '@/components';
+import { EyeButton } from '@/domain/mask/eye-button';
 import { usePreference } from '@/storage/preferences';
 import { CardPreview } from './card-preview';
 import { ExportButtons } from './export-buttons';

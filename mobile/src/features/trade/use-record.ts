@@ -1,6 +1,7 @@
 import { type Command, type Trade, removeFill } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { shieldTaps, toast, wordRefusal } from '@/components';
+import { shieldTaps, toast } from '@/components';
+import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { useJournal } from '@/storage/current-journal';

@@ -176,8 +176,8 @@ export class Journal {
     return this.index.dirtyIds;
   }
 
-  get notableIds(): ReadonlySet<string> {
-    return this.index.notableIds;
+  get refusedOrPublicIds(): ReadonlySet<string> {
+    return this.index.refusedOrPublicIds;
   }
 
   view(id: string): TradeView {

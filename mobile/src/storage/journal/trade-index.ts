@@ -43,7 +43,7 @@ export class TradeIndex {
   readonly listings = new Map<string, TradeListing>();
   readonly dirtyIds = new Set<string>();
   /** The few dirty trades that were refused or may be public, so that counting those is not a pass over all. */
-  readonly notableIds = new Set<string>();
+  readonly refusedOrPublicIds = new Set<string>();
   readonly unreadableIds = new Set<string>();
 
   apply(changes: Iterable<ListingChange>): void {
@@ -65,7 +65,9 @@ export class TradeIndex {
       else this.listings.delete(id);
       const sync = listing?.sync;
       this.dirtyIds[sync?.dirty ? 'add' : 'delete'](id);
-      this.notableIds[sync?.dirty && (sync.refusal !== null || sync.mayBePublic) ? 'add' : 'delete'](id);
+      this.refusedOrPublicIds[sync?.dirty && (sync.refusal !== null || sync.mayBePublic) ? 'add' : 'delete'](
+        id,
+      );
       this.unreadableIds[change === 'unreadable' ? 'add' : 'delete'](id);
     }
     this.lists = {

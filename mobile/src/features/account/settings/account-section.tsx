@@ -6,7 +6,8 @@ import { useEffect, useState } from 'react';
 import { type DeviceAccount, isSyncOn } from '@/api/account/account-state';
 import { journalsKeptApart } from '@/api/account/journal-ownership';
 import { accountQueryKey, accounts, useAccount } from '@/api/current-account';
-import { Group, GroupRow, SettingRow, SwitchRow, rememberOrSay, toast } from '@/components';
+import { Group, GroupRow, SwitchRow, storeOrWarn, toast } from '@/components';
+import { SettingRow } from '@/domain/settings/setting-rows';
 import { switchJournal, useJournal } from '@/storage/current-journal';
 import { askForPasskey, wordPasskeyError } from '../passkey';
 import { WithdrawalNotice } from '../withdrawal-notice';
@@ -113,7 +114,7 @@ function KeptApart() {
           label={t`Open the trades kept apart`}
           value={t`${plural(count, { one: '# trade', other: '# trades' })}`}
           onPress={() => {
-            if (rememberOrSay(() => switchJournal(name))) router.navigate('/');
+            if (storeOrWarn(() => switchJournal(name))) router.navigate('/');
           }}
         />
       ))}

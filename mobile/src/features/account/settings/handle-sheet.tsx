@@ -3,7 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { accounts } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
-import { Button, type SettingSheetProps, Sheet, TextField, useSingleFlight } from '@/components';
+import { Button, Sheet, TextField, useSingleFlight } from '@/components';
+import type { SettingSheetProps } from '@/domain/settings/setting-sheets';
 
 export function HandleSheet(sheet: SettingSheetProps) {
   const { t } = useLingui();

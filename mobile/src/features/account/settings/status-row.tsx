@@ -3,15 +3,16 @@ import { useLingui } from '@lingui/react/macro';
 import { hasCode, isConnectionError } from '@/api/api-error';
 import { accounts, useSyncStatus } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
-import { idsWhere } from '@/api/sync/standing';
-import { Banner, GroupRow, Icon, openTrade } from '@/components';
+import { idsWhere } from '@/api/sync/backlog';
+import { Banner, GroupRow, Icon } from '@/components';
+import { openTrade } from '@/domain/trade/trade-row';
 import { currentJournal } from '@/storage/current-journal';
-import { useStanding } from '../use-standing';
+import { useSyncBacklog } from '../use-sync-backlog';
 
 export function StatusRow() {
   const { t } = useLingui();
   const status = useSyncStatus();
-  const { unsynced, refused } = useStanding();
+  const { unsynced, refused } = useSyncBacklog();
   const count = unsynced - refused;
   const waiting = count > 0 ? t`${plural(count, { one: '# trade', other: '# trades' })} waiting.` : '';
 
@@ -44,7 +45,7 @@ function openFirstRefused(): void {
 
 export function RefusedNotice() {
   const { t } = useLingui();
-  const { refused } = useStanding();
+  const { refused } = useSyncBacklog();
   if (refused === 0) return null;
   return (
     <Banner

@@ -3,16 +3,16 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import {
   Card,
-  FitText,
+  OneLineText,
   Icon,
   type Segment,
   SegmentedControl,
   Text,
   Touchable,
-  rememberOrSay,
+  storeOrWarn,
   toneOf,
 } from '@/components';
-import { figuresPeriod } from '@/storage/period-figures';
+import { figuresPeriod } from '@/domain/figures/period-figures';
 import { readFigure } from '../figures/figure';
 import { fallOf, maxDrawdown, realizedPnl } from '../figures/headline-figures';
 import type { DashboardView } from '../view';
@@ -33,7 +33,7 @@ function PeriodSwitch({ period }: { period: Period }) {
       label={t`Period`}
       options={options}
       value={period}
-      onChange={(chosen) => rememberOrSay(() => figuresPeriod.set(chosen))}
+      onChange={(chosen) => storeOrWarn(() => figuresPeriod.set(chosen))}
     />
   );
 }
@@ -47,9 +47,9 @@ function Headline({ view }: { view: DashboardView }) {
   return (
     <Touchable aria-label={change ? phrase : `${phrase}, ${span}`} onPress={onPress}>
       <Text variant="label">{label}</Text>
-      <FitText variant="display" tone={toneOf(sign)} testID={testID}>
+      <OneLineText variant="display" tone={toneOf(sign)} testID={testID}>
         {text}
-      </FitText>
+      </OneLineText>
       <Text variant="caption" tone="muted" tabular testID="headline-change">
         {change?.phrase ?? span}
       </Text>
@@ -67,9 +67,9 @@ function DrawdownLine({ view }: { view: DashboardView }) {
         <Text variant="caption" tone="muted">
           {label}
         </Text>
-        <FitText variant="caption" testID={testID} className="font-semibold">
+        <OneLineText variant="caption" testID={testID} className="font-semibold">
           {text}
-        </FitText>
+        </OneLineText>
       </View>
       <Icon name="chevronRight" size={16} tone="muted" />
     </Touchable>

@@ -2,7 +2,7 @@ import { DAY_MS, type Plot, exact, plotSeries, roundTicks, spanOfPeriod, toDecim
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { FitText } from '@/components';
+import { OneLineText } from '@/components';
 import { fallOf } from '../figures/headline-figures';
 import { type DashboardView, amountText, amountsOf, sizeText } from '../view';
 import { CurveDrawing } from './curve-drawing';
@@ -47,9 +47,9 @@ function TimeAxis({ view }: { view: DashboardView }) {
   return (
     <View aria-hidden className="flex-row justify-between gap-2" style={{ marginRight: AXIS_WIDTH }}>
       {[...labels].map((label) => (
-        <FitText key={label} variant="label" className="font-normal normal-case tracking-normal">
+        <OneLineText key={label} variant="label" className="font-normal normal-case tracking-normal">
           {label}
-        </FitText>
+        </OneLineText>
       ))}
     </View>
   );
@@ -82,9 +82,12 @@ export function CurveChart({ view }: { view: DashboardView }) {
             className="absolute right-0 h-4 items-end justify-center"
             style={{ top: plot.yOf(tick) - TICK_LABEL_RISE, width: AXIS_WIDTH - 4 }}
           >
-            <FitText variant="label" className="max-w-full shrink-0 font-normal normal-case tracking-normal">
+            <OneLineText
+              variant="label"
+              className="max-w-full shrink-0 font-normal normal-case tracking-normal"
+            >
               {levelText(view, tick)}
-            </FitText>
+            </OneLineText>
           </View>
         ))}
         <CurveReadout key={view.options.period} {...{ view, plot, series, width }} />

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { FitText, cn, toneOf } from '@/components';
+import { OneLineText, cn, toneOf } from '@/components';
 import { levelAt } from '../figures/headline-figures';
 import { type DashboardView, amountText, totalIn } from '../view';
 import { tradeCountText } from '../words';
@@ -43,15 +43,15 @@ function Marker({ view, plot, series, width, place }: ReadoutProps & { place: nu
           testID="curve-readout"
           className="max-w-full rounded-tile border border-line bg-raised px-2.5 py-1.5 shadow-sm"
         >
-          <FitText variant="caption" tone="muted">
+          <OneLineText variant="caption" tone="muted">
             {view.format.date(time)}
-          </FitText>
-          <FitText variant="title" tone={toneOf(level)}>
+          </OneLineText>
+          <OneLineText variant="title" tone={toneOf(level)}>
             {amountText(view, level)}
-          </FitText>
-          <FitText variant="caption" tone="muted">
+          </OneLineText>
+          <OneLineText variant="caption" tone="muted">
             {place === 0 ? t`Start` : `${closed} ${amountText(view, totalIn(view, totalsOf(step)))}`}
-          </FitText>
+          </OneLineText>
         </View>
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { FitText, type Tone, Touchable, useColors } from '@/components';
+import { OneLineText, type Tone, Touchable, useColors } from '@/components';
 
 const HEIGHT = 88;
 const LEAST_HEIGHT = 2;
@@ -40,18 +40,18 @@ export function Bars({ bars }: { bars: readonly Bar[] }) {
             className="min-w-0 flex-1 items-center opacity-100"
           >
             <View style={{ height: above }} />
-            <FitText variant="label" tone={tone} className="max-w-[94%] pb-1 tracking-normal">
+            <OneLineText variant="label" tone={tone} className="max-w-[94%] pb-1 tracking-normal">
               {onPress ? text : NO_BREAK_SPACE}
-            </FitText>
+            </OneLineText>
             <View
               className={isDown ? 'w-3/5 max-w-10 rounded-b-chip' : 'w-3/5 max-w-10 rounded-t-chip'}
               style={{ height, opacity: 0.85, backgroundColor: colors[tone === 'muted' ? 'track' : tone] }}
             />
             <View className="w-full grow justify-end">
               <View className="absolute inset-x-0 h-px bg-line" style={{ top: isDown ? -height : 0 }} />
-              <FitText variant="caption" tone="muted" className="mx-0.5 pt-1.5 text-center">
+              <OneLineText variant="caption" tone="muted" className="mx-0.5 pt-1.5 text-center">
                 {label}
-              </FitText>
+              </OneLineText>
             </View>
           </Touchable>
         );

@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FitText, SectionLabel, Text, Tile, TileRow, Touchable, toneOf, useTextWidth } from '@/components';
+import {
+  OneLineText,
+  SectionLabel,
+  Text,
+  Tile,
+  TileRow,
+  Touchable,
+  toneOf,
+  useTextWidth,
+} from '@/components';
 import { type Figure, readFigure } from '../figures/figure';
 import type { DashboardView } from '../view';
 
@@ -24,19 +33,19 @@ export function StatGrid({ view, figures }: FiguresProps) {
             style={{ minWidth }}
             className="min-h-11 grow basis-[33%] gap-0.5 pr-2.5"
           >
-            <FitText variant="caption" tone="muted">
+            <OneLineText variant="caption" tone="muted">
               {label}
-            </FitText>
+            </OneLineText>
             <View className="flex-row items-baseline gap-1">
-              <FitText variant="title" tone={toneOf(sign)} testID={testID}>
+              <OneLineText variant="title" tone={toneOf(sign)} testID={testID}>
                 {text}
-              </FitText>
+              </OneLineText>
               {caption ? <Text tone="muted">{caption}</Text> : null}
             </View>
             {change && (
-              <FitText variant="caption" tone="muted">
+              <OneLineText variant="caption" tone="muted">
                 {change.text}
-              </FitText>
+              </OneLineText>
             )}
           </Touchable>
         );

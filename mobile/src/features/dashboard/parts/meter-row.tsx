@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { FitText, Text, type Tone, Touchable, useColors } from '@/components';
+import { OneLineText, Text, type Tone, Touchable, useColors } from '@/components';
 
 interface MeterRowProps {
   label: string;
@@ -37,9 +37,9 @@ export function MeterRow({
           </Text>
         ) : null}
         <View className="max-w-full grow items-end">
-          <FitText variant="strong" tone={tone} testID={testID}>
+          <OneLineText variant="strong" tone={tone} testID={testID}>
             {text}
-          </FitText>
+          </OneLineText>
         </View>
       </View>
       <View className="h-1.5 rounded-full bg-fill">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FitText, IconButton } from '@/components';
+import { OneLineText, IconButton } from '@/components';
 
 interface Turn {
   label: string;
@@ -24,9 +24,9 @@ export function Pager({ title, back, forward, children }: PagerProps) {
   return (
     <View className="flex-row items-center gap-2">
       <View className="min-w-0 flex-1">
-        <FitText variant="title" role="heading" aria-level={3}>
+        <OneLineText variant="title" role="heading" aria-level={3}>
           {title}
-        </FitText>
+        </OneLineText>
         {children}
       </View>
       {(back.onPress || forward.onPress) && (

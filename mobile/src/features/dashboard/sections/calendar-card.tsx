@@ -13,7 +13,7 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, FitText, Text, Touchable, cn, toneOf } from '@/components';
+import { Card, OneLineText, Text, Touchable, cn, toneOf } from '@/components';
 import { closedIn, groupTopic } from '../figures/group-topic';
 import { Pager } from '../parts/pager';
 import { type DashboardView, amountText, shortText, totalIn } from '../view';
@@ -72,9 +72,9 @@ function DayCell({ view, day, totals }: { view: DashboardView; day: Day; totals?
       )}
     >
       {number}
-      <FitText variant="label" tone={tone} className="max-w-[94%] tracking-tight">
+      <OneLineText variant="label" tone={tone} className="max-w-[94%] tracking-tight">
         {shortText(view, total)}
-      </FitText>
+      </OneLineText>
     </Touchable>
   );
 }
@@ -108,9 +108,9 @@ export function CalendarCard({ view }: { view: DashboardView }) {
       <View className="-mx-2 -mb-2 gap-[3px]">
         <View aria-hidden className="flex-row gap-[3px] pb-1">
           {WEEK.map((offset) => (
-            <FitText key={offset} variant="label" className="flex-1 text-center">
+            <OneLineText key={offset} variant="label" className="flex-1 text-center">
               {format.weekday(isoFromDay(A_MONDAY + offset))}
-            </FitText>
+            </OneLineText>
           ))}
         </View>
         {weeksOf(month.key).map((week, row) => (

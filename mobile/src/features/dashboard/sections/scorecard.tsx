@@ -2,7 +2,7 @@ import { NO_VALUE } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Card, Divider, FitText, Text, Touchable, cn } from '@/components';
+import { Card, Divider, OneLineText, Text, Touchable, cn } from '@/components';
 import { readFigure } from '../figures/figure';
 import * as headline from '../figures/headline-figures';
 import { StatGrid } from '../parts/figure-parts';
@@ -44,13 +44,13 @@ function WinRate({ view }: { view: DashboardView }) {
         <Text variant="caption" tone="muted">
           {label}
         </Text>
-        <FitText variant="figure" testID={testID}>
+        <OneLineText variant="figure" testID={testID}>
           {text}
-        </FitText>
+        </OneLineText>
         {change && (
-          <FitText variant="caption" tone="muted">
+          <OneLineText variant="caption" tone="muted">
             {change.text}
-          </FitText>
+          </OneLineText>
         )}
       </View>
       <View className="grow basis-40 gap-2">

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/components';
+import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/domain/trade/trade-chips';
 import { Section } from '../parts/figure-parts';
 import type { DashboardView } from '../view';
-import { BreakdownCard } from './breakdown-card';
+import { GroupedResults } from './grouped-results';
 import { CalendarCard } from './calendar-card';
 import { MonthsCard } from './months-card';
 
@@ -21,21 +21,21 @@ export function WhereSection({ view }: { view: DashboardView }) {
   const { byDirection, byAssetClass, byTicker } = view.figures;
   return (
     <Section title={t`Where`}>
-      <BreakdownCard
+      <GroupedResults
         view={view}
         title={t`By direction`}
         field="direction"
         groups={byDirection}
         nameOf={(direction) => t(DIRECTION_NAMES[direction])}
       />
-      <BreakdownCard
+      <GroupedResults
         view={view}
         title={t`By asset class`}
         field="assetClass"
         groups={byAssetClass}
         nameOf={(assetClass) => t(ASSET_CLASS_NAMES[assetClass])}
       />
-      <BreakdownCard view={view} title={t`By ticker`} field="ticker" groups={byTicker} nameOf={String} />
+      <GroupedResults view={view} title={t`By ticker`} field="ticker" groups={byTicker} nameOf={String} />
     </Section>
   );
 }

@@ -4,14 +4,14 @@ import { useState } from 'react';
 import {
   AmountField,
   Button,
-  FitText,
+  OneLineText,
   Icon,
   Sheet,
   Touchable,
-  rememberOrSay,
+  storeOrWarn,
   wordAmountProblem,
+  FieldFrame,
 } from '@/components';
-import { FieldFrame } from '@/components/fields/field';
 import { useFormat } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
 import type { FormControls } from '../form/form-controls';
@@ -39,7 +39,7 @@ export function AccountField({ accountSize, currency, controls }: Account & { co
     const amount = format.read(text);
     if (!amount.ok) return setError(wordAmountProblem(amount, format.locale));
     if (!isPositive(amount.value)) return setError(t`The account size must be above 0`);
-    if (!rememberOrSay(() => changeSettings({ accountSize: amount.value }))) return;
+    if (!storeOrWarn(() => changeSettings({ accountSize: amount.value }))) return;
     controls.set({ resized: true });
     setOpen(false);
   };
@@ -51,9 +51,9 @@ export function AccountField({ accountSize, currency, controls }: Account & { co
           onPress={open}
           className="-mx-3 min-h-12 flex-1 flex-row items-center justify-between gap-1 px-3"
         >
-          <FitText variant="title" className="font-normal" testID="account-size">
+          <OneLineText variant="title" className="font-normal" testID="account-size">
             {shown}
-          </FitText>
+          </OneLineText>
           <Icon name="edit" size={16} tone="accent" />
         </Touchable>
       </FieldFrame>

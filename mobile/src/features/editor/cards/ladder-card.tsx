@@ -1,6 +1,9 @@
 import { type Decimal, type RiskLevels, isBeyond, isPositive, levelInR } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Card, Ladder, type Rung, toneOf, wordDistance, wordUnits } from '@/components';
+import { Card, toneOf } from '@/components';
+import { Ladder } from '@/domain/ladder/ladder';
+import { wordDistance, wordUnits } from '@/domain/ladder/level-words';
+import type { Rung } from '@/domain/ladder/rung';
 import { useFormat } from '@/i18n/use-format';
 import type { Reading } from '../form/read-values';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import {
   Card,
   Divider,
-  FitText,
+  OneLineText,
   SegmentedControl,
   SignedFigure,
   Text,
@@ -32,9 +32,14 @@ function OutcomeLine({ label, pnl, r, currency, testID }: OutcomeLineProps) {
         <SignedFigure value={pnl} className="font-medium">
           {format.signedMoney(pnl, currency)}
         </SignedFigure>
-        <FitText variant="caption" tone="muted" className="text-right" style={{ minWidth: textWidth(52) }}>
+        <OneLineText
+          variant="caption"
+          tone="muted"
+          className="text-right"
+          style={{ minWidth: textWidth(52) }}
+        >
           {format.signedR(r)}
-        </FitText>
+        </OneLineText>
       </View>
     </View>
   );

@@ -1,16 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, memo } from 'react';
 import {
-  ASSET_CLASS_NAMES,
   AmountField,
   Card,
-  DIRECTION_NAMES,
   FieldCell,
   FieldError,
   FieldRow,
   SegmentedControl,
   TextField,
 } from '@/components';
+import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/domain/trade/trade-chips';
 import type { EditorValues } from '../form/editor-values';
 import { type Fault, flipPlace, messageAt } from '../form/faults';
 import type { FormControls } from '../form/form-controls';

@@ -1,7 +1,9 @@
 import { type AssetClass, type Decimal, type Direction, riskLevelsOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { memo } from 'react';
-import { Text, TargetFields, wordUnits } from '@/components';
+import { Text } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
+import { TargetFields } from '@/domain/ladder/target-fields';
 import { useFormat } from '@/i18n/use-format';
 import type { EditorTarget } from '../form/editor-values';
 import type { FormControls } from '../form/form-controls';

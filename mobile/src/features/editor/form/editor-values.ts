@@ -10,7 +10,7 @@ import {
   parseAmount,
 } from '@journal/core';
 import { z } from 'zod';
-import type { PlanSeed } from '@/storage/plan-handover';
+import type { PlanSeed } from '@/domain/drafts/plan-handover';
 
 const editorTargetSchema = z.object({
   /** Tells the rows apart while they are added and removed. */

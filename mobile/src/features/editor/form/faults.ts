@@ -1,6 +1,8 @@
 import type { PlanProblem } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { withoutRUnit, wordAmountProblem, wordPlanProblem } from '@/components';
+import { wordAmountProblem } from '@/components';
+import { withoutRUnit } from '@/domain/ladder/typed-target';
+import { wordPlanProblem } from '@/domain/trade/problem-words';
 import type { Format } from '@/i18n/use-format';
 import type { Reading } from './read-values';
 

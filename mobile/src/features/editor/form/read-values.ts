@@ -6,7 +6,7 @@ import {
   previewPlan,
   riskLevelsOf,
 } from '@journal/core';
-import { readTarget } from '@/components/ladder/typed-target';
+import { readTarget } from '@/domain/ladder/typed-target';
 import type { EditorValues } from './editor-values';
 
 export type Account = Pick<Plan, 'accountSize' | 'currency'>;

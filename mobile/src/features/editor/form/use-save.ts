@@ -2,7 +2,7 @@ import { type Command, type Plan, type Trade, savePlan } from '@journal/core';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { wordRefusal } from '@/components';
+import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { newId } from '@/platform/new-id';

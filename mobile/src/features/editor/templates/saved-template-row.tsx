@@ -1,7 +1,7 @@
 import { type LadderTemplate, withDefaultTemplate } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Chip, IconButton, Text, Touchable, confirm, rememberOrSay } from '@/components';
+import { Chip, IconButton, Text, Touchable, confirm, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { savedTemplates } from '@/storage/saved-templates';
 import { wordShape } from './shape-words';
@@ -11,12 +11,10 @@ export function SavedTemplateRow({ template, onApply }: { template: LadderTempla
   const format = useFormat();
   const { name, shape, isDefault } = template;
   const toggleDefault = () =>
-    rememberOrSay(() =>
-      savedTemplates.set(withDefaultTemplate(savedTemplates.get(), isDefault ? null : name)),
-    );
+    storeOrWarn(() => savedTemplates.set(withDefaultTemplate(savedTemplates.get(), isDefault ? null : name)));
   const remove = async () => {
     if (!(await confirm({ title: t`Delete “${name}”?`, confirmLabel: t`Delete`, destructive: true }))) return;
-    rememberOrSay(() => savedTemplates.set(savedTemplates.get().filter((saved) => saved.name !== name)));
+    storeOrWarn(() => savedTemplates.set(savedTemplates.get().filter((saved) => saved.name !== name)));
   };
   return (
     <View className="flex-row items-center pl-1">

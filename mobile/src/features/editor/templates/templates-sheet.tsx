@@ -8,7 +8,7 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Sheet, TextField, rememberOrSay } from '@/components';
+import { Banner, Button, Sheet, TextField, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
 import { SavedTemplateRow } from './saved-template-row';
@@ -31,7 +31,7 @@ function NewTemplate({ shape }: { shape: LadderShape }) {
     const found = templateProblem(saved, name);
     setProblem(found);
     const template = { name: name.trim(), shape, isDefault: false };
-    if (!found && rememberOrSay(() => savedTemplates.set([...saved, template]))) setName('');
+    if (!found && storeOrWarn(() => savedTemplates.set([...saved, template]))) setName('');
   };
   return (
     <View className="gap-3">

@@ -2,7 +2,7 @@ import type { CardContent, PeriodCardContent, TradeCardContent } from '@journal/
 import { useLingui } from '@lingui/react/macro';
 import type { Ref } from 'react';
 import { View } from 'react-native';
-import { DIRECTION_NAMES, STATE_NAMES } from '@/components';
+import { DIRECTION_NAMES, STATE_NAMES } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
 import { CardCurve } from './card-curve';
 import { CardFrame } from './card-frame';

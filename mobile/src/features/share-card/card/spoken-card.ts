@@ -1,7 +1,7 @@
 import type { CardContent } from '@journal/core';
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import { DIRECTION_NAMES, STATE_NAMES } from '@/components';
+import { DIRECTION_NAMES, STATE_NAMES } from '@/domain/trade/trade-chips';
 import type { Format } from '@/i18n/use-format';
 import type { Figure } from './figures';
 import { periodFigures, periodTitle } from './period-wording';

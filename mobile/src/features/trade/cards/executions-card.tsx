@@ -1,7 +1,7 @@
 import { type Execution, type Trade, addsUnits, canCorrectFills, exitPnl } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Card, Divider, FitText, Icon, SignedFigure, Text, Touchable, ValueLine } from '@/components';
+import { Card, Divider, OneLineText, Icon, SignedFigure, Text, Touchable, ValueLine } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { wordFill, wordLot } from '../trade-words';
 
@@ -15,7 +15,7 @@ function FillText({ trade, fill }: { trade: Trade; fill: Execution }) {
     <View className="min-w-0 flex-1 gap-0.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="strong">{wordFill(fill, trade)}</Text>
-        <FitText className="font-medium">{wordLot(fill, trade, format)}</FitText>
+        <OneLineText className="font-medium">{wordLot(fill, trade, format)}</OneLineText>
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-3">
         <Text variant="caption" tone="muted" tabular className="shrink">

@@ -1,7 +1,9 @@
 import { type Trade, breakevenStop } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Button, type ButtonProps, Card, Ladder, type Rung } from '@/components';
+import { Button, type ButtonProps, Card } from '@/components';
+import { Ladder } from '@/domain/ladder/ladder';
+import type { Rung } from '@/domain/ladder/rung';
 import { useFormat } from '@/i18n/use-format';
 import type { TradeActions } from '../use-trade-actions';
 import { tradeRungs } from './trade-rungs';

@@ -1,6 +1,7 @@
 import { type Trade, perUnitRisk, initialLevelsOf, toDecimal } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Card, ValueLine, wordUnits } from '@/components';
+import { Card, ValueLine } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
 import { useFormat } from '@/i18n/use-format';
 
 /** What the trade was sized from. None of it changes after Activate. */

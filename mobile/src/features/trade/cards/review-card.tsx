@@ -1,7 +1,8 @@
 import { type BookedLot, type Decimal, type Trade, reviewTrade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Card, Divider, FitText, Text, type Tone, toneOf, useTextWidth, wordUnits } from '@/components';
+import { Card, Divider, OneLineText, Text, type Tone, toneOf, useTextWidth } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
 import { useFormat } from '@/i18n/use-format';
 import { wordFill, wordLot, wordTarget } from '../trade-words';
 
@@ -24,9 +25,9 @@ interface Row {
 function CellText({ figure, caption, tone }: Partial<Cell>) {
   return (
     <View className="min-w-0 flex-1 items-end">
-      <FitText tone={tone} className="max-w-full font-medium">
+      <OneLineText tone={tone} className="max-w-full font-medium">
         {figure}
-      </FitText>
+      </OneLineText>
       {caption ? (
         <Text variant="caption" tone="muted" tabular className="max-w-full text-right">
           {caption}

@@ -2,20 +2,9 @@ import { type Trade, holdTimeOf, initialLevelsOf, sizePosition } from '@journal/
 import { t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import {
-  ASSET_CLASS_NAMES,
-  Card,
-  Chip,
-  DirectionChip,
-  Divider,
-  FitText,
-  IconButton,
-  StateChip,
-  Text,
-  toneOf,
-  cn,
-  wordUnits,
-} from '@/components';
+import { Card, Chip, Divider, OneLineText, IconButton, Text, toneOf, cn } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
+import { ASSET_CLASS_NAMES, DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { type Format, useFormat } from '@/i18n/use-format';
 import { type Figure, exposureFigure } from '../trade-words';
 
@@ -76,13 +65,13 @@ function KeyFigure({ label, value, caption, tone, testID }: Figure) {
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <FitText variant="title" tone={tone} testID={testID}>
+      <OneLineText variant="title" tone={tone} testID={testID}>
         {value}
-      </FitText>
+      </OneLineText>
       {caption ? (
-        <FitText variant="caption" tone="muted">
+        <OneLineText variant="caption" tone="muted">
           {caption}
-        </FitText>
+        </OneLineText>
       ) : null}
     </View>
   );
@@ -106,13 +95,13 @@ export function SummaryCard({ trade, onShare }: { trade: Trade; onShare: () => u
           {label}
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-3">
-          <FitText variant="display" tone={tone} testID={testID}>
+          <OneLineText variant="display" tone={tone} testID={testID}>
             {value}
-          </FitText>
+          </OneLineText>
           {caption ? (
-            <FitText variant="figure" tone={tone} testID="trade-r">
+            <OneLineText variant="figure" tone={tone} testID="trade-r">
               {caption}
-            </FitText>
+            </OneLineText>
           ) : null}
         </View>
       </View>

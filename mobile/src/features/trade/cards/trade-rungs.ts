@@ -8,7 +8,9 @@ import {
   initialLevelsOf,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { type Rung, toneOf, wordDistance, wordUnits } from '@/components';
+import { toneOf } from '@/components';
+import { wordDistance, wordUnits } from '@/domain/ladder/level-words';
+import type { Rung } from '@/domain/ladder/rung';
 import type { Format } from '@/i18n/use-format';
 import { wordFill, wordTarget } from '../trade-words';
 

@@ -1,6 +1,6 @@
 import { type AdjustmentDraft, type Trade, parseAmount, initialLevelsOf } from '@journal/core';
 import { z } from 'zod';
-import { readTarget } from '@/components';
+import { readTarget } from '@/domain/ladder/typed-target';
 import type { Format } from '@/i18n/use-format';
 import { definePreference } from '@/storage/preferences';
 

@@ -1,5 +1,7 @@
 import type { PlanProblem, Trade } from '@journal/core';
-import { withoutRUnit, wordAmountProblem, wordPlanProblem } from '@/components';
+import { wordAmountProblem } from '@/components';
+import { withoutRUnit } from '@/domain/ladder/typed-target';
+import { wordPlanProblem } from '@/domain/trade/problem-words';
 import type { Format } from '@/i18n/use-format';
 import type { EditDraft } from './edit-draft';
 

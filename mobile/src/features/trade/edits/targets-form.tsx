@@ -11,18 +11,9 @@ import {
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Fragment } from 'react';
-import {
-  Button,
-  Card,
-  ChipRow,
-  Divider,
-  FieldError,
-  FilterChip,
-  TargetFields,
-  ValueLine,
-  shieldTaps,
-  wordUnits,
-} from '@/components';
+import { Button, Card, ChipRow, Divider, FieldError, FilterChip, ValueLine, shieldTaps } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
+import { TargetFields } from '@/domain/ladder/target-fields';
 import { useFormat } from '@/i18n/use-format';
 import { newId } from '@/platform/new-id';
 import { useJournal } from '@/storage/current-journal';

@@ -8,7 +8,9 @@ import {
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { ASSET_CLASS_NAMES, Button, Card, DIRECTION_NAMES, Text, ValueLine, wordRefusal } from '@/components';
+import { Button, Card, Text, ValueLine } from '@/components';
+import { wordRefusal } from '@/domain/trade/problem-words';
+import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
 import { useJournal } from '@/storage/current-journal';
 import { wordTarget } from '../trade-words';

@@ -1,6 +1,8 @@
 import { type Settings, type Trade, type TradeLog, applyCommand, exact, resizePlan } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Banner, wordRefusal, wordUnits } from '@/components';
+import { Banner } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
+import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { useJournal } from '@/storage/current-journal';
 import { useSettings } from '@/storage/settings';

@@ -8,7 +8,8 @@ import {
   takesLastUnit,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { wordAmountProblem, wordRefusal } from '@/components';
+import { wordAmountProblem } from '@/components';
+import { wordRefusal } from '@/domain/trade/problem-words';
 import type { Format } from '@/i18n/use-format';
 import type { FillInput, FillTask } from './fill-task';
 

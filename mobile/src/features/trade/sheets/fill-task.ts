@@ -12,7 +12,7 @@ import {
   scaleIn,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { wordUnits } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
 import type { Format } from '@/i18n/use-format';
 import { wordFill } from '../trade-words';
 import type { SheetRequest } from './sheet-store';

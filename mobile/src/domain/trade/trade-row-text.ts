@@ -1,7 +1,7 @@
 import type { TradeSummary } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import type { Format } from '@/i18n/use-format';
-import { toneOf, type Tone } from '../theme/tone';
+import { toneOf, type Tone } from '@/components';
 
 interface TradeRowText {
   prices: string;

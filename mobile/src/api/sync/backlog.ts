@@ -28,16 +28,16 @@ export function waitingIds(journal: Journal, { withRefused = false } = {}): stri
   return withdrawals.concat(others);
 }
 
-export interface Standing {
+export interface SyncBacklog {
   unsynced: number;
   refused: number;
   awaitingWithdrawal: number;
 }
 
-export function standingOf({ dirtyIds, notableIds, listings }: Journal): Standing {
+export function backlogOf({ dirtyIds, refusedOrPublicIds, listings }: Journal): SyncBacklog {
   let refused = 0;
   let awaitingWithdrawal = 0;
-  for (const id of notableIds) {
+  for (const id of refusedOrPublicIds) {
     const listing = listings.get(id)!;
     if (listing.sync.refusal !== null) refused++;
     if (awaitsWithdrawal(listing)) awaitingWithdrawal++;

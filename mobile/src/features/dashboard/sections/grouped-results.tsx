@@ -11,7 +11,7 @@ const BEST_SHOWN = 4;
 const WORST_SHOWN = 3;
 const MORE_AT_ONCE = 20;
 
-interface BreakdownCardProps<Key> {
+interface GroupedResultsProps<Key> {
   view: DashboardView;
   title: string;
   field: 'direction' | 'assetClass' | 'ticker';
@@ -20,13 +20,13 @@ interface BreakdownCardProps<Key> {
 }
 
 /** The best group first. A long list shows both its ends, and opens from the middle. */
-export function BreakdownCard<Key extends string>({
+export function GroupedResults<Key extends string>({
   view,
   title,
   field,
   groups,
   nameOf,
-}: BreakdownCardProps<Key>) {
+}: GroupedResultsProps<Key>) {
   const { t } = useLingui();
   const [bestShown, setBestShown] = useState(BEST_SHOWN);
   const ranked = groups

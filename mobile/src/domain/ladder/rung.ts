@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Tone } from '../theme/tone';
+import type { Tone } from '@/components';
 
 /** One level of the ladder, already worded. */
 export interface Rung {

@@ -2,8 +2,8 @@ import { PERIOD_DAYS, dayAt, isoFromDay } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { Button, ChipRow, DateField, FilterChip, Sheet, type SheetProps } from '@/components';
-import type { DayRange } from './filter-trades';
-import { changeFilter, useHistoryFilter } from './use-history-filter';
+import type { DayRange } from '@/features/history/filter-trades';
+import { changeFilter, useHistoryFilter } from '@/features/history/use-history-filter';
 
 function lastDays(days: number | null): DayRange {
   if (days === null) return { from: null, to: null };
@@ -55,7 +55,7 @@ function DateRangeForm({ onDone }: { onDone: () => void }) {
   );
 }
 
-export function DateRangeSheet(sheet: Pick<SheetProps, 'open' | 'onClose'>) {
+export function DaySpanSheet(sheet: Pick<SheetProps, 'open' | 'onClose'>) {
   const { t } = useLingui();
   return (
     <Sheet title={t`Date range`} subtitle={t`By the day that a trade was closed or cancelled`} {...sheet}>

@@ -10,11 +10,11 @@ import {
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useLastShown } from '@/platform/use-last-shown';
-import { useToday } from '@/platform/use-today';
+import { useToday } from '@/domain/calendar/use-today';
 import { useClosedResults } from './closed-results';
-import { useOpenTrades } from './journal-hooks';
-import { definePreference, usePreference } from './preferences';
-import { useSettings } from './settings';
+import { useOpenTrades } from '@/storage/journal-hooks';
+import { definePreference, usePreference } from '@/storage/preferences';
+import { useSettings } from '@/storage/settings';
 
 export const figuresPeriod = definePreference('figures-period', periodSchema, 'all');
 export const figuresCurrency = definePreference('figures-currency', z.string().nullable(), null);

@@ -5,7 +5,7 @@ import { NothingToShare, ShareScreen } from './share-screen';
 import { TradeToggles } from './toggle-rows';
 import { useCardToggles } from './use-card-toggles';
 
-export function ShareTradeScreen({ id }: { id: string }) {
+export function TradeCardScreen({ id }: { id: string }) {
   const { t } = useLingui();
   const { status, trade } = useTrade(id);
   const state = useCardToggles();

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { usePreference } from '@/storage/preferences';
 import { moneyMasked } from '@/storage/settings';
-import { rememberOrSay } from '../overlays/remember-or-say';
-import { IconButton } from './icon-button';
+import { storeOrWarn, IconButton } from '@/components';
 
 /** Masks money across the app. */
 export function EyeButton() {
@@ -13,7 +12,7 @@ export function EyeButton() {
       icon={masked ? 'eyeOff' : 'eye'}
       tone={masked ? 'accent' : 'foreground'}
       label={masked ? t`Show amounts` : t`Hide amounts`}
-      onPress={() => rememberOrSay(() => moneyMasked.set(!masked))}
+      onPress={() => storeOrWarn(() => moneyMasked.set(!masked))}
     />
   );
 }

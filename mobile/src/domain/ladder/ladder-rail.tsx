@@ -1,6 +1,6 @@
 import type { PlacedLevel } from '@journal/core';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
-import { useColors } from '../theme/use-colors';
+import { useColors } from '@/components';
 import { type Rung, rungTone } from './rung';
 
 export type PlacedRung = Rung & PlacedLevel;

@@ -1,7 +1,5 @@
 import { View } from 'react-native';
-import { FitText } from '../text/fit-text';
-import { Text } from '../text/text';
-import { useTextWidth } from '../text/use-text-width';
+import { OneLineText, Text, useTextWidth } from '@/components';
 import type { Rung } from './rung';
 
 /** With less room than this beside the name and price, the figure takes a line of its own. */
@@ -20,15 +18,15 @@ export function RungLabel({ rung }: { rung: Rung }) {
             {title}
           </Text>
           {price ? (
-            <FitText variant="strong" tone={kind === 'initialStop' ? 'muted' : 'foreground'}>
+            <OneLineText variant="strong" tone={kind === 'initialStop' ? 'muted' : 'foreground'}>
               {price}
-            </FitText>
+            </OneLineText>
           ) : null}
         </View>
         {figure ? (
-          <FitText variant="strong" tone={figureTone} className="ml-auto">
+          <OneLineText variant="strong" tone={figureTone} className="ml-auto">
             {figure}
-          </FitText>
+          </OneLineText>
         ) : null}
       </View>
       {detail ? (

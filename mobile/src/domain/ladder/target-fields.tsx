@@ -3,13 +3,17 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
-import { IconButton } from '../controls/icon-button';
-import { Touchable } from '../controls/touchable';
-import { AmountField } from '../fields/amount-field';
-import { FieldError } from '../fields/field';
-import { FieldCell, FieldRow } from '../fields/field-row';
-import { TextField, type TextFieldProps } from '../fields/text-field';
-import { Text } from '../text/text';
+import {
+  IconButton,
+  Touchable,
+  AmountField,
+  FieldError,
+  FieldCell,
+  FieldRow,
+  TextField,
+  type TextFieldProps,
+  Text,
+} from '@/components';
 import { type TypedTarget, readTarget } from './typed-target';
 import { WeightStepper } from './weight-stepper';
 

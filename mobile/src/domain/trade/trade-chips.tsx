@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { Chip } from '../surfaces/chip';
+import { Chip } from '@/components';
 
 export const DIRECTION_NAMES = { long: msg`Long`, short: msg`Short` };
 export const ASSET_CLASS_NAMES = { stock: msg`Stock`, crypto: msg`Crypto` };

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { toast } from './toast';
 
 /** Stores a preference. If the device refuses, says so and returns false. */
-export function rememberOrSay(store: () => void): boolean {
+export function storeOrWarn(store: () => void): boolean {
   try {
     store();
     return true;

@@ -4,8 +4,7 @@ import { z } from 'zod';
 import { loadJournal } from '@/storage/current-journal';
 import { useJournalState } from '@/storage/journal-hooks';
 import { definePreference, usePreference } from '@/storage/preferences';
-import { rememberOrSay } from '../overlays/remember-or-say';
-import { Banner } from '../surfaces/banner';
+import { storeOrWarn, Banner } from '@/components';
 
 const unreadableSeen = definePreference('unreadable-seen', z.number(), 0);
 
@@ -36,7 +35,7 @@ export function JournalNotices({ lasting = false }: { lasting?: boolean }) {
       action={
         lasting
           ? undefined
-          : { label: t`Dismiss`, onPress: () => rememberOrSay(() => unreadableSeen.set(count)) }
+          : { label: t`Dismiss`, onPress: () => storeOrWarn(() => unreadableSeen.set(count)) }
       }
     />
   );

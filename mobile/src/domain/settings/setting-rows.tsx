@@ -3,8 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ComponentType } from 'react';
 import { useFormat } from '@/i18n/use-format';
 import { useSettings } from '@/storage/settings';
-import type { IconName } from '../icon/icon-names';
-import { GroupRow } from '../surfaces/group';
+import { type IconName, GroupRow } from '@/components';
 import { AccountSizeSheet, DefaultRiskSheet, type SettingSheetProps } from './setting-sheets';
 
 interface SettingRowProps {

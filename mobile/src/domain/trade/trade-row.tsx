@@ -3,11 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { PixelRatio, Platform, View } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
-import { Touchable } from '../controls/touchable';
-import { FitText } from '../text/fit-text';
-import { Text } from '../text/text';
-import { Chip } from '../surfaces/chip';
-import { cn } from '../theme/cn';
+import { Touchable, OneLineText, Text, Chip, cn } from '@/components';
 import { DirectionChip, StateChip } from './trade-chips';
 import { tradeRowText } from './trade-row-text';
 
@@ -63,9 +59,9 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
         </Text>
         {result && (
           <View className="max-w-full items-end">
-            <FitText variant="title" tone={result.tone}>
+            <OneLineText variant="title" tone={result.tone}>
               {result.figure}
-            </FitText>
+            </OneLineText>
             <Text
               variant="caption"
               tabular

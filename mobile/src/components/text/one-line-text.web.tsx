@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import type { Text as NativeText } from 'react-native';
 import { cn } from '../theme/cn';
-import type { FitTextProps } from './fit-text';
+import type { OneLineTextProps } from './one-line-text';
 import { Text } from './text';
 
 function fit(element: HTMLElement): void {
@@ -17,7 +17,7 @@ function fit(element: HTMLElement): void {
 }
 
 /** Browsers have no `adjustsFontSizeToFit`, so the text is measured before each paint. */
-export function FitText({ className, children, ...props }: FitTextProps) {
+export function OneLineText({ className, children, ...props }: OneLineTextProps) {
   const text = useRef<NativeText>(null);
   const refit = () => {
     if (text.current) fit(text.current as unknown as HTMLElement);

@@ -2,9 +2,7 @@ import { parseAmount, steppedWeight } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
-import { IconButton } from '../controls/icon-button';
-import { AmountField, type AmountFieldProps } from '../fields/amount-field';
-import { Text } from '../text/text';
+import { IconButton, AmountField, type AmountFieldProps, Text } from '@/components';
 
 /** A weight to type, or to step by 5. */
 export function WeightStepper(props: AmountFieldProps) {

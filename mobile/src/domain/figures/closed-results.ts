@@ -1,5 +1,5 @@
 import { type ClosedResult, type TradeSummary, byClose, closedResult } from '@journal/core';
-import { useFinishedTrades } from './journal-hooks';
+import { useFinishedTrades } from '@/storage/journal-hooks';
 
 // An unchanged trade keeps its summary object, so closing one trade computes only that trade's result.
 const resultBySummary = new WeakMap<TradeSummary, ClosedResult | null>();

@@ -3,11 +3,15 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useFormat } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
-import { Button } from '../controls/button';
-import { AmountField, type AmountFieldProps } from '../fields/amount-field';
-import { wordAmountProblem } from '../fields/amount-problem';
-import { rememberOrSay } from '../overlays/remember-or-say';
-import { Sheet, type SheetProps } from '../overlays/sheet';
+import {
+  Button,
+  AmountField,
+  type AmountFieldProps,
+  wordAmountProblem,
+  storeOrWarn,
+  Sheet,
+  type SheetProps,
+} from '@/components';
 
 export type SettingSheetProps = Pick<SheetProps, 'open' | 'onClose'>;
 
@@ -33,8 +37,7 @@ function AmountSettingForm({ setting, check, onSaved, ...field }: AmountFormProp
 
   const save = () => {
     setTried(true);
-    if (reading.ok && !problem && rememberOrSay(() => changeSettings({ [setting]: reading.value })))
-      onSaved();
+    if (reading.ok && !problem && storeOrWarn(() => changeSettings({ [setting]: reading.value }))) onSaved();
   };
   return (
     <>

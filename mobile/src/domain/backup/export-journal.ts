@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { saveBackup } from '@/storage/save-backup';
-import { toast } from '../overlays/toast';
+import { toast } from '@/components';
 
 /** Export JSON, with a toast for how it went. False if it failed or was cancelled. */
 export async function exportJournal(): Promise<boolean> {
