@@ -3,5 +3,7 @@ export * from './auth';
 export * from './charts';
 export * from './errors';
 export * from './feed';
+export * from './items';
 export * from './limits';
+export * from './shared-values';
 export * from './sync';

@@ -11,3 +11,4 @@ export {
 } from './stored-trade';
 export type { TradeView } from './trade-views';
 export type { TradeChange } from './trade-writes';
+export type { WriteGuard } from './write-guard';

@@ -11,6 +11,8 @@ import {
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/platform/key-value';
 import { DAMAGED_PREFIX, META_PREFIX, OPEN_PREFIX, TRADE_PREFIX, idInKey, tradeKey } from './keys';
+import { LocalValues } from './local-values';
+import { SharedValues } from './shared-values';
 import {
   type StoredTrade,
   type TradeListing,
@@ -21,6 +23,7 @@ import {
 import { type ListingChange, TradeIndex, type TradeLists } from './trade-index';
 import { type TradeView, TradeViews } from './trade-views';
 import { type TradeChange, type TradeWrite, planTradeWrite } from './trade-writes';
+import { type WriteGuard, updateGuarded } from './write-guard';
 
 export type JournalRefusal = Refusal | { code: 'storageFailed' };
 export type RunResult = Extract<CommandResult, { ok: true }> | { ok: false; refusal: JournalRefusal };
@@ -38,19 +41,11 @@ export interface JournalClock {
   newId: () => string;
 }
 
-/** Sees a meta value as it stands at the moment of a write, and stops the write by throwing. */
-export interface WriteGuard {
-  meta: string;
-  check: (value: string | undefined) => void;
-}
-
 export interface UpdateOptions {
   guard?: WriteGuard;
   /** Logs from an earlier read or update. One that is still current is not parsed again. */
   lastRead?: ReadonlyMap<string, TradeLog>;
 }
-
-const guardKeys = (guard?: WriteGuard): string[] => (guard ? [META_PREFIX + guard.meta] : []);
 
 /** One account's trades on this device. Every write is stored before memory, and so any screen, shows it. */
 export class Journal {
@@ -64,6 +59,8 @@ export class Journal {
   }));
   /** Rises when the journal is wiped. A reply to a request made before that must be dropped. */
   generation = 0;
+  readonly localValues: LocalValues;
+  readonly sharedValues: SharedValues;
 
   private index = new TradeIndex();
   private readonly views = new TradeViews();
@@ -76,16 +73,28 @@ export class Journal {
     readonly store: KeyValueStore,
     private readonly clock: JournalClock,
   ) {
+    this.localValues = new LocalValues(store);
+    this.sharedValues = new SharedValues(store, clock.now);
     store.onChangeElsewhere((keys) => {
-      if (keys === null) this.forgetEverything();
-      else void this.refresh(keys.filter((key) => key.startsWith(TRADE_PREFIX)).map(idInKey));
+      if (keys === null) return this.forgetEverything();
+      void this.localValues.refresh(keys);
+      void this.sharedValues.refresh(keys);
+      void this.refresh(keys.filter((key) => key.startsWith(TRADE_PREFIX)).map(idInKey));
     });
+  }
+
+  /** Part of both other loads. Rejects if the store cannot be read; it may then be called again. */
+  async loadValues(): Promise<void> {
+    await Promise.all([this.localValues.load(), this.sharedValues.load()]);
   }
 
   async loadOpenTrades(): Promise<void> {
     try {
       const ids: string[] = [];
-      await this.store.scan(OPEN_PREFIX, (page) => ids.push(...page.map(([key]) => idInKey(key))));
+      await Promise.all([
+        this.loadValues(),
+        this.store.scan(OPEN_PREFIX, (page) => ids.push(...page.map(([key]) => idInKey(key)))),
+      ]);
       this.remember(await this.readListings(ids));
       if (this.state.getState().loaded === 'nothing')
         this.state.setState({ loaded: 'openTrades', loadFailed: false });
@@ -136,8 +145,7 @@ export class Journal {
   ): Promise<void> {
     let planned: TradeWrite[] = [];
     try {
-      await this.store.update([...ids.map(tradeKey), ...guardKeys(guard)], (texts) => {
-        guard?.check(texts[ids.length]);
+      await updateGuarded(this.store, ids.map(tradeKey), guard, (texts) => {
         planned = ids.flatMap(
           (id, at) => planTradeWrite(id, texts[at], change, this.clock.newId, lastRead?.get(id)) ?? [],
         );
@@ -206,10 +214,7 @@ export class Journal {
   }
 
   writeMeta(name: string, value: string | null, guard?: WriteGuard): Promise<void> {
-    return this.store.update(guardKeys(guard), ([guarded]) => {
-      guard?.check(guarded);
-      return [[META_PREFIX + name, value]];
-    });
+    return updateGuarded(this.store, [], guard, () => [[META_PREFIX + name, value]]);
   }
 
   async wipe(): Promise<void> {
@@ -236,6 +241,7 @@ export class Journal {
     const written = (this.writtenSinceScan = new Set());
     const found: ListingChange[] = [];
     let damagedCount = 0;
+    await this.loadValues();
     await this.store.scan(TRADE_PREFIX, (page) => {
       for (const [key, text] of page)
         found.push([idInKey(key), decodeListing(idInKey(key), text) ?? 'unreadable']);
@@ -261,6 +267,8 @@ export class Journal {
     this.generation++;
     this.index = new TradeIndex();
     this.damagedCount = 0;
+    this.localValues.forget();
+    this.sharedValues.forget();
     for (const id of this.views.ids()) this.views.set(id, { status: 'missing' });
     this.publish();
   }

@@ -6,6 +6,8 @@ export const ERASED_PREFIX = 'erased:';
 /** An unreadable value that was moved aside to make room for a good copy of its trade. */
 export const DAMAGED_PREFIX = 'damaged:';
 export const META_PREFIX = 'meta:';
+export const LOCAL_PREFIX = 'local:';
+export const SHARED_PREFIX = 'shared:';
 
 export const tradeKey = (id: string): string => TRADE_PREFIX + id;
 export const idInKey = (key: string): string => key.slice(key.indexOf(':') + 1);
