@@ -15,6 +15,8 @@ export interface PhoneOptions {
   locale?: string;
   timeZone?: string;
   reducedMotion?: boolean;
+  /** 2 is 200% text. */
+  textScale?: number;
   /** 4 is about a mid-range phone. */
   cpuSlowdown?: number;
   /** Off by default, since requests that it answers cannot be intercepted. */
@@ -49,6 +51,12 @@ export async function slowCpu(page: Page, rate: number): Promise<void> {
   await session.send('Emulation.setCPUThrottlingRate', { rate });
 }
 
+/** Sets the browser's default font size, as its settings page does. */
+async function scaleText(page: Page, scale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}
+
 /** Opens the app on a device of its own: phone-sized, with touch and its own storage. */
 export async function openPhone(browser: Browser, url: string, options: PhoneOptions = {}): Promise<Phone> {
   const context = await browser.newContext({
@@ -71,6 +79,7 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
   if (options.journal) await seedJournal(context, options.journal);
   const page = await context.newPage();
   if (options.cpuSlowdown) await slowCpu(page, options.cpuSlowdown);
+  if (options.textScale) await scaleText(page, options.textScale);
   await options.prepare?.(page);
   await page.goto(options.path ?? '/');
 

@@ -1,4 +1,4 @@
-import { type Decimal, exact, roundTo, signOf, toDecimal } from './decimal';
+import { type Decimal, decimalPlaces, exact, roundTo, signOf } from './decimal';
 import { currencyStyle, numberStyle } from './number-style';
 
 /** What stands in for a figure that cannot be computed. */
@@ -35,12 +35,13 @@ export function formatMoney(
   options: SignOption = {},
 ): string {
   if (value === null) return NO_VALUE;
-  const { prefix, suffix, minorDigits } = currencyStyle(currency, locale);
+  const { prefix, suffix, minorDigits, paddedDigits } = currencyStyle(currency, locale);
   return (
-    signText(value, options) + prefix + digits(roundTo(value, minorDigits), minorDigits, locale) + suffix
+    signText(value, options) + prefix + digits(roundTo(value, minorDigits), paddedDigits, locale) + suffix
   );
 }
 
+const NO_SYMBOL = { prefix: '', suffix: '', minorDigits: 2 };
 const SCALES = ['', 'K', 'M', 'B', 'T'];
 
 /** Three significant digits ("$1.25K"), for axes and calendar cells. A null currency leaves the symbol out. */
@@ -53,8 +54,9 @@ export function formatShortMoney(
   if (value === null) return NO_VALUE;
   const size = exact(value).abs().precision(3);
   const scale = Math.max(0, Math.min(SCALES.length - 1, Math.floor((size.e ?? 0) / 3)));
-  const { prefix, suffix } = currency ? currencyStyle(currency, locale) : { prefix: '', suffix: '' };
-  const short = digits(roundTo(size.shiftedBy(-3 * scale), 2), 0, locale) + SCALES[scale];
+  const { prefix, suffix, minorDigits } = currency ? currencyStyle(currency, locale) : NO_SYMBOL;
+  const places = Math.max(2, minorDigits);
+  const short = digits(roundTo(size.shiftedBy(-3 * scale), places), 0, locale) + SCALES[scale];
   return signText(value, options) + prefix + short + suffix;
 }
 
@@ -62,8 +64,17 @@ export function formatShortMoney(
 export function formatPrice(value: Decimal | null, currency: string | null, locale: string): string {
   if (value === null) return NO_VALUE;
   if (currency === null) return signText(value, {}) + digits(value, 0, locale);
-  const { prefix, suffix, minorDigits } = currencyStyle(currency, locale);
-  return signText(value, {}) + prefix + digits(value, minorDigits, locale) + suffix;
+  const { prefix, suffix, paddedDigits } = currencyStyle(currency, locale);
+  return signText(value, {}) + prefix + digits(value, paddedDigits, locale) + suffix;
+}
+
+/** An average of these prices, to as many decimals as they have, or five significant digits if that is more. */
+export function roundAverage(average: Decimal, prices: readonly Decimal[]): Decimal {
+  const forFiveDigits = 4 - (exact(average).e ?? 0);
+  return roundTo(
+    average,
+    prices.reduce((most, price) => Math.max(most, decimalPlaces(price)), Math.max(0, forFiveDigits)),
+  );
 }
 
 /** A price with no currency, to as many decimals as any of its neighbours has and at least two, so that they line up. */
@@ -75,17 +86,25 @@ export function formatQuantity(value: Decimal | null, locale: string): string {
   return formatPrice(value, null, locale);
 }
 
-function formatFloat(value: number | null, write: (decimal: Decimal) => string): string {
-  return value === null || !Number.isFinite(value) ? NO_VALUE : write(toDecimal(exact(value)));
+// A float's last digits are noise: the mean of −1.4 and −0.41 is −0.9049999999999999, and must round as −0.905.
+const withoutNoise = (value: number): number => Number(value.toPrecision(13));
+
+/** A ratio as it is shown: two decimals, half away from zero. One too small to show is 0, which has no sign. */
+export function roundRatio(value: number): Decimal {
+  return roundTo(withoutNoise(value), 2);
 }
+
+const isMissing = (value: number | null): value is null => value === null || !Number.isFinite(value);
 
 /** One or two decimals: 2.0, 1.57. */
 export function formatRatio(value: number | null, locale: string, options: SignOption = {}): string {
-  return formatFloat(value, (ratio) => signText(ratio, options) + digits(roundTo(ratio, 2), 1, locale));
+  if (isMissing(value)) return NO_VALUE;
+  const ratio = roundRatio(value);
+  return signText(ratio, options) + digits(ratio, 1, locale);
 }
 
 export function formatR(value: number | null, locale: string, options: SignOption = {}): string {
-  return formatFloat(value, () => `${formatRatio(value, locale, options)}R`);
+  return isMissing(value) ? NO_VALUE : `${formatRatio(value, locale, options)}R`;
 }
 
 /** Takes a percentage (60 is "60%"), and shows up to two decimals unless told otherwise. */
@@ -94,7 +113,7 @@ export function formatPercent(
   locale: string,
   options: SignOption & { places?: number } = {},
 ): string {
-  const write = (percent: Decimal): string =>
-    `${signText(percent, options)}${digits(roundTo(percent, options.places ?? 2), 0, locale)}%`;
-  return typeof value === 'string' ? write(value) : formatFloat(value, write);
+  if (typeof value !== 'string' && isMissing(value)) return NO_VALUE;
+  const percent = roundTo(typeof value === 'string' ? value : withoutNoise(value), options.places ?? 2);
+  return `${signText(percent, options)}${digits(percent, 0, locale)}%`;
 }

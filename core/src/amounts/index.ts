@@ -1,5 +1,5 @@
 export * from './decimal';
 export * from './format';
-export { currencyStyle, numberStyle } from './number-style';
+export { currencyStyle, languageOf, localeWithMarks, numberStyle } from './number-style';
 export * from './read-amount';
 export * from './schemas';

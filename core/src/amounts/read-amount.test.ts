@@ -1,6 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { amountAsTyped, exact, formatQuantity, parseAmount, readAmount, toDecimal } from '.';
+import {
+  afterDecimalPadKey,
+  amountAsTyped,
+  exact,
+  formatMoney,
+  formatQuantity,
+  localeWithMarks,
+  parseAmount,
+  readAmount,
+  readSignedAmount,
+  toDecimal,
+  withSignFlipped,
+} from '.';
 
 describe('typed amounts', () => {
   it.each([
@@ -80,5 +92,58 @@ describe('typed amounts', () => {
       }),
       { seed: 1, numRuns: 1000 },
     );
+  });
+});
+
+describe("the device's own marks", () => {
+  const locale = localeWithMarks('en-GB', { decimalMark: ',', groupMark: '.' });
+
+  it("outrank its language's", () => {
+    expect(['2,345', '2.345'].map((typed) => parseAmount(typed, locale))).toEqual(['2.345', '2345']);
+    expect(formatMoney('2345.5', 'GBP', locale)).toBe('£2.345,50');
+    expect(formatQuantity('2345.5', localeWithMarks('en-GB', { decimalMark: ',', groupMark: '' }))).toBe(
+      '2345,5',
+    );
+  });
+
+  it('leave the tag alone where they agree with it', () => {
+    expect(localeWithMarks('en-GB', { decimalMark: '.', groupMark: ',' })).toBe('en-GB');
+  });
+});
+
+it.each([
+  ['2', '2,', '2.'],
+  ['2345', '2,345', '2.345'],
+  ['', '2,345', '2,345'],
+  ['1,234', '1,2345', '1,2345'],
+  ['1,,2', '1,2', '1,2'],
+])('takes the change from "%s" to "%s" on a decimal pad as "%s"', (before, after, text) => {
+  expect(afterDecimalPadKey(before, after, 'en-GB')).toBe(text);
+});
+
+it('keeps the cents of a price in a field', () => {
+  const typed = ['132.4', '50', '0.125'].map((price) => amountAsTyped(price, 'de-DE', 'EUR'));
+  expect(typed).toEqual(['132,40', '50', '0,125']);
+});
+
+describe('signed amounts', () => {
+  it.each([
+    ['-1.50', '-1.5'],
+    ['−$1,200.25', '-1200.25'],
+    ['$-3', '-3'],
+    ['-0', '0'],
+    ['+4', '4'],
+  ])('reads %s', (typed, value) => expect(readSignedAmount(typed, 'en-US')).toEqual({ ok: true, value }));
+
+  it.each(['--1', '1-', '1-2', '+-1', 'a-1'])('refuses %s', (typed) => {
+    expect(readSignedAmount(typed, 'en-US').ok).toBe(false);
+  });
+
+  it('keeps the sign in both readings of a mark', () => {
+    expect(readSignedAmount('-1.250', 'fr-FR')).toMatchObject({ asDecimal: '-1.25', asThousands: '-1250' });
+  });
+
+  it('flips the sign', () => {
+    expect(['', '-', '1.5', '−1.5', '+2'].map(withSignFlipped)).toEqual(['-', '', '-1.5', '1.5', '-2']);
   });
 });

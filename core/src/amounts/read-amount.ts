@@ -1,5 +1,5 @@
 import { type Decimal, fitsDigitLimits, trimZeros } from './decimal';
-import { type NumberStyle, numberStyle, withLatinDigits } from './number-style';
+import { type NumberMarks, currencyStyle, numberStyle, withLatinDigits } from './number-style';
 
 export type AmountProblem =
   | { problem: 'empty' | 'notANumber' | 'negative' | 'tooManyDigits' }
@@ -47,10 +47,7 @@ function readDigits(text: string, decimalMark: string | undefined): AmountReadin
 }
 
 /** As `readAmount`, for callers that know the marks rather than the locale. */
-export function readAmountIn(
-  typed: string,
-  marks: Pick<NumberStyle, 'decimalMark' | 'groupMark'>,
-): AmountReading {
+export function readAmountIn(typed: string, marks: NumberMarks): AmountReading {
   if (typed.trim() === '') return { ok: false, problem: 'empty' };
   if (typed.length > MAX_TYPED_LENGTH) return { ok: false, problem: 'tooManyDigits' };
   const text = withoutDecoration(typed);
@@ -73,12 +70,49 @@ export function readAmount(typed: string, locale: string): AmountReading {
   return readAmountIn(typed, numberStyle(locale));
 }
 
+const LEADING_MINUS = /^(\s*[^\d\s.,+−–-]{0,4}\s?)[-−–－]/;
+
+/** As `readAmount`, for an amount that may be below zero, such as a rebate. */
+export function readSignedAmount(typed: string, locale: string): AmountReading {
+  const unsigned = typed.replace(LEADING_MINUS, '$1');
+  const reading = readAmount(unsigned, locale);
+  if (unsigned === typed) return reading;
+  const negated = (value: Decimal): Decimal => (value === '0' ? value : `-${value}`);
+  if (reading.ok) return { ok: true, value: negated(reading.value) };
+  if (reading.problem === 'negative') return { ok: false, problem: 'notANumber' };
+  if (reading.problem !== 'ambiguous') return reading;
+  return { ...reading, asDecimal: negated(reading.asDecimal), asThousands: negated(reading.asThousands) };
+}
+
+/** The text with its minus put on or taken off, for a keypad that has no such key. */
+export function withSignFlipped(typed: string): string {
+  const unsigned = typed.replace(LEADING_MINUS, '$1');
+  return unsigned === typed ? `-${typed.replace(/^\s*\+/, '')}` : unsigned;
+}
+
+/**
+ * A field's text after one key of a decimal pad. Its mark is always the decimal one, even where the locale would
+ * take it for a thousands mark. Any other change, such as a paste, is left as it is.
+ */
+export function afterDecimalPadKey(before: string, after: string, locale: string): string {
+  let at = 0;
+  while (at < before.length && before[at] === after[at]) at++;
+  const isMarkKey = /^[.,]$/.test(after[at] ?? '') && after.slice(at + 1) === before.slice(at);
+  return isMarkKey ? before.slice(0, at) + numberStyle(locale).decimalMark + before.slice(at) : after;
+}
+
 export function parseAmount(typed: string, locale: string): Decimal | null {
   const reading = readAmount(typed, locale);
   return reading.ok ? reading.value : null;
 }
 
-/** The text for an input field: no grouping, so that `readAmount` gives the same value back. */
-export function amountAsTyped(value: Decimal, locale: string): string {
-  return value.replace('.', numberStyle(locale).decimalMark);
+/**
+ * The text for an input field: no grouping, so that `readAmount` gives the same value back. With a currency, an
+ * amount that has cents shows them all (132.40).
+ */
+export function amountAsTyped(value: Decimal, locale: string, currency?: string): string {
+  const [whole = '', fraction] = value.split('.');
+  if (fraction === undefined) return whole;
+  const places = currency ? currencyStyle(currency, locale).paddedDigits : 0;
+  return whole + numberStyle(locale).decimalMark + fraction.padEnd(places, '0');
 }

@@ -26,6 +26,7 @@ export { shieldTaps } from './overlays/tap-shield';
 export { dismissToast, toast } from './overlays/toast';
 
 export * from './screens/app-frame';
+export * from './screens/header-bar';
 export * from './screens/list-cell';
 export * from './screens/screen';
 export * from './screens/tab-bar';
@@ -43,6 +44,7 @@ export * from './surfaces/value-line';
 export * from './text/one-line-text';
 export * from './text/signed-figure';
 export * from './text/text';
+export * from './text/use-text-scale';
 export * from './text/use-text-width';
 
 export * from './theme/cn';

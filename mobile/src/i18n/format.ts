@@ -8,14 +8,16 @@ import {
   formatR,
   formatRatio,
   formatShortMoney,
+  languageOf,
   NO_VALUE,
   readAmount,
+  readSignedAmount,
+  roundAverage,
   type Decimal,
   type SignOption,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
-import { parseISO } from 'date-fns/parseISO';
 import type { Region } from './region';
 
 export const MASKED_MONEY = '••••';
@@ -39,13 +41,15 @@ function holdTime(milliseconds: number | null): string {
 
 export function createFormat({ locale, timeZone }: Region, masked: boolean) {
   const hidden = (value: Amount) => masked && value !== null;
+  // Hermes keeps the time zone that it started in, so each formatter is told the zone. A bare day parses as
+  // midnight UTC and is written in UTC: in any other zone, May 1 could come out as April 30.
   const dates = (options: Intl.DateTimeFormatOptions) => {
-    let format: Intl.DateTimeFormat | undefined;
+    const formats: Record<string, Intl.DateTimeFormat> = {};
     return (moment: Moment | null): string => {
       if (moment === null) return NO_VALUE;
-      format ??= new Intl.DateTimeFormat(locale, options);
-      // `parseISO` reads a bare day as local midnight, where `new Date` would read it as UTC.
-      return format.format(typeof moment === 'string' ? parseISO(moment) : moment);
+      const zone = typeof moment === 'string' && !moment.includes('T') ? 'UTC' : timeZone;
+      formats[zone] ??= new Intl.DateTimeFormat(languageOf(locale), { ...options, timeZone: zone });
+      return formats[zone].format(new Date(moment));
     };
   };
   const money = (value: Amount, currency: string, options?: SignOption) =>
@@ -62,6 +66,9 @@ export function createFormat({ locale, timeZone }: Region, masked: boolean) {
     shortMoney: (value: Amount, currency: string | null, options?: SignOption) =>
       hidden(value) ? MASKED_MONEY : formatShortMoney(value, currency, locale, options),
     price: (value: Amount, currency: string | null) => formatPrice(value, currency, locale),
+    /** An average of these prices, with no more digits than they justify. */
+    average: (value: Amount, currency: string | null, prices: readonly Decimal[]) =>
+      formatPrice(value && roundAverage(value, prices), currency, locale),
     quantity: (value: Amount) => formatQuantity(value, locale),
     count: (value: number) => formatQuantity(String(value), locale),
     r: (value: number | null, options?: SignOption) => formatR(value, locale, options),
@@ -71,9 +78,10 @@ export function createFormat({ locale, timeZone }: Region, masked: boolean) {
     percent: (value: Decimal | number | null, options?: SignOption & { places?: number }) =>
       formatPercent(value, locale, options),
     currencySymbol: (currency: string) => currencyStyle(currency, locale).symbol,
-    /** An amount as the text of a field, and back. */
-    typed: (value: Decimal) => amountAsTyped(value, locale),
+    /** An amount as the text of a field, and back. With a currency it keeps its cents (132.40). */
+    typed: (value: Decimal, currency?: string) => amountAsTyped(value, locale, currency),
     read: (text: string) => readAmount(text, locale),
+    readSigned: (text: string) => readSignedAmount(text, locale),
     date: dates({ year: 'numeric', month: 'short', day: 'numeric' }),
     dateTime: dates({ year: 'numeric', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
     dayMonth: dates({ month: 'short', day: 'numeric' }),

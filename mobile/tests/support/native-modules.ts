@@ -51,3 +51,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+
+// Android's "Save as" dialog. A test reads the file at `sourceUris[0]` from inside its own implementation.
+jest.mock('@react-native-documents/picker', () => ({
+  saveDocuments: jest.fn(async () => [{ uri: 'content://saved', name: null, error: null }]),
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: (error) => 'code' in error,
+}));

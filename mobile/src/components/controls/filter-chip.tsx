@@ -12,13 +12,22 @@ interface FilterChipProps {
   /** Leave it out for a chip that acts and is never on, such as a preset. */
   selected?: boolean;
   icon?: IconName;
+  /** After the label: `close` on a chip that removes itself. */
+  trailingIcon?: IconName;
   disabled?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
 
 /** A 34-point capsule inside a 44-point target. */
-export function FilterChip({ label, selected, icon, accessibilityLabel, ...props }: FilterChipProps) {
+export function FilterChip({
+  label,
+  selected,
+  icon,
+  trailingIcon,
+  accessibilityLabel,
+  ...props
+}: FilterChipProps) {
   const tone = selected ? 'accent' : 'foreground';
   // Browsers know a toggle button by aria-pressed, which phones lack.
   const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
@@ -39,6 +48,7 @@ export function FilterChip({ label, selected, icon, accessibilityLabel, ...props
         <Text variant="caption" tone={tone} className="shrink font-semibold">
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
       </View>
     </Touchable>
   );

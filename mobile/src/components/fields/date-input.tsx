@@ -12,7 +12,7 @@ import { FieldFrame } from './field';
 /** Android opens its date dialog and then its time dialog; iOS unfolds a wheel in place, which works in a sheet. */
 export function DateInput({
   mode,
-  value,
+  value: given,
   onChange,
   min,
   max,
@@ -24,6 +24,7 @@ export function DateInput({
   const format = useFormat();
   const scheme = useScheme();
   const [unfolded, setUnfolded] = useState(false);
+  const value = given instanceof Date ? given : null;
   const limits = { minimumDate: min, maximumDate: max };
   const shown = value ? (mode === 'date' ? format.date(value) : format.dateTime(value)) : placeholder;
 

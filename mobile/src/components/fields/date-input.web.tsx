@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useId, useState } from 'react';
 import { useScheme } from '../theme/use-colors';
-import type { DateInputProps } from './date-input-props';
+import { INCOMPLETE_DATE, type DateInputProps } from './date-input-props';
 import { FieldFrame } from './field';
 
 const INPUTS = {
@@ -23,10 +23,15 @@ export function DateInput({
   const colorScheme = useScheme();
   const messageId = useId();
   const [focused, setFocused] = useState(false);
-  // A half-typed date reads as empty. It stays as typed until the user leaves the field.
-  const [incomplete, setIncomplete] = useState(false);
+  const [typed, setTyped] = useState('');
   const { type, pattern, latest } = INPUTS[mode];
   const asText = (date: Date | null | undefined) => (date ? lightFormat(date, pattern) : undefined);
+  const report = (input: HTMLInputElement) => {
+    setTyped(input.value);
+    // While its year is typed, a date passes through the years 2, 20 and 202.
+    if (input.validity.badInput || input.value.startsWith('0')) onChange(INCOMPLETE_DATE);
+    else onChange(input.value === '' ? null : parseISO(input.value));
+  };
   return (
     <FieldFrame focused={focused} messageId={messageId} {...field}>
       <input
@@ -35,19 +40,15 @@ export function DateInput({
         aria-invalid={Boolean(field.error)}
         aria-describedby={field.error || field.hint ? messageId : undefined}
         data-testid={testID}
-        value={incomplete ? '' : (asText(value) ?? '')}
+        value={value === INCOMPLETE_DATE ? typed : (asText(value) ?? '')}
         min={asText(min)}
         // With no maximum, browsers take six-digit years.
         max={asText(max) ?? latest}
-        onChange={({ target }) => {
-          setIncomplete(target.value === '');
-          onChange(target.value === '' ? null : parseISO(target.value));
-        }}
+        onChange={({ target }) => report(target)}
+        // A browser reports no change between an empty date and a half-typed one.
+        onKeyUp={({ currentTarget }) => currentTarget.value === '' && report(currentTarget)}
         onFocus={() => setFocused(true)}
-        onBlur={() => {
-          setFocused(false);
-          setIncomplete(false);
-        }}
+        onBlur={() => setFocused(false)}
         style={{ colorScheme }}
         className="min-h-12 min-w-0 flex-1 bg-transparent font-sans text-title text-foreground tabular-nums outline-none"
       />

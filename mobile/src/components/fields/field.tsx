@@ -11,6 +11,8 @@ export interface FieldProps {
   error?: string | null;
   /** Shown beneath while there is no error. */
   hint?: string;
+  /** Tighter, for three fields in a row. */
+  dense?: boolean;
   /** Styles the whole field: `flex-1` in a row. */
   className?: string;
 }
@@ -29,6 +31,7 @@ export function FieldFrame({
   hideLabel,
   error,
   hint,
+  dense,
   focused,
   invalid,
   messageId,
@@ -45,6 +48,7 @@ export function FieldFrame({
       <View
         className={cn(
           'min-h-13 flex-row items-center gap-1.5 rounded-card border-2 border-transparent bg-fill px-3',
+          dense && 'min-h-12 gap-0.5 rounded-tile px-1.5',
           focused && 'border-accent',
           (invalid || Boolean(error)) && 'border-loss',
         )}

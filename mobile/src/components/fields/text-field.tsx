@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Text } from '../text/text';
+import { LARGEST_TEXT_SCALE } from '../text/text-scale-limit';
 import { cn } from '../theme/cn';
 import { useColors, useScheme } from '../theme/use-colors';
 import { FieldFrame, type FieldProps } from './field';
@@ -15,11 +16,11 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'classN
   ref?: Ref<TextInput>;
 }
 
-function Affix({ children }: { children: ReactNode }) {
+function Affix({ dense, children }: { dense?: boolean; children: ReactNode }) {
   if (typeof children !== 'string') return children;
   // The input's size, so that the two share a baseline.
   return (
-    <Text variant="title" tone="muted" className="font-normal">
+    <Text variant={dense ? 'body' : 'title'} tone="muted" className="font-normal">
       {children}
     </Text>
   );
@@ -31,6 +32,7 @@ export function TextField({
   error,
   hint,
   invalid,
+  dense,
   prefix,
   suffix,
   className,
@@ -44,18 +46,21 @@ export function TextField({
   const colors = useColors();
   const scheme = useScheme();
   const message = error || hint;
+  const isNumberPad = input.inputMode === 'decimal' || input.inputMode === 'numeric';
   return (
-    <FieldFrame {...{ label, hideLabel, error, hint, invalid, focused, messageId, className }}>
-      {prefix ? <Affix>{prefix}</Affix> : null}
+    <FieldFrame {...{ label, hideLabel, error, hint, invalid, dense, focused, messageId, className }}>
+      {prefix ? <Affix dense={dense}>{prefix}</Affix> : null}
       <TextInput
         aria-label={label}
         aria-invalid={invalid || Boolean(error)}
         aria-describedby={message ? messageId : undefined}
         accessibilityHint={message}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
+        // An iPhone's number pads have no submit key unless one is named.
+        returnKeyType={isNumberPad ? 'done' : undefined}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         onFocus={(event) => {
           setFocused(true);
@@ -69,11 +74,12 @@ export function TextField({
         className={cn(
           'min-w-0 flex-1 self-stretch px-0 text-[1.0625rem] text-foreground web:font-sans web:outline-none',
           input.multiline ? 'min-h-24 py-3 web:resize-none' : 'min-h-12 py-0 web:leading-[1.375rem]',
+          dense && 'min-h-11 text-[1rem]',
           inputClassName,
         )}
         {...input}
       />
-      {suffix ? <Affix>{suffix}</Affix> : null}
+      {suffix ? <Affix dense={dense}>{suffix}</Affix> : null}
     </FieldFrame>
   );
 }

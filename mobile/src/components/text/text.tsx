@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { cn } from '../theme/cn';
 import { TONE_TEXT, type Tone } from '../theme/tone';
+import { LARGEST_TEXT_SCALE } from './text-scale-limit';
 
 const VARIANTS = {
   display: 'text-display font-bold tracking-tight',
@@ -29,7 +30,7 @@ export function Text({ variant = 'body', tone, tabular = false, className, ...pr
   const ink = TONE_TEXT[tone ?? (variant === 'label' ? 'muted' : 'foreground')];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       className={cn('web:font-sans', VARIANTS[variant], ink, tabular && 'tabular-nums', className)}
       {...props}
     />
