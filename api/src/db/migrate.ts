@@ -2,11 +2,13 @@ import { Migrator, type Migration } from 'kysely';
 import type { Database } from './database';
 import * as accountsAndSync from './migrations/0001-accounts-and-sync';
 import * as prices from './migrations/0002-prices';
+import * as formatTwo from './migrations/0003-format-2';
 
 /** Listed rather than read from a folder, so that the bundle holds them. Never edit a released one. */
 const migrations: Record<string, Migration> = {
   '0001-accounts-and-sync': accountsAndSync,
   '0002-prices': prices,
+  '0003-format-2': formatTwo,
 };
 
 export async function migrate(db: Database): Promise<void> {

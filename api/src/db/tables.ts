@@ -1,7 +1,15 @@
+import type { Generated } from 'kysely';
+
 /** Times are epoch milliseconds. Both databases store JSON as text, which also escapes NUL for PostgreSQL. */
 export interface Tables {
   /** One row. */
-  installation: { id_secret: string };
+  installation: {
+    id_secret: string;
+    /** The version of the public fields that the stored setups were built with. */
+    setups_format: Generated<number>;
+    /** When the last restore was announced or noticed. It only ever rises. */
+    restored_at: Generated<number>;
+  };
   users: {
     id: string;
     email: string | null;
@@ -10,8 +18,10 @@ export interface Tables {
     handle_key: string;
     /** Changes whenever the account's history is replaced, as by a restore. */
     epoch: string;
-    /** The last revision given to one of the user's trades. */
+    /** The last revision given to one of the user's trades, or to their shared values. */
     rev: number;
+    /** The id of the newest of the user's checkpoints, or empty. */
+    checkpoint_id: Generated<string>;
     stored_bytes: number;
     created_at: number;
   };
@@ -21,7 +31,19 @@ export interface Tables {
   tickets: { key: string; payload: string; expires_at: number };
   /** Fixed-window counts behind the rate limits. */
   counters: { key: string; hits: number; expires_at: number };
-  trades: { owner_id: string; id: string; rev: number; bytes: number; records: string };
+  trades: {
+    owner_id: string;
+    id: string;
+    rev: number;
+    bytes: number;
+    records: string;
+    /** When it last changed, if it may be deleted. The sweep finds out, once that is long enough ago. */
+    maybe_deleted_at: number | null;
+  };
+  /** An account's settings and templates, as one list. */
+  shared_values: { owner_id: string; rev: number; entries: string };
+  /** One for each write to an account. A device that saw one which is not here saw data that was rolled back. */
+  checkpoints: { owner_id: string; id: string };
   setups: {
     author_id: string;
     trade_id: string;

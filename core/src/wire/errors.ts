@@ -6,10 +6,15 @@ export const API_ERROR_STATUS = {
   /** A sign-in code or passkey that is wrong, used or expired. Not a 401, which means "sign in again". */
   sign_in_failed: 400,
   unauthorized: 401,
+  sign_up_closed: 403,
   not_found: 404,
   /** The server has no prices at all, and no source to fetch them from. */
   no_prices: 404,
   handle_taken: 409,
+  email_taken: 409,
+  /** The request's protocol version is one that the server no longer serves, or does not yet. */
+  app_outdated: 409,
+  server_outdated: 409,
   /** The server's copy was restored: adopt the error's `epoch`, reset the cursor and push everything. */
   stale_epoch: 409,
   limit_reached: 409,
@@ -19,6 +24,7 @@ export const API_ERROR_STATUS = {
   email_unavailable: 503,
   email_failed: 503,
   prices_unavailable: 503,
+  unhealthy: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUS;

@@ -12,6 +12,7 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/platform/key-value';
 import { DAMAGED_PREFIX, META_PREFIX, OPEN_PREFIX, TRADE_PREFIX, idInKey, tradeKey } from './keys';
 import { LocalValues } from './local-values';
+import { inPages } from './pages';
 import { SharedValues } from './shared-values';
 import {
   type StoredTrade,
@@ -120,21 +121,29 @@ export class Journal {
 
   /** Applies the commands to the stored trade, all or none. A new id starts an empty one, for `savePlan`. */
   async run(id: string, ...commands: [Command, ...Command[]]): Promise<RunResult> {
-    let result: RunResult = { ok: false, refusal: { code: 'tradeMissing' } };
-    try {
-      await this.update([id], (held) => {
-        let log = held?.log ?? emptyLog(id);
-        for (const command of commands) {
-          result = applyCommand(log, command, this.commandContext());
-          if (!result.ok) return undefined;
-          log = result.log;
-        }
-        return log === held?.log ? undefined : { log, sync: changedLocally(held?.sync) };
-      });
-      return result;
-    } catch {
-      return { ok: false, refusal: { code: 'storageFailed' } };
-    }
+    return (await this.runOnEach([id], () => commands)).get(id)!;
+  }
+
+  /** Like `run` on each trade by itself. Where a page of them cannot be stored, the other pages still are. */
+  async runOnEach(
+    ids: readonly string[],
+    commandsFor: (id: string) => Command | readonly [Command, ...Command[]],
+    onProgress?: (share: number) => void,
+  ): Promise<Map<string, RunResult>> {
+    const results = new Map<string, RunResult>();
+    const change: TradeChange = (held, id) => {
+      let log = held?.log ?? emptyLog(id);
+      for (const command of [commandsFor(id)].flat()) {
+        const result = applyCommand(log, command, this.commandContext());
+        results.set(id, result);
+        if (!result.ok) return undefined;
+        log = result.log;
+      }
+      return log === held?.log ? undefined : { log, sync: changedLocally(held?.sync) };
+    };
+    const fail = (id: string) => results.set(id, { ok: false, refusal: { code: 'storageFailed' } });
+    await inPages(ids, (page) => this.update(page, change).catch(() => page.forEach(fail)), onProgress);
+    return results;
   }
 
   /** Changes trades from their stored values, which another tab may have written. Rejects if it cannot store. */

@@ -11,8 +11,11 @@ import {
 } from './stored-trade';
 import { isOpen } from './trade-index';
 
-/** Returns the trade as it should be stored, or nothing to leave it as it is. `held` is null for a new one. */
-export type TradeChange = (held: StoredTrade | null, id: string) => StoredTrade | undefined;
+/**
+ * Returns the trade as it should be stored, nothing to leave it as it is, or `'remove'` to leave no trace
+ * of it, as once it has moved to another journal. `held` is null for a new one.
+ */
+export type TradeChange = (held: StoredTrade | null, id: string) => StoredTrade | 'remove' | undefined;
 
 export interface TradeWrite {
   id: string;
@@ -36,6 +39,13 @@ export function planTradeWrite(
   const held = text === undefined ? null : decodeTrade(id, text, lastRead);
   const stored = change(held, id);
   if (!stored || stored === held) return null;
+  if (stored === 'remove') {
+    const writes: KeyWrite[] = [
+      [tradeKey(id), null],
+      [OPEN_PREFIX + id, null],
+    ];
+    return held && { id, writes, result: null, setsDamageAside: false };
+  }
 
   // Where only the sync state changes, the summary and the other keys stand.
   const cached = stored.log === held?.log && stored.sync.sent && cachedListing(id, text!);
