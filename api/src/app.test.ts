@@ -25,6 +25,9 @@ describe('settings', () => {
     ['PUBLIC_URL', 'journal.example.com'],
     ['PUBLIC_URL', 'https://example.com/journal'],
     ['TRUST_PROXY', 'true'],
+    ['SIGN_UP', 'opne'],
+    ['SIGN_UP', 'open,example.com'],
+    ['SIGN_UP', '*.example.com'],
     ['SMTP_URL', 'user:secret@localhost'],
   ])('name %s when it is %s, without repeating it', (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name}: must(?!.*secret)`));

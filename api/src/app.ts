@@ -13,7 +13,7 @@ import { MINUTE } from './durations';
 import { feedRoutes } from './feed/routes';
 import { sendError } from './http/errors';
 import { isLoopbackUrl, servesThisMachineAlone } from './http/exposure';
-import { healthRoutes } from './http/health';
+import { reportHealth } from './http/health';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rate-limit';
 import { serveWebApp } from './http/web-app';
@@ -65,7 +65,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   });
   await describeRoutes(app);
   await serveWebApp(app, settings.webDir);
-  await app.register(healthRoutes, context);
+  reportHealth(app, context);
 
   // Only the routes below are rate limited.
   await app.register(async (api) => {

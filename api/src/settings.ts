@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { emailSchema } from '@journal/core';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { OperatorError } from './operator-error';
@@ -27,6 +28,18 @@ const proxyAddress = z.union(
   },
 );
 
+const SIGN_UP_HINT =
+  'must be "open", "closed", or e-mail addresses and domains with commas between, such as ana@example.com,example.org';
+const addressOrDomain = z
+  .string()
+  .overwrite((item) => item.replace(/^@/, ''))
+  .refine((item) => emailSchema.safeParse(item.includes('@') ? item : `name@${item}`).success, SIGN_UP_HINT);
+const signUp = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.union([z.enum(['open', 'closed']), commaList.pipe(z.array(addressOrDomain))], SIGN_UP_HINT));
+
 const URL_TEMPLATE_HINT = 'must be an http(s) address with {ticker} or {ticker_lower} after its host';
 const priceUrl = z.string().regex(/^https?:\/\/[^/?#{}]+[/?].*\{ticker(_lower)?\}/, URL_TEMPLATE_HINT);
 
@@ -42,8 +55,10 @@ const environmentSchema = z.object({
   PUBLIC_URL: origin.optional(),
   APP_ORIGINS: commaList.pipe(z.array(origin)).default([]),
   TRUST_PROXY: commaList.pipe(z.array(proxyAddress)).default([]),
+  SIGN_UP: signUp.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().includes('@', { error: 'must be an e-mail address' }).optional(),
+  MAIL_TIMEOUT_MS: wholeNumber(60_000).default(10_000),
   STOCK_PRICES_URL: priceUrl.optional(),
   CRYPTO_PRICES_URL: priceUrl.optional(),
   PRICES_TIMEOUT_MS: wholeNumber(60_000).default(8000),
@@ -59,7 +74,7 @@ export function readSettings(environment: Environment, { demo = false } = {}) {
   const parsed = environmentSchema.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
     const faults = parsed.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);
-    throw new OperatorError(faults.join('\n'));
+    throw new OperatorError([...new Set(faults)].join('\n'));
   }
   const values = parsed.data;
   return {
@@ -73,8 +88,10 @@ export function readSettings(environment: Environment, { demo = false } = {}) {
     publicUrl: values.PUBLIC_URL,
     appOrigins: values.APP_ORIGINS,
     trustedProxies: values.TRUST_PROXY,
+    signUp: values.SIGN_UP,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
+    mailTimeoutMs: values.MAIL_TIMEOUT_MS,
     priceUrls: { stock: values.STOCK_PRICES_URL, crypto: values.CRYPTO_PRICES_URL },
     priceTimeoutMs: values.PRICES_TIMEOUT_MS,
     /** Requests a minute from one address; 0 turns every per-address limit off. */

@@ -52,6 +52,11 @@ const ATTEMPTS = {
   'GET /traders/{handle}': () => ['/traders/owner', 200],
   'POST /follows/{handle}': () => ['/follows/owner', 204],
   'DELETE /follows/{handle}': () => ['/follows/third', 204],
+  'GET /follows': ({ owner }) => [`/follows?userId=${owner.userId}`, 200],
+  'GET /traders/by-id/{id}': ({ owner }) => [`/traders/by-id/${owner.userId}`, 200],
+  'POST /follows/by-id/{id}': ({ owner }) => [`/follows/by-id/${owner.userId}`, 204],
+  'DELETE /follows/by-id/{id}': ({ owner }) => [`/follows/by-id/${owner.userId}`, 204],
+  'POST /account/email': ({ owner }) => ['/account/email', 400, { email: owner.email, code: '123456' }],
   'POST /auth/sign-out': () => ['/auth/sign-out', 204],
   'DELETE /account': () => ['/account', 204],
 };

@@ -1,7 +1,10 @@
-import { accountSchema, handleRequestSchema, passkeyGrantSchema } from '@journal/core';
+import { accountSchema, addEmailRequestSchema, handleRequestSchema, passkeyGrantSchema } from '@journal/core';
+import { redeemEmailCode } from '../auth/email-codes';
 import { addPasskey } from '../auth/passkey-grants';
+import { ApiError } from '../http/errors';
+import { signInRateLimit } from '../http/rate-limit';
 import { NO_CONTENT, type Routes } from '../http/routes';
-import { readAccount, setHandle } from './accounts';
+import { readAccount, setEmailIfNone, setHandle } from './accounts';
 
 export const accountRoutes: Routes = async (app, context) => {
   const { db } = context;
@@ -16,6 +19,25 @@ export const accountRoutes: Routes = async (app, context) => {
     { schema: { summary: 'Set the public handle', body: handleRequestSchema, response } },
     async ({ userId, body }) => {
       await setHandle(db, userId, body.handle);
+      return readAccount(db, userId);
+    },
+  );
+
+  app.post(
+    '/account/email',
+    {
+      config: signInRateLimit(context),
+      schema: {
+        summary: 'Add an e-mail address, with the code that was sent to it',
+        body: addEmailRequestSchema,
+        response,
+      },
+    },
+    async ({ userId, body: { email, code } }) => {
+      await redeemEmailCode(context, email, code);
+      if (!(await setEmailIfNone(db, userId, email))) {
+        throw new ApiError('limit_reached', 'This account has an e-mail address already.');
+      }
       return readAccount(db, userId);
     },
   );

@@ -34,11 +34,28 @@ async function refill({ db }: ServerContext, quotas: Quota[], email: string): Pr
   await db.deleteFrom('counters').where('key', 'in', keys).execute();
 }
 
+async function refund({ db }: ServerContext, quota: Quota, email: string): Promise<void> {
+  await db
+    .updateTable('counters')
+    .set((eb) => ({ hits: eb('hits', '-', 1) }))
+    .where('key', '=', counterKey(quota, email))
+    .execute();
+}
+
 /** Makes the address's one live code. No account is looked up, so nothing can tell whether there is one. */
-export async function issueEmailCode(context: ServerContext, email: string): Promise<string> {
+export async function issueEmailCode(
+  context: ServerContext,
+  email: string,
+  deliver: (code: string) => Promise<void>,
+): Promise<string> {
   const wait = await spend(context, 'codes', email);
   if (wait) throw rateLimited(wait);
   const code = String(randomInt(10 ** EMAIL_CODE.digits)).padStart(EMAIL_CODE.digits, '0');
+  // A relay's outage must neither void the code already sent nor lock the address out for an hour.
+  await deliver(code).catch(async (error: unknown) => {
+    await refund(context, 'codes', email);
+    throw error;
+  });
   await codes.issue(context, email, hashCode(email, code));
   await refill(context, ['triesOfCode'], email);
   return code;

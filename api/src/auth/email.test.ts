@@ -135,7 +135,7 @@ describe('delivery', () => {
         code: 'email_unavailable',
         message: expect.stringContaining('SMTP_URL'),
       });
-      expect(server.printed).toEqual([]);
+      expect(server.printed.join()).not.toContain('Sign-in code');
     }
   });
 
@@ -156,6 +156,29 @@ describe('delivery', () => {
     expect(server.printed).toEqual([expect.stringContaining('SMTP_URL')]);
     expect(server.printed[0]).not.toMatch(/example\.com|code is/);
   });
+
+  it.each(['refuse', 'hang before greeting', 'hang on the message'])(
+    'says so when the mail server does "%s", and costs the user neither their code nor their hour',
+    async (behaviour) => {
+      const mailbox = await openMailbox();
+      const patient = await testServer('SQLite', { SMTP_URL: mailbox.url });
+      const server = await testServer('SQLite', { ...patient.env, MAIL_TIMEOUT_MS: '300' });
+      await ask(patient);
+
+      mailbox.behaviour = behaviour;
+      for (const { status, body } of await Promise.all([
+        ask(server),
+        ask(server),
+        ask(server),
+        ask(server),
+      ])) {
+        expect([status, body.error.code]).toEqual([503, 'email_failed']);
+      }
+      expect(server.printed.join()).not.toMatch(/example\.com|code is/);
+      expect((await ask(server)).body.error.code).toBe('email_failed');
+      expect((await verify(server, mailbox.lastCode())).status).toBe(200);
+    },
+  );
 
   it.each(['trader', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com'])(
     'refuses the address %j',

@@ -1,9 +1,8 @@
 import { EMAIL_CODE } from '@journal/core';
 import nodemailer from 'nodemailer';
+import { withDeadline } from '../deadline';
 import { isLoopbackUrl } from '../http/exposure';
 import type { Settings } from '../settings';
-
-const TIMEOUT_MS = 10_000;
 
 /** Codes and the relay's password leave this machine encrypted, unless the URL itself says otherwise. */
 export function requiresTls(smtpUrl: string): boolean {
@@ -12,19 +11,19 @@ export function requiresTls(smtpUrl: string): boolean {
 }
 
 export async function mailCode(
-  { smtpUrl = '', mailFrom, publicUrl }: Settings,
+  { smtpUrl = '', mailFrom, publicUrl, mailTimeoutMs }: Settings,
   email: string,
   code: string,
 ): Promise<void> {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
     requireTLS: requiresTls(smtpUrl),
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
+    connectionTimeout: mailTimeoutMs,
+    greetingTimeout: mailTimeoutMs,
+    socketTimeout: mailTimeoutMs,
   });
   const domain = publicUrl ? new URL(publicUrl).hostname : 'localhost';
-  await transport.sendMail({
+  const sending = transport.sendMail({
     from: mailFrom ?? { name: 'Trade Planning Journal', address: `no-reply@${domain}` },
     to: { name: '', address: email },
     subject: 'Your Trade Planning Journal sign-in code',
@@ -34,4 +33,6 @@ export async function mailCode(
       'If you did not ask for it, you can ignore this message.',
     ].join('\n\n'),
   });
+  // The limits above are for each step, so a slow relay could add them up past the app's own patience.
+  await withDeadline(sending, mailTimeoutMs);
 }

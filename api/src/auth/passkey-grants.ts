@@ -6,6 +6,7 @@ import type { Tables } from '../db/tables';
 import { MINUTE } from '../durations';
 import { ApiError } from '../http/errors';
 import { randomToken, sha256 } from './secrets';
+import { signUpClosed } from './sign-up';
 import { ticketKind } from './tickets';
 
 export type NewPasskey = Omit<Tables['passkeys'], 'user_id'>;
@@ -39,10 +40,15 @@ async function redeemGrant(context: ServerContext, { code, codeVerifier }: Passk
 }
 
 /** The account that the grant signs in to, made now if the passkey is new. */
-export async function accountForGrant(context: ServerContext, grant: PasskeyGrant): Promise<string> {
+export async function accountForGrant(
+  context: ServerContext,
+  grant: PasskeyGrant,
+  { mayCreate }: { mayCreate: boolean },
+): Promise<string> {
   const proof = await redeemGrant(context, grant);
   if (proof.kind === 'add') throw passkeyRefused();
   if (proof.kind === 'sign-in') return proof.userId;
+  if (!mayCreate) throw signUpClosed();
   return context.db.transaction().execute(async (db) => {
     const userId = await createAccount({ ...context, db }, { handle: proof.handle });
     await storePasskey(db, userId, proof.passkey);

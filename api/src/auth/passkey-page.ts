@@ -93,21 +93,23 @@ const page = (title: string, text: string, controls = ''): string => `<!doctype 
 const controls = (buttons: string): string =>
   `<p role="alert"></p>${buttons}<button id="cancel">Cancel</button><script>${SCRIPT}</script>`;
 
-const PAGES = {
-  'sign-in': page(
+export function passkeyPage(
+  mode: PasskeyPageQuery['mode'],
+  { offersSignUp }: { offersSignUp: boolean },
+): string {
+  if (mode === 'add') {
+    return page(
+      'Add a passkey',
+      'Next time, sign in with your face, fingerprint or screen lock.',
+      controls('<button data-kind="add">Create a passkey</button>'),
+    );
+  }
+  const signUp = offersSignUp ? '<button data-kind="sign-up">Create a new account</button>' : '';
+  return page(
     'Sign in',
     'A passkey signs you in with your face, fingerprint or screen lock.',
-    controls(
-      '<button data-kind="sign-in">Use my passkey</button><button data-kind="sign-up">Create a new account</button>',
-    ),
-  ),
-  add: page(
-    'Add a passkey',
-    'Next time, sign in with your face, fingerprint or screen lock.',
-    controls('<button data-kind="add">Create a passkey</button>'),
-  ),
-};
-
-export const passkeyPage = (mode: PasskeyPageQuery['mode']): string => PAGES[mode];
+    controls(`<button data-kind="sign-in">Use my passkey</button>${signUp}`),
+  );
+}
 
 export const refusalPage = (reason: string): string => page('Passkeys are not available', reason);

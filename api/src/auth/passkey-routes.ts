@@ -19,6 +19,7 @@ import { beginCeremony, finishCeremony } from './passkey-ceremonies';
 import { accountForGrant } from './passkey-grants';
 import { passkeyPage, refusalPage } from './passkey-page';
 import { startSession } from './sessions';
+import { maySignUp, signUpClosed } from './sign-up';
 
 const beginSchema = z.object({ kind: z.enum(['sign-in', 'sign-up', 'add']), query: passkeyPageQuerySchema });
 
@@ -59,13 +60,15 @@ export const passkeyRoutes: Routes = async (app, context) => {
       if (!settings.publicUrl && request.hostname !== origin.hostname) {
         return reply.redirect(`${origin.origin}${PASSKEY_PAGE_PATH}?${new URLSearchParams(request.query)}`);
       }
-      return sendPage(reply, passkeyPage(request.query.mode));
+      return sendPage(reply, passkeyPage(request.query.mode, { offersSignUp: maySignUp(settings, request) }));
     },
   );
 
   app.post('/auth/passkey/begin', { config, schema: { hide: true, body: beginSchema } }, (request) => {
     const origin = passkeyOrigin(settings, request);
     if (!origin) throw new ApiError('sign_in_failed', NEEDS_PUBLIC_URL);
+    // Refused this early, the device is not left holding a passkey that opens nothing.
+    if (request.body.kind === 'sign-up' && !maySignUp(settings, request)) throw signUpClosed();
     return beginCeremony(context, origin, request.body.kind, request.body.query);
   });
 
@@ -87,6 +90,9 @@ export const passkeyRoutes: Routes = async (app, context) => {
         response: { 200: sessionSchema },
       },
     },
-    async ({ body }) => startSession(context, await accountForGrant(context, body)),
+    async (request) => {
+      const mayCreate = maySignUp(settings, request);
+      return startSession(context, await accountForGrant(context, request.body, { mayCreate }));
+    },
   );
 };

@@ -1,7 +1,8 @@
 import type { Session } from '@journal/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { readAccount } from '../account/accounts';
 import type { ServerContext } from '../context';
+import type { Tables } from '../db/tables';
 import { DAY } from '../durations';
 import { signedOut } from '../http/errors';
 import { randomToken, sha256 } from './secrets';
@@ -26,8 +27,24 @@ export async function startSession({ db, now }: ServerContext, userId: string): 
   return { token, ...(await readAccount(db, userId)) };
 }
 
+/** The live session that the request's bearer token names, if any. */
+export async function findSession(
+  { db, now }: ServerContext,
+  { headers }: FastifyRequest,
+): Promise<Tables['sessions'] | undefined> {
+  const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  if (!token) return undefined;
+  return db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('token_hash', '=', sha256(token))
+    .where('expires_at', '>', now())
+    .executeTakeFirst();
+}
+
 /** Makes every route of this scope need the bearer token. */
-export function requireSession(scope: FastifyInstance, { db, now }: ServerContext): void {
+export function requireSession(scope: FastifyInstance, context: ServerContext): void {
+  const { db, now } = context;
   scope.decorateRequest('userId', '');
   scope.decorateRequest('tokenHash', '');
   scope.addHook('onRoute', (route) => {
@@ -35,16 +52,9 @@ export function requireSession(scope: FastifyInstance, { db, now }: ServerContex
   });
   // After the rate limit has counted the request, and before its body is read.
   scope.addHook('preParsing', async (request) => {
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (!token) throw signedOut();
-    const tokenHash = sha256(token);
-    const session = await db
-      .selectFrom('sessions')
-      .select(['user_id', 'expires_at'])
-      .where('token_hash', '=', tokenHash)
-      .where('expires_at', '>', now())
-      .executeTakeFirst();
+    const session = await findSession(context, request);
     if (!session) throw signedOut();
+    const tokenHash = session.token_hash;
 
     const renewed = now() + IDLE_LIFETIME;
     if (renewed - session.expires_at > DAY) {

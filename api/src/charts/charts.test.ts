@@ -75,7 +75,24 @@ describe.each(engines)('charts on %s', (engine) => {
     await expect.poll(() => source.asked, { timeout: 20_000 }).toHaveLength(2);
   });
 
+  it('say when a source that failed will be asked again, and ask it then', async () => {
+    const source = await mockSource((response) => response.writeHead(500).end());
+    const server = await testServer(engine, source.env);
+    const waitOf = async () => Number((await chart(server)).headers['retry-after']);
+    expect(await waitOf()).toBeGreaterThan(30);
+
+    source.answer = (response) => response.end(CSV);
+    server.skipAhead(30_000);
+    const wait = await waitOf();
+    expect([wait <= 30, source.asked.length]).toEqual([true, 1]);
+    server.skipAhead(wait * 1000);
+    expect((await chart(server)).body).toEqual({ points: POINTS });
+  });
+
   it.each([
+    ['cut off mid-answer', (response) => response.write(CSV, () => response.destroy()), 503],
+    ['stalled mid-answer', (response) => response.write(CSV), 503],
+    ['refusing', (response) => response.writeHead(403).end('SECRET'), 503],
     ['slow', () => {}, 503],
     ['too large', (response) => response.end(CSV + '\n'.repeat(10_000_000)), 503],
     ['echoing its key', (response) => response.end('Date,Close\nBad key SECRET,1'), 503],

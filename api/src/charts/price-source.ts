@@ -1,17 +1,20 @@
 import type { ServerContext } from '../context';
+import type { Tables } from '../db/tables';
 import { HOUR, MINUTE } from '../durations';
 import { PriceFileError } from './price-file-error';
 import { type SeriesKey, storeCloses } from './price-store';
 import { readPrices } from './read-prices';
 
-/** What the source last said of a ticker. */
-export type SourceAnswer = 'found' | 'unknown' | 'failed';
+type SourceAnswer = Tables['price_checks']['answer'];
+
+/** What the source last said of a ticker, and when it will be asked again. */
+export type SourceCheck = Pick<Tables['price_checks'], 'answer' | 'expires_at'>;
 
 export const SOURCE_LIMITS = { bytes: 10_000_000, downloadsAtOnce: 16 };
 const ASK_AGAIN_AFTER: Record<SourceAnswer, number> = {
   found: 6 * HOUR,
   unknown: 6 * HOUR,
-  failed: 15 * MINUTE,
+  failed: MINUTE,
 };
 // Anyone can name a ticker, and it goes into the operator's URL: it must not be able to read as ".." there.
 const MARKET_TICKER = /^[A-Z0-9^][A-Z0-9.\-_=^:/&]*$/;
@@ -36,7 +39,7 @@ async function download(url: string, signal: AbortSignal): Promise<string | null
 
 /** Keeps the stored closes fresh from the operator's CSV source, where there is one. */
 export class PriceSource {
-  private readonly underWay = new Map<string, Promise<SourceAnswer>>();
+  private readonly underWay = new Map<string, Promise<SourceCheck>>();
   private readonly stopping = new AbortController();
 
   constructor(
@@ -45,16 +48,16 @@ export class PriceSource {
   ) {}
 
   /** Asks the source unless it was asked lately. Concurrent calls share one download. Never rejects. */
-  refresh(key: SeriesKey): Promise<SourceAnswer> {
+  refresh(key: SeriesKey): Promise<SourceCheck> {
     const template = this.context.settings.priceUrls[key.assetClass];
     if (!template || !MARKET_TICKER.test(key.ticker) || key.ticker.includes('..'))
-      return Promise.resolve('unknown');
+      return Promise.resolve(this.unremembered('unknown'));
 
     const name = `prices ${key.assetClass} ${key.ticker}`;
     let answer = this.underWay.get(name);
     if (!answer) {
       answer = this.askUnlessRecent(name, key, template)
-        .catch(() => 'failed' as const)
+        .catch(() => this.unremembered('failed'))
         .finally(() => this.underWay.delete(name));
       this.underWay.set(name, answer);
     }
@@ -66,26 +69,30 @@ export class PriceSource {
     await Promise.all(this.underWay.values());
   }
 
-  private async askUnlessRecent(name: string, key: SeriesKey, template: string): Promise<SourceAnswer> {
+  private unremembered(answer: SourceAnswer): SourceCheck {
+    return { answer, expires_at: this.context.now() };
+  }
+
+  private async askUnlessRecent(name: string, key: SeriesKey, template: string): Promise<SourceCheck> {
     const { db, now } = this.context;
     const recent = await db
       .selectFrom('price_checks')
-      .select('answer')
+      .select(['answer', 'expires_at'])
       .where('key', '=', name)
       .where('expires_at', '>', now())
       .executeTakeFirst();
-    if (recent) return recent.answer;
-    if (this.underWay.size > SOURCE_LIMITS.downloadsAtOnce) return 'failed';
+    if (recent) return recent;
+    if (this.underWay.size > SOURCE_LIMITS.downloadsAtOnce) return this.unremembered('failed');
 
     const answer = await this.ask(key, template);
-    if (this.stopping.signal.aborted) return answer;
+    if (this.stopping.signal.aborted) return this.unremembered(answer);
     const check = { answer, expires_at: now() + ASK_AGAIN_AFTER[answer] };
     await db
       .insertInto('price_checks')
       .values({ key: name, ...check })
       .onConflict((conflict) => conflict.column('key').doUpdateSet(check))
       .execute();
-    return answer;
+    return check;
   }
 
   private async ask(key: SeriesKey, template: string): Promise<SourceAnswer> {

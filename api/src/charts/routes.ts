@@ -35,14 +35,18 @@ export const chartRoutes: Routes = async (app, context) => {
 
       const held = await storedCloses(db, key);
       const refresh = source.refresh(key);
-      const answer = await (held.length > 0
+      const check = await (held.length > 0
         ? Promise.race([refresh, delay(PATIENCE_MS, null, { ref: false })])
         : refresh);
-      const points = answer === 'found' ? await storedCloses(db, key) : held;
+      const points = check?.answer === 'found' ? await storedCloses(db, key) : held;
       if (points.length > 0) return { points: lastDays(points, days) };
 
-      if (answer === 'failed')
-        throw new ApiError('prices_unavailable', 'Prices cannot be fetched right now.');
+      if (check?.answer === 'failed') {
+        const retryAfterSeconds = Math.max(0, Math.ceil((check.expires_at - now()) / 1000));
+        throw new ApiError('prices_unavailable', 'Prices cannot be fetched right now.', {
+          retryAfterSeconds,
+        });
+      }
       if (await hasNoPrices(context)) {
         throw new ApiError('no_prices', 'This server has no prices loaded and no price source set.');
       }

@@ -27,7 +27,7 @@ const commands: Record<string, Command> = {
 const help = [
   'Usage: trade-planning-journal [COMMAND]',
   ...Object.values(commands).map(({ usage, summary }) => `  ${usage}\n      ${summary}`),
-  'Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, SMTP_URL and others.',
+  'Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, SIGN_UP, SMTP_URL and others.',
 ].join('\n\n');
 
 async function main(args: string[]): Promise<void> {

@@ -153,6 +153,29 @@ describe.each(engines)('the Feed on %s', (engine) => {
     expect((await viewer.call('GET', '/feed')).body.setups).toEqual([]);
   });
 
+  it('finds a trader by id, even once another has taken their old handle', async () => {
+    const { server, author, viewer } = await start();
+    await author.call('PUT', '/account/handle', { handle: 'Renamed' });
+    const successor = await signIn(server, 'successor');
+    await successor.call('PUT', '/account/handle', { handle: 'Author' });
+    const followed = async () => (await viewer.call('GET', '/follows')).body.traders;
+
+    await viewer.call('POST', `/follows/by-id/${author.userId}`);
+    const renamed = { id: author.userId, handle: 'Renamed' };
+    expect((await viewer.call('GET', `/traders/by-id/${author.userId}`)).body.trader).toEqual({
+      ...renamed,
+      following: true,
+    });
+    await viewer.call('POST', '/follows/author');
+    expect(await followed()).toEqual([{ id: successor.userId, handle: 'Author' }, renamed]);
+
+    await viewer.call('DELETE', `/follows/by-id/${successor.userId}`);
+    expect(await followed()).toEqual([renamed]);
+    expect((await author.call('GET', '/follows')).body.traders).toEqual([]);
+    expect((await viewer.call('GET', '/traders/by-id/nobody')).status).toBe(404);
+    expect((await viewer.call('GET', '/traders/by-id/nul%00')).status).toBe(400);
+  });
+
   it('refuses an unknown trader, oneself, a bad scope and a bad cursor', async () => {
     const { viewer } = await start();
     const errorOf = async (method, url) => (await viewer.call(method, url)).body.error;

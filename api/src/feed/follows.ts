@@ -1,14 +1,27 @@
-import { API_LIMITS } from '@journal/core';
+import { API_LIMITS, type FollowList } from '@journal/core';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/errors';
 
-export function findTrader(db: Database, handle: string): Promise<{ id: string; handle: string }> {
+type Trader = FollowList['traders'][number];
+
+/** A handle can change, and pass to another trader. An id cannot. */
+export function findTrader(db: Database, name: { handle: string } | { id: string }): Promise<Trader> {
   return db
     .selectFrom('users')
     .select(['id', 'handle'])
-    .where('handle_key', '=', handle.toLowerCase())
-    .executeTakeFirstOrThrow(() => new ApiError('not_found', 'No trader has that handle.'));
+    .where((eb) => ('id' in name ? eb('id', '=', name.id) : eb('handle_key', '=', name.handle.toLowerCase())))
+    .executeTakeFirstOrThrow(() => new ApiError('not_found', 'There is no such trader.'));
+}
+
+export function followedTraders(db: Database, followerId: string): Promise<Trader[]> {
+  return db
+    .selectFrom('follows')
+    .innerJoin('users', 'users.id', 'followee_id')
+    .select(['id', 'handle'])
+    .where('follower_id', '=', followerId)
+    .orderBy('handle_key')
+    .execute();
 }
 
 export async function isFollowing(db: Database, followerId: string, followeeId: string): Promise<boolean> {

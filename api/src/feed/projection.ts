@@ -3,13 +3,13 @@ import type { Database } from '../db/database';
 import { tradeKey } from '../db/trade-key';
 import { positionAt } from './position';
 
-type SetupFields = Omit<PublicSetup, 'tradeId' | 'authorId' | 'authorHandle' | 'updatedAt'>;
+export type SetupFields = Omit<PublicSetup, 'tradeId' | 'authorId' | 'authorHandle' | 'updatedAt'>;
 
 /** A merge can add hit targets to a full ladder, but no setup may swell the Feed without bound. */
 const MOST_TARGETS_SHOWN = 2 * MAX_TARGETS;
 
 /** The allow-list: a field that is not named here cannot reach another user. Null if the trade is private. */
-function setupFields(log: TradeLog, epoch: string): SetupFields | null {
+export function setupFields(log: TradeLog, epoch: string): SetupFields | null {
   if (!isPublicIn(log, epoch)) return null;
   const { deleted, ticker, assetClass, direction, entry, stop, targets, state } = foldTrade(log);
   if (deleted) return null;
@@ -20,21 +20,31 @@ function setupFields(log: TradeLog, epoch: string): SetupFields | null {
 }
 
 /** Brings the author's public setups in line with these logs. */
-export async function projectSetups(
+export function projectSetups(
   db: Database,
   author: { id: string; epoch: string },
   logs: TradeLog[],
   time: number,
 ): Promise<void> {
+  const setups = logs.map((log) => ({ tradeId: log.id, fields: setupFields(log, author.epoch) }));
+  return storeSetups(db, author.id, setups, time);
+}
+
+/** Publishes each setup that has fields, and withdraws each that has none. */
+export async function storeSetups(
+  db: Database,
+  authorId: string,
+  setups: { tradeId: string; fields: SetupFields | null }[],
+  time: number,
+): Promise<void> {
   const withdrawn: string[] = [];
   const rows = [];
-  for (const log of logs) {
-    const fields = setupFields(log, author.epoch);
-    const trade_id = tradeKey(log.id);
+  for (const { tradeId, fields } of setups) {
+    const trade_id = tradeKey(tradeId);
     if (!fields) withdrawn.push(trade_id);
     else
       rows.push({
-        author_id: author.id,
+        author_id: authorId,
         trade_id,
         position: positionAt(time),
         fields: JSON.stringify(fields),
@@ -44,7 +54,7 @@ export async function projectSetups(
   if (withdrawn.length > 0) {
     await db
       .deleteFrom('setups')
-      .where('author_id', '=', author.id)
+      .where('author_id', '=', authorId)
       .where('trade_id', 'in', withdrawn)
       .execute();
   }

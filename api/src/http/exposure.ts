@@ -14,11 +14,14 @@ export function servesThisMachineAlone({ host, publicUrl, trustedProxies }: Sett
   return isLoopbackHost(host) && trustedProxies.length === 0 && (!publicUrl || isLoopbackUrl(publicUrl));
 }
 
-/** As above, and the request shows no sign of a proxy or tunnel that the settings do not mention. */
-export function isLocalRequest(settings: Settings, { headers, hostname }: FastifyRequest): boolean {
-  return (
-    servesThisMachineAlone(settings) &&
-    isLoopbackHost(hostname) &&
-    !PROXY_HEADERS.some((name) => name in headers)
-  );
+const hasProxyHeaders = ({ headers }: FastifyRequest): boolean =>
+  PROXY_HEADERS.some((name) => name in headers);
+
+/** Whether a proxy passed this request on and the server still cannot tell who sent it. */
+export const hidesItsClient = (request: FastifyRequest): boolean =>
+  hasProxyHeaders(request) && (request.ips?.length ?? 0) < 2;
+
+/** As `servesThisMachineAlone`, and the request shows no sign of a proxy or tunnel that the settings do not mention. */
+export function isLocalRequest(settings: Settings, request: FastifyRequest): boolean {
+  return servesThisMachineAlone(settings) && isLoopbackHost(request.hostname) && !hasProxyHeaders(request);
 }

@@ -1,8 +1,10 @@
-import rateLimit, { type FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import rateLimit, { type FastifyRateLimitStoreCtor, normalizeIP } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { findSession } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { MINUTE } from '../durations';
 import { ApiError } from './errors';
+import { hidesItsClient } from './exposure';
 
 export function rateLimited(waitMs: number): ApiError {
   const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
@@ -50,11 +52,33 @@ export async function limitRates(app: FastifyInstance, context: ServerContext): 
   await app.register(rateLimit, {
     max,
     timeWindow: MINUTE,
+    keyGenerator: clientNamer(context),
     errorResponseBuilder: (_request, { ttl }) => rateLimited(ttl),
     // SQLite has one process, which can count in memory and spare each request a write to disk.
     store: databaseUrl ? sharedStore(context, 'all') : undefined,
   });
 }
+
+/**
+ * Names whose limit a request counts against. Behind a proxy that is not trusted everyone has the proxy's address,
+ * so there each account counts apart: one busy user would otherwise stop everyone's sync.
+ */
+function clientNamer(context: ServerContext): (request: FastifyRequest) => Promise<string> {
+  let hasWarned = false;
+  return async (request) => {
+    const address = normalizeIP(request.ip);
+    if (!hidesItsClient(request)) return address;
+    if (!hasWarned) context.print(untrustedProxyWarning(request.ip));
+    hasWarned = true;
+    const session = await findSession(context, request);
+    return session ? `${address} ${session.user_id}` : address;
+  };
+}
+
+const untrustedProxyWarning = (address: string): string =>
+  `A request from ${address} has a proxy's headers, but no client address that this server trusts, so everyone ` +
+  'behind it shares one rate limit for sign-in and charts. If that is your proxy, add its address to ' +
+  'TRUST_PROXY and have it set X-Forwarded-For.';
 
 function sharedStore(context: ServerContext, scope: string): FastifyRateLimitStoreCtor {
   return class {

@@ -41,10 +41,19 @@ export const feedPageSchema = z.object({ setups: z.array(publicSetupSchema), nex
 /** Of `GET /traders/:handle`, and of `POST` and `DELETE /follows/:handle`, which reply 204. */
 export const handleParamsSchema = z.object({ handle: handleSchema });
 
+/** The same routes under `by-id/:id`, which still finds a trader who has changed handle. */
+export const traderIdParamsSchema = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
+
+const traderSchema = z.object({ id: z.string(), handle: z.string() });
+
 export const traderPageSchema = feedPageSchema.extend({
-  trader: z.object({ id: z.string(), handle: z.string(), following: z.boolean() }),
+  trader: traderSchema.extend({ following: z.boolean() }),
 });
 
+/** `GET /follows`, in the order of the handles. */
+export const followListSchema = z.object({ traders: z.array(traderSchema) });
+
+export type FollowList = z.infer<typeof followListSchema>;
 export type PublicSetup = z.infer<typeof publicSetupSchema>;
 export type FeedScope = z.infer<typeof feedScopeSchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
