@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { readPrices } from './read-prices';
+import { readPriceFile } from './price-file';
 
 const now = Date.parse('2026-06-01');
 const read = (text, options = {}) =>
-  readPrices(text, { now, ...options }).points.map(
+  readPriceFile(text, { now, ...options }).points.map(
     ({ t, close }) => `${new Date(t).toISOString().slice(0, 10)},${close}`,
   );
 const CLEAN = ['2024-03-12,1234.5', '2024-03-13,1240'];
@@ -25,7 +25,7 @@ describe('a download', () => {
 
   it('skips and counts blank, null and zero closes', () => {
     const text = 'Date,Close\n2024-03-08,\n2024-03-09,null\n2024-03-10,0.00\n2024-03-11,N/A\n2024-03-12,5';
-    expect(readPrices(text, { now })).toMatchObject({ points: [{ close: 5 }], skipped: 4 });
+    expect(readPriceFile(text, { now })).toMatchObject({ points: [{ close: 5 }], skipped: 4 });
   });
 
   it('settles a lone mark from the other columns, or from a flag', () => {
