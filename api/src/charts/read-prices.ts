@@ -1,4 +1,10 @@
-import { type PriceFile, type PriceFileOptions, TableError, type TableProblem, readPriceFile } from '@journal/core';
+import {
+  type PriceFile,
+  type PriceFileOptions,
+  TableError,
+  type TableProblem,
+  readPriceFile,
+} from '@journal/core';
 import { PriceFileError } from './price-file-error';
 
 export type ReadOptions = PriceFileOptions;

@@ -18,9 +18,10 @@ const MAX_DATE_LENGTH = 60;
 /** 1970-01-01 as a spreadsheet's day number. */
 const SPREADSHEET_EPOCH = 25_569;
 // How each month's name starts in English, German, French, Spanish, Italian, Dutch and Portuguese.
-const MONTHS = 'jan|jän|ene|gen f[eé][bv] m[aä]r|mrz|mrt|maa a[pbv]r ma[yig]|mei jun|juin|giu jul|juil|lug aug|ao[uû]|ago se[pt] o[ckut]t nov d[eéi][cz]'
-  .split(' ')
-  .map((starts) => new RegExp(`^(?:${starts})`, 'i'));
+const MONTHS =
+  'jan|jän|ene|gen f[eé][bv] m[aä]r|mrz|mrt|maa a[pbv]r ma[yig]|mei jun|juin|giu jul|juil|lug aug|ao[uû]|ago se[pt] o[ckut]t nov d[eéi][cz]'
+    .split(' ')
+    .map((starts) => new RegExp(`^(?:${starts})`, 'i'));
 // Only names with one meaning: "CST" is also China's, and "ET" may be summer or winter.
 const ZONE_HOURS: Record<string, number> = {
   ...{ Z: 0, UTC: 0, GMT: 0, BST: 1, CET: 1, CEST: 2, HKT: 8, SGT: 8, JST: 9, AEST: 10, AEDT: 11 },
@@ -55,8 +56,10 @@ function withClock(day: number | null, time: string | undefined): WrittenTime | 
     CLOCK.exec(time) ?? [];
   if (h === undefined || Number(h) > 23 || Number(minutes) > 59 || Number(seconds) > 60) return null;
   const hours = half ? (Number(h) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(h);
-  const clock = ((hours * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 + Number(fraction.padEnd(3, '0'));
-  if (sign) return { day, clock, offset: Number(`${sign}1`) * (Number(zoneHours) * 60 + Number(zoneMinutes)) };
+  const clock =
+    ((hours * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 + Number(fraction.padEnd(3, '0'));
+  if (sign)
+    return { day, clock, offset: Number(`${sign}1`) * (Number(zoneHours) * 60 + Number(zoneMinutes)) };
   const named = zone === undefined ? undefined : ZONE_HOURS[zone.toUpperCase()];
   return { day, clock, offset: named === undefined ? null : named * 60 };
 }
@@ -84,7 +87,10 @@ export function readWrittenTime(text: string, order: DateOrder, now: number): Wr
   const [, first = '', second = '', last, time] = EITHER_ORDER.exec(text) ?? [];
   if (last !== undefined) {
     if (order === 'ymd') return last.length > 2 ? null : withClock(dayOf(first, second, last, now), time);
-    return withClock(order === 'dmy' ? dayOf(last, second, first, now) : dayOf(last, first, second, now), time);
+    return withClock(
+      order === 'dmy' ? dayOf(last, second, first, now) : dayOf(last, first, second, now),
+      time,
+    );
   }
   const named = NAMED_MONTH.exec(text);
   if (!named) return fromNumber(text);
@@ -127,11 +133,13 @@ export function findDateOrder(cells: readonly Cell[], now: number, usual?: DateO
   const isAsWritten = (usual === 'ymd' ? /^\d\d-\d\d-\d\d\b/ : /^\d+\//).test(dates[0]!.cell.text);
   if (usual === 'ymd' && isAsWritten) return { order: usual, assumedFor: null };
   const believed = isAsWritten ? usual : undefined;
-  if (!believed && mayHaveYearFirst(dates, now)) throw new TableError({ code: 'yearUnknown', ...dates[0]!.cell });
+  if (!believed && mayHaveYearFirst(dates, now))
+    throw new TableError({ code: 'yearUnknown', ...dates[0]!.cell });
 
   const dayFirst = dates.find(({ parts }) => parts[0] > 12 && parts[1] <= 12)?.cell;
   const monthFirst = dates.find(({ parts }) => parts[1] > 12 && parts[0] <= 12)?.cell;
-  if (dayFirst && monthFirst) throw new TableError({ code: 'dateOrdersMixed', ...dayFirst, other: monthFirst });
+  if (dayFirst && monthFirst)
+    throw new TableError({ code: 'dateOrdersMixed', ...dayFirst, other: monthFirst });
   const unclear = dayFirst || monthFirst ? undefined : dates.find(({ parts }) => parts[0] !== parts[1])?.cell;
   if (!unclear) return { order: dayFirst ? 'dmy' : 'mdy', assumedFor: null };
   if (!believed) throw new TableError({ code: 'dateOrderUnknown', ...unclear });

@@ -32,7 +32,9 @@ const CLOSE_NAMES = 'close closelast closeprice closingprice price last adjclose
 function findHeader(text: string) {
   for (const header of headerCandidates(text)) {
     const { names, line } = header;
-    const [date, close] = [DATE_NAMES, CLOSE_NAMES].map((known) => known.find((name) => names.includes(name)));
+    const [date, close] = [DATE_NAMES, CLOSE_NAMES].map((known) =>
+      known.find((name) => names.includes(name)),
+    );
     if (!date || !close) continue;
     if (names.indexOf(close) !== names.lastIndexOf(close))
       throw new TableError({ code: 'twinColumns', line, name: close });

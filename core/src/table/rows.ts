@@ -65,7 +65,7 @@ function lineBreaksIn(cells: readonly string[]): number {
 export function* rowsFrom(header: HeaderCandidate): Generator<TableRow & { share: number }> {
   const { rest, delimiter } = header;
   let { line } = header;
-  for (let start = 0, size = CHUNK; start < rest.length; ) {
+  for (let start = 0, size = CHUNK; start < rest.length;) {
     const isLast = start + size >= rest.length;
     const { data, errors, meta } = parse(rest.slice(start, start + size), delimiter, !isLast);
     const brokenRows = new Set(errors.map((error) => error.row));
