@@ -93,12 +93,12 @@ test('acceptance 11: turning sync on uploads a trade with no publish mark', asyn
   expect([push.baseURL, push.headers.Authorization]).toEqual([SERVER, `Bearer ${TOKEN}`]);
   expect(push.body.trades).toMatchObject([{ id: 't1', records: [{ type: 'plan' }] }]);
   expect(SecureStore.getItem('session')).toContain(TOKEN);
-  expect(preferenceStorage.getString('accounts')).not.toContain(TOKEN);
+  expect(preferenceStorage().getString('account')).not.toContain(TOKEN);
 });
 
 test('acceptance 9: Clone opens a new Planned trade, sized by the user’s own settings', async () => {
   await openSignIn(backupOf());
-  act(() => changeSettings({ accountSize: '25000' }));
+  await act(() => changeSettings({ accountSize: '25000' }));
   await enterCode();
   await screen.findByText('Up to date');
   fireEvent.press(screen.getByLabelText('Feed'));

@@ -1,7 +1,7 @@
 import type { Session } from '@journal/core';
 import { type AccountState, NO_ACCOUNTS } from '@/api/account/account-state';
 import { Accounts } from '@/api/account/accounts';
-import type { JoinAnswer } from '@/api/account/journal-ownership';
+import type { AskToJoin, JoinAnswer } from '@/api/account/joining';
 import type { Network } from '@/api/client';
 import { Journal } from '@/storage/journal/journal';
 import { type MemoryStore, memoryStore } from '@/storage/journal/memory-store';
@@ -20,6 +20,7 @@ export class TestDevice {
   timers = new Set<Timer>();
   readonly reports: [error: string, tradeId?: string][] = [];
   readonly stores = new Map<string, MemoryStore>();
+  isInForeground = false;
   now = (): number => Date.now();
 
   private state: AccountState = NO_ACCOUNTS;
@@ -64,12 +65,14 @@ export class TestDevice {
       },
       secret: { read: () => this.secret, write: async (value) => void (this.secret = value) },
       journals: {
-        names: () => [...this.stores.keys()],
+        names: async () => [...new Set([FIRST_JOURNAL, ...this.stores.keys()])],
+        create: () => `journal-${this.newId()}`,
         named: (name) => this.journalNamed(name),
         currentName: () => this.openName,
-        switchTo: (name) => void (this.openName = name),
+        switchTo: async (name) => void (this.openName = name),
       },
       network: this.network,
+      isInForeground: () => this.isInForeground,
       schedule(task, delayMs) {
         const timer = { task, delayMs };
         timers.add(timer);
@@ -79,15 +82,23 @@ export class TestDevice {
       newId: this.newId,
       report: (error, tradeId) => this.reports.push([(error as Error).message, tradeId]),
     });
-    this.accounts.start();
+    void this.accounts.start();
   }
 
   fireTimers(): void {
     for (const timer of [...this.timers]) if (this.timers.delete(timer)) timer.task();
   }
 
-  signIn(serverUrl: string, session: Session, answer: JoinAnswer | null = 'join'): Promise<boolean> {
-    return this.accounts.signIn(serverUrl, session, async () => answer);
+  signIn(
+    serverUrl: string,
+    session: Session,
+    answer: JoinAnswer | AskToJoin | null = 'join',
+  ): Promise<boolean> {
+    return this.accounts.signIn(
+      serverUrl,
+      session,
+      typeof answer === 'function' ? answer : async () => answer,
+    );
   }
 
   /** "Delete all local data", from the point where the user has agreed. */

@@ -43,6 +43,11 @@ export class Ledger {
     for (const id of ids) this.trades.get(id)!.user ??= user;
   }
 
+  /** Trades that were made while signed out go where the next sign-in sends them. */
+  noteMoved(user: string | null, ids: Iterable<string>): void {
+    for (const id of ids) this.trades.get(id)!.user = user;
+  }
+
   /** After a wipe or a restore, what exists nowhere else is gone by the user's or the operator's choice. */
   forgiveAllBut(survivors: TradeLog[]): void {
     const kept = recordIds(survivors);

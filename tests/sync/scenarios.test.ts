@@ -283,7 +283,7 @@ it('deleting the account keeps the trades, private and unsent, and erases the de
   await device.journal.run('deleted', deleteTrade());
   const exported = async () => JSON.parse(await exportBackup(device.journal, defaultSettings(null))).trades;
   expect(await exported()).toMatchObject([{ ownerId: device.accounts.account.userId }]);
-  await device.accounts.deleteAccount();
+  await device.accounts.deleteAccount(async () => false);
   expect(await exported()).toMatchObject([{ ownerId: null }]);
   expect([...device.journal.listings.values()]).toMatchObject([
     { summary: { id: 'kept', isPublic: false }, sync: { sent: false } },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { type Command, type TradeLog, foldTrade, holdsAll, savePlan } from '@journal/core';
 import { EXAMPLE_PLAN, type SeededRandom, seededRandom } from '@journal/core/testing';
 import { isSyncOn } from '@/api/account/account-state';
+import { looseTradeIds } from '@/api/account/signed-out-trades';
 import { readEpoch } from '@/api/sync/link';
 import type { StoredTrade } from '@/storage/journal';
 import type { Server } from '../../api/src/server';
@@ -114,7 +115,11 @@ class Simulation {
         user,
         own.map(({ log }) => log.id),
       );
-    await device.signIn(SERVER_URL, await sessionFor(this.server, user), joins ? 'join' : 'keepApart');
+    await device.signIn(SERVER_URL, await sessionFor(this.server, user), async ({ source }) => {
+      if (source === 'signedOut')
+        this.ledger.noteMoved(joins ? user : null, await looseTradeIds(device.journal));
+      return joins ? 'join' : 'keepApart';
+    });
     this.openFor.set(device, user);
   }
 

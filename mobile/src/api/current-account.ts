@@ -1,30 +1,41 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
 import { useStore } from 'zustand';
 import { reportSyncFailure } from '@/platform/crash-reports';
 import { newId } from '@/platform/new-id';
 import { secret } from '@/platform/secret';
-import { currentJournalName, journalNamed, journalNames, switchJournal } from '@/storage/current-journal';
+import { currentJournalName, switchJournal } from '@/storage/current-journal';
+import { createJournal, journalNamed, journalNames } from '@/storage/device-journals';
+import { defineJournalPreference } from '@/storage/journal-preferences';
 import { definePreference, usePreference } from '@/storage/preferences';
 import { type DeviceAccount, NO_ACCOUNTS, accountStateSchema, isSyncOn } from './account/account-state';
-import { Accounts } from './account/accounts';
+import { Accounts, RESTORED_KEY } from './account/accounts';
 import { isOnline } from './online';
 import { forgetQueries } from './query-provider';
 import type { LoopStatus } from './sync/loop';
 
 const ACCOUNT_QUERIES = 'account';
 
-const accountState = definePreference('accounts', accountStateSchema, NO_ACCOUNTS);
+export const accountState = definePreference('account', accountStateSchema, NO_ACCOUNTS);
+
+/** When the open journal last finished a round of sync. */
+export const lastSyncedAt = defineJournalPreference('last-synced', z.iso.datetime().nullable(), null);
+
+/** The server went back to earlier data, which made every setup private, and the user has yet to dismiss that. */
+export const serverWasRestored = defineJournalPreference(RESTORED_KEY, z.boolean(), false);
 
 export const accounts = new Accounts({
   state: accountState,
   secret,
   journals: {
     names: journalNames,
+    create: createJournal,
     named: journalNamed,
     currentName: currentJournalName,
     switchTo: switchJournal,
   },
   network: { isOnline },
+  isInForeground: () => focusManager.isFocused(),
   schedule(task, delayMs) {
     const timer = setTimeout(task, delayMs);
     return () => clearTimeout(timer);
@@ -55,16 +66,23 @@ export function accountQueryKey({ sessionId }: DeviceAccount): string[] {
 
 const cachingSession = (): string | null => (isSyncOn(accounts.account) ? accounts.account.sessionId : null);
 
-let cachedFor = cachingSession();
-accountState.subscribe(() => {
-  if (cachedFor !== null && cachedFor !== cachingSession()) forgetQueries([ACCOUNT_QUERIES]);
-  cachedFor = cachingSession();
-});
-
-for (const manager of [onlineManager, focusManager]) {
-  manager.subscribe((isBack) => {
-    if (isBack) void accounts.syncNow();
+/** The journal must be open. */
+export function startAccounts(): Promise<void> {
+  let cachedFor = cachingSession();
+  accountState.subscribe(() => {
+    if (cachedFor !== null && cachedFor !== cachingSession()) forgetQueries([ACCOUNT_QUERIES]);
+    cachedFor = cachingSession();
   });
+  accounts.status.subscribe((status) => {
+    const { account } = accounts;
+    if (status?.phase !== 'synced' || !isSyncOn(account)) return;
+    // On a full disk the earlier time stands, which claims no more than is true.
+    lastSyncedAt.setIn(journalNamed(account.journalName), new Date().toISOString()).catch(() => undefined);
+  });
+  for (const manager of [onlineManager, focusManager]) {
+    manager.subscribe((isBack) => {
+      if (isBack) void accounts.syncNow();
+    });
+  }
+  return accounts.start();
 }
-
-accounts.start();

@@ -4,17 +4,24 @@ import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';
 import { useReturnToSignIn } from '@/features/account/use-return-to-sign-in';
 import { CrashedScreen } from '@/features/crash/crashed-screen';
+import { AfterStart } from '@/features/launch/after-start';
 
 export { CrashedApp as ErrorBoundary } from '@/features/crash/crashed-screen';
 export const unstable_settings = { screenErrorBoundary: CrashedScreen };
 
 export default function RootLayout() {
-  useReturnToSignIn();
   return (
     <QueryProvider>
       <AppFrame>
-        <Stack screenOptions={{ headerShown: false }} />
+        <AfterStart>
+          <Screens />
+        </AfterStart>
       </AppFrame>
     </QueryProvider>
   );
+}
+
+function Screens() {
+  useReturnToSignIn();
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -1,7 +1,12 @@
 import { createMMKV } from 'react-native-mmkv';
 import { type KeyEntry, type KeyValueStore, SCAN_PAGE_SIZE, letScreenDraw } from './key-value';
 
-export function openKeyValueStore(name: string): KeyValueStore {
+/** A phone's stores lie beside its preferences, which list them, and neither is erased without the other. */
+export async function findStoreNames(): Promise<string[]> {
+  return [];
+}
+
+export function openKeyValueStore(name: string, _onLost?: () => void): KeyValueStore {
   // By default MMKV discards the whole file when a checksum fails.
   const mmkv = createMMKV({ id: name, recoveryStrategy: 'recover-on-error' });
   const read = (keys: readonly string[]) => keys.map((key) => mmkv.getString(key));

@@ -1,28 +1,50 @@
 import { type IDBPDatabase, openDB, unwrap } from 'idb';
-import { type KeyValueStore, SCAN_PAGE_SIZE } from './key-value';
+import { type KeyValueStore, SCAN_PAGE_SIZE, StoreLost } from './key-value';
+import { askToPersist } from './storage-safety.web';
 
 const ENTRIES = 'entries';
+/** Written as a database is made, so that an erased one that was made again is not taken for an empty journal. */
+const STAMP = 'stamp';
 
 type Database = IDBPDatabase<{ [ENTRIES]: { key: string; value: string } }>;
 
-let hasAskedToPersist = false;
-
-/** Without this a browser may evict the journal when the disk runs low. */
-function askToPersist(): void {
-  if (hasAskedToPersist) return;
-  hasAskedToPersist = true;
-  void navigator.storage?.persist?.();
+export async function findStoreNames(): Promise<string[]> {
+  return (await indexedDB.databases()).flatMap(({ name }) => name ?? []);
 }
 
-export function openKeyValueStore(name: string): KeyValueStore {
+export function openKeyValueStore(name: string, onLost?: () => void): KeyValueStore {
   const channel = new BroadcastChannel(name);
   let connection: Promise<Database> | null = null;
-  const forget = (): void => void (connection = null);
+  let firstSeen: { stamp: string | undefined } | null = null;
 
-  // Safari closes the connection of a tab that was long in the background.
+  // Safari closes the connection of a tab that was long in the background, and so does an eviction.
+  function reconnect(): void {
+    connection = null;
+    connect().catch(() => undefined);
+  }
+
+  async function open(): Promise<Database> {
+    const db: Database = await openDB(name, 1, {
+      upgrade: (made) => void made.createObjectStore(ENTRIES).put(String(Math.random()), STAMP),
+      terminated: reconnect,
+      blocking() {
+        db.close();
+        reconnect();
+      },
+    });
+    const stamp = await db.get(ENTRIES, STAMP);
+    firstSeen ??= { stamp };
+    if (stamp === firstSeen.stamp) return db;
+    db.close();
+    onLost?.();
+    throw new StoreLost();
+  }
+
   function connect(): Promise<Database> {
-    connection ??= openDB(name, 1, { upgrade: (db) => db.createObjectStore(ENTRIES), terminated: forget });
-    connection.catch(forget);
+    connection ??= open().catch((error: unknown) => {
+      if (!(error instanceof StoreLost)) connection = null;
+      throw error;
+    });
     return connection;
   }
 
@@ -62,7 +84,9 @@ export function openKeyValueStore(name: string): KeyValueStore {
       askToPersist();
     },
     async clear() {
-      await (await connect()).clear(ENTRIES);
+      const { store, done } = (await connect()).transaction(ENTRIES, 'readwrite');
+      const stamp = firstSeen?.stamp;
+      await Promise.all([store.clear(), stamp && store.put(stamp, STAMP), done]);
       channel.postMessage(null);
     },
     onChangeElsewhere(listener) {

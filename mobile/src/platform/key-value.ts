@@ -14,6 +14,11 @@ export interface KeyValueStore {
   onChangeElsewhere(listener: (keys: string[] | null) => void): void;
 }
 
+/** The browser erased the store while it was open. Every later call fails with this, until a restart. */
+export class StoreLost extends Error {
+  override readonly name = 'StoreLost';
+}
+
 export const SCAN_PAGE_SIZE = 400;
 
 export function letScreenDraw(): Promise<void> {

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { readBackup } from '@journal/core';
 import { act, configure, renderRouter } from 'expo-router/testing-library';
+import { startApp } from '@/features/launch/start-app';
 import { currentJournal, deleteAllLocalData } from '@/storage/current-journal';
 import { importTrades } from '@/storage/journal';
 import { changeSettings } from '@/storage/settings';
@@ -11,8 +12,9 @@ async function replaceJournal(backupText: string) {
   const { settings, logs } = readBackup(backupText);
   // Storage pauses between pages on a timer.
   jest.useRealTimers();
+  await startApp();
   await deleteAllLocalData();
-  changeSettings(settings);
+  await changeSettings(settings);
   await importTrades(currentJournal(), logs);
 }
 

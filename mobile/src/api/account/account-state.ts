@@ -4,10 +4,12 @@ import type { Journal } from '@/storage/journal';
 import type { Network } from '../client';
 import type { Schedule } from '../sync/loop';
 
-const deviceAccountSchema = accountSchema.extend({
+export const deviceAccountSchema = accountSchema.extend({
   serverUrl: z.string(),
   /** New at each sign-in. It ties the stored token to this account, and so to this server. */
   sessionId: z.string(),
+  /** Where its journal is on this device. The journal itself says whose it is. */
+  journalName: z.string(),
   /** `stopping` is off, but for withdrawals that the server has yet to confirm. */
   sync: z.enum(['on', 'stopping', 'off']),
   /** The server no longer takes the token. */
@@ -15,14 +17,10 @@ const deviceAccountSchema = accountSchema.extend({
 });
 export type DeviceAccount = z.infer<typeof deviceAccountSchema>;
 
-export const accountStateSchema = z.object({
-  account: deviceAccountSchema.nullable(),
-  /** The name of each account's journal, by `accountKey`. Any other journal belongs to the device alone. */
-  journals: z.record(z.string(), z.string()),
-});
+export const accountStateSchema = z.object({ account: deviceAccountSchema.nullable() });
 export type AccountState = z.infer<typeof accountStateSchema>;
 
-export const NO_ACCOUNTS: AccountState = { account: null, journals: {} };
+export const NO_ACCOUNTS: AccountState = { account: null };
 
 /** The same user id on another server is another account. */
 export function accountKey({ serverUrl, userId }: Pick<DeviceAccount, 'serverUrl' | 'userId'>): string {
@@ -42,12 +40,15 @@ export interface Device {
   };
   secret: { read: () => string | null; write: (value: string | null) => Promise<void> };
   journals: {
-    names: () => readonly string[];
+    names: () => Promise<readonly string[]>;
+    /** Returns the name of a new, empty journal. */
+    create: () => string;
     named: (name: string) => Journal;
     currentName: () => string;
-    switchTo: (name: string) => void;
+    switchTo: (name: string) => Promise<void>;
   };
   network: Network;
+  isInForeground: () => boolean;
   schedule: Schedule;
   random: () => number;
   newId: () => string;

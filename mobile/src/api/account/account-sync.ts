@@ -5,12 +5,14 @@ import { type LoopStatus, SyncLoop } from '../sync/loop';
 import { pullChanges } from '../sync/pull';
 import { exchangeTrades, inServerEpoch, withdrawEverything } from '../sync/round';
 import { publicCount, waitingIds } from '../sync/backlog';
-import { type Device, type DeviceAccount, accountKey } from './account-state';
+import type { Device, DeviceAccount } from './account-state';
 
-interface SyncOwner {
+export interface SyncOwner {
   call: ApiClient;
   change: (change: Partial<DeviceAccount>) => void;
   onStatus: (status: LoopStatus) => void;
+  /** The server went back to earlier data, which made every setup private. */
+  onRestored: () => Promise<void>;
 }
 
 export interface RunningSync {
@@ -18,9 +20,27 @@ export interface RunningSync {
   stop: () => void;
 }
 
+/** Fetches all that the server holds of an account, and uploads nothing. Rejects unless it finished. */
+export function downloadEverything(
+  device: Device,
+  account: DeviceAccount,
+  owner: Omit<SyncOwner, 'onStatus'>,
+): Promise<void> {
+  const journal = device.journals.named(account.journalName);
+  const { generation } = journal;
+  return inServerEpoch(
+    { journal, call: owner.call, isCurrent: () => journal.generation === generation, report: device.report },
+    { epoch: account.epoch, onNewEpoch: (epoch) => owner.change({ epoch }) },
+    async (link) => {
+      if (journal.state.getState().unreadableCount > 0) await link.moveCursor(0);
+      await pullChanges(link);
+    },
+  );
+}
+
 /** Syncs one account's own journal, for as long as its session and its sync switch stay as they are. */
 export function startSync(device: Device, account: DeviceAccount, owner: SyncOwner): RunningSync {
-  const journal = device.journals.named(device.state.get().journals[accountKey(account)]!);
+  const journal = device.journals.named(account.journalName);
   let isStopped = false;
 
   async function work(link: Link, options: { thorough: boolean }): Promise<void> {

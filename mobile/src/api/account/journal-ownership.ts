@@ -1,63 +1,87 @@
-import { type Journal, NEVER_SENT, OWNER_META, importTrades, inPages } from '@/storage/journal';
-import { forgetEpoch } from '../sync/link';
+import { z } from 'zod';
+import { type Journal, NEVER_SENT, OWNER_META, inPages } from '@/storage/journal';
 import { hidePublicTrades, idsWhere } from '../sync/backlog';
-import type { Device } from './account-state';
+import { forgetEpoch } from '../sync/link';
+import type { Device, DeviceAccount } from './account-state';
+import { forgetSignedOut } from './signed-out-trades';
 
-export type JoinAnswer = 'join' | 'keepApart';
-/** Asks whether the device's own trades should join the account. Null backs out of signing in. */
-export type AskToJoin = (tradeCount: number) => Promise<JoinAnswer | null>;
+/** The key, among a journal's local values, of all that it knows of its owner beyond their id. */
+export const OWNER_KEY = 'owner';
 
-const liveIds = (journal: Journal): string[] => idsWhere(journal, ({ summary }) => summary !== null);
+/** Each is missing from a release 1 journal that was found with the preferences cleared. */
+export const ownerDetailsSchema = z.object({
+  serverUrl: z.string().optional().catch(undefined),
+  handle: z.string().optional().catch(undefined),
+  email: z.string().nullish().catch(undefined),
+  createdAt: z.string().optional().catch(undefined),
+});
+export type Owner = z.infer<typeof ownerDetailsSchema> & { userId: string };
 
-async function tradeCount(journal: Journal): Promise<number> {
-  await journal.loadEverything();
-  return liveIds(journal).length;
+export type Identity = Pick<
+  DeviceAccount,
+  'serverUrl' | 'userId' | 'handle' | 'email' | 'createdAt' | 'epoch'
+>;
+
+/** Null for a journal that belongs to the device alone. */
+export async function readOwner(journal: Journal): Promise<Owner | null> {
+  const [userId] = await Promise.all([journal.readMeta(OWNER_META), journal.loadValues()]);
+  if (userId === undefined) return null;
+  return { ...ownerDetailsSchema.catch({}).parse(journal.localValues.get(OWNER_KEY)), userId };
 }
 
-const isOwned = ({ state }: Device, name: string): boolean =>
-  Object.values(state.get().journals).includes(name);
-
-async function moveTrades(from: Journal, to: Journal): Promise<void> {
-  await inPages(liveIds(from), async (page) => {
-    const logs = (await from.read(page)).flatMap((stored) => stored?.log ?? []);
-    await importTrades(to, logs);
-  });
-  // What cannot be read is never dropped.
-  if (from.state.getState().unreadableCount === 0) await from.wipe();
+export async function writeOwner(journal: Journal, { userId, ...account }: Owner): Promise<void> {
+  const details = ownerDetailsSchema.parse(account);
+  const { generation } = journal;
+  const held = await readOwner(journal);
+  if (generation !== journal.generation || JSON.stringify(held) === JSON.stringify({ ...details, userId }))
+    return;
+  await Promise.all([journal.localValues.set(OWNER_KEY, details), journal.writeMeta(OWNER_META, userId)]);
 }
 
-/** The name of the journal that an account should open, or null if the user backs out. */
-export async function journalFor(device: Device, key: string, askToJoin: AskToJoin): Promise<string | null> {
-  const own = device.state.get().journals[key];
-  const ownOrNew = own ?? `journal-${device.newId()}`;
-  const open = device.journals.currentName();
-  if (isOwned(device, open)) return ownOrNew;
-
-  const count = await tradeCount(device.journals.named(open));
-  if (count === 0) return own ?? open;
-  const answer = await askToJoin(count);
-  if (answer !== 'join') return answer && ownOrNew;
-  if (own) await moveTrades(device.journals.named(open), device.journals.named(own));
-  return own ?? open;
-}
-
-/** Journals that belong to no account and are not open, such as trades that were kept apart at sign-in. */
-export async function journalsKeptApart(device: Device): Promise<{ name: string; count: number }[]> {
-  const { names, named, currentName } = device.journals;
-  const others = names().filter((name) => name !== currentName() && !isOwned(device, name));
-  const counted = await Promise.all(
-    others.map(async (name) => ({ name, count: await tradeCount(named(name)) })),
-  );
-  return counted.filter(({ count }) => count > 0);
-}
-
-/** Makes a journal as if it had never synced: private throughout, with its deleted trades erased. */
-export async function detachFromServer(journal: Journal): Promise<void> {
+/** Makes a journal the device's own, as if it had never synced. It keeps its owner until the rest is done. */
+export async function releaseJournal(journal: Journal): Promise<void> {
   await journal.loadEverything();
   await forgetEpoch(journal);
-  await journal.writeMeta(OWNER_META, null);
   await hidePublicTrades(journal);
   await inPages([...journal.listings.keys()], (page) =>
     journal.update(page, (held) => (held ? { log: held.log, sync: NEVER_SENT } : undefined)),
   );
+  await forgetSignedOut(journal);
+  await journal.writeMeta(OWNER_META, null);
+  await journal.localValues.set(OWNER_KEY, undefined);
+}
+
+export async function liveTradeIds(journal: Journal): Promise<string[]> {
+  await journal.loadEverything();
+  return idsWhere(journal, ({ summary }) => summary !== null);
+}
+
+export interface HeldJournal {
+  name: string;
+  journal: Journal;
+  owner: Owner | null;
+}
+
+export async function heldJournals({ journals }: Device): Promise<HeldJournal[]> {
+  return Promise.all(
+    (await journals.names()).map(async (name) => {
+      const journal = journals.named(name);
+      return { name, journal, owner: await readOwner(journal) };
+    }),
+  );
+}
+
+export async function ownedJournals(device: Device): Promise<(HeldJournal & { owner: Owner })[]> {
+  return (await heldJournals(device)).flatMap(({ owner, ...held }) => (owner ? { ...held, owner } : []));
+}
+
+/** Journals that belong to no account and are not open, such as trades that were kept apart at sign-in. */
+export async function journalsKeptApart(device: Device): Promise<{ name: string; count: number }[]> {
+  const others = (await heldJournals(device)).filter(
+    ({ name, owner }) => !owner && name !== device.journals.currentName(),
+  );
+  const counted = await Promise.all(
+    others.map(async ({ name, journal }) => ({ name, count: (await liveTradeIds(journal)).length })),
+  );
+  return counted.filter(({ count }) => count > 0);
 }

@@ -3,10 +3,11 @@ import { useLingui } from '@lingui/react/macro';
 import { z } from 'zod';
 import { loadJournal } from '@/storage/current-journal';
 import { useJournalState } from '@/storage/journal-hooks';
-import { definePreference, usePreference } from '@/storage/preferences';
+import { usePreference } from '@/storage/preferences';
+import { defineJournalPreference } from '@/storage/journal-preferences';
 import { storeOrWarn, Banner } from '@/components';
 
-const unreadableSeen = definePreference('unreadable-seen', z.number(), 0);
+const unreadableSeen = defineJournalPreference('unreadable-seen', z.number(), 0);
 
 /** Says when the journal, or some of its trades, could not be read. Only a `lasting` notice can't be dismissed. */
 export function JournalNotices({ lasting = false }: { lasting?: boolean }) {
@@ -21,7 +22,7 @@ export function JournalNotices({ lasting = false }: { lasting?: boolean }) {
         kind="error"
         title={t`The journal could not be opened`}
         message={t`This device's storage refused to be read. Nothing was changed.`}
-        action={{ label: t`Try again`, onPress: loadJournal }}
+        action={{ label: t`Try again`, onPress: () => loadJournal() }}
       />
     );
   }

@@ -113,8 +113,8 @@ function KeptApart() {
           icon="swap"
           label={t`Open the trades kept apart`}
           value={t`${plural(count, { one: '# trade', other: '# trades' })}`}
-          onPress={() => {
-            if (storeOrWarn(() => switchJournal(name))) router.navigate('/');
+          onPress={async () => {
+            if (await storeOrWarn(() => switchJournal(name))) router.navigate('/');
           }}
         />
       ))}

@@ -2,7 +2,6 @@ import { plural, t } from '@lingui/core/macro';
 import type { LeftBehind } from '@/api/account/accounts';
 import { accounts } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
-import { forgetQueries } from '@/api/query-provider';
 import { confirm, toast } from '@/components';
 
 /** Says why, if a change to the account fails. */
@@ -43,6 +42,17 @@ export async function askToSignOut(): Promise<void> {
   toast(t`Signed out`);
 }
 
+function askToDeleteUndownloaded(failure: unknown): Promise<boolean> {
+  const reason = wordApiError(failure);
+  return confirm({
+    title: t`Your trades could not be downloaded`,
+    message: t`${reason} If you delete the account now, trades that are only on the server are lost for good.`,
+    confirmLabel: t`Delete anyway`,
+    cancelLabel: t`Keep my account`,
+    destructive: true,
+  });
+}
+
 export async function askToDeleteAccount(): Promise<void> {
   const agrees = await confirm({
     title: t`Delete your account?`,
@@ -51,10 +61,7 @@ export async function askToDeleteAccount(): Promise<void> {
     destructive: true,
   });
   if (!agrees) return;
-  // First, so that trades from other devices are among those that stay.
-  await accounts.sendPending('account');
-  await accounts.deleteAccount();
-  toast(t`Account deleted`);
+  if (await accounts.deleteAccount(askToDeleteUndownloaded)) toast(t`Account deleted`);
 }
 
 /** Before all local data is deleted: sends what is pending, says what is left, and signs out. False calls it off. */
@@ -73,6 +80,5 @@ export async function leaveBeforeDeleting(): Promise<boolean> {
     if (!agrees) return false;
   }
   await accounts.signOut();
-  forgetQueries();
   return true;
 }

@@ -1,22 +1,10 @@
 import type { Session } from '@journal/core';
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { accountKey } from '@/api/account/account-state';
-import type { AskToJoin } from '@/api/account/journal-ownership';
 import { accounts } from '@/api/current-account';
-import { choose, goBack, toast } from '@/components';
-
-const askToJoin =
-  (name: string): AskToJoin =>
-  (count) =>
-    choose({
-      title: t`Add ${plural(count, { one: 'the trade', other: 'the # trades' })} on this device to your account?`,
-      message: t`Added trades sync to ${name} and stay private. Trades kept apart stay on this device only, and you can open them from Settings when signed out.`,
-      choices: [
-        { value: 'join', label: t`Add to my account` },
-        { value: 'keepApart', label: t`Keep apart`, variant: 'tinted' },
-      ],
-    });
+import { goBack, toast } from '@/components';
+import { askToJoin } from '../join-question';
 
 /** False if the user backs out at the question. */
 export async function finishSignIn(serverUrl: string, session: Session): Promise<boolean> {

@@ -1,0 +1,40 @@
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import type { StorageSafety } from './storage-safety-types';
+
+type InstallOffer = Event & { prompt: () => Promise<unknown> };
+
+const safety = createStore<StorageSafety>(() => ({ risk: 'none', install: null }));
+let hasAskedToPersist = false;
+
+// A page that is not served over HTTPS has no `navigator.storage`, and can never be persistent.
+async function checkRisk(): Promise<void> {
+  const isPersistent = await navigator.storage?.persisted();
+  const isInstalled = matchMedia('(display-mode: standalone)').matches;
+  const isErasedWhenIdle = navigator.vendor.startsWith('Apple') && !isInstalled;
+  safety.setState({ risk: isPersistent ? 'none' : isErasedWhenIdle ? 'idleWeek' : 'lowDisk' });
+}
+
+/** Without this a browser may evict the journal when the disk runs low. */
+export function askToPersist(): void {
+  if (hasAskedToPersist) return;
+  hasAskedToPersist = true;
+  void navigator.storage?.persist().then(checkRisk);
+}
+
+export function useStorageSafety(): StorageSafety {
+  return useStore(safety);
+}
+
+export function watchStorageSafety(): void {
+  void checkRisk();
+  window.addEventListener('beforeinstallprompt', (offer) => {
+    // An offer can be shown only once.
+    const install = () => (offer as InstallOffer).prompt().finally(() => safety.setState({ install: null }));
+    safety.setState({ install });
+  });
+  window.addEventListener('appinstalled', () => {
+    hasAskedToPersist = false;
+    askToPersist();
+  });
+}
