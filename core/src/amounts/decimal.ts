@@ -10,6 +10,7 @@ const ExactNumber = BigNumber.clone({ DECIMAL_PLACES: 40, ROUNDING_MODE: BigNumb
 
 export const MAX_WHOLE_DIGITS = 15;
 export const MAX_DECIMALS = 18;
+export const SMALLEST_AMOUNT = `0.${'1'.padStart(MAX_DECIMALS, '0')}`;
 
 export function exact(value: Decimal | number | Exact): Exact {
   return new ExactNumber(value);
@@ -56,4 +57,19 @@ export function trimZeros(value: string): Decimal {
 export function fitsDigitLimits(value: Decimal): boolean {
   const places = decimalPlaces(value);
   return places <= MAX_DECIMALS && value.length - (places ? places + 1 : 0) <= MAX_WHOLE_DIGITS;
+}
+
+/** Negative, 0 or positive. Floats keep the order of any two amounts that they tell apart, and are far quicker. */
+export function compareDecimals(a: Decimal, b: Decimal): number {
+  return a === b ? 0 : Number(a) - Number(b) || (exact(a).comparedTo(b) ?? 0);
+}
+
+/** The float nearest to a ÷ b. Dividing two whole floats gives it too, without a long division. */
+export function ratioOf(a: Decimal, b: Decimal): number {
+  const places = Math.max(decimalPlaces(a), decimalPlaces(b));
+  const [top, bottom] = [Number(`${a}e${places}`), Number(`${b}e${places}`)];
+  if (top === 0) return 0;
+  return Number.isSafeInteger(top) && Number.isSafeInteger(bottom)
+    ? top / bottom
+    : exact(a).div(b).toNumber();
 }

@@ -3,3 +3,4 @@ export * from './format';
 export { currencyStyle, languageOf, localeWithMarks, numberStyle } from './number-style';
 export * from './read-amount';
 export * from './schemas';
+export * from './money';

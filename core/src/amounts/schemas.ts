@@ -2,20 +2,22 @@ import { z } from 'zod';
 import { MAX_DECIMALS, MAX_WHOLE_DIGITS, exact, toDecimal, trimZeros } from './decimal';
 import { readAmountIn } from './read-amount';
 
+const PLAIN_DECIMAL = `must be a plain decimal of at most ${MAX_WHOLE_DIGITS} whole digits and ${MAX_DECIMALS} decimals`;
+
 /** An amount that people enter, in the one spelling that is stored and sent. */
-export const amountSchema = z
-  .string()
-  .regex(
-    /^(?:0|[1-9]\d{0,14})(?:\.\d{0,17}[1-9])?$/,
-    `must be a plain decimal of at most ${MAX_WHOLE_DIGITS} whole digits and ${MAX_DECIMALS} decimals`,
-  );
+export const amountSchema = z.string().regex(/^(?:0|[1-9]\d{0,14})(?:\.\d{0,17}[1-9])?$/, PLAIN_DECIMAL);
 
 export const positiveAmountSchema = amountSchema.refine((value) => value !== '0', 'must be above 0');
+
+/** A fee may be a rebate, and income a cost. */
+export const signedAmountSchema = z
+  .string()
+  .regex(/^(?:-(?!0$))?(?:0|[1-9]\d{0,14})(?:\.\d{0,17}[1-9])?$/, PLAIN_DECIMAL);
 
 /** A product of amounts, such as the risk amount, may have more decimals than either. */
 export const derivedAmountSchema = z
   .string()
-  .regex(/^(?:0|[1-9]\d{0,39})(?:\.\d{0,39}[1-9])?$/, 'must be a plain decimal')
+  .regex(/^(?:0|[1-9]\d{0,59})(?:\.\d{0,59}[1-9])?$/, 'must be a plain decimal')
   .refine((value) => value !== '0', 'must be above 0');
 
 // In a file a point is a decimal mark; a lone comma before three digits could be either.
@@ -40,4 +42,4 @@ export function lenientAmount<Schema extends z.ZodType<string>>(schema: Schema) 
   return z.preprocess(inStoredSpelling, schema);
 }
 
-export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'must be a three-letter currency code');
+export const currencySchema = z.string().regex(/^[A-Z]{3,5}$/, 'must be a currency code of 3 to 5 letters');

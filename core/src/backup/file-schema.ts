@@ -57,7 +57,9 @@ const currency = z.string().trim().toUpperCase().pipe(currencySchema);
 const atMost = (length: number) => z.string().trim().max(length, `must be at most ${length} characters`);
 const TOO_MANY = `must have at most ${MAX_RECORDS_PER_TRADE} entries`;
 
-export const fileSettingsSchema = settingsSchema.extend({ currency, theme: anyCase(themeSchema).optional() });
+export const fileSettingsSchema = settingsSchema
+  .partial({ accountSizeSetAt: true, fractionalShares: true, stockFee: true, cryptoFee: true })
+  .extend({ currency, theme: anyCase(themeSchema).optional() });
 export type BackupSettings = z.infer<typeof fileSettingsSchema>;
 
 const fileTargetSchema = z.object({

@@ -1,3 +1,4 @@
+export * from './fees';
 export * from './levels';
 export * from './plan';
 export * from './problems';

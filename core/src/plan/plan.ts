@@ -38,6 +38,11 @@ export interface SizablePlan extends PlanLevels {
   accountSize: Decimal;
   riskPct: Decimal;
   assetClass: AssetClass;
+  /** The account's currency for 1 of the price currency. Left out where they are the same. */
+  rate?: Decimal | null;
+  fractionalShares?: boolean;
+  /** A size that the user chose. The risk amount and risk % then follow it. */
+  quantity?: Decimal | null;
 }
 
 /** A target being edited keeps its id, so that a hit on another device still finds it. */
@@ -48,6 +53,8 @@ export interface TargetInput extends WeightedTarget {
 export interface Plan extends SizablePlan {
   ticker: string;
   currency: string;
+  /** The account's currency, if left out. */
+  priceCurrency?: string;
   thesis: string;
   targets: readonly TargetInput[];
   clonedFromId?: string | null;
@@ -59,7 +66,18 @@ export interface TargetDraft {
 }
 
 /** A plan being typed: an amount that is missing or unreadable is null. */
-export interface PlanDraft extends Pick<Plan, 'ticker' | 'assetClass' | 'direction' | 'thesis'> {
+export interface PlanDraft extends Pick<
+  Plan,
+  | 'ticker'
+  | 'assetClass'
+  | 'direction'
+  | 'thesis'
+  | 'priceCurrency'
+  | 'rate'
+  | 'fractionalShares'
+  | 'quantity'
+> {
+  currency?: string;
   accountSize: Decimal | null;
   riskPct: Decimal | null;
   entry: Decimal | null;

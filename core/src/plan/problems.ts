@@ -17,11 +17,11 @@ type AmountCode = 'required' | 'notPositive';
 export type PlanProblem =
   | { field: 'ticker'; code: 'required' | 'tickerInvalid' }
   | { field: 'thesis'; code: 'thesisTooLong' }
-  | { field: 'accountSize' | 'entry'; code: AmountCode }
+  | { field: 'accountSize' | 'entry' | 'rate'; code: AmountCode }
   | { field: 'riskPct'; code: 'required' | 'riskOutOfRange' }
   | { field: 'stop'; code: AmountCode | 'stopAtEntry' | 'stopWrongSide' | 'stopPastTarget' }
   | { field: 'quantity'; code: 'quantityZero'; neededRiskPct: Decimal }
-  | { field: 'quantity'; code: 'quantityTooLarge' }
+  | { field: 'quantity'; code: 'quantityTooLarge' | 'notPositive' }
   | { field: 'targets'; code: 'targetCount' | 'hitTargetChanged' }
   | { field: 'targets'; code: 'weightsTotal'; total: Decimal }
   | { field: 'targetPrice'; code: AmountCode | 'targetWrongSide'; index: number }
@@ -78,25 +78,35 @@ export function levelProblems({
   return [...problems, ...targetProblems(direction, entry, targets)];
 }
 
-function sizeProblems({
-  accountSize,
-  riskPct,
-  assetClass,
-  direction,
-  entry,
-  stop,
-}: PlanDraft): PlanProblem[] {
+const RISK_OUT_OF_RANGE: PlanProblem = { field: 'riskPct', code: 'riskOutOfRange' };
+
+function sizeProblems(draft: PlanDraft): PlanProblem[] {
+  const { accountSize, direction, entry, stop, rate = null, quantity: chosen = null } = draft;
   if (!isPositive(accountSize)) return [{ field: 'accountSize', code: amountCode(accountSize) }];
-  if (riskPct === null) return [{ field: 'riskPct', code: 'required' }];
-  if (!isRiskPctInRange(riskPct)) return [{ field: 'riskPct', code: 'riskOutOfRange' }];
+  if (chosen === null) {
+    if (draft.riskPct === null) return [{ field: 'riskPct', code: 'required' }];
+    if (!isRiskPctInRange(draft.riskPct)) return [RISK_OUT_OF_RANGE];
+  } else if (!isPositive(chosen)) return [{ field: 'quantity', code: 'notPositive' }];
+  const isForeign = (draft.priceCurrency ?? draft.currency) !== draft.currency;
+  if (isForeign && !isPositive(rate)) return [{ field: 'rate', code: amountCode(rate) }];
   if (!isPositive(entry) || !isPositive(stop) || !isBeyond(direction, entry, stop)) return [];
 
-  const plan = { accountSize, riskPct, assetClass, entry, stop };
-  const { quantity } = sizePosition(plan);
+  const plan = {
+    ...draft,
+    accountSize,
+    riskPct: draft.riskPct ?? '0',
+    entry,
+    stop,
+    rate: isForeign ? rate : null,
+  };
+  const { quantity, riskAmount } = sizePosition(plan);
   if (quantity === '0') {
     return [{ field: 'quantity', code: 'quantityZero', neededRiskPct: riskPctForOneStep(plan) }];
   }
-  return fitsDigitLimits(quantity) ? [] : [{ field: 'quantity', code: 'quantityTooLarge' }];
+  if (!fitsDigitLimits(quantity)) return [{ field: 'quantity', code: 'quantityTooLarge' }];
+  return isRiskPctInRange(toDecimal(exact(riskAmount).times(100).div(accountSize)))
+    ? []
+    : [RISK_OUT_OF_RANGE];
 }
 
 function tickerProblems(typed: string): PlanProblem[] {

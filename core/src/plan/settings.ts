@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { currencySchema, exact, lenientAmount, positiveAmountSchema, type Decimal } from '../amounts';
+import { type FeeRule, NO_FEE, feeRuleSchema } from './fees';
+import type { AssetClass } from './plan';
 
 export const MIN_RISK_PCT = '0.1';
 export const MAX_RISK_PCT = '10';
@@ -17,8 +19,13 @@ export type Theme = z.infer<typeof themeSchema>;
 
 export const settingsSchema = z.object({
   accountSize: lenientAmount(positiveAmountSchema),
+  /** Null until the user has set it. */
+  accountSizeSetAt: z.iso.datetime().nullable(),
   currency: currencySchema,
   defaultRiskPct: lenientAmount(riskPctSchema),
+  fractionalShares: z.boolean(),
+  stockFee: feeRuleSchema,
+  cryptoFee: feeRuleSchema,
   theme: themeSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -27,7 +34,18 @@ export function defaultSettings(localeCurrency: string | null): Settings {
   return {
     accountSize: '10000',
     currency: currencySchema.catch('USD').parse(localeCurrency),
+    accountSizeSetAt: null,
     defaultRiskPct: '1',
+    fractionalShares: false,
+    stockFee: NO_FEE,
+    cryptoFee: NO_FEE,
     theme: 'system',
   };
+}
+
+export function feeRuleFor(
+  settings: Pick<Settings, 'stockFee' | 'cryptoFee'>,
+  assetClass: AssetClass,
+): FeeRule {
+  return assetClass === 'stock' ? settings.stockFee : settings.cryptoFee;
 }

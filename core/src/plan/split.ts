@@ -4,7 +4,12 @@ import type { AssetClass } from './plan';
 /** Decimals of the smallest size step: one share, or 0.0001 of a coin. */
 export const STEP_PLACES: Record<AssetClass, number> = { stock: 0, crypto: 4 };
 
+const FRACTION_PLACES = 4;
 const WEIGHT_PLACES = 2;
+
+export function stepPlacesOf(assetClass: AssetClass, isFractional: boolean): number {
+  return isFractional ? FRACTION_PLACES : STEP_PLACES[assetClass];
+}
 
 function wholeSteps(value: Decimal, places: number): bigint {
   return BigInt(exact(value).shiftedBy(places).idiv(1).toFixed());
@@ -38,15 +43,16 @@ function apportion(steps: bigint, weights: readonly bigint[]): bigint[] {
 
 /**
  * Shares a quantity among targets, given nearest first, by their weights in whole steps.
- * A fraction of a step, which only a typed fill can leave, goes to the last.
+ * A fractional quantity has steps of 0.0001. Less than a step, which only a typed fill can leave, goes to the last.
  */
 export function splitAcrossTargets(
   quantity: Decimal,
   weights: readonly Decimal[],
   assetClass: AssetClass,
+  fractionalShares = false,
 ): Decimal[] {
   if (weights.length === 0) return [];
-  const places = STEP_PLACES[assetClass];
+  const places = stepPlacesOf(assetClass, fractionalShares || !exact(quantity).isInteger());
   const steps = apportion(
     wholeSteps(quantity, places),
     weights.map((weight) => wholeSteps(weight, WEIGHT_PLACES)),
