@@ -19,7 +19,7 @@ export const signInMethodsSchema = z.object({
   email: z.enum([...deliverySchema.options, 'off']),
   passkey: z.boolean(),
   /** Who may make an account: anyone, the e-mail addresses that the operator has listed, or nobody. */
-  signUp: z.enum(['open', 'listed', 'closed']),
+  signUp: z.enum(['open', 'listed', 'closed']).catch('open'),
 });
 
 /** `POST /auth/email-code`. Refused with `email_unavailable`, `email_failed` or `rate_limited`. */

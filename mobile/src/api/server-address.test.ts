@@ -13,4 +13,12 @@ it.each([
   ['two words', { problem: 'notAnAddress' }],
   ['trader@example.com', { problem: 'notAnAddress' }],
   ['ftp://example.com', { problem: 'notAnAddress' }],
-])('reads the address "%s"', (typed, reading) => expect(readServerAddress(typed)).toEqual(reading));
+])('reads the address "%s"', (typed, reading) =>
+  expect(readServerAddress(typed, { allowsLocalHttp: true })).toEqual(reading),
+);
+
+it('takes no http:// address where the build would refuse to call it', () => {
+  const read = (typed) => readServerAddress(typed, { allowsLocalHttp: false });
+  expect(read('http://192.168.1.20:8080')).toEqual({ problem: 'notEncrypted' });
+  expect(read('192.168.1.20:8443')).toEqual({ url: 'https://192.168.1.20:8443' });
+});

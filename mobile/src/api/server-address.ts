@@ -12,13 +12,16 @@ function parseUrl(text: string): URL | null {
 }
 
 /** A server's address as typed or pasted, in one spelling, since the address is part of an account's identity. */
-export function readServerAddress(typed: string): AddressReading {
+export function readServerAddress(
+  typed: string,
+  { allowsLocalHttp }: { allowsLocalHttp: boolean },
+): AddressReading {
   const text = typed.trim();
   const url = parseUrl(text.includes('://') ? text : `https://${text}`);
   if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
     return { problem: 'notAnAddress' };
   }
   // Without TLS, the token and the journal would cross the internet in the clear.
-  if (url.protocol === 'http:' && !LOCAL_HOST.test(url.hostname)) return { problem: 'notEncrypted' };
-  return { url: url.origin };
+  const isSafe = url.protocol === 'https:' || (allowsLocalHttp && LOCAL_HOST.test(url.hostname));
+  return isSafe ? { url: url.origin } : { problem: 'notEncrypted' };
 }

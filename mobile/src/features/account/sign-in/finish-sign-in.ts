@@ -6,14 +6,13 @@ import { accounts } from '@/api/current-account';
 import { goBack, toast } from '@/components';
 import { askToJoin } from '../join-question';
 
-/** False if the user backs out at the question. */
-export async function finishSignIn(serverUrl: string, session: Session): Promise<boolean> {
+/** The user may still back out at the question about the device's trades. */
+export async function finishSignIn(serverUrl: string, session: Session): Promise<void> {
   const before = accounts.account;
   const name = session.email ?? `@${session.handle}`;
-  if (!(await accounts.signIn(serverUrl, session, askToJoin(name)))) return false;
+  if (!(await accounts.signIn(serverUrl, session, askToJoin(name)))) return;
   toast(t`Signed in as ${name}`);
   // Whoever was interrupted by the end of their session carries on where they were.
   if (before && accountKey(before) === accountKey({ serverUrl, ...session })) goBack('/settings');
   else router.dismissTo('/settings');
-  return true;
 }

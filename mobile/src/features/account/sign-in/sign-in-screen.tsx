@@ -1,30 +1,18 @@
-import { sessionSchema } from '@journal/core';
+import { type SignInMethods, sessionSchema } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { createClient } from '@/api/client';
-import { useAccount } from '@/api/current-account';
-import { wordApiError } from '@/api/error-words';
+import { accounts, useAccount } from '@/api/current-account';
 import { isOnline } from '@/api/online';
 import { canChooseServer, useServerUrl } from '@/api/server';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  Group,
-  GroupRow,
-  Logo,
-  Screen,
-  Text,
-  goBack,
-  useColors,
-} from '@/components';
+import { Banner, Button, EmptyState, Group, GroupRow, Logo, Screen, Text, goBack } from '@/components';
 import { askForPasskey, wordPasskeyError } from '../passkey';
 import { WithdrawalNotice } from '../withdrawal-notice';
-import { EmailForm } from './email-form';
+import { EmailForm, type EmailProof } from './email-form';
 import { finishSignIn } from './finish-sign-in';
 import { ServerForm } from './server-form';
-import { useSignInMethods } from './sign-in-methods';
+import { WithSignInMethods } from './with-sign-in-methods';
 
 export function SignInScreen() {
   const { t } = useLingui();
@@ -63,7 +51,9 @@ function SignedOut({ isExpired, knownEmail }: { isExpired: boolean; knownEmail: 
         <ServerForm current={serverUrl} onDone={() => setChangingServer(false)} />
       ) : (
         <>
-          <Methods key={serverUrl} serverUrl={serverUrl} knownEmail={knownEmail} />
+          <WithSignInMethods key={serverUrl} serverUrl={serverUrl}>
+            {(methods) => <Methods {...{ methods, serverUrl, knownEmail }} />}
+          </WithSignInMethods>
           {canChooseServer && (
             <Group>
               <GroupRow
@@ -77,29 +67,42 @@ function SignedOut({ isExpired, knownEmail }: { isExpired: boolean; knownEmail: 
         </>
       )}
       <Text variant="caption" tone="muted" className="px-4 text-center">
-        {t`Your first sign-in makes your account. Synced trades and notes are stored on the server, where its operator can read them.`}
+        {t`Synced trades and notes are stored on the server, where its operator can read them.`}
       </Text>
     </>
   );
 }
 
-function Methods({ serverUrl, knownEmail }: { serverUrl: string; knownEmail: string }) {
-  const { t } = useLingui();
-  const { muted } = useColors();
-  const { data: methods, error, refetch } = useSignInMethods(serverUrl);
-  const [passkeyError, setPasskeyError] = useState<string | null>(null);
+interface MethodsProps {
+  methods: SignInMethods;
+  serverUrl: string;
+  knownEmail: string;
+}
 
-  if (!methods) {
-    if (!error) return <ActivityIndicator aria-label={t`Connecting`} color={muted} className="py-10" />;
-    const retry = { label: t`Try again`, onPress: () => refetch() };
-    return <Banner kind="error" message={wordApiError(error)} action={retry} />;
+function Methods({ methods, serverUrl, knownEmail }: MethodsProps) {
+  const { t } = useLingui();
+  const [passkeyError, setPasskeyError] = useState<string | null>(null);
+  const call = createClient({ isOnline }, serverUrl);
+  const whoMayJoin = {
+    open: t`Your first sign-in makes your account.`,
+    listed: t`Your first e-mail code makes your account, if this server’s operator has admitted your address.`,
+    closed: t`This server takes no new accounts. Sign in if you have one.`,
+  };
+
+  async function signInWithCode(proof: EmailProof) {
+    const { account } = accounts;
+    const recoveryKey = account?.serverUrl === serverUrl ? account.recoveryKey : undefined;
+    const body = { ...proof, recoveryKey };
+    await finishSignIn(
+      serverUrl,
+      await call({ method: 'POST', path: '/auth/verify', body, reply: sessionSchema }),
+    );
   }
 
   async function signInWithPasskey() {
     setPasskeyError(null);
     const body = await askForPasskey(serverUrl, { mode: 'sign-in' });
     if (!body) return;
-    const call = createClient({ isOnline }, serverUrl);
     await finishSignIn(
       serverUrl,
       await call({ method: 'POST', path: '/auth/passkey', body, reply: sessionSchema }),
@@ -108,7 +111,15 @@ function Methods({ serverUrl, knownEmail }: { serverUrl: string; knownEmail: str
 
   return (
     <>
-      {methods.email !== 'off' && <EmailForm serverUrl={serverUrl} knownEmail={knownEmail} />}
+      {methods.email !== 'off' && (
+        <EmailForm
+          route="/sign-in"
+          serverUrl={serverUrl}
+          knownEmail={knownEmail}
+          submitLabel={t`Sign in`}
+          onProof={signInWithCode}
+        />
+      )}
       {methods.passkey && (
         <Button
           variant={methods.email === 'off' ? 'primary' : 'tinted'}
@@ -127,6 +138,11 @@ function Methods({ serverUrl, knownEmail }: { serverUrl: string; knownEmail: str
               : t`This server has no way to sign in yet. Its operator needs to set up mail or passkeys.`
           }
         />
+      )}
+      {(methods.email !== 'off' || methods.passkey) && (
+        <Text variant="caption" tone="muted" className="px-4 text-center">
+          {whoMayJoin[methods.signUp]}
+        </Text>
       )}
     </>
   );
