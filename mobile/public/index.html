@@ -12,9 +12,9 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f2f2f7" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#161616" />
     <script>
-      // Applies the stored theme before the first paint. The key is the settings' in storage/settings.ts.
+      // Applies the stored theme before the first paint. The key is that of `theme` in storage/settings.ts.
       try {
-        const { theme } = JSON.parse(localStorage.getItem('preferences\\settings'));
+        const theme = JSON.parse(localStorage.getItem('preferences\\theme'));
         if (theme === 'light' || theme === 'dark') document.documentElement.classList.add(theme);
       } catch {
         // Nothing is stored, so the system's theme applies.
@@ -42,6 +42,31 @@
       }
       #root {
         display: flex;
+      }
+      /* The browser's twins of the kit's Icon, Appear and Glide. */
+      .icon {
+        flex: none;
+        position: relative;
+        fill: none;
+        stroke: currentColor;
+        stroke-width: 2;
+        stroke-linecap: round;
+        stroke-linejoin: round;
+        pointer-events: none;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        .appear {
+          animation: appear 140ms;
+        }
+        .glide {
+          transition: left 180ms ease-out;
+        }
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+          transform: translateY(6px);
+        }
       }
       /* The navigator collapses a covered screen. Its list would then measure each row as 0 and draw them all. */
       #root div[aria-hidden='true'][style*='display: none'] {

@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/domain/theme/follow-setting';
 import { Stack } from 'expo-router';
 import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';

@@ -22,7 +22,7 @@ export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
 export * from './overlays/store-or-warn';
 export * from './overlays/sheet';
-export { shieldTaps } from './overlays/tap-shield';
+export const shieldTaps = (): void => {};
 export { dismissToast, toast } from './overlays/toast';
 
 export * from './screens/app-frame';
@@ -50,4 +50,4 @@ export * from './text/use-text-width';
 export * from './theme/cn';
 export { toneOf, type Tone } from './theme/tone';
 export * from './theme/use-colors';
-export * from './theme/use-eased';
+export { useReducedMotion } from './theme/motion';

@@ -58,3 +58,8 @@ jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error) => 'code' in error,
 }));
+
+// A menu opens only once its button has been measured.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measure.mockImplementation((report) =>
+  report(0, 0, 44, 44, 330, 60),
+);

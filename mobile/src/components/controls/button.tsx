@@ -26,6 +26,8 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Takes each of several quick taps. */
+  repeats?: boolean;
   /** Replaces the label for a screen reader, where the label alone is ambiguous. */
   accessibilityLabel?: string;
   className?: string;

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { haptics } from '@/platform/haptics';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
 import { OneLineText } from '../text/one-line-text';
 import { cn } from '../theme/cn';
 import type { Tone } from '../theme/tone';
-import { useEased } from '../theme/use-eased';
+import { Glide } from '../theme/motion';
 import { Touchable } from './touchable';
 
 export interface Segment<Value> {
@@ -42,7 +41,6 @@ export function SegmentedControl<Value extends string | number>({
   className,
   testID,
 }: SegmentedControlProps<Value>) {
-  const slide = useEased('left');
   const share = 100 / options.length;
   const chosenAt = options.findIndex((option) => option.value === value);
   const small = size === 'small';
@@ -50,11 +48,9 @@ export function SegmentedControl<Value extends string | number>({
     <View role="radiogroup" aria-label={label} testID={testID} className={cn('flex-row', className)}>
       <View className={cn('absolute inset-x-0 rounded-full bg-fill', small ? 'inset-y-1' : 'inset-y-0')}>
         {chosenAt >= 0 && (
-          <Animated.View
-            style={[{ height: '100%', width: `${share}%`, left: `${chosenAt * share}%`, padding: 3 }, slide]}
-          >
+          <Glide style={{ height: '100%', width: `${share}%`, left: `${chosenAt * share}%`, padding: 3 }}>
             <View className="flex-1 rounded-full bg-thumb shadow-sm" />
-          </Animated.View>
+          </Glide>
         )}
       </View>
       {options.map((option, index) => {

@@ -1,11 +1,11 @@
 import * as SwitchPrimitive from '@rn-primitives/switch';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { haptics } from '@/platform/haptics';
 import { Text } from '../text/text';
 import { cn } from '../theme/cn';
-import { useEased } from '../theme/use-eased';
+import { Glide } from '../theme/motion';
+import { Touchable } from './touchable';
 
 interface SwitchProps {
   label: string;
@@ -26,9 +26,9 @@ export function Switch({
   children,
   ...props
 }: SwitchProps & { children?: ReactNode; accessibilityHint?: string }) {
-  const slide = useEased('left');
   return (
     <SwitchPrimitive.Root
+      asChild
       aria-label={label}
       checked={value}
       disabled={disabled}
@@ -36,25 +36,25 @@ export function Switch({
         haptics.select();
         onChange(next);
       }}
-      className={cn(
-        'min-h-11 flex-row items-center gap-3 web:select-none',
-        !disabled && 'active:opacity-60',
-        className,
-      )}
-      {...props}
     >
-      {children}
-      <View
-        className={cn(
-          'h-7.5 w-12.5 rounded-full p-0.5',
-          value ? 'bg-brand' : 'bg-track',
-          disabled && 'opacity-40',
-        )}
+      <Touchable
+        role="switch"
+        className={cn('min-h-11 flex-row items-center gap-3', disabled && 'opacity-100', className)}
+        {...props}
       >
-        <Animated.View style={[{ left: value ? 20 : 0, width: 26 }, slide]}>
-          <View className="size-6.5 rounded-full bg-on-brand shadow-sm" />
-        </Animated.View>
-      </View>
+        {children}
+        <View
+          className={cn(
+            'h-7.5 w-12.5 rounded-full p-0.5',
+            value ? 'bg-brand' : 'bg-track',
+            disabled && 'opacity-40',
+          )}
+        >
+          <Glide style={{ left: value ? 20 : 0, width: 26 }}>
+            <View className="size-6.5 rounded-full bg-on-brand shadow-sm" />
+          </Glide>
+        </View>
+      </Touchable>
     </SwitchPrimitive.Root>
   );
 }

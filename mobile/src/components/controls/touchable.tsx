@@ -1,17 +1,21 @@
 import { useRef, useState, type Ref } from 'react';
 import { Pressable, type PressableProps, type View } from 'react-native';
+import { acceptTap } from '@/platform/double-tap';
 import { cn } from '../theme/cn';
 
 export interface TouchableProps extends PressableProps {
+  /** For a control that is tapped several times running, such as a stepper. Any other ignores a double tap. */
+  repeats?: boolean;
   ref?: Ref<View>;
 }
 
 /** The base of everything that is tapped: a button by default, which dims under the finger. */
-export function Touchable({ className, disabled, ...props }: TouchableProps) {
+export function Touchable({ className, disabled, onPress, repeats, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => acceptTap(event, repeats) && onPress?.(event)}
       className={cn('web:select-none', disabled ? 'opacity-40' : 'active:opacity-60', className)}
       {...props}
     />

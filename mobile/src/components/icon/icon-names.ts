@@ -1,6 +1,6 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
-/** Each icon as an SF Symbol (iOS) and a Material Symbol (Android and browsers). */
+/** Each icon as an SF Symbol (iOS) and a Material Symbol (Android). Browsers draw `ICON_SHAPES`. */
 export const ICONS = {
   add: ['plus', 'add'],
   remove: ['minus', 'remove'],

@@ -4,7 +4,7 @@ import type { Tone } from '../theme/tone';
 import { useColors } from '../theme/use-colors';
 import { ICONS, type IconName } from './icon-names';
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   tone?: Tone;
@@ -17,9 +17,9 @@ export function Icon({ name, size = 20, tone = 'foreground' }: IconProps) {
   // Android draws a symbol as text, which the system font size would push out of its box.
   const glyphSize = Platform.OS === 'android' ? size / PixelRatio.getFontScale() : size;
   return (
-    <View aria-hidden className="pointer-events-none web:select-none">
+    <View aria-hidden className="pointer-events-none">
       <SymbolView
-        name={{ ios, android: material, web: material }}
+        name={{ ios, android: material }}
         size={glyphSize}
         tintColor={color}
         style={{ width: size, height: size }}

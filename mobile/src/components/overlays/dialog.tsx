@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { Button, type ButtonProps } from '../controls/button';
 import { Text } from '../text/text';
-import { shieldTaps } from './tap-shield';
+import { useIsTopLayer } from './layers';
 
 interface Prompt {
   title: string;
@@ -39,11 +39,8 @@ export function choose<const Value extends string>(
 ): Promise<Value | null> {
   cancelDialog();
   Keyboard.dismiss();
-  // The buttons appear under the finger, and then uncover others.
-  shieldTaps();
   return new Promise((resolve) => {
     const answer = (value: string | null) => {
-      shieldTaps();
       useDialog.setState({ dialog: null });
       resolve(value as Value | null);
     };
@@ -61,10 +58,13 @@ export async function confirm({
   return (await choose({ ...prompt, choices: [yes] })) !== null;
 }
 
-export function DialogHost({ overSheet }: { overSheet: boolean }) {
+/** Mounted by the app's frame and by each sheet. Only the topmost draws, so nothing opens behind a sheet. */
+export function DialogHost({ sheetId }: { sheetId?: string }) {
   const { t } = useLingui();
   const dialog = useDialog((state) => state.dialog);
-  if (!dialog) return null;
+  const isTop = useIsTopLayer(sheetId);
+  const overSheet = sheetId !== undefined;
+  if (!dialog || !isTop) return null;
   return (
     <AlertDialog.Root open onOpenChange={cancelDialog} className="absolute inset-0">
       <AlertDialog.Overlay

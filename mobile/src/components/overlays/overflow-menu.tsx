@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import { Portal } from '@rn-primitives/portal';
-import { useEffect, useId, useRef, useState } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import * as DropdownMenu from '@rn-primitives/dropdown-menu';
+import { useRef } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
 import { Text } from '../text/text';
 import { cn } from '../theme/cn';
-import { Appear } from './appear';
+import { Appear } from '../theme/motion';
 
 export interface MenuItem {
   label: string;
@@ -19,6 +20,10 @@ export interface MenuItem {
   testID?: string;
 }
 
+const isBrowser = Platform.OS === 'web';
+// The header above the menu, and a margin beneath it.
+const HEIGHT_AROUND = 80;
+
 /** The "…" button of a header and the menu that drops from it. Falsy items are left out. */
 export function OverflowMenu({
   items,
@@ -28,108 +33,81 @@ export function OverflowMenu({
   label?: string;
 }) {
   const { t } = useLingui();
-  const id = useId();
-  const button = useRef<View>(null);
+  const trigger = useRef<DropdownMenu.TriggerRef>(null);
+  const chosen = useRef<MenuItem>(null);
   const window = useWindowDimensions();
-  const [open, setOpen] = useState(false);
-  const [corner, setCorner] = useState({ top: 60, right: 16 });
+  const insets = useSafeAreaInsets();
   const name = label ?? t`More actions`;
-
-  const show = () => {
-    button.current?.measureInWindow((x, y, width, height) =>
-      setCorner({ top: y + height + 6, right: window.width - x - width }),
-    );
-    setOpen(true);
+  const room = {
+    maxWidth: window.width - 32,
+    maxHeight: window.height - insets.top - insets.bottom - HEIGHT_AROUND,
   };
-  const close = () => {
-    setOpen(false);
-    if (Platform.OS === 'web') button.current?.focus();
+
+  // In a browser an item runs once the menu has gone. A dialog that opened sooner would take the menu's lock on the
+  // page for the normal state, and restore it on closing, which leaves the page deaf to taps.
+  const choose = (item: MenuItem) => (isBrowser ? (chosen.current = item) : item.onPress());
+  const runChosen = () => {
+    chosen.current?.onPress();
+    chosen.current = null;
   };
-  return (
-    <>
-      <IconButton
-        ref={button}
-        icon="more"
-        label={name}
-        aria-haspopup="menu"
-        aria-expanded={open}
-        onPress={show}
-      />
-      {open && (
-        <Portal name={id}>
-          <Menu
-            name={name}
-            items={items.filter((item): item is MenuItem => Boolean(item))}
-            corner={corner}
-            onClose={close}
-          />
-        </Portal>
-      )}
-    </>
-  );
-}
-
-interface MenuProps {
-  name: string;
-  items: MenuItem[];
-  corner: { top: number; right: number };
-  onClose: () => void;
-}
-
-function Menu({ name, items, corner, onClose }: MenuProps) {
-  const first = useRef<View>(null);
-  useEffect(() => {
-    if (Platform.OS !== 'web') {
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => back.remove();
-    }
-    first.current?.focus();
-    const onKey = (event: KeyboardEvent) => event.key === 'Escape' && onClose();
-    document.addEventListener('keyup', onKey);
-    return () => document.removeEventListener('keyup', onKey);
-  }, [onClose]);
-
-  return (
-    <View accessibilityViewIsModal onAccessibilityEscape={onClose} className="absolute inset-0">
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        className="flex-1"
-      />
-      <Appear style={{ position: 'absolute', maxWidth: '85%', ...corner }}>
-        <View
-          role="menu"
-          aria-label={name}
-          className="min-w-56 rounded-group border border-line bg-raised py-1 shadow-lg"
+  const rows = items
+    .filter((item): item is MenuItem => Boolean(item))
+    .map((item, index) => (
+      <DropdownMenu.Item key={item.label} asChild textValue={item.label} onPress={() => choose(item)}>
+        <Touchable
+          role="menuitem"
+          testID={item.testID}
+          className={cn(
+            'min-h-12 flex-row items-center gap-3 px-4 py-2 web:outline-none web:focus:bg-fill',
+            item.destructive && index > 0 && 'border-t border-line',
+          )}
         >
-          {items.map((item, index) => (
-            <Touchable
-              key={item.label}
-              ref={index === 0 ? first : undefined}
-              role="menuitem"
-              aria-label={item.label}
-              testID={item.testID}
-              onPress={() => {
-                onClose();
-                item.onPress();
-              }}
-              className={cn(
-                'min-h-12 flex-row items-center gap-3 px-4 py-2',
-                item.destructive && index > 0 && 'border-t border-line',
-              )}
-            >
-              <Icon name={item.icon} tone={item.destructive ? 'loss' : 'foreground'} />
-              <Text tone={item.destructive ? 'loss' : 'foreground'} className="shrink">
-                {item.label}
-              </Text>
-            </Touchable>
-          ))}
+          <Icon name={item.icon} tone={item.destructive ? 'loss' : 'foreground'} />
+          <Text tone={item.destructive ? 'loss' : 'foreground'} className="shrink">
+            {item.label}
+          </Text>
+        </Touchable>
+      </DropdownMenu.Item>
+    ));
+  const content = (
+    <DropdownMenu.Content
+      align="end"
+      sideOffset={6}
+      insets={{ top: insets.top, bottom: insets.bottom, left: 16, right: 16 }}
+      onCloseAutoFocus={runChosen}
+      tabIndex={-1}
+    >
+      <Appear>
+        <View className="min-w-56 rounded-group border border-line bg-raised shadow-lg" style={room}>
+          <ScrollView bounces={false} className="rounded-group">
+            {rows}
+          </ScrollView>
         </View>
       </Appear>
-    </View>
+    </DropdownMenu.Content>
+  );
+  return (
+    <DropdownMenu.Root>
+      <DropdownMenu.Trigger ref={trigger} asChild>
+        <IconButton
+          icon="more"
+          label={name}
+          // In a browser the library opens on the way down, where a double tap's second half would close it again.
+          onPointerDown={(event) => isBrowser && event.preventDefault()}
+          onPress={() => isBrowser && trigger.current?.open()}
+        />
+      </DropdownMenu.Trigger>
+      <DropdownMenu.Portal>
+        {isBrowser ? (
+          content
+        ) : (
+          <DropdownMenu.Overlay asChild>
+            <Touchable role={undefined} className="active:opacity-100" style={StyleSheet.absoluteFill}>
+              {content}
+            </Touchable>
+          </DropdownMenu.Overlay>
+        )}
+      </DropdownMenu.Portal>
+    </DropdownMenu.Root>
   );
 }

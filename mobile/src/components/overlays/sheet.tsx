@@ -10,16 +10,17 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import RBSheet from 'react-native-raw-bottom-sheet';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { acceptTap } from '@/platform/double-tap';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../text/text';
+import { useReducedMotion } from '../theme/motion';
 import { confirmDiscard } from './confirm-discard';
-import { cancelDialog } from './dialog';
+import { cancelDialog, DialogHost } from './dialog';
 import { layers, useIsPresented } from './layers';
-import { OverlayHost } from './overlay-host';
+import { SheetToastDock } from './toast';
 
 const SLIDE_MS = 220;
 const DISMISS_DRAG = 90;
@@ -117,16 +118,18 @@ function PresentedSheet({
         <View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => void askToClose()}
+          onResponderRelease={(event) => open && acceptTap(event) && void askToClose()}
           className="flex-1 bg-scrim"
         />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        pointerEvents="box-none"
+        // A sheet on its way out takes no more taps, so it submits once.
+        pointerEvents={open ? 'box-none' : 'none'}
         style={[styles.stage, { paddingTop: insets.top + 24 }]}
       >
+        <SheetToastDock sheetId={id} />
         <Animated.View style={[styles.panel, !scroll && styles.tall, { transform: [{ translateY: drop }] }]}>
           <View
             testID={testID}
@@ -173,9 +176,7 @@ function PresentedSheet({
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-      {/* A sheet on its way out takes no more taps, so a double tap submits once. */}
-      {!open && <View className="absolute inset-0" />}
-      <OverlayHost sheetId={id} />
+      <DialogHost sheetId={id} />
     </RBSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,9 @@ import { Button } from '../controls/button';
 import { Icon } from '../icon/icon';
 import type { Action } from '../surfaces/banner';
 import { Text } from '../text/text';
-import { Appear } from './appear';
+import { cn } from '../theme/cn';
+import { Appear } from '../theme/motion';
+import { useIsTopLayer } from './layers';
 
 interface Toast {
   message: string;
@@ -17,31 +20,35 @@ interface Toast {
 
 const READ_MS = 3500;
 const ACT_MS = 8000;
-// Clears the tab bar and a pinned footer's button.
-const LIFT = 92;
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useScreenDocks = create(() => ({ inFocus: 0 }));
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** Shows a brief message in place of the last one. */
 export function toast(content: Toast | string): void {
-  const shown = typeof content === 'string' ? { message: content } : content;
+  const shown: Toast = typeof content === 'string' ? { message: content } : content;
   AccessibilityInfo.announceForAccessibility(shown.message);
   useToast.setState({ toast: shown });
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, shown.action || shown.kind === 'error' ? ACT_MS : READ_MS);
 }
 
 export function dismissToast(): void {
+  clearTimeout(timer);
   useToast.setState({ toast: null });
 }
 
-export function ToastHost({ atTop }: { atTop: boolean }) {
-  const shown = useToast((state) => state.toast);
-  const insets = useSafeAreaInsets();
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(dismissToast, shown.action || shown.kind === 'error' ? ACT_MS : READ_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
+interface DockProps {
+  isActive: boolean;
+  /** Room left beneath the toast, for the tab bar or the home bar. */
+  clearance?: number;
+  className?: string;
+}
 
+/** A toast floats over nothing: it takes a strip of the layout, and the scrolling content ends above it. */
+function ToastDock({ isActive, clearance = 0, className }: DockProps) {
+  const shown = useToast((state) => (isActive ? state.toast : null));
   const act = () => {
     // A second tap can arrive before the toast has gone.
     if (useToast.getState().toast !== shown) return;
@@ -49,36 +56,61 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
     shown?.action?.onPress();
   };
   return (
-    <View
-      role="status"
-      pointerEvents="box-none"
-      className="absolute inset-x-4 items-center"
-      style={atTop ? { top: insets.top + 12 } : { bottom: insets.bottom + LIFT }}
-    >
+    <View role="status" pointerEvents="box-none">
       {shown && (
-        <Appear key={shown.message} pointerEvents={shown.action ? 'auto' : 'none'}>
-          <View
-            testID="toast"
-            className="min-h-12 max-w-120 flex-row items-center gap-2 rounded-3xl border border-line bg-raised px-4 shadow-lg"
-          >
-            {shown.kind === 'error' ? (
-              <Icon name="error" tone="loss" />
-            ) : (
-              <Icon name="success" tone="accent" />
-            )}
-            <Text className="min-w-0 shrink py-3 font-medium">{shown.message}</Text>
-            {shown.action && (
-              <Button
-                variant="plain"
-                size="small"
-                className="-mr-3 px-3"
-                label={shown.action.label}
-                onPress={act}
-              />
-            )}
-          </View>
-        </Appear>
+        <View className={cn('px-4 pt-1.5', className)} style={{ paddingBottom: clearance + 6 }}>
+          <Appear key={shown.message}>
+            <View
+              testID="toast"
+              className="min-h-11 flex-row items-center gap-2 rounded-card border border-line bg-raised px-3"
+            >
+              {shown.kind === 'error' ? (
+                <Icon name="error" tone="loss" />
+              ) : (
+                <Icon name="success" tone="accent" />
+              )}
+              <Text className="min-w-0 flex-1 py-2 font-medium">{shown.message}</Text>
+              {shown.action && (
+                <Button
+                  variant="plain"
+                  size="small"
+                  className="-mr-3 px-3"
+                  label={shown.action.label}
+                  onPress={act}
+                />
+              )}
+            </View>
+          </Appear>
+        </View>
       )}
     </View>
   );
+}
+
+export function ScreenToastDock({ clearance }: { clearance: number }) {
+  const isFocused = useIsFocused();
+  const isUncovered = useIsTopLayer(undefined);
+  useEffect(() => {
+    if (!isFocused) return;
+    useScreenDocks.setState(({ inFocus }) => ({ inFocus: inFocus + 1 }));
+    return () => useScreenDocks.setState(({ inFocus }) => ({ inFocus: inFocus - 1 }));
+  }, [isFocused]);
+  return (
+    <ToastDock
+      isActive={isFocused && isUncovered}
+      clearance={clearance}
+      className="border-t border-line bg-page"
+    />
+  );
+}
+
+export function SheetToastDock({ sheetId }: { sheetId: string }) {
+  return <ToastDock isActive={useIsTopLayer(sheetId)} className="w-full max-w-column self-center" />;
+}
+
+/** For a screen with no dock of its own, such as the one that replaces a crash. */
+export function FallbackToastDock() {
+  const isNeeded = useScreenDocks(({ inFocus }) => inFocus === 0);
+  const isUncovered = useIsTopLayer(undefined);
+  return <ToastDock isActive={isNeeded && isUncovered} clearance={useSafeAreaInsets().bottom} />;
 }

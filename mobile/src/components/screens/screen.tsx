@@ -2,13 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard';
 import { IconButton } from '../controls/icon-button';
+import { ScreenToastDock } from '../overlays/toast';
 import { OneLineText } from '../text/one-line-text';
 import { HeaderBar } from './header-bar';
 
@@ -17,6 +15,9 @@ export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+/** What a screen's `scrollRef` holds. In a browser it has only a `ScrollView`'s methods. */
+export type ScreenScroll = KeyboardAwareScrollViewRef;
 
 interface ScreenProps {
   title: string;
@@ -28,7 +29,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that brings its own list, which then gets an unpadded box. */
   scroll?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: Ref<ScreenScroll>;
   testID?: string;
   /** Laid out 16 apart. */
   children: ReactNode;
@@ -62,7 +63,7 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollRef}
           // Leaves room under the focused field for its error.
-          bottomOffset={(footer ? footerHeight - bottom : 0) + 56}
+          bottomOffset={Math.max(0, footerHeight - bottom) + 56}
           // A browser's keyboard must be able to scroll a page that has nothing to focus.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
@@ -76,17 +77,23 @@ export function Screen({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        // Only a phone's keyboard needs the height, and in a browser it would cost a second render.
+        onLayout={
+          Platform.OS === 'web' ? undefined : (event) => setFooterHeight(event.nativeEvent.layout.height)
+        }
+      >
+        <ScreenToastDock clearance={footer ? 0 : bottom} />
+        {footer ? (
           <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             className="gap-2 border-t border-line bg-page px-4 pt-3"
             style={{ paddingBottom: bottom + 12 }}
           >
             {footer}
           </View>
-        </KeyboardStickyView>
-      ) : null}
+        ) : null}
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Touchable } from '../controls/touchable';
@@ -7,7 +6,7 @@ import { Icon } from '../icon/icon';
 import type { IconName } from '../icon/icon-names';
 import { OneLineText } from '../text/one-line-text';
 import { useColors } from '../theme/use-colors';
-import { useEased } from '../theme/use-eased';
+import { Glide } from '../theme/motion';
 
 const HEIGHT = 64;
 
@@ -15,9 +14,9 @@ function useTabBarLift(): number {
   return Math.max(useSafeAreaInsets().bottom, 12);
 }
 
-/** The padding that lets a tab's last row scroll clear of the floating bar. */
-export function useTabBarClearance(): number {
-  return useTabBarLift() + HEIGHT + 24;
+/** How far up the screen the floating bar reaches. */
+export function useTabBarTop(): number {
+  return useTabBarLift() + HEIGHT;
 }
 
 export interface Tab {
@@ -53,7 +52,6 @@ function EdgeFade({ height }: { height: number }) {
 /** The floating capsule. */
 export function TabBar({ tabs, current, onSelect }: TabBarProps) {
   const bottom = useTabBarLift();
-  const slide = useEased('left');
   const share = 100 / tabs.length;
   const currentAt = tabs.findIndex((tab) => tab.name === current);
   return (
@@ -64,14 +62,16 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
         style={{ bottom }}
       >
         <View role="tablist" className="flex-row">
-          <Animated.View
-            style={[
-              { position: 'absolute', height: '100%', width: `${share}%`, left: `${currentAt * share}%` },
-              slide,
-            ]}
+          <Glide
+            style={{
+              position: 'absolute',
+              height: '100%',
+              width: `${share}%`,
+              left: `${currentAt * share}%`,
+            }}
           >
             <View className="flex-1 rounded-full bg-accent-soft" />
-          </Animated.View>
+          </Glide>
           {tabs.map(({ name, label, icon }, index) => {
             const tone = index === currentAt ? 'accent' : 'foreground';
             return (

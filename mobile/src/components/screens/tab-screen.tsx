@@ -8,10 +8,11 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { OneLineText } from '../text/one-line-text';
-import { Appear } from '../overlays/appear';
+import { ScreenToastDock } from '../overlays/toast';
+import { Appear } from '../theme/motion';
 import { HeaderBar } from './header-bar';
 import { ListCell } from './list-cell';
-import { useTabBarClearance } from './tab-bar';
+import { useTabBarTop } from './tab-bar';
 
 const LARGE_TITLE_HEIGHT = 40;
 
@@ -37,7 +38,7 @@ function TabRoot({
   children,
 }: TabRootProps & { children: (scrolling: Scrolling) => ReactNode }) {
   const [titleGone, setTitleGone] = useState(false);
-  const paddingBottom = useTabBarClearance();
+  const tabBarTop = useTabBarTop();
   const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
     setTitleGone(event.nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT);
   return (
@@ -55,8 +56,9 @@ function TabRoot({
         onScroll,
         scrollEventThrottle: 32,
         keyboardShouldPersistTaps: 'handled',
-        contentContainerStyle: { paddingHorizontal: 16, paddingBottom },
+        contentContainerStyle: { paddingHorizontal: 16, paddingBottom: tabBarTop + 24 },
       })}
+      <ScreenToastDock clearance={tabBarTop} />
     </View>
   );
 }

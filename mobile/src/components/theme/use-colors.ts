@@ -45,3 +45,7 @@ export function useColors(): Colors {
 export function useScheme(): 'light' | 'dark' {
   return useUniwind().theme === 'dark' ? 'dark' : 'light';
 }
+
+export function applyTheme(theme: 'light' | 'dark' | 'system'): void {
+  Uniwind.setTheme(theme);
+}
