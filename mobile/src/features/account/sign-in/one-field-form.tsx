@@ -15,12 +15,20 @@ interface OneFieldFormProps {
   button: Omit<ButtonProps, 'onPress'>;
   /** Resolves to what went wrong, in words, or to nothing. */
   onSubmit: (typed: string) => Promise<string | void>;
+  className?: string;
   /** Under the button. */
   children?: ReactNode;
 }
 
 /** One step of signing in: a field that the server judges, and its button. */
-export function OneFieldForm({ initial = '', field, button, onSubmit, children }: OneFieldFormProps) {
+export function OneFieldForm({
+  initial = '',
+  field,
+  button,
+  onSubmit,
+  className,
+  children,
+}: OneFieldFormProps) {
   // Not a validator's error, which would block sending the same text again once the connection is back.
   const [failure, setFailure] = useState<string | null>(null);
   const form = useForm({
@@ -29,7 +37,7 @@ export function OneFieldForm({ initial = '', field, button, onSubmit, children }
   });
   const submit = useSingleFlight(() => form.handleSubmit());
   return (
-    <Card>
+    <Card className={className}>
       <form.Field name="typed" listeners={{ onChange: () => setFailure(null) }}>
         {({ state, handleChange }) => (
           <TextField
