@@ -10,6 +10,7 @@ import {
 } from '../trade';
 import { openAfter } from '../trade/fill-rules';
 import { inTimeOrder } from '../trade/fill-slots';
+import { Restating } from '../trade/splits';
 import type { RefuseField } from './backup-error';
 import type { FileExecution, FileTrade } from './file-schema';
 
@@ -33,7 +34,8 @@ function checkExecutions(trade: FileTrade, executions: readonly FileExecution[],
     }
   });
 
-  const open = openAfter(executions) ?? refuse('executions', 'exit a larger quantity than is open');
+  const open =
+    openAfter(executions, new Restating([])) ?? refuse('executions', 'exit a larger quantity than is open');
   if (trade.state !== (open === '0' ? 'closed' : 'active')) {
     refuse('state', `is "${trade.state}", but the executions leave ${open} open`);
   }

@@ -47,7 +47,7 @@ export function specFieldsOf(trade: Trade) {
     updatedAt: trade.updatedAt,
     deleted: trade.deleted,
     targets: trade.targets.map(({ quantity, ...target }) => target),
-    executions: trade.executions.map(({ recordedQuantity, ...execution }) => execution),
+    executions: trade.executions.map(({ recordedQuantity, traded, rate, ref, ...execution }) => execution),
   };
 }
 

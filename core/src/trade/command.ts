@@ -1,34 +1,65 @@
 import type { Decimal } from '../amounts';
 import type { PlanProblem } from '../plan';
-import { foldTrade } from './fold';
-import { MAX_RECORDS_PER_TRADE, type TradeLog, type TradeRecord, tradeRecordSchema } from './records';
+import { MAX_RECORDS_PER_TRADE, TRADE_LIMITS, type TradeLog, nextUpdatedAt } from './envelope';
+import { type Folded, foldRecords } from './fold';
+import { replacedPlanEdits } from './plan-edits';
+import { isUnderstood, readRecords } from './read-records';
+import type { NewRecord, TradeRecord } from './records';
 import type { Trade, TradeState } from './trade';
 
 export type Refusal =
   | { code: 'invalidPlan'; problems: PlanProblem[] }
   | { code: 'wrongState'; state: TradeState }
-  | { code: 'exitTooLarge'; openQuantity: Decimal }
-  | { code: 'timeBeforeEntry' | 'timeBeforeLastFill' | 'entryAfterFill'; limit: string }
+  | { code: 'exitTooLarge' | 'mustNetToZero'; openQuantity: Decimal }
+  | { code: 'timeBeforeEntry' | 'timeBeforeLastFill' | 'timeBeforeSplit' | 'entryAfterFill'; limit: string }
+  /** A fill was dated by a wrong clock, and nothing can come after it until it is corrected. */
+  | { code: 'fillInFuture'; executionId: string; at: string }
+  /** The entry is far from the planned quantity: is it the whole position? */
+  | { code: 'sizeQuestion'; planned: Decimal }
+  | { code: 'changedMeanwhile'; fields: (keyof Trade)[] }
   | {
       code:
         | 'tradeMissing'
+        | 'updateRequired'
+        | 'planRequired'
+        | 'stopRequired'
+        /** The trade has a plan, whose stop stands. */
+        | 'hasPlan'
+        /** The fills are of another direction or currency than the trade. */
+        | 'otherTrade'
         | 'targetMissing'
         | 'targetAlreadyHit'
+        | 'stopPastReopenedTarget'
         | 'fillMissing'
         | 'editMissing'
         | 'priceNotPositive'
         | 'quantityNotPositive'
+        | 'rateRequired'
+        | 'amountRequired'
+        | 'amountTooLarge'
+        | 'splitInvalid'
+        | 'timeInvalid'
         | 'timeInFuture'
+        | 'timeTooEarly'
         | 'noteRequired'
         | 'noteTooLong'
+        | 'labelTooLong'
+        | 'reviewTooLong'
+        | 'tooManyTags'
         /** The change would leave nothing open, which only an exit with its note may do. */
         | 'wouldEmptyPosition'
         /** At some moment more would have been sold than bought. */
         | 'exitBeforeUnits'
         /** The entry while other fills stand, or the closing exit. */
         | 'fillRequired'
-        | 'tooManyRecords';
+        | 'tooManyRecords'
+        /** A value that could not be read back, and that no other refusal names. */
+        | 'invalidValue';
     };
+
+export function isRefusal(value: unknown): value is Refusal {
+  return typeof value === 'object' && value !== null && 'code' in value;
+}
 
 /** Core has no clock and no randomness: the caller lends both. */
 export interface CommandContext {
@@ -36,65 +67,105 @@ export interface CommandContext {
   newId: () => string;
 }
 
-type Unstamped<Record> = Record extends TradeRecord ? Omit<Record, 'id' | 'updatedAt'> : never;
-export type NewRecord = Unstamped<TradeRecord>;
-
 export interface CommandInput extends CommandContext {
   log: TradeLog;
   /** Null while the log is empty. */
-  trade: Trade | null;
+  folded: Folded | null;
   /** The `updatedAt` that the new records will get. */
   updatedAt: string;
 }
 
-/** Returns the records to append (none where it is already done), or why it cannot be done. */
-export type Command = (input: CommandInput) => NewRecord[] | Refusal;
+/** The records to append (none where it is already done), or why it cannot be done. */
+export type Decision = NewRecord[] | Refusal;
+export type Command = (input: CommandInput) => Decision;
 
-export type CommandResult = { ok: true; log: TradeLog; trade: Trade } | { ok: false; refusal: Refusal };
+export type CommandResult =
+  { ok: true; log: TradeLog; trade: Trade; added: string[] } | { ok: false; refusal: Refusal };
 
-export function emptyLog(id: string): TradeLog {
-  return { id, records: [] };
+const refused = (refusal: Refusal): CommandResult => ({ ok: false, refusal });
+
+function folding(log: TradeLog): Folded | null {
+  const records = readRecords(log);
+  return records && foldRecords(log, records);
 }
 
-/** Never earlier than the trade's newest record, so that a slow clock's edit still counts. */
-function nextUpdatedAt(log: TradeLog, now: string): string {
-  const newest = log.records.reduce((max, record) => (record.updatedAt > max ? record.updatedAt : max), '');
-  return now > newest ? now : new Date(Date.parse(newest) + 1).toISOString();
+/** A trade at any limit can still be closed, cancelled, deleted and withdrawn. */
+function endsTrade(added: readonly TradeRecord[]): boolean {
+  const isEnding = (record: TradeRecord): boolean =>
+    record.type === 'hidden' ||
+    record.type === 'closed' ||
+    (record.type === 'plan' && record.cancelledAt !== null);
+  return added.length <= 2 && added.some(isEnding);
+}
+
+function isOverLimit({ records }: TradeLog): boolean {
+  return records.length > MAX_RECORDS_PER_TRADE || JSON.stringify(records).length > TRADE_LIMITS.editBytes;
+}
+
+/** The edits that were in force before a command and are not after it. Its author saw them, so they were not lost. */
+function overriddenEdits(before: Folded, after: Folded): string[] {
+  if (after.trade.replaced.length === 0) return [];
+  const keysIn = ({ records, plan }: Folded): string[] =>
+    replacedPlanEdits(records, plan).map(({ key }) => key);
+  const alreadyReplaced = new Set(keysIn(before));
+  return keysIn(after).filter((key) => !alreadyReplaced.has(key));
 }
 
 /** Runs a command without storing anything, so it also serves to preview one. `log` comes back itself if unchanged. */
 export function applyCommand(log: TradeLog, command: Command, context: CommandContext): CommandResult {
-  const trade = log.records.length > 0 ? foldTrade(log) : null;
+  const folded = folding(log);
+  if (!folded && log.records.length > 0) return refused({ code: 'updateRequired' });
   const updatedAt = nextUpdatedAt(log, context.now);
-  const outcome = command({ ...context, log, trade, updatedAt });
-  if (!Array.isArray(outcome)) return { ok: false, refusal: outcome };
-  if (trade && outcome.length === 0) return { ok: true, log, trade };
+  const decision = command({ ...context, log, folded, updatedAt });
+  if (!Array.isArray(decision)) return refused(decision);
+  if (folded && decision.length === 0) return { ok: true, log, trade: folded.trade, added: [] };
 
-  // Withdrawing and deleting must always work.
-  if (log.records.length >= MAX_RECORDS_PER_TRADE && !outcome.some((record) => record.type === 'hidden')) {
-    return { ok: false, refusal: { code: 'tooManyRecords' } };
+  // Through JSON, so that what is checked and folded here is what will be read back.
+  const stamped = decision.map((record) => ({ ...record, id: context.newId(), updatedAt }));
+  const added: TradeRecord[] = JSON.parse(JSON.stringify(stamped));
+  if (!added.every(isUnderstood)) return refused({ code: 'invalidValue' });
+  let next = { id: log.id, records: [...log.records, ...added] };
+  if (!endsTrade(added) && isOverLimit(next)) return refused({ code: 'tooManyRecords' });
+
+  let result = folding(next);
+  if (!result) return refused({ code: 'tradeMissing' });
+  const overridden = folded ? overriddenEdits(folded, result) : [];
+  if (overridden.length > 0) {
+    const [first, ...rest] = added as [TradeRecord, ...TradeRecord[]];
+    const settling = { ...first, settles: [...(first.settles ?? []), ...overridden] };
+    next = { id: log.id, records: [...log.records, settling, ...rest] };
+    result = folding(next)!;
   }
-  // Parsed here so that nothing is ever stored that could not be read back.
-  const added = outcome.map((record) =>
-    tradeRecordSchema.parse({ ...record, id: context.newId(), updatedAt }),
-  );
-  const next = { id: log.id, records: [...log.records, ...added] };
-  return { ok: true, log: next, trade: foldTrade(next) };
+  return { ok: true, log: next, trade: result.trade, added: added.map(({ id }) => id) };
 }
 
-export type TradeInput = CommandInput & { trade: Trade };
+export type TradeInput = CommandInput & Folded;
 
 export const ANY_STATE: readonly TradeState[] = ['planned', 'active', 'closed', 'cancelled'];
 
 /** A command on an existing trade that is in one of these states. */
-export function whenIn(
-  states: readonly TradeState[],
-  command: (input: TradeInput) => NewRecord[] | Refusal,
-): Command {
-  return ({ trade, ...input }) => {
-    if (!trade || trade.deleted) return { code: 'tradeMissing' };
-    return states.includes(trade.state)
-      ? command({ ...input, trade })
-      : { code: 'wrongState', state: trade.state };
+export function whenIn(states: readonly TradeState[], command: (input: TradeInput) => Decision): Command {
+  return (input) => {
+    const { folded } = input;
+    if (!folded || folded.trade.deleted) return { code: 'tradeMissing' };
+    const { state } = folded.trade;
+    return states.includes(state) ? command({ ...input, ...folded }) : { code: 'wrongState', state };
   };
+}
+
+/** The records of all the decisions, or the first refusal. */
+export function allOf(decisions: readonly Decision[]): Decision {
+  return decisions.find(isRefusal) ?? (decisions as NewRecord[][]).flat();
+}
+
+/** The trade as some records would leave it, for a command to check before it returns them. */
+export function withRecords(input: CommandInput, records: readonly NewRecord[]): Folded | null {
+  const { log, updatedAt } = input;
+  const added = records.map((record, index) => ({ ...record, id: `~${index}`, updatedAt }));
+  return folding({ id: log.id, records: [...log.records, ...added] });
+}
+
+/** A copy of a record to append again. It keeps every field that this version does not know. */
+export function carriedOver<Record extends TradeRecord>(record: Record): Record {
+  return { ...record, settles: undefined };
 }

@@ -1,111 +1,118 @@
-import { type Command, type NewRecord, type Refusal, type TradeInput, whenIn } from './command';
-import {
-  type FillDetails,
-  amountsOf,
-  closeNoteOf,
-  isRefusal,
-  notBefore,
-  openAfter,
-  typedTime,
-} from './fill-rules';
-import { type CountedFill, countFills, nextCounter } from './fill-slots';
-import { type Fill, recordsOf } from './records';
-import type { Trade } from './trade';
+import type { Price } from '../amounts';
+import { isBeyond, isPositive } from '../plan';
+import { type Command, type Decision, type Refusal, type TradeInput, isRefusal, whenIn } from './command';
+import { changedFill, fillIfChanged, ifStillSound } from './fill-changes';
+import type { SizeAnswer } from './fill-commands';
+import { type FillDetails, amountsOf, closeNoteOf, isForeign, termsForEntry } from './fill-rules';
+import { type CountedFill, addsUnits, closingSlotOf, needsEntry } from './fill-slots';
+import { afterSameMinute, typedTime } from './fill-times';
+import { invalidPlan } from './plan-commands';
+import { hasPlan } from './trade';
 
-/** A closed trade is read-only, except to mend what a merge flagged. */
-export function canCorrectFills(trade: Pick<Trade, 'state' | 'flags'>): boolean {
-  return trade.state === 'active' || trade.flags.length > 0;
-}
+const WITH_FILLS = ['active', 'closed'] as const;
 
-function whenCorrectable(command: (input: TradeInput) => NewRecord[] | Refusal): Command {
-  return whenIn(['active', 'closed'], (input) =>
-    canCorrectFills(input.trade) ? command(input) : { code: 'wrongState', state: input.trade.state },
-  );
-}
-
-function onFill(
-  executionId: string,
-  command: (input: TradeInput, fill: Fill, others: Fill[]) => NewRecord[] | Refusal,
-): Command {
-  return whenCorrectable((input) => {
-    const { fills } = countFills(input.log);
-    const found = fills.find(({ first }) => first.id === executionId);
-    if (!found) return { code: 'fillMissing' };
-    const others = fills.filter((other) => other !== found).map(({ fill }) => fill);
-    return command(input, found.fill, others);
+function onFill(executionId: string, command: (input: TradeInput, found: CountedFill) => Decision): Command {
+  return whenIn(WITH_FILLS, (input) => {
+    const found = input.counted.fills.find(({ id }) => id === executionId);
+    return found ? command(input, found) : { code: 'fillMissing' };
   });
 }
 
-function corrected({ log }: TradeInput, fill: Fill, change: Partial<Fill>): Fill {
-  return { ...fill, ...change, counter: nextCounter(log, fill.slot) };
-}
-
-/** A flagged trade is exempt: its fills do not add up until the last of them is mended. */
-function balanceRefusal({ trade }: TradeInput, fills: readonly Fill[]): Refusal | null {
-  if (trade.state !== 'active') return null;
-  const open = openAfter(fills);
-  if (open === null) return { code: 'exitBeforeUnits' };
-  return open === '0' ? { code: 'wouldEmptyPosition' } : null;
-}
-
-function correctedTime(
-  { trade, now }: TradeInput,
-  fill: Fill,
-  others: Fill[],
-  typed: string,
-): string | Refusal {
-  const at = typedTime(typed, now);
-  if (isRefusal(at)) return at;
-  if (fill.kind !== 'entry') return notBefore(at, trade.activatedAt ?? '', 'timeBeforeEntry');
-  const next = others[0];
+function correctedTime({ counted, now }: TradeInput, found: CountedFill, typed: string): string | Refusal {
+  const time = typedTime(typed, now);
+  if (isRefusal(time)) return time;
+  const fills = counted.fills.map(({ fill }) => fill);
+  const at = afterSameMinute(time, fills.slice(0, counted.fills.indexOf(found)));
+  const [entry, next] = fills;
+  if (found.fill !== entry) return at < entry!.at ? { code: 'timeBeforeEntry', limit: entry!.at } : at;
   return next && at > next.at ? { code: 'entryAfterFill', limit: next.at } : at;
 }
 
-export function correctFill(executionId: string, change: Partial<FillDetails>): Command {
-  return onFill(executionId, (input, fill, others) => {
-    const { price = fill.price, quantity = fill.quantity, fee = fill.fee } = change;
-    const amounts = amountsOf({ price, quantity, fee }, { mayBeEmpty: fill.quantity === '0' });
+/** The price and the quantity are as traded, before any later split. */
+export function correctFill(executionId: string, change: Partial<FillDetails> & SizeAnswer): Command {
+  return onFill(executionId, (input, found) => {
+    const { fill } = found;
+    const { price = fill.price, quantity = fill.quantity, fee = fill.fee, rate = fill.rate } = change;
+    const amounts = amountsOf(
+      { price, quantity, fee, rate },
+      { adds: addsUnits(fill), mayBeEmpty: fill.quantity === '0', needsRate: isForeign(input.trade) },
+    );
     if (isRefusal(amounts)) return amounts;
-    const keepsTime = change.at === undefined || change.at === fill.at;
-    const at = keepsTime ? fill.at : correctedTime(input, fill, others, change.at!);
+    const at =
+      change.at === undefined || change.at === fill.at ? fill.at : correctedTime(input, found, change.at);
     if (isRefusal(at)) return at;
-    if (JSON.stringify({ ...fill, ...amounts, at }) === JSON.stringify(fill)) return [];
 
-    const record = corrected(input, fill, { ...amounts, at });
-    return balanceRefusal(input, [...others, record]) ?? [record];
+    const isResized = fill.terms && amounts.quantity !== fill.quantity;
+    const terms = isResized
+      ? termsForEntry(fill.terms!, amounts.quantity, change.isWholePosition)
+      : fill.terms;
+    const corrected = (fixed: typeof fill.terms): Decision =>
+      ifStillSound(input, fillIfChanged(input.trade, found, { ...amounts, at, terms: fixed }));
+    if (!isRefusal(terms)) return corrected(terms);
+    // A correction that cannot be made at all is refused before anything is asked about it.
+    const unanswered = corrected(fill.terms);
+    return isRefusal(unanswered) ? unanswered : terms;
   });
 }
 
-/** Undoes a fill. Removing the entry, while it is the only fill, returns the trade to planned. */
+/** Undoes a fill. Removing the entry, while the trade has nothing else, returns it to planned. */
 export function removeFill(executionId: string): Command {
-  return onFill(executionId, (input, fill, others) => {
-    const removal = [corrected(input, fill, { removed: true })];
-    if (fill.kind === 'entry') return others.length > 0 ? { code: 'fillRequired' } : removal;
-    if (fill.slot === recordsOf(input.log, 'closed')[0]?.slot) return { code: 'fillRequired' };
-    return balanceRefusal(input, others) ?? removal;
+  return onFill(executionId, (input, found) => {
+    const { records, counted, trade } = input;
+    const isRequired =
+      found.fill.kind === 'entry'
+        ? counted.fills.length > 1 || needsEntry(records)
+        : found.fill.slot === closingSlotOf(records);
+    return isRequired
+      ? { code: 'fillRequired' }
+      : ifStillSound(input, [changedFill(trade, found, { removed: true })]);
   });
 }
 
 /** Records the quantities that the fold settled on after a merge, which clears those flags. */
 export function keepMergedQuantities(): Command {
-  return whenCorrectable((input) => {
-    const { fills, closing } = countFills(input.log);
-    const settle = (counted: CountedFill): Fill =>
-      corrected(input, counted.fill, {
-        quantity: counted.quantity,
-        removed: counted.quantity === '0' && counted !== closing,
-      });
-    return fills.filter(({ fill, quantity }) => quantity !== fill.quantity).map(settle);
-  });
+  return whenIn(WITH_FILLS, ({ counted: { fills, closing }, trade }) =>
+    fills
+      .filter(({ fill, quantity }) => quantity !== fill.quantity)
+      .map((each) =>
+        changedFill(trade, each, {
+          quantity: each.quantity,
+          removed: each.quantity === '0' && each !== closing,
+        }),
+      ),
+  );
 }
 
 /** For a trade that was closed by two devices' exits adding up, and so has no note. */
 export function addCloseNote(typed: string): Command {
-  return whenIn(['closed'], (input) => {
-    if (input.trade.closeNote !== null) return { code: 'wrongState', state: 'closed' };
+  return whenIn(['closed'], ({ trade, counted }) => {
+    if (trade.closeNote !== null) return { code: 'wrongState', state: 'closed' };
     const note = closeNoteOf(typed);
     if (isRefusal(note)) return note;
-    const { fill } = countFills(input.log).closing!;
-    return [corrected(input, fill, { note }), { type: 'closed', slot: fill.slot }];
+    const closing = counted.closing!;
+    return [
+      changedFill(trade, closing, { note, corrects: undefined }),
+      { type: 'closed', slot: closing.fill.slot },
+    ];
+  });
+}
+
+/** Gives a trade with no plan the stop that it was entered with, and so its R. `stop` is in today's units. */
+export function giveStop(stop: Price): Command {
+  return whenIn(WITH_FILLS, ({ trade, counted }) => {
+    if (hasPlan(trade)) return { code: 'hasPlan' };
+    if (!isPositive(stop)) return invalidPlan({ field: 'stop', code: 'notPositive' });
+    const entry = counted.fills[0]!;
+    const initialStop = counted.restating.storedLevel(stop);
+    if (!isBeyond(trade.direction, entry.fill.price, initialStop)) {
+      return invalidPlan({
+        field: 'stop',
+        code: initialStop === entry.fill.price ? 'stopAtEntry' : 'stopWrongSide',
+      });
+    }
+    // Adding what was never known corrects nothing.
+    return fillIfChanged(trade.basis === 'stop' ? trade : undefined, entry, {
+      terms: { ...entry.fill.terms!, initialStop },
+    });
   });
 }

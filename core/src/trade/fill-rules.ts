@@ -1,48 +1,68 @@
-import { type Decimal, exact, toDecimal } from '../amounts';
-import { isPositive } from '../plan';
+import {
+  type Decimal,
+  MAX_DECIMALS,
+  type Money,
+  type Price,
+  exact,
+  fitsDigitLimits,
+  roundTo,
+  signOf,
+  toDecimal,
+  toMoney,
+} from '../amounts';
+import { type FeeRule, feeUnder, perUnitRisk, riskPctOf } from '../plan';
 import type { Refusal } from './command';
-import { inTimeOrder } from './fill-slots';
-import { addsUnits } from './position';
-import { type Fill, MAX_NOTE_LENGTH } from './records';
+import { addsUnits, inTimeOrder } from './fill-slots';
+import { type Fill, MAX_NOTE_LENGTH, type TermFields, isSized } from './records';
+import type { Restating } from './splits';
 
 export interface FillDetails {
-  price: Decimal;
+  price: Price;
   quantity: Decimal;
-  fee?: Decimal;
+  /** Negative for a rebate. */
+  fee?: Money;
+  rate?: Decimal;
   /** Leave out for "now". */
   at?: string;
+  /** Gives the fee where none was typed. */
+  usualFee?: FeeRule;
 }
 
-export type FillValues = Pick<Fill, 'price' | 'quantity' | 'fee' | 'at'>;
+export type FillAmounts = Pick<Fill, 'price' | 'quantity' | 'fee' | 'rate'>;
 
-export function isRefusal(value: unknown): value is Refusal {
-  return typeof value === 'object' && value !== null && 'code' in value;
+/** In the one spelling that is stored. */
+export const tidy = (value: Decimal): Decimal => toDecimal(exact(value));
+
+export const fitsStorage = (value: Decimal): boolean => fitsDigitLimits(value.replace('-', ''));
+
+export const isForeign = ({
+  currency,
+  priceCurrency = currency,
+}: Pick<TermFields, 'currency' | 'priceCurrency'>): boolean => priceCurrency !== currency;
+
+interface FillKind {
+  adds: boolean;
+  /** A target with no units can be hit. */
+  mayBeEmpty?: boolean;
+  needsRate: boolean;
 }
 
 export function amountsOf(
-  { price, quantity, fee = '0' }: FillDetails,
-  { mayBeEmpty = false } = {},
-): Omit<FillValues, 'at'> | Refusal {
-  if (!isPositive(price)) return { code: 'priceNotPositive' };
-  if (!mayBeEmpty && !isPositive(quantity)) return { code: 'quantityNotPositive' };
-  return { price: toDecimal(exact(price)), quantity: toDecimal(exact(quantity)), fee: toDecimal(exact(fee)) };
-}
+  details: FillDetails,
+  { adds, mayBeEmpty, needsRate }: FillKind,
+): FillAmounts | Refusal {
+  const [price, quantity] = [tidy(details.price), tidy(details.quantity)];
+  // An exit at 0 is a write-off.
+  if (signOf(price) < (adds ? 1 : 0)) return { code: 'priceNotPositive' };
+  if (signOf(quantity) < (mayBeEmpty ? 0 : 1)) return { code: 'quantityNotPositive' };
+  const rate = needsRate ? tidy(details.rate ?? '0') : undefined;
+  if (rate && signOf(rate) < 1) return { code: 'rateRequired' };
 
-export function typedTime(at: string, now: string): string | Refusal {
-  const instant = new Date(at).toISOString();
-  return instant > now ? { code: 'timeInFuture' } : instant;
-}
-
-const minuteOf = (instant: string): string => instant.slice(0, 16);
-
-/** Pickers drop the seconds, so a time in the limit's own minute is taken as the limit. */
-export function notBefore(
-  at: string,
-  limit: string,
-  code: 'timeBeforeEntry' | 'timeBeforeLastFill',
-): string | Refusal {
-  if (at >= limit) return at;
-  return minuteOf(at) === minuteOf(limit) ? limit : { code, limit };
+  const usualFee = details.usualFee ? feeUnder(details.usualFee, { price, quantity, rate }) : '0';
+  const fee = details.fee === undefined ? usualFee : tidy(details.fee);
+  return [price, quantity, fee, rate ?? '1'].every(fitsStorage)
+    ? { price, quantity, fee, rate }
+    : { code: 'amountTooLarge' };
 }
 
 export function closeNoteOf(typed: string | undefined): string | Refusal {
@@ -51,13 +71,44 @@ export function closeNoteOf(typed: string | undefined): string | Refusal {
   return note.length > MAX_NOTE_LENGTH ? { code: 'noteTooLong' } : note;
 }
 
+type Moved = Pick<Fill, 'kind' | 'quantity' | 'at' | 'order'>;
+
 /** Follows the fills through time. Returns what is open at the end, or null if it ever goes below 0. */
-export function openAfter(fills: readonly Pick<Fill, 'kind' | 'quantity' | 'at'>[]): Decimal | null {
-  const entryFirst = (fill: Pick<Fill, 'kind'>): number => Number(fill.kind !== 'entry');
+export function openAfter(fills: readonly Moved[], restating: Restating): Decimal | null {
+  const entryFirst = (fill: Moved): number => Number(fill.kind !== 'entry');
   let open = exact(0);
   for (const fill of [...fills].sort((a, b) => entryFirst(a) - entryFirst(b) || inTimeOrder(a, b))) {
-    open = addsUnits(fill) ? open.plus(fill.quantity) : open.minus(fill.quantity);
-    if (open.lt(0)) return null;
+    const units = restating.units(fill.quantity, fill.at);
+    open = addsUnits(fill) ? open.plus(units) : open.minus(units);
+    if (open.isNegative() && roundTo(open, MAX_DECIMALS) !== '0') return null;
   }
-  return toDecimal(open);
+  return roundTo(open, MAX_DECIMALS);
+}
+
+const SIZE_TOLERANCE = '0.1';
+
+export function isFarFromPlan(planned: Decimal, quantity: Decimal): boolean {
+  return exact(quantity).minus(planned).abs().gt(exact(planned).times(SIZE_TOLERANCE));
+}
+
+/**
+ * The terms under an entry of this quantity. If that is the whole position 1R follows it, or else a full
+ * stop-out would read as a fraction of 1R.
+ */
+export function termsForEntry<Terms extends TermFields>(
+  terms: Terms,
+  quantity: Decimal,
+  isWholePosition: boolean | undefined,
+): Terms | Refusal {
+  if (!isSized(terms) || !isFarFromPlan(terms.quantity, quantity) || isWholePosition === false) return terms;
+  if (!isWholePosition) return { code: 'sizeQuestion', planned: terms.quantity };
+  const distance = perUnitRisk({ entry: terms.entry, stop: terms.initialStop });
+  const riskAmount = toMoney(distance.times(quantity), terms.rate ?? '1');
+  return {
+    ...terms,
+    quantity,
+    riskAmount,
+    riskPct: riskPctOf(riskAmount, terms.accountSize),
+    sizedBy: 'quantity',
+  };
 }

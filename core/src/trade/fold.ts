@@ -1,76 +1,55 @@
-import { exact } from '../amounts';
-import { nearestFirst, plannedRR, splitAcrossTargets } from '../plan';
+import { type Price, compareDecimals } from '../amounts';
+import { type Direction, isBeyond } from '../plan';
+import { annotationsOf } from './annotations';
+import { basisOf } from './basis';
+import { type TradeLog, compareText } from './envelope';
+import { executionCostOf } from './execution-cost';
+import { EARLIEST_TIME } from './fill-times';
 import { type CountedFill, type CountedFills, countFills, lastExitOf } from './fill-slots';
+import { type PlanInForce, planInForce, stopMovesOf } from './plan-in-force';
 import { positionOf } from './position';
-import { type PlanVersion, type PlannedTarget, type Terms, type TradeLog, recordsOf } from './records';
-import type { Execution, MergeFlag, StopMove, Target, Trade, TradeState } from './trade';
+import { type Records, readRecords } from './read-records';
+import { type TradeRecord, isSized } from './records';
+import { replacedIn } from './replaced';
+import { slotsOf } from './slots';
+import type { Restating } from './splits';
+import { targetsOf } from './targets';
+import type { Execution, MergeFlag, StopMove, Trade, TradeState } from './trade';
 import { isPublicIn } from './visibility';
 
-/** The plan whose stop and targets apply. A stale edit that made it another trade has none to offer. */
-function levelsUnder(terms: Terms, plans: readonly PlanVersion[]): PlanVersion | undefined {
-  return plans.filter((plan) => plan.direction === terms.direction && plan.ticker === terms.ticker).pop();
+function executionOf(tradeId: string, { id, fill, quantity }: CountedFill, restating: Restating): Execution {
+  const { kind, price, fee, rate = '1', ref = null, at } = fill;
+  return {
+    id,
+    tradeId,
+    kind,
+    price: restating.price(price, at),
+    quantity: restating.quantity(quantity, at),
+    recordedQuantity: restating.quantity(fill.quantity, at),
+    traded: { price, quantity },
+    fee,
+    rate,
+    targetId: fill.target?.id ?? null,
+    ref,
+    at,
+  };
 }
 
-function stopMovesTo(
-  levels: PlanVersion | undefined,
-  terms: Terms,
-  plans: readonly PlanVersion[],
-): StopMove[] {
-  const unvisited = new Map(plans.map((plan) => [plan.id, plan]));
-  const edits: PlanVersion[] = [];
-  for (let plan = levels; plan; plan = unvisited.get(plan.basedOn[0] ?? '')) {
-    if (plan.updatedAt <= terms.fixedAt) break;
-    unvisited.delete(plan.id);
-    if (plan.direction === terms.direction) edits.unshift(plan);
-  }
-  return edits
-    .map((plan, index) => ({
-      at: plan.updatedAt,
-      from: edits[index - 1]?.stop ?? terms.initialStop,
-      to: plan.stop,
-    }))
-    .filter((move) => move.from !== move.to);
-}
-
-function targetsOf(
-  trade: Pick<Trade, 'id' | 'direction' | 'assetClass'>,
-  planned: readonly PlannedTarget[],
-  fills: readonly CountedFill[],
-  unitsToSplit: string,
-): Target[] {
-  const ladder = new Map(
-    planned.map((target) => [target.id, { ...target, hitAt: null as string | null, quantity: '0' }]),
-  );
-  for (const { fill, quantity } of fills) {
-    if (fill.target) ladder.set(fill.target.id, { ...fill.target, hitAt: fill.at, quantity });
-  }
-  const targets = nearestFirst(trade.direction, [...ladder.values()]).map((target, order) => ({
-    ...target,
-    tradeId: trade.id,
-    order,
-  }));
-  if (unitsToSplit !== '0') {
-    const open = targets.filter((target) => target.hitAt === null);
-    const weights = open.map((target) => target.weightPct);
-    splitAcrossTargets(unitsToSplit, weights, trade.assetClass).forEach((slice, index) => {
-      open[index]!.quantity = slice;
-    });
-  }
-  return targets;
-}
-
-function executionOf(tradeId: string, { first, fill, quantity }: CountedFill): Execution {
-  const { kind, price, fee, at } = fill;
-  const targetId = fill.target?.id ?? null;
-  return { id: first.id, tradeId, kind, price, quantity, recordedQuantity: fill.quantity, fee, targetId, at };
+/** The values of some slots by time, each under the id of its slot's first record. */
+function datedValues<Record extends TradeRecord<'income' | 'split'>>(records: readonly Record[]): Record[] {
+  return slotsOf(records)
+    .filter(({ winner }) => !winner.removed)
+    .map((slot) => ({ ...slot.winner, id: slot.records[0]!.id }))
+    .sort((a, b) => compareText(a.at, b.at) || compareText(a.slot, b.slot));
 }
 
 function flagsOf({ fills, closing }: CountedFills): MergeFlag[] {
-  const adjusted = fills.filter(({ fill, quantity }) => quantity !== fill.quantity);
+  const differences = fills.map(({ fill, quantity }) => compareDecimals(quantity, fill.quantity));
   const flags: MergeFlag[] = [];
-  if (adjusted.some(({ fill, quantity }) => exact(quantity).lt(fill.quantity))) flags.push('exitsClamped');
-  if (adjusted.some(({ fill, quantity }) => exact(quantity).gt(fill.quantity))) flags.push('closeTookRest');
+  if (differences.some((difference) => difference < 0)) flags.push('exitsClamped');
+  if (differences.some((difference) => difference > 0)) flags.push('closeTookRest');
   if (closing && closing.fill.note === undefined) flags.push('noteMissing');
+  if (fills.some(({ fill }) => fill.at < EARLIEST_TIME)) flags.push('oddDate');
   return flags;
 }
 
@@ -82,67 +61,139 @@ function closedAtOf({ fills, closing }: CountedFills): string | null {
   return exitAt > entryAt ? exitAt : entryAt;
 }
 
-function stateOf({ fills, closing }: CountedFills, plan: PlanVersion): TradeState {
-  if (fills.length > 0) return closing ? 'closed' : 'active';
-  return plan.cancelledAt ? 'cancelled' : 'planned';
+function isPastStop(
+  direction: Direction,
+  stop: Price | null,
+  executions: Execution[],
+  moves: StopMove[],
+): boolean {
+  const last = executions[executions.length - 1]!;
+  return stop !== null && isBeyond(direction, stop, last.price) && !moves.some(({ at }) => at > last.at);
 }
 
-/** Derives the spec's Trade, Targets and Executions. The order of the records makes no difference. */
-export function foldTrade(log: TradeLog): Trade {
-  const plans = recordsOf(log, 'plan');
-  const plan = plans[plans.length - 1]!;
-  const counted = countFills(log);
-  const { fills, closing } = counted;
+function stateOf({ fills, closing }: CountedFills, { newest }: PlanInForce): TradeState {
+  if (fills.length > 0) return closing ? 'closed' : 'active';
+  return newest.cancelledAt || !isSized(newest) ? 'cancelled' : 'planned';
+}
+
+/** When something was last entered beside the plan. Anything newer than a deletion brings the trade back. */
+function lastEntryIn({ fill, income, split, annotation }: Records): string {
+  return [fill, income, split, annotation].reduce((latest, some) => {
+    const updatedAt = some[some.length - 1]?.updatedAt ?? '';
+    return updatedAt > latest ? updatedAt : latest;
+  }, '');
+}
+
+/** A trade, and the steps to it, which commands build their records from. */
+export interface Folded {
+  records: Records;
+  counted: CountedFills;
+  plan: PlanInForce;
+  trade: Trade;
+}
+
+export function foldRecords(log: TradeLog, records: Records): Folded {
+  const counted = countFills(records);
+  const { fills, closing, restating } = counted;
+  const plan = planInForce(records, counted);
+  const { newest, fixed } = plan;
+  const { direction, currency } = fixed;
   const state = stateOf(counted, plan);
+  const basis = basisOf(plan, counted);
 
-  const entry = fills[0]?.fill;
-  const terms = entry?.terms;
-  const fixed = terms ?? plan;
-  const levels = terms ? levelsUnder(terms, plans) : plan;
-  // A stop that was moved during an activation that was then undone no longer counts.
-  const stop =
-    terms && levels && levels.updatedAt > terms.fixedAt ? levels.stop : (levels ?? fixed).initialStop;
+  const rate = fixed.rate ?? fills[0]?.fill.rate ?? '1';
+  const latestRate = fills[fills.length - 1]?.fill.rate ?? rate;
+  const income = datedValues(records.income).map(({ id, amount, at, label = null, ref = null }) => ({
+    id,
+    amount,
+    at,
+    label,
+    ref,
+  }));
+  const stop = basis.stop && plan.stop!;
+  const position = positionOf(
+    { direction, stop, riskAmount: basis.riskAmount, latestRate, income: income.map(({ amount }) => amount) },
+    counted,
+  );
 
-  const identity = { id: log.id, direction: fixed.direction, assetClass: fixed.assetClass };
-  const executions = fills.map((fill) => executionOf(log.id, fill));
-  const position = positionOf({ direction: fixed.direction, stop, riskAmount: fixed.riskAmount }, executions);
-  const lastFillEdit = recordsOf(log, 'fill').pop()?.updatedAt ?? '';
-  const deleted = plan.deleted && lastFillEdit <= plan.updatedAt;
+  const lastEntry = lastEntryIn(records);
+  // Without its fills, nothing is left of a trade that had no plan.
+  const deleted =
+    (newest.deleted && lastEntry <= newest.updatedAt) || (fills.length === 0 && !isSized(newest));
+  const closedAt = closedAtOf(counted);
+  const executions = fills.map((fill) => executionOf(log.id, fill, restating));
+  const stopMoves = stopMovesOf(plan, counted, closedAt);
+  const { setup, tags, review, cancelReason } = annotationsOf(records.annotation);
 
-  return {
-    ...identity,
+  const fields = {
+    id: log.id,
     ticker: fixed.ticker,
-    coinId: plan.coinId,
+    assetClass: fixed.assetClass,
+    coinId: newest.coinId,
+    direction,
     state,
-    currency: fixed.currency,
-    accountSize: fixed.accountSize,
-    entry: fixed.entry,
-    stop,
-    initialStop: fixed.initialStop,
-    riskPct: fixed.riskPct,
-    riskAmount: fixed.riskAmount,
-    quantity: fixed.quantity,
-    plannedRR: plannedRR({ entry: fixed.entry, stop: fixed.initialStop, targets: fixed.targets }),
+    currency,
+    priceCurrency: fixed.priceCurrency ?? currency,
+    namesPriceCurrency: records.plan[0]!.changed !== undefined || fixed.priceCurrency !== undefined,
+    rate,
+    latestRate,
+    sizedBy: fixed.sizedBy ?? 'risk',
+    fractionalShares: fixed.fractionalShares ?? false,
     thesis: plan.thesis,
     closeNote: closing?.fill.note ?? null,
-    isPublic: !deleted && isPublicIn(log),
-    clonedFromId: plan.clonedFromId,
-    createdAt: plan.createdAt,
-    activatedAt: entry?.at ?? null,
-    closedAt: closedAtOf(counted),
-    cancelledAt: state === 'cancelled' ? plan.cancelledAt : null,
-    updatedAt: lastFillEdit > plan.updatedAt ? lastFillEdit : plan.updatedAt,
+    setup,
+    tags,
+    review,
+    cancelReason,
+    isPublic: records.published.length > 0 && !deleted && isPublicIn(log),
+    clonedFromId: newest.clonedFromId,
+    createdAt: newest.createdAt,
+    activatedAt: fills[0]?.fill.at ?? null,
+    closedAt,
+    cancelledAt: state === 'cancelled' ? (newest.cancelledAt ?? newest.createdAt) : null,
+    correctedAt: records.fill.filter(({ corrects }) => corrects).pop()?.updatedAt ?? null,
+    updatedAt: lastEntry > newest.updatedAt ? lastEntry : newest.updatedAt,
     deleted,
-    targets: targetsOf(
-      identity,
-      (levels ?? fixed).targets,
-      fills,
-      terms ? position.openQuantity : fixed.quantity,
-    ),
-    plannedTargets: fixed.targets,
+    targets: stop
+      ? targetsOf(log.id, plan, counted, plan.terms ? position.openQuantity : fixed.quantity!)
+      : [],
+    plannedTargets: (fixed.targets ?? []).map(({ id, price, weightPct }) => ({
+      id,
+      price: restating.price(price),
+      weightPct,
+    })),
     executions,
-    stopMoves: terms ? stopMovesTo(levels, terms, plans) : [],
+    income,
+    splits: datedValues(records.split).map(({ id, newUnits, oldUnits, at }) => ({
+      id,
+      newUnits,
+      oldUnits,
+      at,
+    })),
+    stopMoves,
+    isPastStop: state === 'active' && isPastStop(direction, basis.stop, executions, stopMoves),
+    executionCost: closing && isSized(fixed) ? executionCostOf(fixed, counted) : null,
     flags: flagsOf(counted),
-    ...position,
+    replaced: replacedIn(records, counted, plan),
   };
+  return { records, counted, plan, trade: Object.assign(fields, basis, position) };
+}
+
+/**
+ * Derives the spec's Trade, Targets and Executions. The order of the records makes no difference.
+ * Throws unless the log `isReadable`.
+ */
+export function foldTrade(log: TradeLog): Trade {
+  const records = readRecords(log);
+  if (!records) throw new Error('This trade needs a later version');
+  return foldRecords(log, records).trade;
+}
+
+/** What a closed trade held before each correction, the latest first. */
+export function correctionsOf(log: TradeLog): { at: string; before: Trade }[] {
+  const corrections = readRecords(log)?.fill.filter(({ corrects }) => corrects) ?? [];
+  return [...new Set(corrections.map(({ updatedAt }) => updatedAt))].reverse().flatMap((at) => {
+    const earlier = { id: log.id, records: log.records.filter(({ updatedAt }) => updatedAt < at) };
+    return readRecords(earlier) ? [{ at, before: foldTrade(earlier) }] : [];
+  });
 }

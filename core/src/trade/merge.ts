@@ -1,7 +1,7 @@
-import { type TradeLog, type TradeRecord, oldestFirst } from './records';
+import { type RecordEnvelope, type TradeLog, oldestFirst } from './envelope';
 
 /** Only hand-made files can give two records one id. Every copy must still keep the same one. */
-function outranks(record: TradeRecord, held: TradeRecord | undefined): boolean {
+function outranks(record: RecordEnvelope, held: RecordEnvelope | undefined): boolean {
   return held === undefined || (record !== held && JSON.stringify(record) > JSON.stringify(held));
 }
 

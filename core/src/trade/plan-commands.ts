@@ -1,175 +1,116 @@
-import { type Decimal, exact, toDecimal } from '../amounts';
+import { type Plan, type PlanProblem, normalizeTicker, planProblems, sizePosition } from '../plan';
+import { annotate } from './annotation-commands';
 import {
-  type Direction,
-  MAX_TARGETS,
-  type Plan,
-  type PlanProblem,
-  type TargetDraft,
-  type TargetInput,
-  amountCode,
-  isBeyond,
-  isPositive,
-  nearestFirst,
-  normalizeTicker,
-  planProblems,
-  sizePosition,
-  targetProblems,
-  thesisProblems,
-} from '../plan';
-import { ANY_STATE, type Command, type NewRecord, type TradeInput, whenIn } from './command';
-import { type PlanVersion, type PlannedTarget, type Terms, recordsOf } from './records';
-import type { Trade } from './trade';
-import { isPublicIn } from './visibility';
+  ANY_STATE,
+  type Command,
+  type CommandInput,
+  type Refusal,
+  allOf,
+  isRefusal,
+  whenIn,
+} from './command';
+import { isForeign, tidy } from './fill-rules';
+import { ladderKey } from './plan-edits';
+import { firstVersion, ladderOf, nextPlanVersion, versionIfChanged } from './plan-versions';
+import type { SizedTerms } from './records';
+import { type PlannedTrade, type Trade, hasPlan } from './trade';
+import { hideMarkIds, isPublicIn } from './visibility';
 
-type PlanFields = Omit<PlanVersion, 'type' | 'id' | 'updatedAt' | 'basedOn'>;
+export const invalidPlan = (...problems: PlanProblem[]): Refusal => ({ code: 'invalidPlan', problems });
 
-const tidy = (value: Decimal): Decimal => toDecimal(exact(value));
-
-function ladderOf(
-  direction: Direction,
-  targets: readonly TargetInput[],
-  newId: () => string,
-): PlannedTarget[] {
-  return nearestFirst(direction, targets).map((target) => ({
-    id: target.id ?? newId(),
-    price: tidy(target.price),
-    weightPct: tidy(target.weightPct),
-  }));
-}
-
-export function termsOf(trade: Trade): Omit<Terms, 'fixedAt'> {
-  const { ticker, assetClass, direction, currency, accountSize, riskPct, riskAmount, quantity } = trade;
-  const levels = { entry: trade.entry, initialStop: trade.initialStop, targets: trade.plannedTargets };
-  return { ticker, assetClass, direction, currency, accountSize, riskPct, riskAmount, quantity, ...levels };
-}
-
-/** The trade as it stands, as the fields of a plan version. */
-function planFieldsOf(trade: Trade): PlanFields {
-  const { stop, thesis, coinId, clonedFromId, createdAt, cancelledAt, deleted } = trade;
-  const ladder = trade.targets.map(({ id, price, weightPct }) => ({ id, price, weightPct }));
-  // A merge can add hit targets to a full ladder; the fold brings those back from their fills.
-  const isKept = (_: unknown, index: number): boolean => !trade.targets[index]!.hitAt;
-  const targets = ladder.length > MAX_TARGETS ? ladder.filter(isKept) : ladder;
+/** A trade as the plan that made it. Its quantity is given only where the user chose it. */
+export function planOf(trade: PlannedTrade): Plan {
+  const { ticker, assetClass, direction, currency, priceCurrency, accountSize, riskPct, fractionalShares } =
+    trade;
   return {
-    ...termsOf(trade),
-    targets: targets.length > 0 ? targets : trade.plannedTargets,
-    stop,
-    thesis,
-    coinId,
-    clonedFromId,
-    createdAt,
-    cancelledAt,
-    deleted,
+    ...{ ticker, assetClass, direction, currency, priceCurrency, accountSize, riskPct, fractionalShares },
+    rate: isForeign(trade) ? trade.rate : null,
+    quantity: trade.sizedBy === 'quantity' ? trade.quantity : null,
+    entry: trade.entry,
+    stop: trade.initialStop,
+    targets: trade.plannedTargets,
+    thesis: trade.thesis,
+    clonedFromId: trade.clonedFromId,
   };
 }
 
-export function nextPlanVersion({ log, trade }: TradeInput, change: Partial<PlanFields>): NewRecord {
-  return { type: 'plan', basedOn: [recordsOf(log, 'plan').pop()!.id], ...planFieldsOf(trade), ...change };
+/** A valid plan, sized afresh. What is at its default is left out. */
+export function sizedTermsOf(plan: Plan, { folded, newId }: CommandInput): SizedTerms | Refusal {
+  const problems = planProblems(plan);
+  if (problems.length > 0) return invalidPlan(...problems);
+  const rate = isForeign(plan) ? tidy(plan.rate!) : undefined;
+  const { riskAmount, riskPct, quantity } = sizePosition({ ...plan, rate });
+  return {
+    ticker: normalizeTicker(plan.ticker),
+    assetClass: plan.assetClass,
+    direction: plan.direction,
+    currency: plan.currency,
+    priceCurrency: rate && plan.priceCurrency,
+    rate,
+    accountSize: tidy(plan.accountSize),
+    riskPct,
+    riskAmount,
+    quantity,
+    sizedBy: plan.quantity ? 'quantity' : undefined,
+    fractionalShares: (plan.assetClass === 'stock' && plan.fractionalShares) || undefined,
+    entry: tidy(plan.entry),
+    initialStop: tidy(plan.stop),
+    targets: ladderOf(plan.direction, plan.targets, folded?.plan.targets ?? [], newId),
+  };
 }
 
-function versionIfChanged(input: TradeInput, change: Partial<PlanFields>): NewRecord[] {
-  const current = planFieldsOf(input.trade);
-  const isSame = JSON.stringify({ ...current, ...change }) === JSON.stringify(current);
-  return isSame ? [] : [nextPlanVersion(input, change)];
-}
-
-/** Creates a plan on an empty log, or edits one that is still planned. Either way it is sized afresh. */
+/** Creates a plan on an empty log, or replaces one that is still planned. */
 export function savePlan(plan: Plan): Command {
   return (input) => {
-    const problems = planProblems(plan);
-    if (problems.length > 0) return { code: 'invalidPlan', problems };
-
-    const { riskAmount, quantity } = sizePosition(plan);
-    const fields = {
-      ticker: normalizeTicker(plan.ticker),
-      assetClass: plan.assetClass,
-      direction: plan.direction,
-      currency: plan.currency,
-      accountSize: tidy(plan.accountSize),
-      riskPct: tidy(plan.riskPct),
-      riskAmount,
-      quantity,
-      entry: tidy(plan.entry),
-      initialStop: tidy(plan.stop),
-      stop: tidy(plan.stop),
-      targets: ladderOf(plan.direction, plan.targets, input.newId),
-      thesis: plan.thesis.trim(),
-    };
-    if (input.trade) return whenIn(['planned'], (edit) => versionIfChanged(edit, fields))(input);
-
-    const origin = { coinId: null, clonedFromId: plan.clonedFromId ?? null, createdAt: input.now };
-    return [{ type: 'plan', basedOn: [], ...fields, ...origin, cancelledAt: null, deleted: false }];
+    const terms = sizedTermsOf(plan, input);
+    if (isRefusal(terms)) return terms;
+    const fields = { ...terms, stop: terms.initialStop, thesis: plan.thesis.trim() };
+    return input.folded
+      ? whenIn(['planned'], (edit) => versionIfChanged(edit, fields))(input)
+      : [firstVersion(fields, input.now, plan.clonedFromId ?? null)];
   };
 }
 
-/** Sizes a planned trade again, on another account. */
-export function resizePlan(account: Pick<Plan, 'accountSize' | 'currency'>): Command {
+/** Changes some fields of the plan as it now stands, and sizes it again. */
+export function editPlan(change: Partial<Plan>): Command {
   return whenIn(['planned'], (input) =>
-    savePlan({ ...input.trade, accountSize: account.accountSize, currency: account.currency })(input),
+    hasPlan(input.trade) ? savePlan({ ...planOf(input.trade), ...change })(input) : { code: 'planRequired' },
   );
 }
 
-export interface Adjustment {
-  stop?: Decimal;
-  /** The whole ladder, hit targets included and unchanged. */
-  targets?: readonly TargetInput[];
-  thesis?: string;
-}
-
-export interface AdjustmentDraft {
-  stop?: Decimal | null;
-  targets?: readonly (TargetDraft & { id?: string })[];
-  thesis?: string;
-}
-
-function keepsHitTargets(trade: Trade, targets: NonNullable<AdjustmentDraft['targets']>): boolean {
-  const isSame = (a: Decimal | null, b: Decimal): boolean => a !== null && exact(a).eq(b);
-  return trade.targets.every(
-    (hit) =>
-      !hit.hitAt ||
-      targets.some(
-        (kept) =>
-          kept.id === hit.id && isSame(kept.price, hit.price) && isSame(kept.weightPct, hit.weightPct),
-      ),
-  );
-}
-
-/** An active trade's stop may trail past the entry, but not as far as an open target. */
-export function adjustmentProblems(trade: Trade, change: AdjustmentDraft): PlanProblem[] {
-  const problems = thesisProblems(change.thesis ?? '');
-  if (change.stop === undefined && !change.targets) return problems;
-
-  const { stop = trade.stop, targets = trade.targets } = change;
-  if (change.targets) {
-    problems.push(...targetProblems(trade.direction, trade.entry, targets));
-    if (!keepsHitTargets(trade, targets)) problems.push({ field: 'targets', code: 'hitTargetChanged' });
-  }
-  if (!isPositive(stop)) return [...problems, { field: 'stop', code: amountCode(stop) }];
-
-  const hitIds = new Set<string | undefined>(
-    trade.targets.filter((target) => target.hitAt).map(({ id }) => id),
-  );
-  const passesTarget = targets.some(
-    ({ id, price }) => !hitIds.has(id) && isPositive(price) && !isBeyond(trade.direction, price, stop),
-  );
-  return passesTarget ? [...problems, { field: 'stop', code: 'stopPastTarget' }] : problems;
-}
-
-/** The inline edits of an active trade. */
-export function adjustTrade(change: Adjustment): Command {
-  return whenIn(['active'], (input) => {
-    const problems = adjustmentProblems(input.trade, change);
-    if (problems.length > 0) return { code: 'invalidPlan', problems };
-    return versionIfChanged(input, {
-      ...(change.stop !== undefined && { stop: tidy(change.stop) }),
-      ...(change.targets && { targets: ladderOf(input.trade.direction, change.targets, input.newId) }),
-      ...(change.thesis !== undefined && { thesis: change.thesis.trim() }),
-    });
+/** Sizes a planned trade again, on another account. A rate to the old account's currency is not carried over. */
+export function resizePlan(
+  account: Pick<Plan, 'accountSize' | 'currency' | 'rate' | 'fractionalShares'>,
+): Command {
+  return whenIn(['planned'], (input) => {
+    const { accountSize, currency, fractionalShares = input.trade.fractionalShares } = account;
+    const rate = account.rate ?? (currency === input.trade.currency ? input.trade.rate : null);
+    return editPlan({ accountSize, currency, rate, fractionalShares })(input);
   });
 }
 
-export function cancelPlan(): Command {
-  return whenIn(['planned'], (input) => [nextPlanVersion(input, { cancelledAt: input.now })]);
+/**
+ * Refuses if a field is no longer what a form started from, so that saving never erases an edit that
+ * arrived while the form was open.
+ */
+export function unlessChanged(seen: { [Field in keyof Trade]?: Trade[Field] }, command: Command): Command {
+  const keyOf = (from: typeof seen, field: keyof Trade): string =>
+    field === 'targets' ? ladderKey(from.targets) : JSON.stringify(from[field]);
+  return (input) => {
+    const decision = command(input);
+    const trade = input.folded?.trade;
+    if (!trade || isRefusal(decision) || decision.length === 0) return decision;
+    const fields = (Object.keys(seen) as (keyof Trade)[]).filter(
+      (field) => seen[field] !== undefined && keyOf(seen, field) !== keyOf(trade, field),
+    );
+    return fields.length > 0 ? { code: 'changedMeanwhile', fields } : decision;
+  };
+}
+
+export function cancelPlan(cancelReason?: string): Command {
+  return whenIn(['planned'], (input) =>
+    allOf([[nextPlanVersion(input, { cancelledAt: input.now })], annotate({ cancelReason })(input)]),
+  );
 }
 
 export function deleteTrade(): Command {
@@ -178,19 +119,29 @@ export function deleteTrade(): Command {
 
 /** Brings a deleted trade back. It stays private. */
 export function undeleteTrade(): Command {
-  return ({ trade, ...input }) =>
-    trade ? versionIfChanged({ ...input, trade }, { deleted: false }) : { code: 'tradeMissing' };
+  return (input) =>
+    input.folded
+      ? versionIfChanged({ ...input, ...input.folded }, { deleted: false })
+      : { code: 'tradeMissing' };
 }
 
 export function publish(epoch: string): Command {
-  return whenIn(ANY_STATE, ({ log }) =>
-    isPublicIn(log, epoch)
-      ? []
-      : [{ type: 'published', epoch, seenHides: recordsOf(log, 'hidden').map((mark) => mark.id) }],
-  );
+  return whenIn(ANY_STATE, ({ log, trade }) => {
+    if (!hasPlan(trade)) return { code: 'planRequired' };
+    return isPublicIn(log, epoch) ? [] : [{ type: 'published', epoch, seenHides: hideMarkIds(log) }];
+  });
 }
 
 /** Always appends, since another device may have published the trade without this one knowing. */
 export function hide(): Command {
-  return ({ trade }) => (trade ? [{ type: 'hidden' }] : { code: 'tradeMissing' });
+  return ({ folded }) => (folded ? [{ type: 'hidden' }] : { code: 'tradeMissing' });
+}
+
+/** Takes back records, such as an import's. They are kept, and no longer count. */
+export function retract(recordIds: readonly string[]): Command {
+  return whenIn(ANY_STATE, ({ records }) => {
+    const retracted = new Set(records.retraction.flatMap(({ ids }) => ids));
+    const ids = recordIds.filter((id) => !retracted.has(id));
+    return ids.length > 0 ? [{ type: 'retraction', ids }] : [];
+  });
 }

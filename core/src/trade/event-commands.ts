@@ -1,0 +1,107 @@
+import { type Decimal, type Money, signOf } from '../amounts';
+import { tidyLabel } from './annotations';
+import { type Command, type Decision, type TradeInput, carriedOver, isRefusal, whenIn } from './command';
+import { ifStillSound } from './fill-changes';
+import { fitsStorage, tidy } from './fill-rules';
+import { timeOfNewEvent, typedTime } from './fill-times';
+import type { Records } from './read-records';
+import { MAX_LABEL_LENGTH, type NewRecord, type TradeRecord } from './records';
+import { type Slot, nextInSlot, slotNamed, slotsOf } from './slots';
+
+export interface IncomeDetails {
+  /** Negative for a cost. */
+  amount: Money;
+  at?: string;
+  label?: string;
+}
+
+export interface SplitDetails {
+  newUnits: Decimal;
+  oldUnits: Decimal;
+  at?: string;
+}
+
+type Event = 'income' | 'split';
+
+export const incomeSlot = (key: string): string => `income:${key}`;
+
+/** By its day, so that two devices that record one split count it once. */
+export const splitSlot = (at: string): string => `split:${at.slice(0, 10)}`;
+
+type Value<Type extends Event> = Omit<NewRecord<Type>, 'counter' | 'removed'>;
+
+function putInSlot(
+  records: readonly TradeRecord<Event>[],
+  value: Value<'income'> | Value<'split'>,
+): NewRecord[] {
+  const slot = slotNamed(records, value.slot);
+  const held = slot && carriedOver(slot.winner);
+  const next = { ...held, ...value, removed: false };
+  return JSON.stringify(next) === JSON.stringify(held) ? [] : [{ ...next, ...nextInSlot(slot) } as NewRecord];
+}
+
+export function removalOf(slot: Slot<TradeRecord<Event>>): NewRecord[] {
+  return slot.winner.removed ? [] : [{ ...carriedOver(slot.winner), ...nextInSlot(slot), removed: true }];
+}
+
+export function incomeIn(
+  records: Records,
+  slot: string,
+  details: IncomeDetails & { ref?: string },
+  now: string,
+): Decision {
+  const amount = tidy(details.amount);
+  if (amount === '0') return { code: 'amountRequired' };
+  if (!fitsStorage(amount)) return { code: 'amountTooLarge' };
+  const label = tidyLabel(details.label ?? '') || undefined;
+  if (label && label.length > MAX_LABEL_LENGTH) return { code: 'labelTooLong' };
+  const at = typedTime(details.at ?? now, now);
+  return isRefusal(at)
+    ? at
+    : putInSlot(records.income, { type: 'income', slot, amount, at, label, ref: details.ref });
+}
+
+export function splitIn(records: Records, details: SplitDetails, at: string): Decision {
+  const [newUnits, oldUnits] = [tidy(details.newUnits), tidy(details.oldUnits)];
+  const isValid =
+    newUnits !== oldUnits && [newUnits, oldUnits].every((units) => signOf(units) > 0 && fitsStorage(units));
+  return isValid
+    ? putInSlot(records.split, { type: 'split', slot: splitSlot(at), newUnits, oldUnits, at })
+    : { code: 'splitInvalid' };
+}
+
+const slotWithId = (records: readonly TradeRecord<Event>[], id: string | undefined) =>
+  slotsOf(records).find((slot) => slot.records[0]!.id === id);
+
+/** A dividend may be paid after the close. An `id` corrects that income, or names a new one so that it counts once. */
+export function recordIncome({ id, ...details }: IncomeDetails & { id?: string }): Command {
+  return whenIn(['active', 'closed'], ({ records, now, newId }) => {
+    const slot = slotWithId(records.income, id)?.winner.slot ?? incomeSlot(id ?? newId());
+    const held = slotNamed(records.income, slot)?.winner;
+    return incomeIn(records, slot, { ...details, at: details.at ?? held?.at, ref: held?.ref }, now);
+  });
+}
+
+export function recordSplit(details: SplitDetails): Command {
+  return whenIn(['active'], (input) => {
+    const at = timeOfNewEvent(input, details.at);
+    if (isRefusal(at)) return at;
+    // Recording the day's split again corrects its ratio, and must not move it past the fills since.
+    const held = slotNamed(input.records.split, splitSlot(at))?.winner;
+    const decision = splitIn(input.records, details, held && !held.removed && !details.at ? held.at : at);
+    return isRefusal(decision) ? decision : ifStillSound(input, decision);
+  });
+}
+
+function removeEvent(input: TradeInput, type: Event, id: string): Decision {
+  const slot = slotWithId(input.records[type], id);
+  return slot ? ifStillSound(input, removalOf(slot)) : { code: 'fillMissing' };
+}
+
+export function removeIncome(id: string): Command {
+  return whenIn(['active', 'closed'], (input) => removeEvent(input, 'income', id));
+}
+
+export function removeSplit(id: string): Command {
+  return whenIn(['active', 'closed'], (input) => removeEvent(input, 'split', id));
+}
