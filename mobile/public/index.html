@@ -43,6 +43,16 @@
       #root {
         display: flex;
       }
+      .launch {
+        margin: auto;
+        display: grid;
+        justify-items: center;
+        gap: 16px;
+        color: var(--color-muted);
+        font:
+          0.9375rem system-ui,
+          sans-serif;
+      }
       /* The browser's twins of the kit's Icon, Appear and Glide. */
       .icon {
         flex: none;
@@ -77,6 +87,18 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Shown while the app downloads. Its first render replaces this. -->
+      <div class="launch" role="status">
+        <svg viewBox="0 0 64 64" width="88" height="88" aria-hidden="true">
+          <rect width="64" height="64" rx="14.5" fill="var(--color-brand)" />
+          <g fill="none" stroke="#fff" stroke-width="5.5" stroke-linecap="round" stroke-linejoin="round">
+            <path d="M15 37H26.5V26.5H37.5V16H49" />
+            <path d="M15 48H49" opacity="0.5" />
+          </g>
+        </svg>
+        Opening your journal…
+      </div>
+    </div>
   </body>
 </html>
