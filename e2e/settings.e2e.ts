@@ -99,7 +99,7 @@ test('a setting that cannot be stored says so, and keeps what was typed', async 
   const { page } = await openApp({ path: '/settings' });
   await expectVisible(byText(page, '$10,000.00'));
   await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
+    IDBObjectStore.prototype.put = () => {
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { reportSyncFailure } from '@/platform/crash-reports';
 import { newId } from '@/platform/new-id';
 import { secret } from '@/platform/secret';
@@ -10,6 +10,7 @@ import { defineJournalPreference } from '@/storage/journal-preferences';
 import { definePreference, usePreference } from '@/storage/preferences';
 import { type DeviceAccount, NO_ACCOUNTS, accountStateSchema, isSyncOn } from './account/account-state';
 import { Accounts, RESTORED_KEY } from './account/accounts';
+import { OWNER_KEY, ownerDetailsSchema } from './account/journal-ownership';
 import { isOnline } from './online';
 import { forgetQueries } from './query-provider';
 import type { LoopStatus } from './sync/loop';
@@ -17,6 +18,9 @@ import type { LoopStatus } from './sync/loop';
 const ACCOUNT_QUERIES = 'account';
 
 export const accountState = definePreference('account', accountStateSchema, NO_ACCOUNTS);
+
+/** Who the open journal belongs to. Null where it is the device's own. */
+export const journalOwner = defineJournalPreference(OWNER_KEY, ownerDetailsSchema.nullable(), null);
 
 /** When the open journal last finished a round of sync. */
 export const lastSyncedAt = defineJournalPreference('last-synced', z.iso.datetime().nullable(), null);
@@ -45,6 +49,8 @@ export const accounts = new Accounts({
   report: reportSyncFailure,
 });
 
+const lastFailure = createStore<{ error?: unknown }>(() => ({}));
+
 export function useAccount(): DeviceAccount | null {
   return usePreference(accountState).account;
 }
@@ -57,6 +63,11 @@ export function useSyncingAccount(): DeviceAccount | null {
 
 export function useSyncStatus(): LoopStatus | null {
   return useStore(accounts.status);
+}
+
+/** Why the last round of sync failed. It stands while the next is tried, so that a notice does not blink. */
+export function useSyncFailure(): unknown {
+  return useStore(lastFailure, ({ error }) => error);
 }
 
 /** Starts the key of every query that is made with the token. Its data is forgotten when the session ends. */
@@ -75,14 +86,14 @@ export function startAccounts(): Promise<void> {
   });
   accounts.status.subscribe((status) => {
     const { account } = accounts;
+    if (status?.phase !== 'syncing')
+      lastFailure.setState({ error: status?.phase === 'failed' ? status.error : undefined });
     if (status?.phase !== 'synced' || !isSyncOn(account)) return;
     // On a full disk the earlier time stands, which claims no more than is true.
     lastSyncedAt.setIn(journalNamed(account.journalName), new Date().toISOString()).catch(() => undefined);
   });
-  for (const manager of [onlineManager, focusManager]) {
-    manager.subscribe((isBack) => {
-      if (isBack) void accounts.syncNow();
-    });
-  }
+  // On losing the connection too, or the status would go on saying "Up to date".
+  onlineManager.subscribe(() => void accounts.syncNow());
+  focusManager.subscribe((isBack) => isBack && void accounts.syncNow());
   return accounts.start();
 }

@@ -3,9 +3,11 @@ import '@/domain/theme/follow-setting';
 import { Stack } from 'expo-router';
 import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';
+import { useResumeCodeStep } from '@/features/account/sign-in/awaited-code';
 import { useReturnToSignIn } from '@/features/account/use-return-to-sign-in';
 import { CrashedScreen } from '@/features/crash/crashed-screen';
 import { AfterStart } from '@/features/launch/after-start';
+import { perJournalLayout } from '@/features/launch/per-journal';
 
 export { CrashedApp as ErrorBoundary } from '@/features/crash/crashed-screen';
 export const unstable_settings = { screenErrorBoundary: CrashedScreen };
@@ -24,5 +26,6 @@ export default function RootLayout() {
 
 function Screens() {
   useReturnToSignIn();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  useResumeCodeStep();
+  return <Stack screenLayout={perJournalLayout} screenOptions={{ headerShown: false }} />;
 }

@@ -4,6 +4,7 @@ export interface StorageSafety {
    * visit, as Safari and every other browser on an iPhone do.
    */
   risk: 'none' | 'lowDisk' | 'idleWeek';
+  isInstalled: boolean;
   /** Opens the browser's own offer to install the app, where it has one. */
   install: (() => Promise<unknown>) | null;
 }

@@ -4,30 +4,30 @@ import type { StorageSafety } from './storage-safety-types';
 
 type InstallOffer = Event & { prompt: () => Promise<unknown> };
 
-const safety = createStore<StorageSafety>(() => ({ risk: 'none', install: null }));
+const safety = createStore<StorageSafety>(() => ({ risk: 'none', isInstalled: false, install: null }));
 let hasAskedToPersist = false;
 
 // A page that is not served over HTTPS has no `navigator.storage`, and can never be persistent.
 async function checkRisk(): Promise<void> {
-  const isPersistent = await navigator.storage?.persisted();
+  const isPersistent = await navigator.storage?.persisted().catch(() => false);
   const isInstalled = matchMedia('(display-mode: standalone)').matches;
   const isErasedWhenIdle = navigator.vendor.startsWith('Apple') && !isInstalled;
-  safety.setState({ risk: isPersistent ? 'none' : isErasedWhenIdle ? 'idleWeek' : 'lowDisk' });
+  safety.setState({ risk: isPersistent ? 'none' : isErasedWhenIdle ? 'idleWeek' : 'lowDisk', isInstalled });
 }
 
 /** Without this a browser may evict the journal when the disk runs low. */
 export function askToPersist(): void {
   if (hasAskedToPersist) return;
   hasAskedToPersist = true;
-  void navigator.storage?.persist().then(checkRisk);
+  void navigator.storage?.persist().then(checkRisk, checkRisk);
 }
 
 export function useStorageSafety(): StorageSafety {
   return useStore(safety);
 }
 
-export function watchStorageSafety(): void {
-  void checkRisk();
+/** Resolves once the risk is known, so that nothing that depends on it moves the first screen. */
+export function watchStorageSafety(): Promise<void> {
   window.addEventListener('beforeinstallprompt', (offer) => {
     // An offer can be shown only once.
     const install = () => (offer as InstallOffer).prompt().finally(() => safety.setState({ install: null }));
@@ -37,4 +37,5 @@ export function watchStorageSafety(): void {
     hasAskedToPersist = false;
     askToPersist();
   });
+  return checkRisk();
 }

@@ -167,8 +167,9 @@ export class Accounts {
   private async repairOwnership(): Promise<void> {
     const { account, device } = this;
     const journal = device.journals.named(account?.journalName ?? device.journals.currentName());
-    if (account) await writeOwner(journal, account);
-    if ((!account || account.expired) && (await readOwner(journal))) await noteSignedOut(journal);
+    const owner = account ?? (await readOwner(journal));
+    if (owner) await writeOwner(journal, owner);
+    if (owner && (!account || account.expired)) await noteSignedOut(journal);
   }
 
   /** Does nothing once that session has ended. */

@@ -33,8 +33,9 @@ export async function writeOwner(journal: Journal, { userId, ...account }: Owner
   const details = ownerDetailsSchema.parse(account);
   const { generation } = journal;
   const held = await readOwner(journal);
-  if (generation !== journal.generation || JSON.stringify(held) === JSON.stringify({ ...details, userId }))
-    return;
+  const isStored =
+    held?.userId === userId && JSON.stringify(journal.localValues.get(OWNER_KEY)) === JSON.stringify(details);
+  if (isStored || generation !== journal.generation) return;
   await Promise.all([journal.localValues.set(OWNER_KEY, details), journal.writeMeta(OWNER_META, userId)]);
 }
 

@@ -1,4 +1,4 @@
-import { turnSyncOn } from '@/features/account/turn-sync-on';
+import { turnSyncOn } from '@/domain/account/turn-sync-on';
 import { FeedScreen } from '@/features/feed/feed-screen';
 
 export default function FeedRoute() {

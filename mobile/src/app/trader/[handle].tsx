@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { turnSyncOn } from '@/features/account/turn-sync-on';
+import { turnSyncOn } from '@/domain/account/turn-sync-on';
 import { TraderScreen } from '@/features/feed/trader-screen';
 
 export default function TraderRoute() {

@@ -31,7 +31,7 @@ function CrashNotice({ error, retry, onLeave }: ErrorBoundaryProps & { onLeave?:
       <View className="w-full max-w-80 gap-2 self-center px-4">
         <Button label={t`Try again`} onPress={retry} />
         {onLeave && <Button variant="secondary" label={t`Back to Plans`} onPress={onLeave} />}
-        <Button variant="plain" icon="save" label={t`Export JSON`} onPress={exportJournal} />
+        <Button variant="plain" icon="save" label={t`Export JSON`} onPress={() => exportJournal()} />
       </View>
     </ScrollView>
   );

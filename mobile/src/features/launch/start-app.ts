@@ -8,11 +8,11 @@ import { migrateFromRelease1 } from './release-1';
 let starting: Promise<void> | null = null;
 
 async function start(): Promise<void> {
+  const safetyKnown = watchStorageSafety();
   await migrateFromRelease1();
   await openFirstJournal(accountState.get().account?.journalName ?? (await lastOpenName()));
   watchConnection();
-  watchStorageSafety();
-  await Promise.all([startQueryCache(), startAccounts()]);
+  await Promise.all([startQueryCache(), startAccounts(), safetyKnown]);
 }
 
 /** Migrates, and then opens storage and sync, once. Rejects if storage refuses; it may then be called again. */

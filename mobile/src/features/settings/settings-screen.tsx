@@ -5,24 +5,26 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Group, GroupRow, Logo, SegmentedControl, TabScreen, Text, storeOrWarn } from '@/components';
 import { exportJournal } from '@/domain/backup/export-journal';
+import { ImportRow } from '@/domain/import/import-row';
 import { JournalNotices } from '@/domain/journal/journal-notices';
+import { KeepSafe, useLastExportWords } from '@/domain/journal/keep-safe';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { AccountSizeRow, DefaultRiskRow, SettingRow } from '@/domain/settings/setting-rows';
 import { changeSettings, useSettings } from '@/storage/settings';
 import { CurrencySheet } from './currency-sheet';
 import { askToDeleteAll, type BeforeDelete } from './delete-all';
-import { ImportRow } from './import-row';
 import { THEME_NAMES } from './theme-names';
 
 interface SettingsScreenProps {
   /** The sync and sign-in section. */
-  account?: ReactNode;
-  beforeDelete?: BeforeDelete;
+  account: ReactNode;
+  beforeDelete: BeforeDelete;
 }
 
 export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
   const { t } = useLingui();
   const { currency, theme } = useSettings();
+  const lastExport = useLastExportWords();
   return (
     <TabScreen title={t`Settings`} testID="settings-screen" leading={<EyeButton />}>
       <JournalNotices lasting />
@@ -41,11 +43,12 @@ export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
         />
       </Group>
       {account}
+      <KeepSafe lasting />
       <Group
         label={t`Your data`}
-        footnote={t`Your journal is stored on this device. An export holds every trade and note, unencrypted.`}
+        footnote={t`${lastExport}. An export holds every trade and note, unencrypted.`}
       >
-        <GroupRow icon="save" label={t`Export JSON`} onPress={exportJournal} />
+        <GroupRow icon="save" label={t`Export JSON`} onPress={() => exportJournal()} />
         <ImportRow />
       </Group>
       <Group>

@@ -7,11 +7,13 @@ import { type DeviceAccount, isSyncOn } from '@/api/account/account-state';
 import { journalsKeptApart } from '@/api/account/journal-ownership';
 import { accountQueryKey, accounts, useAccount } from '@/api/current-account';
 import { Group, GroupRow, SwitchRow, storeOrWarn, toast } from '@/components';
+import { turnSyncOn } from '@/domain/account/turn-sync-on';
 import { SettingRow } from '@/domain/settings/setting-rows';
 import { switchJournal, useJournal } from '@/storage/current-journal';
+import { useJournalState } from '@/storage/journal-hooks';
 import { askForPasskey, wordPasskeyError } from '../passkey';
+import { AddEmailOffer } from '../sign-in/add-email';
 import { WithdrawalNotice } from '../withdrawal-notice';
-import { turnSyncOn } from '../turn-sync-on';
 import { HandleSheet } from './handle-sheet';
 import { askToDeleteAccount, askToSignOut, askToTurnSyncOff, orSayWhy } from './leaving';
 import { RefusedNotice, StatusRow } from './status-row';
@@ -23,7 +25,7 @@ export function AccountSection() {
   const footnote = account?.expired
     ? t`Your session has ended. Turn sync on to sign in again.`
     : isOn
-      ? t`Trades stay private unless you make one public. Settings are not synced.`
+      ? t`Trades, sizing settings and templates sync. Trades stay private unless you make one public.`
       : t`Optional. Sync keeps your trades on every device, and lets you share setups and follow traders.`;
   return (
     <>
@@ -38,6 +40,7 @@ export function AccountSection() {
         {isOn && <StatusRow />}
       </Group>
       <WithdrawalNotice />
+      {account && !account.email && !account.expired && <AddEmailOffer serverUrl={account.serverUrl} />}
       {isOn && <RefusedNotice />}
       {account ? <AccountRows account={account} /> : <KeptApart />}
     </>
@@ -95,12 +98,11 @@ function AccountRows({ account }: { account: DeviceAccount }) {
 function KeptApart() {
   const { t } = useLingui();
   const journal = useJournal();
+  const wipes = useJournalState(() => journal.generation);
   const [others, setOthers] = useState<{ name: string; count: number }[]>([]);
   useEffect(() => {
-    const look = () => void journalsKeptApart(accounts.device).then(setOthers, () => setOthers([]));
-    look();
-    return journal.state.subscribe(look);
-  }, [journal]);
+    void journalsKeptApart(accounts.device).then(setOthers, () => setOthers([]));
+  }, [journal, wipes]);
 
   if (others.length === 0) return null;
   return (

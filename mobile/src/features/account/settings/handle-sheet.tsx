@@ -1,10 +1,10 @@
 import { HANDLE_LENGTH, handleSchema } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
 import { accounts } from '@/api/current-account';
 import { wordApiError } from '@/api/error-words';
-import { Button, Sheet, TextField, useSingleFlight } from '@/components';
+import { Sheet } from '@/components';
 import type { SettingSheetProps } from '@/domain/settings/setting-sheets';
+import { OneFieldForm } from '../sign-in/one-field-form';
 
 export function HandleSheet(sheet: SettingSheetProps) {
   const { t } = useLingui();
@@ -17,40 +17,32 @@ export function HandleSheet(sheet: SettingSheetProps) {
 
 function HandleForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useLingui();
-  const [typed, setTyped] = useState(() => accounts.account?.handle ?? '');
-  const [error, setError] = useState<string | null>(null);
   const { min, max } = HANDLE_LENGTH;
 
-  const save = useSingleFlight(async () => {
+  async function save(typed: string): Promise<string | void> {
     const handle = handleSchema.safeParse(typed).data;
-    if (!handle) return setError(t`Use ${min} to ${max} letters (A to Z), digits or underscores`);
-    await accounts
+    if (!handle) return t`Use ${min} to ${max} letters (A to Z), digits or underscores`;
+    return accounts
       .updateProfile({ method: 'PUT', path: '/account/handle', body: { handle } })
-      .then(onSaved, (failure) => setError(wordApiError(failure)));
-  });
+      .then(onSaved, wordApiError);
+  }
 
   return (
-    <>
-      <TextField
-        hideLabel
-        label={t`Public handle`}
-        testID="handle"
-        prefix="@"
-        value={typed}
-        error={error}
-        hint={t`Other traders see this beside your public setups, and never your e-mail.`}
-        onChangeText={(text) => {
-          setTyped(text);
-          setError(null);
-        }}
-        onSubmitEditing={save.run}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        selectTextOnFocus
-        enterKeyHint="done"
-      />
-      <Button label={t`Save`} busy={save.pending} onPress={save.run} />
-    </>
+    <OneFieldForm
+      className="p-0"
+      initial={accounts.account?.handle}
+      field={{
+        hideLabel: true,
+        label: t`Public handle`,
+        testID: 'handle',
+        prefix: '@',
+        hint: t`Other traders see this beside your public setups, and never your e-mail.`,
+        autoFocus: true,
+        selectTextOnFocus: true,
+        enterKeyHint: 'done',
+      }}
+      button={{ label: t`Save` }}
+      onSubmit={save}
+    />
   );
 }
