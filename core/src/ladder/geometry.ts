@@ -35,7 +35,10 @@ const shiftOf = ({ count, totalShift }: Cluster): number => totalShift / count;
  * Starts from the labels packed against the top and shifts each down towards its level. Shifts that never
  * decrease cannot overlap, and pooling neighbours that would gives the least total movement.
  */
-function spreadLabels(levels: readonly (LadderLevel & { y: number })[], spare: number): number[] {
+export function spreadLabels(
+  levels: readonly (Omit<LadderLevel, 'r'> & { y: number })[],
+  spare: number,
+): number[] {
   const clusters: Cluster[] = [];
   let filled = 0;
   const packed = levels.map(({ y, labelHeight, footHeight = 0 }) => {

@@ -4,5 +4,6 @@ export * from './outcomes';
 export * from './preview';
 export * from './prices';
 export * from './review';
+export * from './strip';
 export * from './templates';
 export * from './weights';

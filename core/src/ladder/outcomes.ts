@@ -1,8 +1,25 @@
-import { type Decimal, type Exact, exact, toDecimal } from '../amounts';
-import { type SizablePlan, type SizedPlan, gainPerUnit, nearestFirst } from '../plan';
+import {
+  type Decimal,
+  type Exact,
+  type Money,
+  type Price,
+  exact,
+  sumOf,
+  toDecimal,
+  toMoney,
+} from '../amounts';
+import {
+  type FeeRule,
+  NO_FEE,
+  type SizablePlan,
+  type SizedPlan,
+  feeUnder,
+  gainPerUnit,
+  nearestFirst,
+} from '../plan';
 
 export interface PlanResult {
-  pnl: Decimal;
+  pnl: Money;
   r: number;
 }
 
@@ -13,44 +30,57 @@ export interface StoppedAfterTarget {
   stopAtEntry: PlanResult;
 }
 
-/** What the plan books on each path, before fees, with every fill at its planned price. */
+/** What the plan books on each path, after the usual fee, with every fill at its planned price. */
 export interface PlanOutcomes {
-  /** What each target books, in the order in which they were given. */
-  targetPnls: Decimal[];
+  /** What each target books before fees, in the order in which they were given. */
+  targetPnls: Money[];
   stoppedAtOnce: PlanResult;
   /** Nearest first, for each target that leaves units open. */
   stoppedAfter: StoppedAfterTarget[];
   allHit: PlanResult;
-  /** From 0 to 1, were every trade either stopped at once or to hit all its targets. */
-  breakEvenWinRate: number;
+  allHitFees: Money;
+  /** From 0 to 1, were every trade stopped at once or to hit all its targets. Null where fees make both a loss. */
+  breakEvenWinRate: number | null;
 }
 
 /** The plan must be valid, and `sized` its `sizePlan`. */
-export function planOutcomes(plan: SizablePlan, sized: SizedPlan): PlanOutcomes {
+export function planOutcomes(plan: SizablePlan, sized: SizedPlan, usualFee: FeeRule = NO_FEE): PlanOutcomes {
+  const rate = plan.rate ?? '1';
   const result = (pnl: Exact): PlanResult => ({
     pnl: toDecimal(pnl),
     r: pnl.isZero() ? 0 : pnl.div(sized.riskAmount).toNumber(),
   });
-  const targetPnls = plan.targets.map(({ price }, index) =>
-    toDecimal(gainPerUnit(plan.direction, plan.entry, price).times(sized.targetQuantities[index]!)),
-  );
-  const targets = plan.targets.map(({ price }, index) => ({ price, index }));
+  const gainAt = (price: Price, quantity: Decimal): Money =>
+    toMoney(gainPerUnit(plan.direction, plan.entry, price).times(quantity), rate);
+  const bookedAt = (price: Price, quantity: Decimal): Exact =>
+    exact(gainAt(price, quantity)).minus(feeUnder(usualFee, { price, quantity, rate }));
+
+  const targets = plan.targets.map(({ price }, index) => ({
+    price,
+    index,
+    units: sized.targetQuantities[index]!,
+  }));
+  const targetPnls = targets.map(({ price, units }) => gainAt(price, units));
+  let booked = bookedAt(plan.entry, sized.quantity);
+  let open = sized.quantity;
+  const loss = booked.plus(bookedAt(plan.stop, open));
   const stoppedAfter: StoppedAfterTarget[] = [];
-  let booked = exact(0);
-  let open = exact(sized.quantity);
-  for (const { index } of nearestFirst(plan.direction, targets)) {
-    booked = booked.plus(targetPnls[index]!);
-    open = open.minus(sized.targetQuantities[index]!);
-    if (open.isZero()) break;
-    const stopUnmoved = result(booked.minus(open.times(sized.perUnitRisk)));
-    stoppedAfter.push({ index, stopUnmoved, stopAtEntry: result(booked) });
+  for (const { index, price, units } of nearestFirst(plan.direction, targets)) {
+    booked = booked.plus(bookedAt(price, units));
+    open = toDecimal(exact(open).minus(units));
+    if (open === '0') break;
+    stoppedAfter.push({
+      index,
+      stopUnmoved: result(booked.plus(bookedAt(plan.stop, open))),
+      stopAtEntry: result(booked.plus(bookedAt(plan.entry, open))),
+    });
   }
-  const loss = exact(sized.atRisk);
   return {
     targetPnls,
-    stoppedAtOnce: result(loss.negated()),
+    stoppedAtOnce: result(loss),
     stoppedAfter,
     allHit: result(booked),
-    breakEvenWinRate: loss.div(loss.plus(booked)).toNumber(),
+    allHitFees: toDecimal(sumOf(targetPnls).minus(booked)),
+    breakEvenWinRate: booked.lt(0) ? null : loss.div(loss.minus(booked)).toNumber(),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { fitsDigitLimits, positiveAmountSchema, roundTo } from '../amounts';
-import { MAX_TARGETS, type PlanLevels, gainPerUnit, nearestFirst, perUnitRisk } from '../plan';
+import { type Decimal, exact, fitsDigitLimits, positiveAmountSchema, roundTo } from '../amounts';
+import { MAX_TARGETS, type TargetDraft, isPositive, levelInR, targetProblems } from '../plan';
+import type { RiskLevels } from './prices';
 
 export const MAX_TEMPLATES = 20;
 export const MAX_TEMPLATE_NAME_LENGTH = 30;
@@ -33,13 +34,27 @@ export const STARTER_SHAPES: readonly LadderShape[] = [
   shapeOf([1, 25], [2, 25], [3, 25], [4, 25]),
 ];
 
-/** The shape of a valid plan, or null where a target is too near or far to be written in hundredths of R. */
-export function ladderShapeOf(plan: PlanLevels): LadderShape | null {
-  const shape = nearestFirst(plan.direction, plan.targets).map(({ price, weightPct }) => ({
-    r: roundTo(gainPerUnit(plan.direction, plan.entry, price).div(perUnitRisk(plan)), R_PLACES),
+/** A target as it was given. `r` is null where that was as a price. */
+export interface GivenTarget extends TargetDraft {
+  r: Decimal | null;
+}
+
+export type ShapeProblem = 'needsLevels' | 'targetInvalid' | 'weightsInvalid';
+
+/** An R that was typed is kept as typed, since the price that it gave may have been rounded to cents. */
+export function ladderShapeOf(
+  targets: readonly GivenTarget[],
+  levels: RiskLevels | null,
+): LadderShape | ShapeProblem {
+  if (!levels && targets.some(({ r, price }) => r === null && price !== null)) return 'needsLevels';
+  const rungs = targets.map(({ r, price, weightPct }) => ({
+    r: r ?? (levels && price !== null ? roundTo(levelInR(levels, price), R_PLACES) : null),
     weightPct,
   }));
-  return shape.every(({ r }) => r !== '0' && fitsDigitLimits(r)) ? shape : null;
+  if (!rungs.every(({ r }) => isPositive(r) && fitsDigitLimits(r))) return 'targetInvalid';
+  const asPrices = rungs.map(({ r, weightPct }) => ({ price: r, weightPct }));
+  if (targetProblems('long', null, asPrices).length > 0) return 'weightsInvalid';
+  return (rungs as LadderShape).sort((a, b) => exact(a.r).comparedTo(b.r) ?? 0);
 }
 
 export type TemplateProblem = 'nameRequired' | 'nameTooLong' | 'nameTaken' | 'tooManyTemplates';

@@ -4,7 +4,6 @@ import { type Decimal, exact, sumOf, toDecimal } from '../amounts';
 export type TypedWeights = readonly (Decimal | null)[];
 
 const HUNDREDTHS = 10_000;
-const WEIGHT_STEP = 5;
 
 export function weightsTotal(weights: TypedWeights): Decimal {
   return toDecimal(sumOf(weights.map((weight) => weight ?? '0')));
@@ -27,12 +26,4 @@ export function evenWeights(count: number): Decimal[] {
 export function restOfWeight(weights: TypedWeights, index: number): Decimal | null {
   const rest = weightLeft(weights.filter((_, other) => other !== index));
   return exact(rest).gt(0) ? rest : null;
-}
-
-/** The next multiple of 5 up or down, or null where that leaves 5–100. */
-export function steppedWeight(weight: Decimal | null, way: 1 | -1): Decimal | null {
-  const steps = Number(weight ?? 0) / WEIGHT_STEP;
-  const next = WEIGHT_STEP * (way > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1);
-  if (next < WEIGHT_STEP || (way > 0 && next > 100)) return null;
-  return String(Math.min(100, next));
 }

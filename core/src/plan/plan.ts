@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Decimal } from '../amounts';
 
 export const MAX_TARGETS = 5;
-export const MAX_TICKER_LENGTH = 20;
 export const MAX_THESIS_LENGTH = 10_000;
 
 export const assetClassSchema = z.enum(['stock', 'crypto']);
@@ -10,16 +9,6 @@ export type AssetClass = z.infer<typeof assetClassSchema>;
 
 export const directionSchema = z.enum(['long', 'short']);
 export type Direction = z.infer<typeof directionSchema>;
-
-export const tickerSchema = z
-  .string()
-  .min(1, 'must not be empty')
-  .max(MAX_TICKER_LENGTH, `must be at most ${MAX_TICKER_LENGTH} characters`)
-  .regex(/^[^\u0000-\u001f\u007f]*$/, 'must be on one line');
-
-export function normalizeTicker(typed: string): string {
-  return typed.trim().toUpperCase();
-}
 
 export interface WeightedTarget {
   price: Decimal;

@@ -1,21 +1,14 @@
 import { type Decimal, exact, fitsDigitLimits, sumOf, toDecimal } from '../amounts';
 import { isBeyond } from './levels';
-import {
-  type Direction,
-  MAX_TARGETS,
-  MAX_THESIS_LENGTH,
-  type PlanDraft,
-  type TargetDraft,
-  normalizeTicker,
-  tickerSchema,
-} from './plan';
+import { type Direction, MAX_TARGETS, MAX_THESIS_LENGTH, type PlanDraft, type TargetDraft } from './plan';
 import { isRiskPctInRange } from './settings';
 import { riskPctForOneStep, sizePosition } from './sizing';
+import { type TickerCode, tickerProblem } from './ticker';
 
 type AmountCode = 'required' | 'notPositive';
 
 export type PlanProblem =
-  | { field: 'ticker'; code: 'required' | 'tickerInvalid' }
+  | { field: 'ticker'; code: TickerCode }
   | { field: 'thesis'; code: 'thesisTooLong' }
   | { field: 'accountSize' | 'entry' | 'rate'; code: AmountCode }
   | { field: 'riskPct'; code: 'required' | 'riskOutOfRange' }
@@ -110,9 +103,8 @@ function sizeProblems(draft: PlanDraft): PlanProblem[] {
 }
 
 function tickerProblems(typed: string): PlanProblem[] {
-  const ticker = normalizeTicker(typed);
-  if (tickerSchema.safeParse(ticker).success) return [];
-  return [{ field: 'ticker', code: ticker === '' ? 'required' : 'tickerInvalid' }];
+  const code = tickerProblem(typed);
+  return code ? [{ field: 'ticker', code }] : [];
 }
 
 /** Everything that blocks Save. */

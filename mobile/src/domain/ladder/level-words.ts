@@ -1,4 +1,14 @@
-import { type AssetClass, type Decimal, type RiskLevels, levelInR, movePct } from '@journal/core';
+import {
+  type AssetClass,
+  type Decimal,
+  type Money,
+  type RiskLevels,
+  decimalPlaces,
+  exact,
+  roundTo,
+  levelInR,
+  movePct,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import type { Format } from '@/i18n/use-format';
 
@@ -15,4 +25,13 @@ export function wordDistance(levels: RiskLevels, price: Decimal, format: Format)
     format.signedR(levelInR(levels, price)),
     format.percent(movePct(levels.entry, price), { signed: true }),
   ];
+}
+
+const UNIT_MONEY_DIGITS = 5;
+
+/** Money for one unit, which may be far below a cent. Past five digits, only a rate has added them. */
+export function wordUnitMoney(amount: Money | null, currency: string, format: Format): string {
+  if (amount === null || format.masked) return format.money(amount, currency);
+  const places = Math.max(2, decimalPlaces(exact(amount).precision(UNIT_MONEY_DIGITS).toFixed()));
+  return format.price(roundTo(amount, places), currency);
 }

@@ -1,23 +1,18 @@
-import { type RiskLevels, levelInR, roundTo } from '@journal/core';
+import type { RiskLevels } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { AmountField, FieldError, IconButton, Text, type TextFieldProps, useTextScale } from '@/components';
 import { useFormat } from '@/i18n/use-format';
-import {
-  IconButton,
-  Touchable,
-  AmountField,
-  FieldError,
-  FieldCell,
-  FieldRow,
-  TextField,
-  type TextFieldProps,
-  Text,
-} from '@/components';
-import { type TypedTarget, readTarget } from './typed-target';
-import { WeightStepper } from './weight-stepper';
+import { type TargetWidths, shownTarget, targetWidths } from './target-widths';
+import type { TypedTarget } from './typed-target';
 
 export type TargetPart = 'price' | 'r' | 'weight';
+
+const CHARACTER_WIDTH = 9.5;
+/** A dense field's border, padding and the gap before its unit. */
+const FIELD_FRAME = 18;
+const GAP = 4;
 
 interface TargetFieldsProps {
   /** From 0. Names the fields, and gives the test ids `target-price-N`, `target-r-N` and `target-weight-N`. */
@@ -26,23 +21,45 @@ interface TargetFieldsProps {
   onChange: (change: Partial<TypedTarget>) => void;
   /** Null until the entry and the stop are valid. For a trade, the stop is its `initialStop`. */
   levels: RiskLevels | null;
+  /** Of the prices. */
   currency: string;
   /** Beside the name: "30 shares". */
   caption?: string;
+  /** At the right end of that line: what the target books. */
+  figure?: string;
+  widths?: TargetWidths;
   priceError?: string;
-  /** Beneath the price's error. */
-  priceRemedy?: ReactNode;
   weightError?: string;
   onRemove?: () => void;
-  /** Offers to bring the weights to 100 here: see `restOfWeight`. */
-  onGiveRest?: () => void;
   /** Extra props for each input, such as its ref and what the return key does. */
   inputProps?: (part: TargetPart) => Partial<Omit<TextFieldProps, 'value' | 'onChangeText'>>;
   /** Notes and offers, beneath the fields. */
   children?: ReactNode;
 }
 
-/** One target: a price or an R multiple, either of which fills the other, and a weight. Read it with `readTarget`. */
+function TargetHeading({ index, caption, figure }: Pick<TargetFieldsProps, 'index' | 'caption' | 'figure'>) {
+  const { t } = useLingui();
+  const place = index + 1;
+  const isLarge = useTextScale() > 1.3;
+  return (
+    <View accessible className={isLarge ? 'px-1' : 'flex-row gap-2 px-1'}>
+      <Text variant="caption" tone="muted" tabular className="shrink grow">
+        <Text variant="caption" className="font-semibold">{t`Target ${place}`}</Text>
+        {'  '}
+        <Text variant="caption" tone="muted" tabular testID={`target-units-${index}`}>
+          {caption}
+        </Text>
+      </Text>
+      {figure ? (
+        <Text variant="caption" tone="gain" tabular className="font-semibold" testID={`target-pnl-${index}`}>
+          {figure}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** One target on one row: a price or an R multiple, either of which fills the other, and a weight. */
 export function TargetFields({
   index,
   value,
@@ -50,111 +67,107 @@ export function TargetFields({
   levels,
   currency,
   caption,
+  figure,
+  widths,
   priceError,
-  priceRemedy,
   weightError,
   onRemove,
-  onGiveRest,
   inputProps,
   children,
 }: TargetFieldsProps) {
   const { t } = useLingui();
   const format = useFormat();
+  const scale = useTextScale();
   const [isTypingR, setTypingR] = useState(false);
   const place = index + 1;
   const isInR = value.r !== null;
-  const { price } = readTarget(value, levels, format.locale);
-  const rOfPrice = levels && price !== null ? format.typed(roundTo(levelInR(levels, price), 2)) : null;
-  const priceText = isInR ? format.typed(price ?? '') : value.price;
-  const rText = (isTypingR ? (value.r ?? rOfPrice) : (rOfPrice ?? value.r)) ?? '';
+  const shown = shownTarget(value, levels, format, currency);
+  const symbol = format.currencySymbol(currency);
+  const columns = widths ?? targetWidths([value], levels, format);
+  const widthOf = (characters: number) => FIELD_FRAME + characters * CHARACTER_WIDTH * scale;
+  // A long symbol would crowd out the digits, and the currency is named beside the entry.
+  const prefix = symbol.length === 1 ? symbol : null;
+  const [rWidth, weightWidth] = [widthOf(columns.r + 1.2), widthOf(columns.weight + 1.5)];
   const rProps = inputProps?.('r');
   return (
-    <View className="gap-2">
-      <View className="-mb-2 min-h-11 flex-row items-center pl-1">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-          <Text variant="strong">{t`Target ${place}`}</Text>
-          <Text variant="caption" tone="muted" tabular testID={`target-units-${index}`} className="shrink">
-            {caption}
-          </Text>
+    <View className="gap-1">
+      <TargetHeading index={index} caption={caption} figure={figure} />
+      <View className="flex-row items-start">
+        <View className="min-w-0 flex-1 flex-row flex-wrap gap-1">
+          <View
+            className="min-w-0 shrink grow-[3]"
+            style={{ flexBasis: widthOf(columns.price + (prefix ? 1.1 : 0)) }}
+          >
+            <AmountField
+              dense
+              hideLabel
+              label={t`Target ${place} price`}
+              placeholder={t`Price`}
+              testID={`target-price-${index}`}
+              currency={currency}
+              prefix={prefix}
+              value={shown.price}
+              onChangeText={(text) => onChange({ price: text, r: null })}
+              invalid={Boolean(priceError) && !isInR}
+              {...inputProps?.('price')}
+            />
+          </View>
+          <View
+            className="min-w-0 shrink grow-[2] flex-row flex-wrap gap-1"
+            style={{ flexBasis: rWidth + GAP + weightWidth + 1 }}
+          >
+            <View className="min-w-0 shrink grow" style={{ flexBasis: rWidth }}>
+              <AmountField
+                dense
+                hideLabel
+                selectTextOnFocus
+                label={t`Target ${place} R multiple`}
+                testID={`target-r-${index}`}
+                suffix="R"
+                inputClassName="text-right"
+                value={isTypingR ? (value.r ?? shown.r) : shown.r}
+                invalid={Boolean(priceError) && isInR}
+                {...rProps}
+                onChangeText={(text) => {
+                  setTypingR(true);
+                  onChange({ r: text });
+                }}
+                onBlur={(event) => {
+                  setTypingR(false);
+                  rProps?.onBlur?.(event);
+                }}
+              />
+            </View>
+            <View className="min-w-0 shrink grow" style={{ flexBasis: weightWidth }}>
+              <AmountField
+                dense
+                hideLabel
+                selectTextOnFocus
+                label={t`Target ${place} weight`}
+                testID={`target-weight-${index}`}
+                suffix="%"
+                inputClassName="text-right"
+                value={value.weight}
+                onChangeText={(weight) => onChange({ weight })}
+                invalid={Boolean(weightError)}
+                {...inputProps?.('weight')}
+              />
+            </View>
+          </View>
         </View>
         {onRemove && (
           <IconButton
             icon="close"
             variant="plain"
             tone="muted"
-            className="-mr-2"
+            className="-mr-3.5 mt-0.5"
             label={t`Remove target ${place}`}
             testID={`remove-target-${index}`}
             onPress={onRemove}
           />
         )}
       </View>
-      <FieldRow>
-        <FieldCell digits={Math.max(7, priceText.length)} grow={3}>
-          <AmountField
-            hideLabel
-            label={t`Target ${place} price`}
-            placeholder={t`Price`}
-            testID={`target-price-${index}`}
-            currency={currency}
-            value={priceText}
-            onChangeText={(text) => onChange({ price: text, r: null })}
-            invalid={Boolean(priceError) && !isInR}
-            {...inputProps?.('price')}
-          />
-        </FieldCell>
-        <FieldCell digits={Math.max(4, rText.length)}>
-          <TextField
-            hideLabel
-            selectTextOnFocus
-            inputMode="decimal"
-            autoComplete="off"
-            label={t`Target ${place} R multiple`}
-            testID={`target-r-${index}`}
-            placeholder={t`or in`}
-            suffix="R"
-            inputClassName="tabular-nums"
-            value={rText}
-            invalid={Boolean(priceError) && isInR}
-            {...rProps}
-            onChangeText={(text) => {
-              setTypingR(true);
-              onChange({ r: text });
-            }}
-            onBlur={(event) => {
-              setTypingR(false);
-              rProps?.onBlur?.(event);
-            }}
-          />
-        </FieldCell>
-      </FieldRow>
       {priceError ? <FieldError>{priceError}</FieldError> : null}
-      {priceRemedy}
-      <FieldRow>
-        <FieldCell digits={12} grow={0}>
-          <WeightStepper
-            label={t`Target ${place} weight`}
-            testID={`target-weight-${index}`}
-            value={value.weight}
-            onChangeText={(weight) => onChange({ weight })}
-            invalid={Boolean(weightError)}
-            {...inputProps?.('weight')}
-          />
-        </FieldCell>
-        <FieldCell digits={3}>
-          {onGiveRest ? (
-            <Touchable testID={`give-rest-${index}`} onPress={onGiveRest} className="min-h-13 justify-center">
-              <Text variant="caption" tone="accent" className="pl-1 font-semibold leading-tight">
-                {t`Give the rest to this target`}
-              </Text>
-            </Touchable>
-          ) : (
-            <View aria-hidden className="min-h-13 justify-center pl-1">
-              <Text variant="caption" tone="muted">{t`of the position`}</Text>
-            </View>
-          )}
-        </FieldCell>
-      </FieldRow>
       {weightError ? <FieldError>{weightError}</FieldError> : null}
       {children}
     </View>

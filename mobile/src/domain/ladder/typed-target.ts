@@ -1,4 +1,5 @@
-import { type RiskLevels, type TargetDraft, parseAmount, priceFromR } from '@journal/core';
+import { type GivenTarget, type RiskLevels, type TargetDraft, parseAmount, priceFromR } from '@journal/core';
+import type { Retype } from '../drafts/draft-store';
 
 /** A target as the text of its fields. */
 export interface TypedTarget {
@@ -13,10 +14,26 @@ export function withoutRUnit(typed: string): string {
   return typed.replace(/(\S)\s*[rx×]\s*$/i, '$1');
 }
 
+/** The price or the R, whichever was typed. */
+export function givenTarget({ price, r, weight }: TypedTarget, locale: string): GivenTarget {
+  return {
+    price: r === null ? parseAmount(price, locale) : null,
+    r: r === null ? null : parseAmount(withoutRUnit(r), locale),
+    weightPct: parseAmount(weight, locale),
+  };
+}
+
 /** `levels` is null until the entry and the stop are valid. */
 export function readTarget(typed: TypedTarget, levels: RiskLevels | null, locale: string): TargetDraft {
-  const weightPct = parseAmount(typed.weight, locale);
-  if (typed.r === null) return { price: parseAmount(typed.price, locale), weightPct };
-  const r = parseAmount(withoutRUnit(typed.r), locale);
-  return { price: levels && r !== null ? priceFromR(levels, r) : null, weightPct };
+  const { price, r, weightPct } = givenTarget(typed, locale);
+  return { price: levels && r !== null ? priceFromR(levels, r) : price, weightPct };
+}
+
+export function retypedTarget<Target extends TypedTarget>(target: Target, retype: Retype): Target {
+  return {
+    ...target,
+    price: retype(target.price),
+    r: target.r && retype(target.r),
+    weight: retype(target.weight),
+  };
 }

@@ -4,7 +4,8 @@ import { useState, type ComponentType } from 'react';
 import { useFormat } from '@/i18n/use-format';
 import { useSettings } from '@/storage/settings';
 import { type IconName, GroupRow } from '@/components';
-import { AccountSizeSheet, DefaultRiskSheet, type SettingSheetProps } from './setting-sheets';
+import { AccountSizeSheet } from './account-size-sheet';
+import { DefaultRiskSheet, type SettingSheetProps } from './setting-sheets';
 
 interface SettingRowProps {
   icon: IconName;

@@ -3,7 +3,6 @@ import {
   MAX_TARGETS,
   evenWeights,
   isPositive,
-  ladderShapeOf,
   parseAmount,
   restOfWeight,
   weightLeft,
@@ -78,7 +77,7 @@ export function TargetsCard({ targets, reading, faults, isSizeSettled, controls 
                 onPress={() => controls.set({ targets: lastSwap.before })}
               />
             )}
-            <TemplatesButton current={whole && ladderShapeOf(whole.plan)} onApply={applyShape} />
+            <TemplatesButton current={null} onApply={applyShape} />
           </View>
         }
       >
