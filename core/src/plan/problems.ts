@@ -102,7 +102,7 @@ function sizeProblems(draft: PlanDraft): PlanProblem[] {
     : [RISK_OUT_OF_RANGE];
 }
 
-function tickerProblems(typed: string): PlanProblem[] {
+export function tickerProblems(typed: string): PlanProblem[] {
   const code = tickerProblem(typed);
   return code ? [{ field: 'ticker', code }] : [];
 }

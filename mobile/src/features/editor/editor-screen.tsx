@@ -1,13 +1,15 @@
-import type { Trade } from '@journal/core';
+import { type PlannedTrade, type Trade, hasPlan } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { EmptyState, Screen, goBack } from '@/components';
+import { handedOverPlan } from '@/domain/drafts/plan-handover';
 import { useFormat } from '@/i18n/use-format';
 import { useTrade } from '@/storage/journal-hooks';
-import { handedOverPlan } from '@/domain/drafts/plan-handover';
 import { defaultShape } from '@/storage/saved-templates';
 import { settings } from '@/storage/settings';
-import { blankValues, duplicateSeed, valuesFromSeed } from './form/editor-values';
+import { blankValues, valuesFromSeed, valuesToDuplicate, valuesToEdit } from './form/editor-values';
+import { type Opening, openingAt, openingDuplicate, openingNew } from './form/plan-drafts';
+import { suggestedFor } from './form/suggestions';
 import { PlanEditor } from './plan-editor';
 import type { PublicSlot } from './public-slot';
 
@@ -33,46 +35,64 @@ export function EditorScreen({ edit, duplicate, draft, publicSlot }: EditorScree
   );
 }
 
+function openingFromScratch(token: string | undefined, locale: string): Opening {
+  const empty = blankValues(settings.get(), defaultShape(), locale);
+  const blank = { ...empty, ...suggestedFor(empty) };
+  if (!token) return openingNew(blank, locale);
+  const seed = handedOverPlan(token);
+  return openingAt(
+    `handover:${token}`,
+    blank,
+    locale,
+    seed ? valuesFromSeed(seed, settings.get(), locale) : blank,
+  );
+}
+
 function FromScratch({ token, publicSlot }: { token?: string; publicSlot?: PublicSlot }) {
   const { locale } = useFormat();
-  const [start] = useState(() => {
-    const seed = token ? handedOverPlan(token) : null;
-    return {
-      baseline: blankValues(settings.get(), defaultShape(), locale),
-      prefilled: seed ? valuesFromSeed(seed, settings.get().defaultRiskPct, locale) : undefined,
-    };
-  });
-  return <PlanEditor source={token ? `handover:${token}` : 'new'} publicSlot={publicSlot} {...start} />;
+  const [opening] = useState(() => openingFromScratch(token, locale));
+  return <PlanEditor opening={opening} publicSlot={publicSlot} />;
+}
+
+function openingFromTrade(
+  trade: Trade,
+  edits: boolean,
+  locale: string,
+): { opening: Opening; edited?: PlannedTrade } | null {
+  if (!edits)
+    return { opening: openingDuplicate(trade.id, valuesToDuplicate(trade, settings.get(), locale), locale) };
+  if (trade.state !== 'planned' || !hasPlan(trade)) return null;
+  return {
+    opening: openingAt(`edit:${trade.id}`, valuesToEdit(trade, settings.get(), locale), locale),
+    edited: trade,
+  };
 }
 
 function FromTrade({ id, edits, publicSlot }: { id: string; edits: boolean; publicSlot?: PublicSlot }) {
   const { t } = useLingui();
   const { locale } = useFormat();
-  const view = useTrade(id);
-  // Once open, the form stays: if the trade changes elsewhere, Save says so and nothing typed is lost.
-  const [opened, setOpened] = useState<Trade | null>(null);
-  if (!opened && view.trade && (!edits || view.trade.state === 'planned')) setOpened(view.trade);
+  const { trade, status } = useTrade(id);
+  // Once open, the form stays: if the trade is activated or deleted elsewhere, Save says so and nothing typed is lost.
+  const [opened, setOpened] = useState<ReturnType<typeof openingFromTrade>>(null);
+  if (!opened && trade) {
+    const found = openingFromTrade(trade, edits, locale);
+    if (found) setOpened(found);
+  }
 
   if (opened) {
-    return (
-      <PlanEditor
-        source={edits ? `edit:${id}` : `duplicate:${id}`}
-        baseline={valuesFromSeed(edits ? opened : duplicateSeed(opened), opened.riskPct, locale)}
-        edited={edits ? (view.trade ?? opened) : undefined}
-        pricesCurrency={opened.currency}
-        publicSlot={publicSlot}
-      />
-    );
+    const edited = opened.edited && trade && hasPlan(trade) ? trade : opened.edited;
+    return <PlanEditor opening={opened.opening} edited={edited} publicSlot={publicSlot} />;
   }
   const refusals = {
     loading: null,
     ready: t`Only a planned trade can be edited here`,
     missing: t`This trade is not in your journal`,
     unreadable: t`This trade could not be read`,
+    needsUpdate: t`Update the app to open this trade`,
     readFailed: t`This trade could not be opened`,
   };
-  const refusal = refusals[view.status];
-  const leave = () => goBack(view.trade ? `/trade/${encodeURIComponent(id)}` : '/');
+  const refusal = refusals[status];
+  const leave = () => goBack(trade ? `/trade/${encodeURIComponent(id)}` : '/');
   return (
     <Screen title={edits ? t`Edit plan` : t`New plan`}>
       {refusal && <EmptyState icon="info" title={refusal} action={{ label: t`Go back`, onPress: leave }} />}

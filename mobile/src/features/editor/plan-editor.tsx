@@ -1,145 +1,158 @@
-import type { Trade } from '@journal/core';
+import type { PlannedTrade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useCallback, useMemo, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { Banner, Screen } from '@/components';
+import { useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, Card, IconButton, Screen, confirm } from '@/components';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
+import { useJournalState } from '@/storage/journal-hooks';
 import { useSettings } from '@/storage/settings';
-import { PlanPicture } from './cards/plan-picture';
-import { Readout } from './cards/readout';
+import { NotesCard } from './cards/notes-card';
+import { OutcomesCard } from './cards/outcomes-card';
 import { SetupCard } from './cards/setup-card';
-import { SizeNotes } from './cards/size-notes';
 import { TargetsCard } from './cards/targets-card';
-import { ThesisCard } from './cards/thesis-card';
-import type { EditorValues } from './form/editor-values';
-import { faultsOf, faultsToShow, isSizeUnsettled, messageAt } from './form/faults';
-import { type DraftSource, keptDraft } from './form/kept-drafts';
-import { planToSave, readValues } from './form/read-values';
-import { usePlanForm } from './form/use-plan-form';
-import { useSave } from './form/use-save';
-import { useTrailing } from './form/use-trailing';
-import { useUnsavedGuard } from './form/use-unsaved-guard';
+import { changesMeanwhile, valuesOfParts } from './form/changes';
+import { type EditorValues, valuesToEdit } from './form/editor-values';
+import { FollowingProvider } from './form/following';
+import { FormControls, useEditorForm } from './form/form-controls';
+import type { Opening } from './form/plan-drafts';
+import { readValues } from './form/read-values';
+import { suggestedFor } from './form/suggestions';
 import type { PublicSlot } from './public-slot';
+import { Footer } from './readout/footer';
+import { Readout, useIsReadoutPinned } from './readout/readout';
+
+function UndoButton({ controls }: { controls: FormControls }) {
+  const { t } = useLingui();
+  const canUndo = useStore(controls.status, ({ history }) => history.length > 0);
+  const undo = () => {
+    haptics.select();
+    controls.undo();
+  };
+  return <IconButton repeats icon="undo" label={t`Undo`} testID="undo" disabled={!canUndo} onPress={undo} />;
+}
+
+function RestoredNotice({
+  controls,
+  fresh,
+  isEdit,
+}: {
+  controls: FormControls;
+  fresh: () => EditorValues;
+  isEdit: boolean;
+}) {
+  const { t } = useLingui();
+  const [isShown, setShown] = useState(true);
+  if (!isShown) return null;
+  const label = isEdit ? t`Discard changes` : t`Start over`;
+  const startOver = async () => {
+    const title = isEdit ? t`Discard your changes?` : t`Clear this plan and start over?`;
+    if (!(await confirm({ title, confirmLabel: label, cancelLabel: t`Keep editing`, destructive: true })))
+      return;
+    setShown(false);
+    controls.status.setState({ triedToSave: false });
+    controls.set(fresh());
+  };
+  return (
+    <Banner
+      testID="draft-restored"
+      message={t`Restored what you were typing. It has not been saved yet.`}
+      action={{ label, onPress: startOver }}
+    />
+  );
+}
+
+/** Just after launch, a ticker can be typed before the trades that it takes after have been read. */
+function LateSuggestions({ controls, opening }: { controls: FormControls; opening: Opening }): null {
+  const isLoaded = useJournalState((state) => state.loaded === 'everything');
+  useEffect(() => {
+    const values = controls.values();
+    const isUnknown = values.priceCurrency === null && values.clonedFromId === null;
+    if (isUnknown || values.ticker !== opening.values.ticker) controls.amend(suggestedFor(values));
+  }, [controls, opening, isLoaded]);
+  return null;
+}
 
 interface PlanEditorProps {
-  source: DraftSource;
-  /** The form with nothing unsaved in it. */
-  baseline: EditorValues;
-  /** Opens with these instead, which then count as unsaved. */
-  prefilled?: EditorValues;
-  edited?: Trade;
-  /** The currency of prices that came from another trade. */
-  pricesCurrency?: string;
+  opening: Opening;
+  /** As it is saved now, which another device may change. */
+  edited?: PlannedTrade;
   publicSlot?: PublicSlot;
 }
 
-export function PlanEditor({
-  source,
-  baseline,
-  prefilled,
-  edited,
-  pricesCurrency,
-  publicSlot,
-}: PlanEditorProps) {
+export function PlanEditor({ opening, edited, publicSlot }: PlanEditorProps) {
   const { t } = useLingui();
-  const format = useFormat();
+  const { locale } = useFormat();
   const settings = useSettings();
-  const reducesMotion = useReducedMotion();
-  const [kept] = useState(() => keptDraft(source, format.locale));
-  const [start] = useState(kept?.values ?? prefilled ?? baseline);
-  const [isRestored, setRestored] = useState(kept !== null);
-  const { save, isSaved, failure } = useSave(edited);
-  const { locale } = format;
+  const form = useEditorForm(opening.values);
+  const [controls] = useState(() => new FormControls(form, opening.base));
+  const isReadoutPinned = useIsReadoutPinned();
   const read = useCallback(
     (typed: EditorValues) => readValues(typed, edited && !typed.resized ? edited : settings, locale),
     [edited, settings, locale],
   );
 
-  const { values, typing, triedToSave, controls, submit, restart } = usePlanForm(
-    start,
-    async (typed, focus) => {
-      const submitted = read(typed);
-      const plan = planToSave(submitted);
-      if (plan) {
-        const changesPublic =
-          publicSlot && typed.isPublic !== null && typed.isPublic !== (edited?.isPublic ?? false);
-        return save(plan, ...(changesPublic ? [publicSlot.commandFor(typed.isPublic === true)] : []));
-      }
-      const { place, message } = faultsOf(submitted, format)[0]!;
-      haptics.error();
-      AccessibilityInfo.announceForAccessibility(message);
-      focus.reveal(place, !reducesMotion);
-    },
-  );
-  const isUnsaved = !isSaved && JSON.stringify(values) !== JSON.stringify(baseline);
-  useUnsavedGuard(kept?.source ?? source, isUnsaved ? values : null);
+  // What the user has not touched follows the saved plan, so the figures are those that Save will give.
+  useEffect(() => {
+    if (edited?.state !== 'planned') return;
+    const saved = valuesToEdit(edited, settings, locale);
+    const { base } = controls.status.getState();
+    const { taken } = changesMeanwhile({ base, values: controls.values(), saved }, locale);
+    if (taken.length > 0) controls.adopt(valuesOfParts(taken, saved));
+  }, [controls, edited, settings, locale]);
 
-  // A keystroke redraws its field and the readout first. All else that follows from it comes after.
-  const reading = read(values);
-  // Memoized by hand: React Compiler would compute both again with `values`, on every keystroke.
-  const trailing = useTrailing(values);
-  const following = useMemo(() => read(trailing), [read, trailing]);
-  const faults = useMemo(
-    () => faultsToShow(faultsOf(following, format), typing, triedToSave),
-    [following, format, typing, triedToSave],
-  );
-  const isSizeSettled = !isSizeUnsettled(typing);
-
-  const { scrollerRef, contentRef } = controls.focus;
-  const startOver = () => {
-    setRestored(false);
-    restart(baseline);
+  const fresh = () => {
+    if (!edited) return opening.base;
+    const saved = valuesToEdit(edited, settings, locale);
+    controls.status.setState({ base: saved });
+    return saved;
   };
+  const { scrollerRef, contentRef } = controls.focus;
   return (
-    <Screen
-      testID="editor"
-      title={edited ? t`Edit plan` : t`New plan`}
-      actions={<EyeButton />}
-      scrollRef={scrollerRef}
-      footer={<Readout reading={reading} failure={failure} onSave={submit} />}
-    >
-      <View ref={contentRef} collapsable={false} className="gap-4">
-        {isRestored && (
-          <Banner
-            testID="draft-restored"
-            message={t`Restored what you were typing. It has not been saved yet.`}
-            action={{ label: edited ? t`Discard changes` : t`Start over`, onPress: startOver }}
-          />
-        )}
-        <SetupCard
-          values={values}
-          account={reading.account}
-          faults={faults}
-          controls={controls}
-          startsEmpty={start.ticker === '' && kept === null}
-        >
-          <SizeNotes
-            reading={following}
-            error={messageAt(faults, 'quantity')}
-            isSettled={isSizeSettled}
-            pricesCurrency={pricesCurrency}
+    <FollowingProvider controls={controls} read={read}>
+      <LateSuggestions controls={controls} opening={opening} />
+      <Screen
+        testID="editor"
+        title={edited ? t`Edit plan` : t`New plan`}
+        actions={
+          <>
+            <UndoButton controls={controls} />
+            <EyeButton />
+          </>
+        }
+        scrollRef={scrollerRef}
+        footer={<Footer {...{ opening, controls, read, edited, publicSlot }} />}
+      >
+        <View ref={contentRef} collapsable={false} testID="editor-content" className="gap-3">
+          {opening.restoredFrom !== null && (
+            <RestoredNotice controls={controls} fresh={fresh} isEdit={edited !== undefined} />
+          )}
+          <SetupCard
             controls={controls}
+            startsEmpty={opening.values.ticker === '' && opening.restoredFrom === null}
           />
-        </SetupCard>
-        <TargetsCard
-          targets={values.targets}
-          reading={following}
-          faults={faults}
-          isSizeSettled={isSizeSettled}
-          controls={controls}
-        />
-        <PlanPicture reading={following} />
-        <ThesisCard thesis={values.thesis} error={messageAt(faults, 'thesis')} controls={controls} />
-        {publicSlot && (
-          <publicSlot.Toggle
-            value={values.isPublic ?? edited?.isPublic ?? false}
-            onChange={(isPublic) => controls.set({ isPublic })}
-          />
-        )}
-      </View>
-    </Screen>
+          {!isReadoutPinned && (
+            <Card>
+              <Readout controls={controls} read={read} part="rest" />
+            </Card>
+          )}
+          <TargetsCard controls={controls} />
+          <OutcomesCard />
+          <NotesCard controls={controls} />
+          {publicSlot && (
+            <form.Field name="isPublic">
+              {({ state }) => (
+                <publicSlot.Toggle
+                  value={state.value ?? edited?.isPublic ?? false}
+                  onChange={(isPublic) => controls.set({ isPublic })}
+                />
+              )}
+            </form.Field>
+          )}
+        </View>
+      </Screen>
+    </FollowingProvider>
   );
 }

@@ -1,146 +1,75 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, memo } from 'react';
-import {
-  AmountField,
-  Card,
-  FieldCell,
-  FieldError,
-  FieldRow,
-  SegmentedControl,
-  TextField,
-} from '@/components';
-import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/domain/trade/trade-chips';
-import type { EditorValues } from '../form/editor-values';
-import { type Fault, flipPlace, messageAt } from '../form/faults';
+import { useStore } from '@tanstack/react-form';
+import { AmountField, Card, FieldCell, FieldError, FieldRow } from '@/components';
+import { messageAt } from '@/domain/plan/field-problems';
+import { flipPlace } from '../form/editor-problems';
+import { useFollowing } from '../form/following';
 import type { FormControls } from '../form/form-controls';
-import type { Account } from '../form/read-values';
-import { AccountField } from './account-field';
+import { CurrencyQuestion, PlanRate } from './currency-fields';
 import { FlipOffer } from './flip-offer';
+import { DirectionRow, TickerRow } from './instrument-fields';
+import { RiskRow } from './risk-fields';
+import { SizeNotes } from './size-notes';
 
-type InstrumentProps = Pick<EditorValues, 'ticker' | 'assetClass' | 'direction'> & {
-  error?: string;
-  autoFocus: boolean;
-  controls: FormControls;
-};
+const SHORTEST_PRICE_FIELD = 7;
 
-function Instrument({ ticker, assetClass, direction, error, autoFocus, controls }: InstrumentProps) {
-  const { t } = useLingui();
-  return (
-    <>
-      <FieldRow className="items-end">
-        <FieldCell digits={Math.max(6, ticker.length * 1.3)}>
-          <TextField
-            label={t`Ticker`}
-            testID="ticker"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            autoFocus={autoFocus}
-            inputClassName="font-semibold web:uppercase"
-            value={ticker}
-            onChangeText={(text) => controls.type('ticker', text)}
-            invalid={Boolean(error)}
-            {...controls.input('ticker')}
-          />
-        </FieldCell>
-        <FieldCell digits={9}>
-          <SegmentedControl
-            label={t`Asset class`}
-            className="min-h-13"
-            value={assetClass}
-            onChange={(chosen) => controls.set({ assetClass: chosen })}
-            options={[
-              { value: 'stock', label: t(ASSET_CLASS_NAMES.stock) },
-              { value: 'crypto', label: t(ASSET_CLASS_NAMES.crypto) },
-            ]}
-          />
-        </FieldCell>
-      </FieldRow>
-      {error ? <FieldError>{error}</FieldError> : null}
-      <SegmentedControl
-        label={t`Direction`}
-        value={direction}
-        onChange={(chosen) => controls.set({ direction: chosen })}
-        options={[
-          { value: 'long', label: t(DIRECTION_NAMES.long), icon: 'long', tone: 'gain' },
-          { value: 'short', label: t(DIRECTION_NAMES.short), icon: 'short', tone: 'loss' },
-        ]}
-      />
-    </>
-  );
-}
-
-interface SizingFieldProps {
-  name: 'entry' | 'stop' | 'riskPct';
+interface PriceFieldProps {
+  name: 'entry' | 'stop';
   label: string;
-  value: string;
-  currency?: string;
+  currency: string;
   error?: string;
   controls: FormControls;
 }
 
 /** Its message runs the card's width beneath the row, where it has room to be read. */
-const SizingField = memo(function SizingField({ name, error, controls, ...field }: SizingFieldProps) {
-  const isRisk = name === 'riskPct';
+function PriceField({ name, label, currency, error, controls }: PriceFieldProps) {
+  const { form } = controls;
+  const input = controls.input(name);
+  const isCurrencyKnown = useStore(form.store, ({ values }) => values.priceCurrency !== null);
   return (
-    <AmountField
-      testID={isRisk ? 'risk-pct' : name}
-      selectTextOnFocus={isRisk}
-      invalid={Boolean(error)}
-      accessibilityHint={error}
-      onChangeText={(text) => controls.type(name, text)}
-      {...field}
-      {...controls.input(name)}
-    />
+    <form.Field name={name}>
+      {({ state }) => (
+        <AmountField
+          label={label}
+          testID={name}
+          currency={isCurrencyKnown ? currency : undefined}
+          invalid={Boolean(error)}
+          accessibilityHint={error}
+          value={state.value}
+          onChangeText={(text) => controls.type(name, text, { [name]: text })}
+          {...input}
+        />
+      )}
+    </form.Field>
   );
-});
-
-interface SetupCardProps {
-  values: EditorValues;
-  account: Account;
-  faults: readonly Fault[];
-  startsEmpty: boolean;
-  controls: FormControls;
-  /** Notes on the size. */
-  children: ReactNode;
 }
 
-export function SetupCard({ values, account, faults, startsEmpty, controls, children }: SetupCardProps) {
+function PriceRow({ controls }: { controls: FormControls }) {
   const { t } = useLingui();
-  const { ticker, assetClass, direction, entry, stop, riskPct } = values;
-  const { accountSize, currency } = account;
-  const priceDigits = Math.max(7, entry.length, stop.length);
-  const entryError = messageAt(faults, 'entry');
-  const stopError = messageAt(faults, 'stop');
-  const riskError = messageAt(faults, 'riskPct');
+  const { reading, problems } = useFollowing();
+  const { entry, stop, direction } = reading.values;
+  const { priceCurrency } = reading.pair;
+  const symbolRoom = priceCurrency === reading.pair.currency ? 0 : 1;
+  const digits = Math.max(SHORTEST_PRICE_FIELD, entry.length + symbolRoom, stop.length + symbolRoom);
+  const entryError = messageAt(problems, 'entry');
+  const stopError = messageAt(problems, 'stop');
   return (
-    <Card>
-      <Instrument
-        ticker={ticker}
-        assetClass={assetClass}
-        direction={direction}
-        error={messageAt(faults, 'ticker')}
-        autoFocus={startsEmpty}
-        controls={controls}
-      />
+    <>
       <FieldRow>
-        <FieldCell digits={priceDigits}>
-          <SizingField
+        <FieldCell digits={digits}>
+          <PriceField
             name="entry"
             label={t`Entry`}
-            value={entry}
-            currency={currency}
+            currency={priceCurrency}
             error={entryError}
             controls={controls}
           />
         </FieldCell>
-        <FieldCell digits={priceDigits}>
-          <SizingField
+        <FieldCell digits={digits}>
+          <PriceField
             name="stop"
             label={t`Stop`}
-            value={stop}
-            currency={currency}
+            currency={priceCurrency}
             error={stopError}
             controls={controls}
           />
@@ -148,23 +77,22 @@ export function SetupCard({ values, account, faults, startsEmpty, controls, chil
       </FieldRow>
       {entryError ? <FieldError>{entryError}</FieldError> : null}
       {stopError && stopError !== entryError ? <FieldError>{stopError}</FieldError> : null}
-      {flipPlace(faults) === 'stop' && <FlipOffer direction={direction} controls={controls} />}
-      <FieldRow>
-        <FieldCell digits={4}>
-          <SizingField
-            name="riskPct"
-            label={t`Risk %`}
-            value={riskPct}
-            error={riskError}
-            controls={controls}
-          />
-        </FieldCell>
-        <FieldCell digits={11} grow={2}>
-          <AccountField accountSize={accountSize} currency={currency} controls={controls} />
-        </FieldCell>
-      </FieldRow>
-      {riskError ? <FieldError>{riskError}</FieldError> : null}
-      {children}
+      {flipPlace(problems, reading) === 'stop' && <FlipOffer direction={direction} controls={controls} />}
+    </>
+  );
+}
+
+/** What is traded, where, and how much of it. */
+export function SetupCard({ controls, startsEmpty }: { controls: FormControls; startsEmpty: boolean }) {
+  return (
+    <Card className="gap-2.5 pt-3">
+      <TickerRow controls={controls} autoFocus={startsEmpty} />
+      <DirectionRow controls={controls} />
+      <CurrencyQuestion controls={controls} />
+      <PriceRow controls={controls} />
+      <PlanRate controls={controls} />
+      <RiskRow controls={controls} />
+      <SizeNotes controls={controls} />
     </Card>
   );
 }

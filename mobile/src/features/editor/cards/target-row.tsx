@@ -1,10 +1,8 @@
 import { type AssetClass, type Decimal, type Direction, riskLevelsOf } from '@journal/core';
-import { useLingui } from '@lingui/react/macro';
 import { memo } from 'react';
 import { Text } from '@/components';
-import { wordUnits } from '@/domain/ladder/level-words';
 import { TargetFields } from '@/domain/ladder/target-fields';
-import { useFormat } from '@/i18n/use-format';
+import type { TypedTarget } from '@/domain/ladder/typed-target';
 import type { EditorTarget } from '../form/editor-values';
 import type { FormControls } from '../form/form-controls';
 import { FlipOffer } from './flip-offer';
@@ -18,15 +16,18 @@ interface TargetRowProps {
   entry: Decimal | null;
   stop: Decimal | null;
   currency: string;
-  units?: Decimal;
-  flagsNoUnits: boolean;
-  /** The weight that would bring the total to 100, while it is not. */
-  rest: Decimal | null;
+  caption?: string;
+  figure?: string;
+  priceWidth: number;
+  rWidth: number;
+  weightWidth: number;
   priceError?: string;
   weightError?: string;
+  /** Something that can be saved, but is seldom meant. */
+  warning?: string;
   offersFlip: boolean;
   isLast: boolean;
-  onRemove?: (index: number) => void;
+  isOnly: boolean;
   controls: FormControls;
 }
 
@@ -37,38 +38,45 @@ export const TargetRow = memo(function TargetRow({
   direction,
   entry,
   stop,
-  units,
-  flagsNoUnits,
-  rest,
+  priceWidth,
+  rWidth,
+  weightWidth,
+  warning,
   offersFlip,
   isLast,
-  onRemove,
+  isOnly,
   controls,
   ...fields
 }: TargetRowProps) {
-  const { t } = useLingui();
-  const format = useFormat();
+  const type = (change: Partial<TypedTarget>) => {
+    const part = change.weight !== undefined ? 'weight' : change.price !== undefined ? 'price' : 'r';
+    const targets = controls
+      .values()
+      .targets.map((each, at) => (at === index ? { ...each, ...change } : each));
+    controls.type(`${part}-${index}`, change[part] ?? '', { targets });
+  };
+  const remove = () =>
+    controls.set({ targets: controls.values().targets.filter(({ key }) => key !== target.key) });
   return (
     <TargetFields
       index={index}
       value={target}
-      levels={riskLevelsOf({ direction, entry, stop })}
-      caption={units && wordUnits(units, assetClass, format)}
-      onChange={(change) => controls.typeTarget(index, change)}
-      onRemove={onRemove && (() => onRemove(index))}
-      onGiveRest={rest ? () => controls.typeTarget(index, { weight: format.typed(rest) }) : undefined}
+      levels={riskLevelsOf({ direction, assetClass, entry, stop })}
+      widths={{ price: priceWidth, r: rWidth, weight: weightWidth }}
+      onChange={type}
+      onRemove={isOnly ? undefined : remove}
       inputProps={(part) => ({
         ...controls.input(`${part}-${index}`),
         ...(isLast && part === 'weight' && { returnKeyType: 'done' }),
       })}
-      priceRemedy={offersFlip && <FlipOffer direction={direction} controls={controls} />}
       {...fields}
     >
-      {flagsNoUnits && units === '0' && (
+      {offersFlip && <FlipOffer direction={direction} controls={controls} />}
+      {warning ? (
         <Text variant="caption" tone="warning" aria-live="polite" className="px-1">
-          {t`This target gets no units: the position is too small to split this way`}
+          {warning}
         </Text>
-      )}
+      ) : null}
     </TargetFields>
   );
 });

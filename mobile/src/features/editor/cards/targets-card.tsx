@@ -1,58 +1,123 @@
 import {
   type LadderShape,
   MAX_TARGETS,
+  amountAsTyped,
   evenWeights,
   isPositive,
+  movePct,
   parseAmount,
-  restOfWeight,
+  planOutcomes,
   weightLeft,
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
+import { useStore } from '@tanstack/react-form';
 import { View } from 'react-native';
-import { Button, Card, FieldError, SectionLabel } from '@/components';
+import { Button, Card, SectionLabel } from '@/components';
+import { wordUnits } from '@/domain/ladder/level-words';
+import { targetWidths } from '@/domain/ladder/target-widths';
+import { WeightTotal } from '@/domain/ladder/weight-total';
+import { messageAt } from '@/domain/plan/field-problems';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
+import { flipPlace } from '../form/editor-problems';
 import { type EditorTarget, emptyTarget, targetsFromShape } from '../form/editor-values';
-import { type Fault, flipPlace, messageAt } from '../form/faults';
+import { useFollowing } from '../form/following';
 import type { FormControls } from '../form/form-controls';
-import type { Reading } from '../form/read-values';
 import { TemplateChips } from '../templates/template-chips';
 import { TemplatesButton } from '../templates/templates-sheet';
 import { TargetRow } from './target-row';
-import { WeightBar } from './weight-bar';
 
-interface TargetsCardProps {
-  targets: EditorTarget[];
-  /** May be a keystroke behind `targets`. */
-  reading: Reading;
-  faults: readonly Fault[];
-  isSizeSettled: boolean;
-  controls: FormControls;
-}
-
-export function TargetsCard({ targets, reading, faults, isSizeSettled, controls }: TargetsCardProps) {
+/** `targets` are as typed now. What is worked out for them may be a keystroke behind. */
+function TargetRows({ targets, controls }: { targets: readonly EditorTarget[]; controls: FormControls }) {
   const { t } = useLingui();
   const format = useFormat();
-  const [lastSwap, setLastSwap] = useState<{ before: EditorTarget[]; after: EditorTarget[] } | null>(null);
-  const { draft, whole, account } = reading;
-  const weights = draft.targets.map(({ weightPct }) => weightPct);
-  const isTotalOff = weightLeft(weights) !== '0';
-  const flipAt = flipPlace(faults);
-  const weightsError = messageAt(faults, 'weights');
+  const { reading, problems, isSizeSettled } = useFollowing();
+  const { draft, whole, levels, pair } = reading;
+  const widths = targetWidths(reading.values.targets, levels, format);
+  const pnls = whole && planOutcomes(whole.plan, whole.sized).targetPnls;
+  const flipAt = flipPlace(problems, reading);
 
-  /** For a tap that replaces what was typed: it can be undone until the targets next change. */
-  const swap = (change: (before: EditorTarget[]) => EditorTarget[]) => {
-    const before = controls.values().targets;
-    const after = change(before);
-    haptics.select();
-    setLastSwap({ before, after });
-    controls.set({ targets: after });
+  const captionAt = (index: number) => {
+    const price = draft.targets[index]?.price ?? null;
+    const units = whole?.sized.targetQuantities[index];
+    const parts = [
+      levels && price !== null && format.percent(movePct(levels.entry, price), { signed: true, places: 1 }),
+      units && wordUnits(units, draft.assetClass, format),
+    ];
+    return parts.filter(Boolean).join(' · ');
   };
-  const applyShape = (shape: LadderShape) => swap((before) => targetsFromShape(shape, before, format.locale));
-  const remove = (index: number) => swap((before) => before.filter((_, at) => at !== index));
+  const warningAt = (index: number) => {
+    if (!isSizeSettled) return undefined;
+    const price = draft.targets[index]?.price ?? null;
+    const twin = draft.targets.findIndex((target) => target.price === price) + 1;
+    if (price !== null && twin <= index) return t`This is the same price as target ${twin}`;
+    if (whole?.sized.targetQuantities[index] !== '0') return undefined;
+    return t`This target gets no units: the position is too small to split this way`;
+  };
+  return targets.map((target, index) => (
+    <TargetRow
+      key={target.key}
+      index={index}
+      target={target}
+      assetClass={draft.assetClass}
+      direction={draft.direction}
+      entry={draft.entry}
+      stop={draft.stop}
+      currency={pair.priceCurrency}
+      caption={captionAt(index)}
+      figure={pnls?.[index] && format.signedMoney(pnls[index], pair.currency)}
+      priceWidth={widths.price}
+      rWidth={widths.r}
+      weightWidth={widths.weight}
+      priceError={messageAt(problems, `price-${index}`, `r-${index}`)}
+      weightError={messageAt(problems, `weight-${index}`)}
+      warning={warningAt(index)}
+      offersFlip={flipAt === `price-${index}`}
+      isLast={index === targets.length - 1}
+      isOnly={targets.length === 1}
+      controls={controls}
+    />
+  ));
+}
+
+function Weights({ controls }: { controls: FormControls }) {
+  const { locale } = useFormat();
+  const { reading, problems } = useFollowing();
+  // As text, so that it is redrawn only when a weight changes.
+  const weights = reading.draft.targets.map(({ weightPct }) => weightPct ?? '').join(' ');
+  const error = messageAt(problems, 'weights');
+  const giveRest = (index: number, rest: string) => {
+    const weight = amountAsTyped(rest, locale);
+    controls.set({
+      targets: controls.values().targets.map((each, at) => (at === index ? { ...each, weight } : each)),
+    });
+  };
+  if (weights === '100') return null;
+  return (
+    <View ref={controls.focus.refFor('weights')} collapsable={false}>
+      <WeightTotal
+        weights={weights.split(' ').map((weight) => weight || null)}
+        error={error}
+        onGiveRest={giveRest}
+      />
+    </View>
+  );
+}
+
+export function TargetsCard({ controls }: { controls: FormControls }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { form } = controls;
+  const count = useStore(form.store, ({ values }) => values.targets.length);
+
+  const replace = (change: (before: EditorTarget[]) => EditorTarget[]) => {
+    haptics.select();
+    controls.set({ targets: change(controls.values().targets) });
+  };
+  const applyShape = (shape: LadderShape) =>
+    replace((before) => targetsFromShape(shape, before, format.locale));
   const splitEvenly = () =>
-    swap((before) =>
+    replace((before) =>
       evenWeights(before.length).map((weight, at) => ({ ...before[at]!, weight: format.typed(weight) })),
     );
   const add = () => {
@@ -64,73 +129,40 @@ export function TargetsCard({ targets, reading, faults, isSizeSettled, controls 
   };
 
   return (
-    <Card className="gap-1 pt-1">
-      <SectionLabel
-        action={
-          <View className="-mr-3 flex-row flex-wrap">
-            {lastSwap?.after === targets && (
-              <Button
-                variant="plain"
-                size="small"
-                className="px-3"
-                label={t`Undo`}
-                onPress={() => controls.set({ targets: lastSwap.before })}
-              />
-            )}
-            <TemplatesButton current={null} onApply={applyShape} />
-          </View>
-        }
-      >
-        {t`Targets`}
-      </SectionLabel>
-      <TemplateChips onApply={applyShape} />
-      {targets.map((target, index) => (
-        <TargetRow
-          key={target.key}
-          index={index}
-          target={target}
-          assetClass={draft.assetClass}
-          direction={draft.direction}
-          entry={draft.entry}
-          stop={draft.stop}
-          currency={account.currency}
-          units={whole?.sized.targetQuantities[index]}
-          flagsNoUnits={isSizeSettled}
-          rest={isTotalOff ? restOfWeight(weights, index) : null}
-          priceError={messageAt(faults, `price-${index}`, `r-${index}`)}
-          weightError={messageAt(faults, `weight-${index}`)}
-          offersFlip={flipAt === `price-${index}` || flipAt === `r-${index}`}
-          isLast={index === targets.length - 1}
-          onRemove={targets.length > 1 ? remove : undefined}
-          controls={controls}
-        />
-      ))}
-      <View ref={controls.focus.refFor('weights')} collapsable={false} className="gap-3 pt-4">
-        <WeightBar weights={weights} />
-        <View className="flex-row flex-wrap gap-2">
-          {targets.length < MAX_TARGETS && (
-            <Button
-              variant="tinted"
-              size="small"
-              icon="add"
-              className="grow px-3"
-              label={t`Add target`}
-              testID="add-target"
-              onPress={add}
-            />
-          )}
-          {targets.length > 1 && (
-            <Button
-              variant="secondary"
-              size="small"
-              className="grow px-3"
-              label={t`Split evenly`}
-              testID="split-evenly"
-              onPress={splitEvenly}
-            />
-          )}
-        </View>
-        {weightsError ? <FieldError testID="weights-error">{weightsError}</FieldError> : null}
+    <Card className="gap-2.5 pb-1 pt-0">
+      <View className="-mb-1">
+        <SectionLabel
+          className="-mb-1.5"
+          action={<TemplatesButton onApply={applyShape} />}
+        >{t`Targets`}</SectionLabel>
+        <TemplateChips onApply={applyShape} />
+      </View>
+      <form.Field name="targets">
+        {({ state }) => <TargetRows targets={state.value} controls={controls} />}
+      </form.Field>
+      <Weights controls={controls} />
+      <View className="-mx-2 -mt-2 flex-row flex-wrap justify-between">
+        {count < MAX_TARGETS && (
+          <Button
+            variant="plain"
+            size="small"
+            icon="add"
+            className="px-2"
+            label={t`Add target`}
+            testID="add-target"
+            onPress={add}
+          />
+        )}
+        {count > 1 && (
+          <Button
+            variant="plain"
+            size="small"
+            className="px-3"
+            label={t`Split evenly`}
+            testID="split-evenly"
+            onPress={splitEvenly}
+          />
+        )}
       </View>
     </Card>
   );

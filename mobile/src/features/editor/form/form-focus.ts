@@ -1,14 +1,17 @@
 import { Keyboard, type TextInput, type View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import type { InputName, Place } from './faults';
+import type { ScreenScroll } from '@/components';
+import type { InputName, Place } from '@/domain/plan/field-problems';
 
 /** Keeps in view what is above: a field's label, or the fields behind a figure. */
 const HEADROOM = { input: 96, figure: 220 };
 
+const FIGURES: readonly Place[] = ['priceCurrency', 'quantity', 'weights'];
+
 function inputAfter(name: InputName): InputName {
   if (name === 'ticker') return 'entry';
   if (name === 'entry') return 'stop';
-  if (name === 'stop') return 'riskPct';
+  if (name === 'stop') return 'rate';
+  if (name === 'rate') return 'riskPct';
   if (name === 'riskPct') return 'price-0';
   const index = Number(name.split('-')[1]);
   return name.startsWith('weight') ? `price-${index + 1}` : `weight-${index}`;
@@ -16,13 +19,13 @@ function inputAfter(name: InputName): InputName {
 
 /** Moves the caret and the scroll position about the form. */
 export class FormFocus {
-  private scroller: KeyboardAwareScrollViewRef | null = null;
+  private scroller: ScreenScroll | null = null;
   private content: View | null = null;
   private readonly views = new Map<Place, TextInput | View | null>();
   private readonly refs = new Map<Place, (view: TextInput | View | null) => void>();
   private awaited: InputName | null = null;
 
-  readonly scrollerRef = (scroller: KeyboardAwareScrollViewRef | null): void => {
+  readonly scrollerRef = (scroller: ScreenScroll | null): void => {
     this.scroller = scroller;
   };
 
@@ -49,14 +52,16 @@ export class FormFocus {
   }
 
   focusAfter(name: InputName): void {
-    const next = this.views.get(inputAfter(name));
+    const after = inputAfter(name);
+    const next = this.views.get(after);
     if (next) next.focus();
+    else if (after === 'rate') this.focusAfter(after);
     else Keyboard.dismiss();
   }
 
   /** Waits a frame, for the messages that were just revealed to take their room. */
   reveal(place: Place, animated: boolean): void {
-    const kind = place === 'quantity' || place === 'weights' ? 'figure' : 'input';
+    const kind = FIGURES.includes(place) ? 'figure' : 'input';
     if (kind === 'figure') Keyboard.dismiss();
     else this.views.get(place)?.focus();
     requestAnimationFrame(() => {

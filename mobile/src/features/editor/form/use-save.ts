@@ -1,21 +1,49 @@
-import { type Command, type Plan, type Trade, savePlan } from '@journal/core';
+import {
+  type Command,
+  type Plan,
+  type PlannedTrade,
+  annotate,
+  editPlan,
+  savePlan,
+  unlessChanged,
+} from '@journal/core';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useReducedMotion } from '@/components';
 import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { newId } from '@/platform/new-id';
 import { useJournal } from '@/storage/current-journal';
+import { settings } from '@/storage/settings';
+import type { PublicSlot } from '../public-slot';
+import { askContested } from './ask-contested';
+import { changedParts, changesMeanwhile, planChange, valuesOfParts } from './changes';
+import { problemsOf } from './editor-problems';
+import { valuesToEdit } from './editor-values';
+import type { Read } from './following';
+import type { FormControls } from './form-controls';
+import { planToSave } from './read-values';
 
-export function useSave(edited: Trade | undefined) {
+export interface Saving {
+  controls: FormControls;
+  read: Read;
+  /** As it is saved now. */
+  edited?: PlannedTrade;
+  publicSlot?: PublicSlot;
+}
+
+export function useSave({ controls, read, edited, publicSlot }: Saving) {
   const journal = useJournal();
   const format = useFormat();
+  const reducesMotion = useReducedMotion();
   // Chosen once, so that saving twice writes one trade.
   const [id] = useState(() => edited?.id ?? newId());
   const [isSaved, setSaved] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const isEdit = edited !== undefined;
+  const { locale } = format;
 
   // After the render that lifts the guard against leaving.
   useEffect(() => {
@@ -25,11 +53,45 @@ export function useSave(edited: Trade | undefined) {
     else router.replace(detail);
   }, [id, isEdit, isSaved]);
 
-  const save = async (plan: Plan, ...also: Command[]) => {
-    // An edit must not bring back a trade that was deleted meanwhile.
-    const write: Command = (input) =>
-      isEdit && !input.trade ? { code: 'tradeMissing' } : savePlan(plan)(input);
-    const result = await journal.run(id, write, ...also);
+  const showFirstProblem = () => {
+    const { place, message } = problemsOf(read(controls.values()), format)[0]!;
+    controls.status.setState({ triedToSave: true, typing: null });
+    haptics.error();
+    AccessibilityInfo.announceForAccessibility(message);
+    controls.focus.reveal(place, !reducesMotion);
+  };
+
+  /** Only what the user changed, onto the current version. Null if they chose not to save yet. */
+  const editCommand = async (plan: Plan, trade: PlannedTrade): Promise<Command | null> => {
+    const values = controls.values();
+    const { base } = controls.status.getState();
+    const saved = valuesToEdit(trade, settings.get(), locale);
+    const { contested } =
+      trade.state === 'planned' ? changesMeanwhile({ base, values, saved }, locale) : { contested: [] };
+    const answer = contested.length > 0 ? await askContested(contested, trade, format) : 'mine';
+    if (answer === 'theirs') controls.set(valuesOfParts(contested, saved));
+    if (answer !== 'mine') return null;
+    const change = planChange(plan, values, changedParts(base, values, locale));
+    // Another edit can arrive while the question is open.
+    const seen = Object.fromEntries(Object.keys(change).map((field) => [field, trade[field as keyof Plan]]));
+    return unlessChanged(seen, editPlan(change));
+  };
+
+  const save = async () => {
+    const values = controls.values();
+    const plan = planToSave(read(values));
+    if (!plan) return showFirstProblem();
+    const write = edited ? await editCommand(plan, edited) : savePlan(plan);
+    if (!write) return;
+    const { setup, isPublic } = values;
+    const setsSetup = setup !== (edited ? controls.status.getState().base.setup : null);
+    const setsPublic = publicSlot && isPublic !== null && isPublic !== (edited?.isPublic ?? false);
+    const result = await journal.run(
+      id,
+      write,
+      ...(setsSetup ? [annotate({ setup })] : []),
+      ...(setsPublic ? [publicSlot.commandFor(isPublic)] : []),
+    );
     setFailure(result.ok ? null : wordRefusal(result.refusal, plan, format));
     if (!result.ok) return haptics.error();
     haptics.success();

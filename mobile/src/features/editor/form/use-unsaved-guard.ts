@@ -1,30 +1,48 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
 import { confirm } from '@/components';
 import { useFormat } from '@/i18n/use-format';
-import type { EditorValues } from './editor-values';
-import { type DraftSource, keepDraft } from './kept-drafts';
+import { hasUnsaved } from './changes';
+import { useFollowing } from './following';
+import type { FormControls } from './form-controls';
+import { type Opening, planDrafts } from './plan-drafts';
 
-/** Keeps unsaved values on the device, and asks before any way of leaving discards them. Null is none. */
-export function useUnsavedGuard(source: DraftSource, unsaved: EditorValues | null): void {
+/** Keeps unsaved values in the journal, and asks before any way of leaving discards them. */
+export function useUnsavedGuard(
+  { source, restoredFrom }: Opening,
+  controls: FormControls,
+  { isEdit, isSaved }: { isEdit: boolean; isSaved: boolean },
+): void {
   const { t } = useLingui();
   const { locale } = useFormat();
   const navigation = useNavigation();
+  const { values } = useFollowing().reading;
+  const base = useStore(controls.status, (status) => status.base);
+  const isUnsaved = !isSaved && hasUnsaved(values, base, locale);
+  const isDiscarded = useRef(false);
 
-  useEffect(() => keepDraft(source, unsaved && { values: unsaved, locale }), [source, unsaved, locale]);
+  useEffect(() => {
+    if (isDiscarded.current) return;
+    planDrafts.keep(source, isUnsaved ? { ...values, base: isEdit ? base : undefined } : null, locale);
+  }, [source, isUnsaved, values, base, isEdit, locale]);
 
-  usePreventRemove(unsaved !== null, async ({ data }) => {
-    const discards = await confirm({
-      title: source.startsWith('edit:') ? t`Discard your changes?` : t`Discard this plan?`,
+  useEffect(() => {
+    if (restoredFrom && restoredFrom !== source) planDrafts.keep(restoredFrom, null, locale);
+  }, [source, restoredFrom, locale]);
+
+  usePreventRemove(isUnsaved, async ({ data }) => {
+    isDiscarded.current = await confirm({
+      title: isEdit ? t`Discard your changes?` : t`Discard this plan?`,
       message: t`What you typed has not been saved.`,
       confirmLabel: t`Discard`,
       cancelLabel: t`Keep editing`,
       destructive: true,
     });
-    if (!discards) return;
-    keepDraft(source, null);
+    if (!isDiscarded.current) return;
+    planDrafts.keep(source, null, locale);
     navigation.dispatch(data.action);
   });
 }

@@ -2,66 +2,84 @@ import {
   type LadderShape,
   MAX_TEMPLATES,
   MAX_TEMPLATE_NAME_LENGTH,
-  type TemplateProblem,
+  ladderShapeOf,
   templateProblem,
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
+import { useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, Sheet, TextField, storeOrWarn } from '@/components';
+import { givenTarget } from '@/domain/ladder/typed-target';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
-import { SavedTemplateRow } from './saved-template-row';
 import { savedTemplates } from '@/storage/saved-templates';
+import { useFollowing } from '../form/following';
+import { SavedTemplateRow } from './saved-template-row';
 import { wordShape } from './shape-words';
 
 function NewTemplate({ shape }: { shape: LadderShape }) {
   const { t } = useLingui();
   const format = useFormat();
-  const [name, setName] = useState('');
-  const [problem, setProblem] = useState<TemplateProblem | null>(null);
   const messages = {
     nameRequired: t`Enter a name`,
     nameTooLong: t`Use at most ${MAX_TEMPLATE_NAME_LENGTH} characters`,
     nameTaken: t`You already have a template with this name`,
     tooManyTemplates: t`You can keep ${MAX_TEMPLATES} templates. Delete one first`,
   };
-  const save = () => {
-    const saved = savedTemplates.get();
-    const found = templateProblem(saved, name);
-    setProblem(found);
-    const template = { name: name.trim(), shape, isDefault: false };
-    if (!found && storeOrWarn(() => savedTemplates.set([...saved, template]))) setName('');
-  };
+  const form = useForm({
+    defaultValues: { name: '' },
+    onSubmit: async ({ value, formApi }) => {
+      const template = { name: value.name.trim(), shape, isDefault: false };
+      if (await storeOrWarn(() => savedTemplates.set([...savedTemplates.get(), template]))) formApi.reset();
+    },
+  });
+  const submit = () => form.handleSubmit();
   return (
     <View className="gap-3">
-      <TextField
-        label={t`Save these targets as`}
-        placeholder={t`Name`}
-        testID="template-name"
-        hint={wordShape(shape, format)}
-        error={problem && messages[problem]}
-        value={name}
-        onChangeText={(text) => {
-          setName(text);
-          setProblem(null);
-        }}
-        returnKeyType="done"
-        onSubmitEditing={save}
-      />
-      <Button variant="tinted" label={t`Save template`} testID="save-template" onPress={save} />
+      <form.Field
+        name="name"
+        validators={{ onSubmit: ({ value }) => templateProblem(savedTemplates.get(), value) ?? undefined }}
+      >
+        {({ state, handleChange }) => (
+          <TextField
+            label={t`Save these targets as`}
+            placeholder={t`Name`}
+            testID="template-name"
+            hint={wordShape(shape, format)}
+            error={state.meta.errors[0] && messages[state.meta.errors[0]]}
+            value={state.value}
+            onChangeText={handleChange}
+            returnKeyType="done"
+            onSubmitEditing={submit}
+          />
+        )}
+      </form.Field>
+      <Button variant="tinted" label={t`Save template`} testID="save-template" onPress={submit} />
     </View>
   );
 }
 
-interface TemplatesButtonProps {
-  /** The plan's own shape, while it is valid. */
-  current: LadderShape | null;
-  onApply: (shape: LadderShape) => void;
+/** Saves the plan's own targets, or says what stands in the way. */
+function CurrentTargets() {
+  const { t } = useLingui();
+  const { locale } = useFormat();
+  const { values, levels } = useFollowing().reading;
+  const shape = ladderShapeOf(
+    values.targets.map((target) => givenTarget(target, locale)),
+    levels,
+  );
+  if (typeof shape !== 'string') return <NewTemplate shape={shape} />;
+  const reasons = {
+    needsLevels: t`To save these targets, give them in R, or fill in a valid entry and stop.`,
+    targetInvalid: t`To save these targets, give each a price or an R on the profit side of the entry.`,
+    weightsInvalid: t`To save these targets, give each a weight of up to two decimals. They must total 100%.`,
+  };
+  return <Banner kind="neutral" testID="template-blocked" message={reasons[shape]} />;
 }
 
 /** Opens the user's templates: to use, make the default, delete or add to. */
-export function TemplatesButton({ current, onApply }: TemplatesButtonProps) {
+export function TemplatesButton({ onApply }: { onApply: (shape: LadderShape) => void }) {
   const { t } = useLingui();
   const saved = usePreference(savedTemplates);
   const [isOpen, setOpen] = useState(false);
@@ -70,7 +88,7 @@ export function TemplatesButton({ current, onApply }: TemplatesButtonProps) {
       <Button
         variant="plain"
         size="small"
-        className="px-3"
+        className="-mr-3 px-3"
         label={t`Templates`}
         onPress={() => setOpen(true)}
       />
@@ -94,14 +112,7 @@ export function TemplatesButton({ current, onApply }: TemplatesButtonProps) {
             ))}
           </View>
         )}
-        {current ? (
-          <NewTemplate shape={current} />
-        ) : (
-          <Banner
-            kind="neutral"
-            message={t`Fill in the entry, the stop and the targets to save them as a template.`}
-          />
-        )}
+        <CurrentTargets />
       </Sheet>
     </>
   );

@@ -1,24 +1,24 @@
-import { type Decimal, type RiskLevels, isBeyond, isPositive, levelInR } from '@journal/core';
+import { type Decimal, type RiskLevels, isBeyond, isPositive, levelInR, planOutcomes } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Card, toneOf } from '@/components';
+import { Sheet, toneOf } from '@/components';
 import { Ladder } from '@/domain/ladder/ladder';
 import { wordDistance, wordUnits } from '@/domain/ladder/level-words';
 import type { Rung } from '@/domain/ladder/rung';
+import type { SettingSheetProps } from '@/domain/settings/setting-sheets';
 import { useFormat } from '@/i18n/use-format';
 import type { Reading } from '../form/read-values';
 
-interface LadderCardProps {
+interface PlanLadderProps {
   levels: RiskLevels;
   reading: Reading;
-  /** Known once the targets are all valid. */
-  targetPnls?: readonly Decimal[];
 }
 
-export function LadderCard({ levels, reading, targetPnls }: LadderCardProps) {
+function PlanLadder({ levels, reading }: PlanLadderProps) {
   const { t } = useLingui();
   const format = useFormat();
   const { draft, size, whole } = reading;
-  const { currency } = reading.account;
+  const { currency, priceCurrency } = reading.pair;
+  const targetPnls = whole && planOutcomes(whole.plan, whole.sized).targetPnls;
   const unitsOf = (quantity?: Decimal) => (quantity ? [wordUnits(quantity, draft.assetClass, format)] : []);
   const figureOf = (pnl?: Decimal) =>
     pnl && { figure: format.signedMoney(pnl, currency), figureTone: toneOf(pnl) };
@@ -33,7 +33,7 @@ export function LadderCard({ levels, reading, targetPnls }: LadderCardProps) {
         kind: 'target',
         r: levelInR(levels, price),
         title: t`Target ${place}`,
-        price: format.price(price, currency),
+        price: format.price(price, priceCurrency),
         weightPct: Number(weightPct),
         details: [...wordDistance(levels, price, format), ...unitsOf(whole?.sized.targetQuantities[index])],
         ...figureOf(targetPnls?.[index]),
@@ -46,7 +46,7 @@ export function LadderCard({ levels, reading, targetPnls }: LadderCardProps) {
     kind: 'entry',
     r: 0,
     title: t`Entry`,
-    price: format.price(levels.entry, currency),
+    price: format.price(levels.entry, priceCurrency),
     details: unitsOf(size?.quantity),
   };
   const stop: Rung = {
@@ -55,13 +55,19 @@ export function LadderCard({ levels, reading, targetPnls }: LadderCardProps) {
     kind: 'stop',
     r: -1,
     title: t`Stop`,
-    price: format.price(levels.stop, currency),
+    price: format.price(levels.stop, priceCurrency),
     details: wordDistance(levels, levels.stop, format),
     ...figureOf(size ? `-${size.atRisk}` : undefined),
   };
+  return <Ladder direction={levels.direction} rungs={[...targets, entry, stop]} />;
+}
+
+/** The ladder in full, with what each level books before fees. */
+export function LadderSheet({ open, onClose, ...plan }: PlanLadderProps & SettingSheetProps) {
+  const { t } = useLingui();
   return (
-    <Card label={t`Ladder`} className="gap-1 pb-2.5">
-      <Ladder direction={levels.direction} rungs={[...targets, entry, stop]} />
-    </Card>
+    <Sheet title={t`Ladder`} open={open} onClose={onClose}>
+      <PlanLadder {...plan} />
+    </Sheet>
   );
 }
