@@ -1,111 +1,96 @@
 import type { AssetClass, Direction } from '../plan';
-import {
-  type Day,
-  type Month,
-  type TimeSpan,
-  type TimeZone,
-  dayAt,
-  dayStart,
-  firstDayOfMonth,
-  monthOfDay,
-} from './calendar-days';
-import { type ClosedResult, firstClosedFrom } from './result';
-import { type Tally, type Totals, emptyTally, totalsFrom, totalsOf } from './totals';
+import { labelKey } from '../trade';
+import type { ClosedResult } from './result';
+import { type Tally, type Totals, addTally, emptyTally, totalsFrom } from './totals';
 
 export type Group<Key> = Totals & { key: Key };
-export type DatedGroup<Key> = Group<Key> & { span: TimeSpan };
 
+/** Each has the highest P&L first. */
 export interface Breakdowns {
   byDirection: Group<Direction>[];
   byAssetClass: Group<AssetClass>[];
   byTicker: Group<string>[];
+  /** The key of the trades with no setup is null. */
+  bySetup: Group<string | null>[];
+  /** A trade counts under each of its tags, so these do not add up to the period. */
+  byTag: Group<string>[];
 }
 
 /** The trades that share a ticker, an asset class and a direction. */
-type Market = Tally &
-  Pick<ClosedResult, 'ticker' | 'assetClass' | 'direction'> & { next: Market | undefined };
+interface Market extends Pick<ClosedResult, 'ticker' | 'assetClass' | 'direction'> {
+  tally: Tally;
+  next: Market | undefined;
+}
 
-/** Adds each trade once, to its market. The few markets of one ticker are chained, which saves building a key. */
-function marketsOf(results: readonly ClosedResult[]): Market[] {
+interface Tallies {
+  markets: Market[];
+  /** By spelling. */
+  setups: Map<string | null, Tally>;
+  tags: Map<string, Tally>;
+}
+
+/** The few markets of one ticker are chained, which saves building a key for each trade. */
+function talliesOf(results: readonly ClosedResult[]): Tallies {
   const markets: Market[] = [];
   const chains = new Map<string, Market>();
+  const setups = new Map<string | null, Tally>();
+  const tagged = new Map<string, Tally>();
   for (let index = 0, { length } = results; index < length; index++) {
-    const { ticker, assetClass, direction, sign, pnl, r } = results[index]!;
+    const { ticker, assetClass, direction, setup, tags, sign, pnl, r } = results[index]!;
     let market = chains.get(ticker);
     while (market && (market.direction !== direction || market.assetClass !== assetClass))
       market = market.next;
     if (!market) {
-      market = { count: 0, wins: 0, pnl: 0n, r: 0, ticker, assetClass, direction, next: chains.get(ticker) };
+      market = { ticker, assetClass, direction, tally: emptyTally(), next: chains.get(ticker) };
       chains.set(ticker, market);
       markets.push(market);
     }
-    market.count++;
-    if (sign > 0) market.wins++;
-    market.pnl += pnl;
-    market.r += r;
+
+    // Adds the trade to its market, then its setup, then each tag. A call for each would cost more than the sums.
+    let tally: Tally | undefined = market.tally;
+    for (let place = -1, tagCount = tags.length; ; place++) {
+      tally.count++;
+      if (sign > 0) tally.wins++;
+      tally.pnl += pnl;
+      if (r === null) tally.withoutR++;
+      else tally.r += r;
+      if (place === tagCount) break;
+      if (place < 0) {
+        tally = setups.get(setup);
+        if (!tally) setups.set(setup, (tally = emptyTally()));
+      } else {
+        tally = tagged.get(tags[place]!);
+        if (!tally) tagged.set(tags[place]!, (tally = emptyTally()));
+      }
+    }
   }
-  return markets;
+  return { markets, setups, tags: tagged };
 }
 
-/** The highest P&L first. */
-function groupsBy<Field extends 'ticker' | 'assetClass' | 'direction'>(
-  markets: readonly Market[],
-  field: Field,
-): Group<Market[Field]>[] {
-  const tallies = new Map<Market[Field], Tally>();
-  for (const market of markets) {
-    const tally = tallies.get(market[field]) ?? emptyTally();
-    tallies.set(market[field], tally);
-    tally.count += market.count;
-    tally.wins += market.wins;
-    tally.pnl += market.pnl;
-    tally.r += market.r;
+/** Merges the tallies that `identify` finds alike, under the key of the one that comes first. */
+function ranked<Key>(
+  tallies: Iterable<readonly [Key, Tally]>,
+  identify: (key: Key) => unknown = (key) => key,
+): Group<Key>[] {
+  const merged = new Map<unknown, { key: Key; sum: Tally }>();
+  for (const [key, tally] of tallies) {
+    const identity = identify(key);
+    const group = merged.get(identity);
+    if (group) addTally(group.sum, tally);
+    else merged.set(identity, { key, sum: { ...tally } });
   }
-  return Array.from(tallies, ([key, tally]) => ({ key, tally }))
-    .sort((a, b) => (a.tally.pnl > b.tally.pnl ? -1 : a.tally.pnl < b.tally.pnl ? 1 : 0))
-    .map(({ key, tally }) => ({ key, ...totalsFrom(tally) }));
+  return [...merged.values()]
+    .sort((a, b) => (a.sum.pnl > b.sum.pnl ? -1 : a.sum.pnl < b.sum.pnl ? 1 : 0))
+    .map(({ key, sum }) => ({ key, ...totalsFrom(sum) }));
 }
 
 export function breakdownsOf(results: readonly ClosedResult[]): Breakdowns {
-  const markets = marketsOf(results);
+  const { markets, setups, tags } = talliesOf(results);
   return {
-    byDirection: groupsBy(markets, 'direction'),
-    byAssetClass: groupsBy(markets, 'assetClass'),
-    byTicker: groupsBy(markets, 'ticker'),
+    byDirection: ranked(markets.map(({ direction, tally }) => [direction, tally])),
+    byAssetClass: ranked(markets.map(({ assetClass, tally }) => [assetClass, tally])),
+    byTicker: ranked(markets.map(({ ticker, tally }) => [ticker, tally])),
+    bySetup: ranked(setups, (name) => name && labelKey(name)),
+    byTag: ranked(tags, labelKey),
   };
-}
-
-/** Cuts results that are in order into numbered stretches of time, leaving out those with no close. */
-function totalsOverTime(
-  ordered: readonly ClosedResult[],
-  keyAt: (time: number) => number,
-  startOf: (key: number) => number,
-): DatedGroup<number>[] {
-  const groups: DatedGroup<number>[] = [];
-  let key = ordered[0] ? keyAt(ordered[0].closedAt) : 0;
-  for (let first = 0; first < ordered.length;) {
-    const span = { from: startOf(key), to: startOf(key + 1) };
-    const end = firstClosedFrom(ordered, span.to);
-    if (end > first) groups.push({ key, span, ...totalsOf(ordered.slice(first, end)) });
-    // After an empty stretch, jump to the next close.
-    key = end > first ? key + 1 : Math.max(key + 1, keyAt(ordered[first]!.closedAt));
-    first = end;
-  }
-  return groups;
-}
-
-export function monthlyTotals(ordered: readonly ClosedResult[], timeZone?: TimeZone): DatedGroup<Month>[] {
-  return totalsOverTime(
-    ordered,
-    (time) => monthOfDay(dayAt(time, timeZone)),
-    (month) => dayStart(firstDayOfMonth(month), timeZone),
-  );
-}
-
-export function dailyTotals(ordered: readonly ClosedResult[], timeZone?: TimeZone): DatedGroup<Day>[] {
-  return totalsOverTime(
-    ordered,
-    (time) => dayAt(time, timeZone),
-    (day) => dayStart(day, timeZone),
-  );
 }

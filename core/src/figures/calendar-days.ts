@@ -80,6 +80,11 @@ export function firstDayOfMonth(month: Month): Day {
 }
 
 /** Sunday is 0. */
-export function weekdayOf(day: Day): number {
+function weekdayOf(day: Day): number {
   return new Date(day * DAY_MS).getUTCDay();
+}
+
+/** Weeks run from Monday to Sunday. */
+export function mondayOf(day: Day): Day {
+  return day - ((weekdayOf(day) + 6) % 7);
 }

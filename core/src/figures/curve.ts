@@ -10,74 +10,83 @@ export interface Fall {
 
 /**
  * Cumulative results, as columns with one place for each instant at which trades closed. Place 0 is the zero
- * that the curve starts from. `pnl` is rounded for drawing; exact sums come from `totalsOf`.
+ * that the curve starts from. Money's levels are rounded for drawing; exact sums come from `totalsOf`.
  */
 export interface Curve {
   times: number[];
-  pnl: number[];
-  r: number[];
-  pnlFall: Fall | null;
-  rFall: Fall | null;
+  levels: number[];
+  fall: Fall | null;
 }
 
-interface Walk {
+interface Walk<Amount> {
   curve: Curve;
-  drawdown: Units;
-  drawdownInR: number;
+  /** The depth of the fall. */
+  drawdown: Amount;
 }
 
-/** The same search serves exact money and R. */
-function deepestFall<Level extends number | bigint>(levels: readonly Level[]): Fall | null {
+const column = (first: number, places: number): number[] => Array<number>(places + 1).fill(first, 0, 1);
+
+/** With no start given, a curve starts when its first trade was opened. */
+function startOf(first: ClosedResult | undefined, startsAt: number | null): number {
+  return startsAt ?? (first ? first.closedAt - first.heldMs : 0);
+}
+
+/** Follows the fall as it goes: keeping each exact level for a later search would double the time. */
+export function walkMoney(ordered: readonly ClosedResult[], startsAt: number | null): Walk<Units> {
+  const { length } = ordered;
+  const times = column(startOf(ordered[0], startsAt), length);
+  const levels = column(0, length);
   let fall: Fall | null = null;
-  let depth: number | bigint = 0;
-  let peak = 0;
-  let high = levels[0]!;
-  let low = high;
-  for (let place = 1, { length } = levels; place < length; place++) {
-    const level = levels[place]!;
-    if (level >= high) {
+  // `floor` is the depth of the deepest fall so far, as the level that a deeper one must go below.
+  let [belowPeak, floor] = [0n, 0n];
+  let [level, place, peak] = [0, 0, 0];
+  for (let index = 0, result = ordered[0]; result; ) {
+    const { closedAt } = result;
+    do {
+      belowPeak += result.pnl;
+      level += result.roughPnl;
+      result = ++index < length ? ordered[index] : undefined;
+    } while (result && result.closedAt === closedAt);
+    times[++place] = closedAt;
+    levels[place] = level;
+    if (belowPeak >= 0n) {
+      belowPeak = 0n;
       peak = place;
-      high = low = level;
-    } else if (level < low) {
-      low = level;
-      if (high - low > depth) {
-        depth = high - low;
-        fall = { peak, trough: place };
-      }
+    } else if (belowPeak < floor) {
+      floor = belowPeak;
+      fall = { peak, trough: place };
     }
   }
-  return fall;
+  times.length = levels.length = place + 1;
+  return { curve: { times, levels, fall }, drawdown: -floor };
 }
 
-export function walkCurve(ordered: readonly ClosedResult[], startsAt: number): Walk {
-  const column = <Level>(first: Level) => Array<Level>(ordered.length + 1).fill(first, 0, 1);
-  const times = column(startsAt);
-  const exactLevels = column(0n);
-  const pnlLevels = column(0);
-  const rLevels = column(0);
-  let exact = 0n;
-  let pnl = 0;
-  let r = 0;
-  let place = 0;
-  let latest = -Infinity;
-  for (let index = 0, { length } = ordered; index < length; index++) {
-    const result = ordered[index]!;
+/** The same walk over the trades that have an R multiple. */
+export function walkR(withR: readonly ClosedResult[], startsAt: number | null): Walk<number> {
+  const { length } = withR;
+  const times = column(startOf(withR[0], startsAt), length);
+  const levels = column(0, length);
+  let fall: Fall | null = null;
+  let [level, high, depth, place, peak] = [0, 0, 0, 0, 0];
+  for (let index = 0, result = withR[0]; result; ) {
     const { closedAt } = result;
-    if (closedAt > latest) times[++place] = latest = closedAt;
-    exactLevels[place] = exact += result.pnl;
-    pnlLevels[place] = pnl += result.roughPnl;
-    rLevels[place] = r += result.r;
+    do {
+      level += result.r!;
+      result = ++index < length ? withR[index] : undefined;
+    } while (result && result.closedAt === closedAt);
+    times[++place] = closedAt;
+    levels[place] = level;
+    if (level >= high) {
+      high = level;
+      peak = place;
+    } else if (high - level > depth) {
+      depth = high - level;
+      fall = { peak, trough: place };
+    }
   }
-  times.length = exactLevels.length = pnlLevels.length = rLevels.length = place + 1;
-
-  const pnlFall = deepestFall(exactLevels);
-  const rFall = deepestFall(rLevels);
-  const drawdownInR = rFall ? withoutDust(rLevels[rFall.peak]! - rLevels[rFall.trough]!) : 0;
-  return {
-    curve: { times, pnl: pnlLevels, r: rLevels, pnlFall, rFall: drawdownInR > 0 ? rFall : null },
-    drawdown: pnlFall ? exactLevels[pnlFall.peak]! - exactLevels[pnlFall.trough]! : 0n,
-    drawdownInR,
-  };
+  times.length = levels.length = place + 1;
+  const drawdown = withoutDust(depth);
+  return { curve: { times, levels, fall: drawdown > 0 ? fall : null }, drawdown };
 }
 
 /** The trades that take the curve from one place to a later one. */

@@ -1,11 +1,16 @@
 import type { Decimal } from '../amounts';
-import { type Breakdowns, type DatedGroup, breakdownsOf, dailyTotals, monthlyTotals } from './breakdowns';
-import { type Day, type Month, type TimeSpan, type TimeZone, dayAt } from './calendar-days';
-import { type Curve, walkCurve } from './curve';
-import { type Habits, type Streaks, habitsOf, streaksOf } from './habits';
-import { type Amounts, type OutcomeFigures, outcomeFigures } from './outcomes';
-import { PERIOD_DAYS, type Period, periodSpan } from './period';
-import { type ClosedResult, closedWithin, selectResults } from './result';
+import { type Breakdowns, breakdownsOf } from './breakdowns';
+import { type Day, type Month, type TimeSpan, type TimeZone, dayAt, spanOfDays } from './calendar-days';
+import { type Curve, walkMoney, walkR } from './curve';
+import { type Habits, habitsOf } from './habits';
+import { type OutcomeFigures, outcomeFigures } from './outcomes';
+import { type Period, daysBeforePeriod, periodSpan } from './period';
+import { type PlanFigures, planFigures } from './plan-figures';
+import { type ClosedResult, selectResults } from './result';
+import { joinSides, sidesOf, tallyOfSides } from './sides';
+import { type DatedGroup, stretchesOf, totalsOverTime } from './stretches';
+import { totalsFrom } from './totals';
+import { type TradeFilter, applyFilter } from './trade-filter';
 import { fromUnits } from './units';
 
 export interface FigureOptions {
@@ -14,30 +19,33 @@ export interface FigureOptions {
   now: string;
   timeZone?: TimeZone;
   currency: string;
+  filter?: TradeFilter;
 }
 
 /** Under this many trades, SQN is marked as a small sample. */
 export const SQN_SAMPLE = 30;
 
-export interface Costs<Amount> {
+export interface Course<Amount> {
+  curve: Curve;
   /** A positive amount. */
   maxDrawdown: Amount | null;
-  fees: Amount | null;
 }
 
+/** The figures that are also worked out for the period before. */
+export type ComparedFigures = OutcomeFigures & Pick<PlanFigures, 'avgPlannedRR'>;
+
 export interface DashboardFigures
-  extends OutcomeFigures, Costs<Decimal>, Breakdowns, Omit<Habits, 'fees' | 'feesInR'> {
-  inR: Amounts<number> & Costs<number>;
+  extends OutcomeFigures, Omit<PlanFigures, 'inR'>, Course<Decimal>, Breakdowns, Habits {
+  /** The same amounts over the trades that have an R multiple, with that in place of P&L. */
+  inR: OutcomeFigures['inR'] & PlanFigures['inR'] & Course<number>;
   sqn: number | null;
   isSmallSample: boolean;
-  streaks: Streaks;
-  curve: Curve;
   /** The months in which trades closed, oldest first. */
   months: DatedGroup<Month>[];
-  /** The days of the last of those months, on which the calendar opens. `calendarOf` gives any other. */
+  /** The days of the last of those months, on which the calendar opens. `totalsOverTime` gives any other. */
   calendar: DatedGroup<Day>[];
-  /** The same number of days just before the period. Null for all time, or if no trade closed in them. */
-  previous: OutcomeFigures | null;
+  /** Null for a period with an open end, or if no trade closed in the one before. */
+  previous: ComparedFigures | null;
 }
 
 function todayOf({ now, timeZone }: FigureOptions): Day {
@@ -50,56 +58,58 @@ export function spanOfPeriod(options: FigureOptions): TimeSpan {
   return periodSpan(options.period, todayOf(options), options.timeZone);
 }
 
+function resultsIn(
+  results: readonly ClosedResult[],
+  span: TimeSpan,
+  { currency, filter }: FigureOptions,
+): readonly ClosedResult[] {
+  return applyFilter(selectResults(results, currency, span), filter);
+}
+
 /** The trades behind the figures, oldest close first. Streaks count places in this list. */
-export function periodResults(results: readonly ClosedResult[], options: FigureOptions): ClosedResult[] {
-  return selectResults(results, options.currency, spanOfPeriod(options));
+export function periodResults(results: readonly ClosedResult[], options: FigureOptions): readonly ClosedResult[] {
+  return resultsIn(results, spanOfPeriod(options), options);
 }
 
-export function calendarOf(
-  ordered: readonly ClosedResult[],
-  month: DatedGroup<Month> | undefined,
-  timeZone?: TimeZone,
-): DatedGroup<Day>[] {
-  return month ? dailyTotals(closedWithin(ordered, month.span), timeZone) : [];
+function previousFigures(results: readonly ClosedResult[], options: FigureOptions): ComparedFigures | null {
+  const days = daysBeforePeriod(options.period, todayOf(options));
+  const before = days ? resultsIn(results, spanOfDays(days.first, days.last, options.timeZone), options) : [];
+  if (before.length === 0) return null;
+  const outcomes = outcomeFigures(sidesOf(before));
+  return { ...outcomes, avgPlannedRR: planFigures(before, outcomes.inR.tradeCount).avgPlannedRR };
 }
 
-function previousFigures(results: readonly ClosedResult[], options: FigureOptions): OutcomeFigures | null {
-  const days = PERIOD_DAYS[options.period];
-  if (days === null) return null;
-  const span = periodSpan(options.period, todayOf(options) - days, options.timeZone);
-  const before = selectResults(results, options.currency, span);
-  return before.length > 0 ? outcomeFigures(before) : null;
-}
-
-/** A period's curve starts with its first day, and that of all time when the first trade was opened. */
-function curveStart(ordered: readonly ClosedResult[], span: TimeSpan, now: string): number {
-  if (Number.isFinite(span.from)) return span.from;
-  return ordered[0] ? ordered[0].closedAt - ordered[0].heldMs : Date.parse(now);
-}
-
-/** Every figure of one period and currency, from results in any order. */
+/** Every figure of one period, currency and filter, from results in any order. */
 export function dashboardFigures(results: readonly ClosedResult[], options: FigureOptions): DashboardFigures {
   const span = spanOfPeriod(options);
-  const ordered = selectResults(results, options.currency, span);
-  const count = ordered.length;
-  const outcomes = outcomeFigures(ordered);
+  const ordered = resultsIn(results, span, options);
+  const months = stretchesOf(ordered, 'month', options.timeZone);
+  const monthSides = months.map((month) => sidesOf(month.results));
+  const outcomes = outcomeFigures(joinSides(monthSides));
+  const tradesWithR = outcomes.inR.tradeCount;
   const meanR = outcomes.avgRealizedR ?? 0;
-  const { fees, feesInR, ...habits } = habitsOf(ordered, meanR);
-  const { curve, drawdown, drawdownInR } = walkCurve(ordered, curveStart(ordered, span, options.now));
-  const months = monthlyTotals(ordered, options.timeZone);
+  const habits = habitsOf(ordered, meanR);
+  const plans = planFigures(ordered, tradesWithR);
+
+  const startsAt = Number.isFinite(span.from) ? span.from : null;
+  const money = walkMoney(ordered, startsAt);
+  const inR = walkR(tradesWithR < ordered.length ? ordered.filter(({ r }) => r !== null) : ordered, startsAt);
   return {
     ...outcomes,
     ...habits,
+    ...plans,
     ...breakdownsOf(ordered),
-    maxDrawdown: count ? fromUnits(drawdown) : null,
-    fees: count ? fromUnits(fees) : null,
-    inR: { ...outcomes.inR, maxDrawdown: count ? drawdownInR : null, fees: count ? feesInR : null },
-    sqn: habits.rDeviation ? (Math.sqrt(count) * meanR) / habits.rDeviation : null,
-    isSmallSample: count < SQN_SAMPLE,
-    streaks: streaksOf(ordered),
-    curve,
-    months,
-    calendar: calendarOf(ordered, months[months.length - 1], options.timeZone),
+    curve: money.curve,
+    maxDrawdown: ordered.length > 0 ? fromUnits(money.drawdown) : null,
+    inR: { ...outcomes.inR, ...plans.inR, curve: inR.curve, maxDrawdown: tradesWithR > 0 ? inR.drawdown : null },
+    sqn: habits.rDeviation ? (Math.sqrt(tradesWithR) * meanR) / habits.rDeviation : null,
+    isSmallSample: tradesWithR < SQN_SAMPLE,
+    months: months.map(({ key, span: monthSpan }, place) => ({
+      key,
+      span: monthSpan,
+      ...totalsFrom(tallyOfSides(monthSides[place]!)),
+    })),
+    calendar: totalsOverTime(months[months.length - 1]?.results ?? [], 'day', options.timeZone),
     previous: previousFigures(results, options),
   };
 }

@@ -10,6 +10,8 @@ export interface OpenAmounts<Amount> {
 
 export interface OpenNow extends OpenAmounts<Decimal> {
   trades: TradeSummary[];
+  /** Those with a stop, which are all that `atRisk` and `inR` cover. */
+  tradesWithStop: number;
   inR: OpenAmounts<number>;
 }
 
@@ -18,20 +20,23 @@ function riskAtStop({ openPnlAtStop }: TradeSummary): Decimal {
   return openPnlAtStop !== null && signOf(openPnlAtStop) < 0 ? toDecimal(exact(openPnlAtStop).abs()) : '0';
 }
 
+const realizedOf = (trade: TradeSummary): Decimal => trade.realizedPnl ?? '0';
+
 /** The active trades of one currency, which belong to no period. */
 export function openNow(summaries: readonly TradeSummary[], currency: string): OpenNow {
   const trades = summaries.filter((trade) => trade.state === 'active' && trade.currency === currency);
-  const total = (amountOf: (trade: TradeSummary) => Decimal): Decimal | null =>
-    trades.length > 0 ? toDecimal(sumOf(trades.map(amountOf))) : null;
+  const stopped = trades.filter((trade) => trade.riskAmount !== null);
+  const total = (some: TradeSummary[], amountOf: (trade: TradeSummary) => Decimal): Decimal | null =>
+    some.length > 0 ? toDecimal(sumOf(some.map(amountOf))) : null;
   const totalInR = (amountOf: (trade: TradeSummary) => Decimal): number | null =>
-    trades.length > 0
-      ? withoutDust(sumOf(trades.map((trade) => exact(amountOf(trade)).div(trade.riskAmount))).toNumber())
+    stopped.length > 0
+      ? withoutDust(sumOf(stopped.map((trade) => exact(amountOf(trade)).div(trade.riskAmount!))).toNumber())
       : null;
-  const realizedOf = (trade: TradeSummary): Decimal => trade.realizedPnl ?? '0';
   return {
     trades,
-    atRisk: total(riskAtStop),
-    realized: total(realizedOf),
+    tradesWithStop: stopped.length,
+    atRisk: total(stopped, riskAtStop),
+    realized: total(trades, realizedOf),
     inR: { atRisk: totalInR(riskAtStop), realized: totalInR(realizedOf) },
   };
 }

@@ -1,7 +1,7 @@
 import { type Decimal, exact, toDecimal } from '../amounts';
-import type { ClosedResult } from './result';
-import { withoutDust } from './totals';
-import { type Units, fromUnits } from './units';
+import { type Side, type Sides, tallyOfSides } from './sides';
+import { ratio, withoutDust } from './totals';
+import { fromUnits } from './units';
 
 /** Figures that exist both in money, as decimals, and in R, as numbers. Losses are negative. */
 export interface Amounts<Amount> {
@@ -17,77 +17,22 @@ export interface Amounts<Amount> {
   payoff: number | null;
 }
 
-/** The figures that come from sorting trades into wins, losses and breakevens. */
-export interface OutcomeFigures extends Amounts<Decimal> {
+export interface OutcomeCounts {
   tradeCount: number;
   wins: number;
   losses: number;
+}
+
+/** The figures that come from sorting trades into wins, losses and breakevens. */
+export interface OutcomeFigures extends Amounts<Decimal>, OutcomeCounts {
   breakevens: number;
   winRate: number | null;
-  avgPlannedRR: number | null;
   avgRealizedR: number | null;
-  /** Σ planned R:R, over all the trades and over the winners. */
-  plannedTotal: number;
-  plannedOnWinners: number;
-  planCapture: number | null;
   /** Means, in milliseconds. */
   winnersHeldMs: number | null;
   losersHeldMs: number | null;
-  inR: Amounts<number>;
-}
-
-export const ratio = (part: number, whole: number): number | null => (whole === 0 ? null : part / whole);
-
-/** The sums of the trades with one outcome. */
-interface Side {
-  count: number;
-  pnl: Units;
-  r: number;
-  heldMs: number;
-  furthest: Units;
-  furthestR: number;
-}
-
-interface Sides {
-  won: Side;
-  lost: Side;
-  plannedOnWins: number;
-  plannedOnOthers: number;
-}
-
-/** Sums wins and losses in one pass and in plain variables, which an interpreter reads fastest. */
-function sidesOf(results: readonly ClosedResult[]): Sides {
-  let [wins, wonR, wonMs, bestR, plannedOnWins] = [0, 0, 0, 0, 0];
-  let [losses, lostR, lostMs, worstR, plannedOnOthers] = [0, 0, 0, 0, 0];
-  let [won, best, lost, worst] = [0n, 0n, 0n, 0n];
-  for (let index = 0, { length } = results; index < length; index++) {
-    const { sign, pnl, r, plannedRR, heldMs } = results[index]!;
-    if (sign > 0) {
-      wins++;
-      won += pnl;
-      wonR += r;
-      wonMs += heldMs;
-      plannedOnWins += plannedRR;
-      if (pnl > best) best = pnl;
-      if (r > bestR) bestR = r;
-      continue;
-    }
-    plannedOnOthers += plannedRR;
-    if (sign < 0) {
-      losses++;
-      lost += pnl;
-      lostR += r;
-      lostMs += heldMs;
-      if (pnl < worst) worst = pnl;
-      if (r < worstR) worstR = r;
-    }
-  }
-  return {
-    won: { count: wins, pnl: won, r: wonR, heldMs: wonMs, furthest: best, furthestR: bestR },
-    lost: { count: losses, pnl: lost, r: lostR, heldMs: lostMs, furthest: worst, furthestR: worstR },
-    plannedOnWins,
-    plannedOnOthers,
-  };
+  /** Its counts are of the trades that have an R multiple. */
+  inR: Amounts<number> & OutcomeCounts;
 }
 
 function amountsOf<Amount>(
@@ -97,8 +42,11 @@ function amountsOf<Amount>(
   net: Amount,
   divide: (amount: Amount, by: number) => Amount,
   profitFactor: number | null,
-): Amounts<Amount> {
+): Amounts<Amount> & OutcomeCounts {
   return {
+    tradeCount: count,
+    wins: wins.count,
+    losses: losses.count,
     realizedPnl: count ? net : null,
     grossWins: count ? wins.total : null,
     grossLosses: count ? losses.total : null,
@@ -112,45 +60,40 @@ function amountsOf<Amount>(
   };
 }
 
-export function outcomeFigures(results: readonly ClosedResult[]): OutcomeFigures {
-  const count = results.length;
-  const { won, lost, plannedOnWins, plannedOnOthers } = sidesOf(results);
-  const plannedTotal = plannedOnWins + plannedOnOthers;
-
+export function outcomeFigures(sides: Sides): OutcomeFigures {
+  const { won, lost, even } = sides;
+  const all = tallyOfSides(sides);
   const inMoney = (side: Side) => ({
     count: side.count,
     total: fromUnits(side.pnl),
     furthest: fromUnits(side.furthest),
   });
   const money = amountsOf(
-    count,
+    all.count,
     inMoney(won),
     inMoney(lost),
-    fromUnits(won.pnl + lost.pnl),
+    fromUnits(all.pnl),
     (amount, by) => toDecimal(exact(amount).div(by)),
     lost.count ? exact(fromUnits(won.pnl)).div(fromUnits(-lost.pnl)).toNumber() : null,
   );
-  const inMultiples = (side: Side) => ({ count: side.count, total: side.r, furthest: side.furthestR });
+  const inMultiples = (side: Side) => ({
+    count: side.count - side.withoutR,
+    total: side.r,
+    furthest: side.furthestR,
+  });
   const inR = amountsOf(
-    count,
+    all.count - all.withoutR,
     inMultiples(won),
     inMultiples(lost),
-    withoutDust(won.r + lost.r),
+    withoutDust(all.r),
     (amount, by) => amount / by,
     ratio(won.r, Math.abs(lost.r)),
   );
   return {
     ...money,
-    tradeCount: count,
-    wins: won.count,
-    losses: lost.count,
-    breakevens: count - won.count - lost.count,
-    winRate: ratio(won.count, count),
-    avgPlannedRR: ratio(plannedTotal, count),
+    breakevens: even.count,
+    winRate: ratio(won.count, all.count),
     avgRealizedR: inR.expectancy,
-    plannedTotal,
-    plannedOnWinners: plannedOnWins,
-    planCapture: ratio(won.r, plannedOnWins),
     winnersHeldMs: ratio(won.heldMs, won.count),
     losersHeldMs: ratio(lost.heldMs, lost.count),
     inR,

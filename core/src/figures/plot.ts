@@ -32,6 +32,8 @@ export interface PlotOptions {
   levels?: readonly number[];
   /** Holds the last value up to this x. */
   until?: number;
+  /** Stays level from each point to the next. A slope would draw a running total where there was none yet. */
+  stepped?: boolean;
 }
 
 /**
@@ -73,7 +75,7 @@ function nearestPlace(xs: readonly number[], x: number): number {
 export function plotSeries(
   series: Series,
   box: PlotBox,
-  { baseline, levels = [], until }: PlotOptions = {},
+  { baseline, levels = [], until, stepped = false }: PlotOptions = {},
 ): Plot {
   const { xs, ys } = series;
   const kept = thinSeries(series, Math.ceil(box.width));
@@ -88,7 +90,11 @@ export function plotSeries(
   const tenth = (pixel: number): number => Math.round(pixel * 10) / 10;
   const point = (x: number, pixelY: number): string => `${tenth(xOf(x))},${tenth(pixelY)}`;
 
-  const points = kept.map((place) => point(xs[place]!, yOf(ys[place]!)));
+  const points: string[] = [];
+  for (const [at, place] of kept.entries()) {
+    if (stepped && at > 0) points.push(point(xs[place]!, yOf(values[at - 1]!)));
+    points.push(point(xs[place]!, yOf(values[at]!)));
+  }
   if (end > xs[xs.length - 1]!) points.push(point(end, yOf(ys[ys.length - 1]!)));
   const line = `M${points.join('L')}`;
   const floor = baseline === undefined ? box.top + box.height : yOf(baseline);

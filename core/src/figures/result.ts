@@ -1,8 +1,25 @@
+import type { Decimal } from '../amounts';
 import { type AssetClass, type Direction, MAX_TARGETS } from '../plan';
 import { type Trade, type TradeSummary, summarizeTrade } from '../trade';
 import type { TimeSpan } from './calendar-days';
 import { rBinOf } from './r-bins';
-import { type Units, toUnits } from './units';
+import { type Units, fromUnits, toUnits } from './units';
+
+/** An amount of one trade, as money and as a multiple of what that trade set out to risk. */
+export interface Measured {
+  money: Units;
+  r: number;
+}
+
+/** Where a trade's fills left its own levels. Each part is signed, and null where it is nothing. */
+export interface Slips {
+  entry: Measured | null;
+  targets: Measured | null;
+  pastStop: Measured | null;
+  /** What it lost beyond its risk amount, before fees. */
+  pastRisk: Measured | null;
+  stopWidened: boolean;
+}
 
 /** What the figures need of one closed trade, with all text already read into numbers. */
 export interface ClosedResult {
@@ -11,56 +28,82 @@ export interface ClosedResult {
   assetClass: AssetClass;
   direction: Direction;
   currency: string;
+  setup: string | null;
+  tags: readonly string[];
   /** Epoch milliseconds. */
   closedAt: number;
   heldMs: number;
   /** 1 for a win, −1 for a loss, 0 for a breakeven. */
   sign: -1 | 0 | 1;
   pnl: Units;
-  /** Only for drawing. */
+  /** Only for drawing and ranking. */
   roughPnl: number;
-  r: number;
-  rBin: number;
-  plannedRR: number;
-  fees: Units;
-  feesInR: number;
+  /** Null for a trade with no stop, as are `rBin` and `feesInR`. */
+  r: number | null;
+  rBin: number | null;
+  plannedRR: number | null;
+  /** P&L ÷ the account size that the trade was sized from. Null for a trade with no plan. */
+  accountShare: number | null;
+  /** Null where it paid none. */
+  fees: Units | null;
+  feesInR: number | null;
   /** A bit for each target, set if it was hit, with the nearest lowest, and then a 1 that marks the end. */
   ladder: number;
-  lostPastRisk: boolean;
-  stopWidened: boolean;
+  /** Null where the trade kept to its levels, as most do. */
+  slips: Slips | null;
 }
 
+export const wasPlanned = (result: ClosedResult): boolean => result.accountShare !== null;
 export const hadTarget = (ladder: number, place: number): boolean => ladder >> (place + 1) > 0;
 export const hitTarget = (ladder: number, place: number): boolean =>
   hadTarget(ladder, place) && ((ladder >> place) & 1) === 1;
 
+function slipsOf(trade: TradeSummary, beforeFees: Units): Slips | null {
+  const { executionCost: cost, riskAmount, rMultiple } = trade;
+  if (riskAmount === null) return null;
+  const measure = (amount: Decimal = '0'): Measured | null =>
+    amount === '0' ? null : { money: toUnits(amount), r: Number(amount) / Number(riskAmount) };
+  // A rebate can leave R above −1 although the loss before fees is past it.
+  const excess = rMultiple! <= -1 || trade.fees.startsWith('-') ? beforeFees + toUnits(riskAmount) : 0n;
+  const slips = {
+    entry: measure(cost?.entry),
+    targets: measure(cost?.targets),
+    pastStop: measure(cost?.pastStop),
+    pastRisk: excess < 0n ? measure(fromUnits(excess)) : null,
+    stopWidened: cost !== null && trade.stopWidened,
+  };
+  return (slips.entry ?? slips.targets ?? slips.pastStop ?? slips.pastRisk) || slips.stopWidened ? slips : null;
+}
+
 /** Null unless the trade is closed. */
 export function closedResult(trade: TradeSummary): ClosedResult | null {
   if (trade.state !== 'closed') return null;
+  const { rMultiple: r, riskAmount, accountSize } = trade;
   const pnl = toUnits(trade.realizedPnl!);
-  const fees = trade.fees === '0' ? 0n : toUnits(trade.fees);
-  const sign = pnl > 0n ? 1 : pnl < 0n ? -1 : 0;
-  const r = trade.rMultiple!;
+  const fees = toUnits(trade.fees);
+  const roughPnl = Number(trade.realizedPnl);
   return {
     id: trade.id,
     ticker: trade.ticker,
     assetClass: trade.assetClass,
     direction: trade.direction,
     currency: trade.currency,
+    setup: trade.setup,
+    tags: trade.tags,
     closedAt: trade.endedAt!,
     heldMs: trade.endedAt! - trade.activatedAt!,
-    sign,
+    sign: pnl > 0n ? 1 : pnl < 0n ? -1 : 0,
     pnl,
-    roughPnl: Number(trade.realizedPnl),
+    roughPnl,
     r,
-    rBin: rBinOf(r),
+    rBin: r === null ? null : rBinOf(r),
     plannedRR: trade.plannedRR,
-    fees,
-    feesInR: Number(trade.fees) / Number(trade.riskAmount),
+    accountShare: accountSize === null ? null : roughPnl / Number(accountSize),
+    fees: fees === 0n ? null : fees,
+    feesInR: riskAmount === null ? null : Number(trade.fees) / Number(riskAmount),
     // Merging two devices' hits can leave more targets than a plan may have.
     ladder: trade.targetHits.slice(0, MAX_TARGETS).reduceRight((bits, hit) => bits * 2 + Number(hit), 1),
-    lostPastRisk: r <= -1 && -(pnl + fees) > toUnits(trade.riskAmount),
-    stopWidened: trade.stopWidened,
+    slips: slipsOf(trade, pnl + fees),
   };
 }
 

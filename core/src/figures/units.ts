@@ -1,23 +1,27 @@
-import { type Decimal, MAX_DECIMALS, trimZeros } from '../amounts';
+import { type Decimal, MAX_DECIMALS } from '../amounts';
 
 /**
- * Money as a whole number of the smallest step that a price times a quantity can have. Adding these is exact,
- * and without a JIT it is many times faster than adding bignumber.js values.
+ * Money as a whole number of the smallest step that a price times a quantity times a rate can have. Adding
+ * these is exact, and without a JIT it is many times faster than adding bignumber.js values.
  */
 export type Units = bigint;
 
-const PLACES = 2 * MAX_DECIMALS;
+const PLACES = 3 * MAX_DECIMALS;
 const POWERS_OF_TEN = Array.from({ length: PLACES + 1 }, (_, zeros) => BigInt(`1${'0'.repeat(zeros)}`));
 
 export function toUnits(amount: Decimal): Units {
+  if (amount === '0') return 0n;
   const point = amount.indexOf('.');
   if (point < 0) return BigInt(amount) * POWERS_OF_TEN[PLACES]!;
   const fraction = amount.slice(point + 1, point + 1 + PLACES);
   return BigInt(amount.slice(0, point) + fraction) * POWERS_OF_TEN[PLACES - fraction.length]!;
 }
 
+const FRACTION_DIGITS = /^\d*[1-9]/;
+
 export function fromUnits(units: Units): Decimal {
   if (units < 0n) return `-${fromUnits(-units)}`;
   const digits = units.toString().padStart(PLACES + 1, '0');
-  return trimZeros(`${digits.slice(0, -PLACES)}.${digits.slice(-PLACES)}`);
+  const fraction = FRACTION_DIGITS.exec(digits.slice(-PLACES));
+  return fraction ? `${digits.slice(0, -PLACES)}.${fraction[0]}` : digits.slice(0, -PLACES);
 }

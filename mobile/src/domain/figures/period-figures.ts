@@ -5,19 +5,23 @@ import {
   currenciesOf,
   dashboardFigures,
   dayStart,
+  isFiltering,
   periodSchema,
+  tradeFilterSchema,
 } from '@journal/core';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useToday } from '@/domain/calendar/use-today';
-import { useClosedResults } from './closed-results';
 import { useOpenTrades } from '@/storage/journal-hooks';
-import { definePreference, usePreference } from '@/storage/preferences';
+import { defineJournalPreference } from '@/storage/journal-preferences';
+import { usePreference } from '@/storage/preferences';
 import { useSettings } from '@/storage/settings';
+import { useClosedResults } from './closed-results';
 
-export const figuresPeriod = definePreference('figures-period', periodSchema, 'all');
-export const figuresCurrency = definePreference('figures-currency', z.string().nullable(), null);
+export const figuresPeriod = defineJournalPreference('figures-period', periodSchema, 'all');
+export const figuresCurrency = defineJournalPreference('figures-currency', z.string().nullable(), null);
+export const figuresFilter = defineJournalPreference('figures-filter', tradeFilterSchema, {});
 
 export interface PeriodFigures {
   figures: DashboardFigures;
@@ -26,13 +30,16 @@ export interface PeriodFigures {
   results: readonly ClosedResult[];
   /** Those of closed and active trades, the most used first. */
   currencies: string[];
+  hasSeveralCurrencies: boolean;
+  isFiltered: boolean;
 }
 
-/** The figures of the remembered period and currency; null while the journal is being read. */
+/** The figures of the remembered period, currency and filter; null while the journal is being read. */
 export function usePeriodFigures(): PeriodFigures | null {
   const results = useLastShown(useClosedResults());
   const open = useLastShown(useOpenTrades());
   const period = usePreference(figuresPeriod);
+  const filter = usePreference(figuresFilter);
   const picked = usePreference(figuresCurrency);
   const accountCurrency = useSettings().currency;
   const today = useToday();
@@ -49,8 +56,8 @@ export function usePeriodFigures(): PeriodFigures | null {
     accountCurrency;
 
   const computed = useMemo(() => {
-    const options = { period, currency, now: new Date(dayStart(today)).toISOString() };
+    const options = { period, currency, filter, now: new Date(dayStart(today)).toISOString() };
     return results && { figures: dashboardFigures(results, options), options, results };
-  }, [results, period, currency, today]);
-  return useMemo(() => computed && { ...computed, currencies }, [computed, currencies]);
+  }, [results, period, currency, filter, today]);
+  return useMemo(() => computed && { ...computed, currencies, hasSeveralCurrencies: currencies.length > 1, isFiltered: isFiltering(computed.options.filter) }, [computed, currencies]);
 }

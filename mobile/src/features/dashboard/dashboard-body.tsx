@@ -1,93 +1,64 @@
-import { closedWithin, openNow, periodResults, spanOfPeriod } from '@journal/core';
+import { applyFilter, openNow, periodResults } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { ChipRow, FilterChip, Text, storeOrWarn } from '@/components';
+import { type ComponentType, useState } from 'react';
+import { Card, Text } from '@/components';
+import type { PeriodFigures } from '@/domain/figures/period-figures';
 import { useFormat } from '@/i18n/use-format';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useOpenTrades } from '@/storage/journal-hooks';
-import { type PeriodFigures, figuresCurrency } from '@/domain/figures/period-figures';
 import { usePreference } from '@/storage/preferences';
-import { CurveCard } from './curve/curve-card';
 import { ExplainSheet } from './explain-sheet';
-import { EdgeSection } from './sections/edge';
-import { OpenNowSection } from './sections/open-now';
-import { PlanSection } from './sections/plan-against-outcome';
-import { Scorecard } from './sections/scorecard';
-import { WhenSection, WhereSection } from './sections/when-and-where';
+import { NothingClosed } from './parts/nothing-closed';
+import type { SectionName } from './section-tabs';
+import { CalendarSection } from './sections/calendar';
+import { DetailsSection } from './sections/details';
+import { ExecutionSection } from './sections/execution';
+import { OverviewSection } from './sections/overview';
+import { SetupsSection } from './sections/setups';
 import { type DashboardView, type Topic, dashboardUnit } from './view';
 
-function CurrencyPicker({ currencies, chosen }: { currencies: readonly string[]; chosen: string }) {
-  const { t } = useLingui();
-  return (
-    <ChipRow scroll>
-      {currencies.map((currency) => (
-        <FilterChip
-          key={currency}
-          label={currency}
-          accessibilityLabel={t`Trades in ${currency}`}
-          selected={currency === chosen}
-          onPress={() => storeOrWarn(() => figuresCurrency.set(currency))}
-        />
-      ))}
-    </ChipRow>
-  );
-}
+const SECTIONS: Record<SectionName, ComponentType<{ view: DashboardView }>> = {
+  overview: OverviewSection,
+  setups: SetupsSection,
+  execution: ExecutionSection,
+  calendar: CalendarSection,
+  details: DetailsSection,
+};
 
-function Reports({ view }: { view: DashboardView }) {
+export function DashboardBody({ period, section }: { period: PeriodFigures; section: SectionName }) {
   const { t } = useLingui();
+  const { figures, options, results } = period;
+  const [sheet, setSheet] = useState<{ topic: Topic; open: boolean; opening: number } | null>(null);
+  // The sheet steps aside while one of its trades is open, and is there again on the way back.
+  const isFocused = useIsFocused();
+  const openTrades = useLastShown(useOpenTrades());
+  const view: DashboardView = {
+    figures,
+    options,
+    trades: periodResults(results, options),
+    hasClosedTrades: results.length > 0,
+    open: openNow(applyFilter(openTrades ?? [], options.filter), options.currency),
+    unit: usePreference(dashboardUnit),
+    format: useFormat(),
+    explain: (topic) => setSheet((last) => ({ topic, open: true, opening: (last?.opening ?? 0) + 1 })),
+  };
+  const Section = SECTIONS[section];
   return (
     <>
-      <OpenNowSection view={view} />
-      <EdgeSection view={view} />
-      <PlanSection view={view} />
-      {view.figures.tradeCount > 0 && (
-        <>
-          <WhenSection view={view} />
-          <WhereSection view={view} />
-        </>
+      {figures.tradeCount > 0 || section === 'overview' ? (
+        <Section view={view} />
+      ) : (
+        <Card>
+          <NothingClosed view={view} />
+        </Card>
       )}
       <Text variant="caption" tone="muted" className="px-4 text-center">
         {t`Tap any figure to see how it is worked out. Figures describe the past only.`}
       </Text>
-    </>
-  );
-}
-
-export function DashboardBody({ period }: { period: PeriodFigures }) {
-  const { figures, options, results, currencies } = period;
-  const [sheet, setSheet] = useState<{ topic: Topic; open: boolean } | null>(null);
-  // The sheet steps aside while one of its trades is open, and is there again on the way back.
-  const isFocused = useIsFocused();
-  const openTrades = useLastShown(useOpenTrades());
-  const unit = usePreference(dashboardUnit);
-  const format = useFormat();
-  const { currency, now } = options;
-  // Kept across a period switch, which then only takes a slice.
-  const inCurrency = useMemo(
-    () => periodResults(results, { period: 'all', currency, now }),
-    [results, currency, now],
-  );
-  const open = useMemo(() => openNow(openTrades ?? [], currency), [openTrades, currency]);
-  const view: DashboardView = {
-    figures,
-    options,
-    trades: closedWithin(inCurrency, spanOfPeriod(options)),
-    open,
-    unit,
-    format,
-    explain: (topic) => setSheet({ topic, open: true }),
-  };
-  // The first screenful is drawn at once, and the rest follows without holding it up.
-  const laterView = useDeferredValue<DashboardView | null>(view, null);
-  return (
-    <>
-      {currencies.length > 1 && <CurrencyPicker currencies={currencies} chosen={currency} />}
-      <CurveCard view={view} hasClosedTrades={inCurrency.length > 0} />
-      <Scorecard view={view} />
-      {laterView && <Reports view={laterView} />}
       {sheet && (
         <ExplainSheet
+          key={sheet.opening}
           view={view}
           topic={sheet.topic}
           open={sheet.open && isFocused}

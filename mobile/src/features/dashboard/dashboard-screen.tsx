@@ -1,14 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { IconButton, Loading, SegmentedControl, TabScreen, storeOrWarn } from '@/components';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { HeaderBar, IconButton, Loading, OneLineText, SegmentedControl, storeOrWarn, useTabBarClearance } from '@/components';
+import { usePeriodFigures } from '@/domain/figures/period-figures';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { useFormat } from '@/i18n/use-format';
 import { useJournalState } from '@/storage/journal-hooks';
-import { usePeriodFigures } from '@/domain/figures/period-figures';
 import { usePreference } from '@/storage/preferences';
 import { useSettings } from '@/storage/settings';
 import { DashboardBody } from './dashboard-body';
+import { ScopeBar } from './scope-bar';
+import { type SectionName, SectionTabs } from './section-tabs';
 import { dashboardUnit } from './view';
 
 function UnitSwitch({ currency }: { currency: string }) {
@@ -27,21 +31,16 @@ function UnitSwitch({ currency }: { currency: string }) {
         { value: 'r', label: 'R', accessibilityLabel: t`R multiples`, testID: 'unit-r' },
       ]}
       value={usePreference(dashboardUnit)}
-      onChange={(unit) => storeOrWarn(() => dashboardUnit.set(unit))}
+      onChange={(unit) => void storeOrWarn(() => dashboardUnit.set(unit))}
     />
   );
 }
 
-export function DashboardScreen() {
+function Header({ currency, canShare }: { currency: string; canShare: boolean }) {
   const { t } = useLingui();
-  const period = usePeriodFigures();
-  const accountCurrency = useSettings().currency;
-  const loadFailed = useJournalState((state) => state.loadFailed);
   return (
-    <TabScreen
-      title={t`Dashboard`}
-      testID="dashboard-screen"
-      leading={<UnitSwitch currency={period?.options.currency ?? accountCurrency} />}
+    <HeaderBar
+      leading={<UnitSwitch currency={currency} />}
       actions={
         <>
           <EyeButton />
@@ -49,14 +48,36 @@ export function DashboardScreen() {
             icon="share"
             label={t`Share this period`}
             testID="share-period"
-            disabled={!period?.figures.tradeCount}
+            disabled={!canShare}
             onPress={() => router.navigate('/share-period')}
           />
         </>
       }
     >
-      <JournalNotices />
-      {period ? <DashboardBody period={period} /> : !loadFailed && <Loading />}
-    </TabScreen>
+      <OneLineText variant="title" role="heading" aria-level={1}>
+        {t`Dashboard`}
+      </OneLineText>
+    </HeaderBar>
+  );
+}
+
+/** The period, the filter and the sections stay in view, in the room where other tabs have a large title. */
+export function DashboardScreen() {
+  const period = usePeriodFigures();
+  const accountCurrency = useSettings().currency;
+  const loadFailed = useJournalState((state) => state.loadFailed);
+  const paddingBottom = useTabBarClearance();
+  const [section, setSection] = useState<SectionName>('overview');
+  const currency = period?.options.currency ?? accountCurrency;
+  return (
+    <View testID="dashboard-screen" className="flex-1 bg-page">
+      <Header currency={currency} canShare={Boolean(period?.figures.tradeCount)} />
+      <ScopeBar currency={currency} currencies={period?.currencies} earliest={period?.results[0]?.closedAt} />
+      <SectionTabs value={section} onChange={setSection} />
+      <ScrollView key={section} contentContainerStyle={{ padding: 16, paddingTop: 12, paddingBottom, gap: 12 }}>
+        <JournalNotices />
+        {period ? <DashboardBody period={period} section={section} /> : !loadFailed && <Loading />}
+      </ScrollView>
+    </View>
   );
 }

@@ -1,13 +1,15 @@
-import type { TradeSummary } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import { View } from 'react-native';
-import { Divider, OneLineText, SectionLabel, Sheet, Text, toneOf, ListCell } from '@/components';
-import { TradeRow } from '@/domain/trade/trade-row';
-import { useFinishedTrades } from '@/storage/journal-hooks';
-import type { DashboardView, Explanation, Topic } from './view';
-import { periodText, tradeCountText } from './words';
+import { Button, Divider, ListCell, OneLineText, SectionLabel, Sheet, Text, Touchable, storeOrWarn, toneOf } from '@/components';
+import { periodText } from '@/domain/calendar/period-words';
+import { filterParts } from '@/domain/figures/filter-words';
+import { figuresFilter } from '@/domain/figures/period-figures';
+import { DirectionChip } from '@/domain/trade/trade-chips';
+import { openTrade } from '@/domain/trade/trade-row';
+import type { DashboardView, Explanation, Topic, TradeLine } from './view';
+import { tradeCountText } from './words';
 
 /** Up to this many trades, the sheet is only as tall as they are. */
 const SHORT_LIST = 3;
@@ -29,8 +31,13 @@ function SumLine({ operator, label, children }: { operator?: string; label: stri
   );
 }
 
-function Working({ explanation }: { explanation: Explanation }) {
-  const { label, definition, value, sign, terms, note, trades } = explanation;
+function Working({ explanation, onClose }: { explanation: Explanation; onClose: () => void }) {
+  const { t } = useLingui();
+  const { label, definition, value, sign, terms, note, listing, filter } = explanation;
+  const narrow = () => {
+    onClose();
+    return storeOrWarn(() => figuresFilter.set({ ...figuresFilter.get(), ...filter }));
+  };
   return (
     <View className="gap-3">
       <Text className="px-1">{definition}</Text>
@@ -52,18 +59,62 @@ function Working({ explanation }: { explanation: Explanation }) {
           {note}
         </Text>
       ) : null}
-      {trades.length > 0 && (
-        <SectionLabel className="px-1 pt-2">{tradeCountText(trades.length)}</SectionLabel>
+      {filter && <Button variant="tinted" size="small" icon="filter" label={t`Show only these trades`} onPress={narrow} />}
+      {listing.trades.length > 0 && (
+        <SectionLabel className="px-1 pb-1 pt-2" action={<Text variant="label">{listing.heading}</Text>}>
+          {tradeCountText(listing.trades.length)}
+        </SectionLabel>
       )}
     </View>
   );
 }
 
-function Row({ trade }: { trade: TradeSummary }) {
+function Line({ id, line }: { id: string; line: TradeLine }) {
   return (
-    <View className="pt-2">
-      <TradeRow trade={trade} surface="fill" />
-    </View>
+    <Touchable
+      testID="trade-row"
+      onPress={() => openTrade(id)}
+      className="min-h-14 justify-center gap-0.5 border-t border-line px-1 py-2"
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="strong" className="shrink">
+          {line.ticker}
+        </Text>
+        <DirectionChip direction={line.direction} />
+        <Text variant="strong" tabular tone={toneOf(line.sign)} testID="trade-value" className="shrink grow text-right">
+          {line.value}
+        </Text>
+      </View>
+      <Text variant="caption" tone="muted" tabular>
+        {line.caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface LongListProps {
+  explanation: Explanation;
+  onClose: () => void;
+  /** Outlives the list, which is unmounted while one of its trades is open. */
+  offsetRef: RefObject<number>;
+}
+
+function LongList({ explanation, onClose, offsetRef }: LongListProps) {
+  const list = useRef<FlashListRef<{ id: string }>>(null);
+  const { trades, lineAt } = explanation.listing;
+  return (
+    <FlashList
+      ref={list}
+      CellRendererComponent={ListCell}
+      data={trades}
+      keyExtractor={(trade) => trade.id}
+      renderItem={({ item, index }) => <Line id={item.id} line={lineAt(index)} />}
+      ListHeaderComponent={<Working {...{ explanation, onClose }} />}
+      contentContainerStyle={LIST_PADDING}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
+      onLoad={() => list.current?.scrollToOffset({ offset: offsetRef.current, animated: false })}
+    />
   );
 }
 
@@ -75,37 +126,28 @@ interface ExplainSheetProps {
 }
 
 /** A figure's definition, its sum in the user's own numbers, and the trades behind it. */
-export function ExplainSheet({ view, topic, ...sheet }: ExplainSheetProps) {
+export function ExplainSheet({ view, topic, open, onClose }: ExplainSheetProps) {
   const { t } = useLingui();
-  const finished = useFinishedTrades();
+  const offsetRef = useRef(0);
   const explanation = topic(view);
-  const byId = new Map([...(finished ?? []), ...view.open.trades].map((trade) => [trade.id, trade]));
-  const trades = explanation.trades.flatMap(({ id }) => byId.get(id) ?? []);
+  const { trades, lineAt } = explanation.listing;
   const isShort = trades.length <= SHORT_LIST;
+  const { period, filter = {} } = view.options;
+  const scope = [
+    explanation.isAboutNow ? t`Open now` : periodText(period, view.format),
+    ...filterParts(filter).map(({ name }) => name),
+  ];
   return (
-    <Sheet
-      testID="explain-sheet"
-      title={explanation.title}
-      subtitle={explanation.isAboutNow ? t`Open now` : periodText(view.options.period)}
-      scroll={isShort}
-      {...sheet}
-    >
+    <Sheet testID="explain-sheet" title={explanation.title} subtitle={scope.join(' · ')} scroll={isShort} {...{ open, onClose }}>
       {isShort ? (
         <View>
-          <Working explanation={explanation} />
-          {trades.map((trade) => (
-            <Row key={trade.id} trade={trade} />
+          <Working {...{ explanation, onClose }} />
+          {trades.map(({ id }, place) => (
+            <Line key={id} id={id} line={lineAt(place)} />
           ))}
         </View>
       ) : (
-        <FlashList
-          CellRendererComponent={ListCell}
-          data={trades}
-          keyExtractor={(trade) => trade.id}
-          renderItem={({ item }) => <Row trade={item} />}
-          ListHeaderComponent={<Working explanation={explanation} />}
-          contentContainerStyle={LIST_PADDING}
-        />
+        <LongList {...{ explanation, onClose, offsetRef }} />
       )}
     </Sheet>
   );

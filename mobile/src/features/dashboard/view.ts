@@ -2,6 +2,10 @@ import {
   type Amounts,
   type ClosedResult,
   type Costs,
+  type Course,
+  type Direction,
+  type OutcomeCounts,
+  type TradeFilter,
   type Decimal,
   type OpenNow,
   type Totals,
@@ -9,11 +13,11 @@ import {
 import { z } from 'zod';
 import type { Format } from '@/i18n/use-format';
 import type { PeriodFigures } from '@/domain/figures/period-figures';
-import { definePreference } from '@/storage/preferences';
+import { defineJournalPreference } from '@/storage/journal-preferences';
 
 const unitSchema = z.enum(['money', 'r']);
 export type Unit = z.infer<typeof unitSchema>;
-export const dashboardUnit = definePreference('dashboard-unit', unitSchema, 'money');
+export const dashboardUnit = defineJournalPreference('dashboard-unit', unitSchema, 'money');
 
 /** Money is a decimal string and R is a number, so an amount says which it is. */
 export type Amount = Decimal | number;
@@ -22,6 +26,8 @@ export type Amount = Decimal | number;
 export interface DashboardView extends Pick<PeriodFigures, 'figures' | 'options'> {
   /** The period's trades, oldest close first. */
   trades: readonly ClosedResult[];
+  /** In any period, and whatever the filter. */
+  hasClosedTrades: boolean;
   open: OpenNow;
   unit: Unit;
   format: Format;
@@ -33,6 +39,24 @@ export interface Term {
   operator?: '+' | '−' | '×' | '÷';
   label: string;
   value: string;
+}
+
+/** One trade in an explanation's list, with the value that it adds to the sum. */
+export interface TradeLine {
+  ticker: string;
+  direction: Direction;
+  caption: string;
+  value: string;
+  /** Gives the value its colour. */
+  sign?: Amount | null;
+}
+
+export interface Listing {
+  /** Names the values. */
+  heading: string;
+  trades: readonly { id: string }[];
+  /** Only the lines in view are worded, since there can be many thousands. */
+  lineAt: (place: number) => TradeLine;
 }
 
 export interface Explanation {
@@ -48,17 +72,29 @@ export interface Explanation {
   isAboutNow?: boolean;
   /** Said under the sum. */
   note?: string;
-  trades: readonly { id: string }[];
+  listing: Listing;
+  /** Narrows the whole tab to these trades. */
+  filter?: TradeFilter;
 }
 
 /** A function of the view, so that an open sheet follows the journal and the eye. */
 export type Topic = (view: DashboardView) => Explanation;
 
-export function amountsOf({ figures, unit }: DashboardView): Amounts<Amount> & Costs<Amount> {
+/** In R, these cover only the trades that have an R multiple, and so do their counts. */
+export function amountsOf({ figures, unit }: DashboardView): Amounts<Amount> & Costs<Amount> & Course<Amount> & OutcomeCounts {
   return unit === 'r' ? figures.inR : figures;
 }
 
-export function totalIn({ unit }: DashboardView, totals: Totals): Amount {
+export const inMoney = (view: DashboardView): DashboardView => ({ ...view, unit: 'money' });
+export const inR = (view: DashboardView): DashboardView => ({ ...view, unit: 'r' });
+export const inOtherUnit = (view: DashboardView): DashboardView => (view.unit === 'r' ? inMoney : inR)(view);
+
+/** The trades that have a result in the view's unit. */
+export function tradesInUnit({ trades, unit, figures }: DashboardView): readonly ClosedResult[] {
+  return unit === 'r' && figures.inR.tradeCount < trades.length ? trades.filter(({ r }) => r !== null) : trades;
+}
+
+export function totalIn({ unit }: DashboardView, totals: Totals): Amount | null {
   return unit === 'r' ? totals.totalR : totals.realizedPnl;
 }
 
@@ -72,9 +108,9 @@ export function sizeText({ format, options }: DashboardView, amount: Amount | nu
 }
 
 /** Few digits and no currency symbol, for cells and bars. */
-export function shortText({ format }: DashboardView, amount: Amount): string {
-  if (typeof amount === 'string') return format.shortMoney(amount, null, { signed: true });
-  return format.signedR(Math.abs(amount) < 10 ? amount : Math.round(amount * 10) / 10);
+export function shortText({ format }: DashboardView, amount: Amount | null): string {
+  if (typeof amount !== 'number') return format.shortMoney(amount, null, { signed: true });
+  return format.signedR(Math.abs(amount) < 10 ? amount : Number(amount.toFixed(1)));
 }
 
 export function shareText({ format }: DashboardView, share: number | null): string {

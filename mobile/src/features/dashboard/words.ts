@@ -1,19 +1,33 @@
-import { PERIOD_DAYS, type Period, type Totals } from '@journal/core';
+import type { Totals } from '@journal/core';
 import { plural, t } from '@lingui/core/macro';
 import { type DashboardView, amountText, shareText, totalIn } from './view';
 
 export const tradeCountText = (count: number): string => plural(count, { one: '# trade', other: '# trades' });
 
-export function periodText(period: Period): string {
-  const days = PERIOD_DAYS[period];
-  return days === null ? t`All time` : t`Last ${days} days`;
+/** "from 12 of 40 trades", where a figure leaves some out. */
+export function coverageText({ format }: DashboardView, covered: number, total: number): string | undefined {
+  if (covered === total) return undefined;
+  const some = format.count(covered);
+  const all = tradeCountText(total);
+  return t`from ${some} of ${all}`;
 }
 
-/** "12 trades · 58.3% won" */
-export function groupCaption(view: DashboardView, { tradeCount, wins }: Totals): string {
-  const trades = tradeCountText(tradeCount);
-  const share = shareText(view, wins / tradeCount);
-  return t`${trades} · ${share} won`;
+export function winRateText(view: DashboardView, { winRate }: Totals): string {
+  const share = shareText(view, winRate);
+  return t`${share} won`;
+}
+
+/** "+0.4R avg", or "+0.4R avg of 3" where some of the trades have no R. */
+export function averageRText({ format }: DashboardView, totals: Totals): string {
+  if (totals.tradesWithR === 0) return t`No R`;
+  const average = format.signedR(totals.avgRealizedR);
+  const count = format.count(totals.tradesWithR);
+  return totals.tradesWithR < totals.tradeCount ? t`${average} avg of ${count}` : t`${average} avg`;
+}
+
+/** "12 trades · 58.3% won · +0.4R avg" */
+export function groupCaption(view: DashboardView, totals: Totals): string {
+  return [tradeCountText(totals.tradeCount), winRateText(view, totals), averageRText(view, totals)].join(' · ');
 }
 
 /** A day, bar or row as one phrase for a screen reader. */

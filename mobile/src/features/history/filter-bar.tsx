@@ -1,72 +1,62 @@
-import type { Outcome } from '@journal/core';
+import { type Outcome, type Period, type TradeFilter } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ChipRow, FilterChip, Icon, IconButton, TextField } from '@/components';
+import { PeriodSheet } from '@/domain/calendar/period-sheet';
+import { periodText } from '@/domain/calendar/period-words';
+import { AppliedFilterChips, FilterSheet } from '@/domain/figures/filter-sheet';
 import { useFormat } from '@/i18n/use-format';
-import { DaySpanSheet } from '@/domain/calendar/day-span-sheet';
-import { changeFilter, useHistoryFilter } from './use-history-filter';
+import { usePreference } from '@/storage/preferences';
+import { changeFilter, historyFilter } from './history-filter';
 
-function DateRangeChip() {
+const ROLLING_PERIODS: readonly Period[] = ['30d', '90d', '1y', 'all'];
+const setPeriod = (period: Period) => changeFilter({ period });
+const setTradeFilter = (trades: TradeFilter) => changeFilter({ trades });
+
+export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }) {
   const { t } = useLingui();
-  const format = useFormat();
-  const { from, to } = useHistoryFilter();
-  const [open, setOpen] = useState(false);
-  const first = format.date(from);
-  const last = format.date(to);
-  const openEnded = from ? t`From ${first}` : to ? t`Until ${last}` : t`Any date`;
-  const bounded =
-    from === to
-      ? first
-      : `${from?.slice(0, 4) === to?.slice(0, 4) ? format.dayMonth(from) : first} – ${last}`;
   return (
-    <>
-      <FilterChip
-        icon="calendar"
-        testID="history-dates"
-        label={from && to ? bounded : openEnded}
-        selected={Boolean(from ?? to)}
-        onPress={() => setOpen(true)}
-      />
-      <DaySpanSheet open={open} onClose={() => setOpen(false)} />
-    </>
+    <TextField
+      hideLabel
+      label={t`Search by ticker or note`}
+      placeholder={t`Ticker or note`}
+      testID="history-ticker"
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={200}
+      returnKeyType="search"
+      value={value}
+      onChangeText={onChange}
+      prefix={<Icon name="search" tone="muted" />}
+      suffix={
+        value !== '' && (
+          <IconButton
+            icon="close"
+            variant="plain"
+            tone="muted"
+            className="-mr-2"
+            label={t`Clear search`}
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
   );
 }
 
-export function FilterBar() {
+export function FilterChips({ earliest }: { earliest: number | undefined }) {
   const { t } = useLingui();
-  const { ticker, outcome } = useHistoryFilter();
+  const format = useFormat();
+  const { outcome, period, trades } = usePreference(historyFilter);
+  const [sheet, setSheet] = useState<'period' | 'filter' | null>(null);
+  const close = () => setSheet(null);
   const outcomes: [Outcome, string][] = [
     ['win', t`Win`],
     ['loss', t`Loss`],
     ['breakeven', t`Breakeven`],
   ];
   return (
-    <View className="gap-1.5">
-      <TextField
-        hideLabel
-        label={t`Filter by ticker`}
-        placeholder={t`Ticker`}
-        testID="history-ticker"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={ticker}
-        onChangeText={(text) => changeFilter({ ticker: text })}
-        prefix={<Icon name="search" tone="muted" />}
-        suffix={
-          ticker !== '' && (
-            <IconButton
-              icon="close"
-              variant="plain"
-              tone="muted"
-              className="-mr-2"
-              label={t`Clear ticker`}
-              onPress={() => changeFilter({ ticker: '' })}
-            />
-          )
-        }
-      />
+    <>
       <ChipRow>
         {outcomes.map(([value, label]) => (
           <FilterChip
@@ -76,8 +66,27 @@ export function FilterBar() {
             onPress={() => changeFilter({ outcome: value === outcome ? null : value })}
           />
         ))}
-        <DateRangeChip />
+        <FilterChip
+          icon="calendar"
+          testID="history-dates"
+          label={period === 'all' ? t`Any date` : periodText(period, format)}
+          selected={period !== 'all'}
+          onPress={() => setSheet('period')}
+        />
+        <FilterChip icon="filter" testID="history-filter" label={t`Setup or tag`} onPress={() => setSheet('filter')} />
+        <AppliedFilterChips value={trades} onChange={setTradeFilter} />
       </ChipRow>
-    </View>
+      <PeriodSheet
+        name="history"
+        subtitle={t`By the day that a trade was closed or cancelled`}
+        extra={ROLLING_PERIODS}
+        earliest={earliest}
+        value={period}
+        onChange={setPeriod}
+        open={sheet === 'period'}
+        onClose={close}
+      />
+      <FilterSheet value={trades} onChange={setTradeFilter} open={sheet === 'filter'} onClose={close} />
+    </>
   );
 }

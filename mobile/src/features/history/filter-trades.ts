@@ -1,53 +1,91 @@
 import {
-  dayFromIso,
-  normalizeTicker,
-  outcomeOf,
-  spanOfDays,
-  type Outcome,
+  type Day,
   type TimeZone,
   type TradeSummary,
+  applyFilter,
+  normalizeTicker,
+  outcomeOf,
+  periodSchema,
+  periodSpan,
+  tradeFilterSchema,
 } from '@journal/core';
+import { z } from 'zod';
 
-/** Calendar days on this device, as `YYYY-MM-DD`. Both count; null leaves that end open. */
-export interface DayRange {
-  from: string | null;
-  to: string | null;
-}
+export const historyFilterSchema = z.object({
+  outcome: z.enum(['win', 'loss', 'breakeven']).nullable(),
+  period: periodSchema,
+  trades: tradeFilterSchema,
+});
+export type HistoryFilter = z.infer<typeof historyFilterSchema>;
 
-export interface HistoryFilter extends DayRange {
-  ticker: string;
-  outcome: Outcome | null;
-}
-
-export const NO_FILTER: HistoryFilter = { ticker: '', outcome: null, from: null, to: null };
-
-function isFiltering({ ticker, outcome, from, to }: HistoryFilter): boolean {
-  return Boolean(ticker.trim() || outcome || from || to);
-}
-
-/** Part of a ticker finds all that contain it, but a whole one finds itself alone: "MS" must not total MSFT. */
-function tickerTest(trades: readonly TradeSummary[], typed: string): (ticker: string) => boolean {
-  const wanted = normalizeTicker(typed);
-  const isWhole = wanted !== '' && trades.some((trade) => trade.ticker === wanted);
-  return (ticker) => (isWhole ? ticker === wanted : ticker.includes(wanted));
-}
+export const NO_FILTER: HistoryFilter = { outcome: null, period: 'all', trades: {} };
 
 /** A cancelled trade has no outcome, and is dated by when it was cancelled. */
 export function filterTrades(
   trades: readonly TradeSummary[],
-  filter: HistoryFilter,
+  { outcome, period, trades: filter }: HistoryFilter,
+  today: Day,
   timeZone?: TimeZone,
 ): readonly TradeSummary[] {
-  if (!isFiltering(filter)) return trades;
-  const dayOf = (iso: string | null) => (iso === null ? null : dayFromIso(iso));
-  const span = spanOfDays(dayOf(filter.from), dayOf(filter.to), timeZone);
-  const matchesTicker = tickerTest(trades, filter.ticker);
-  return trades.filter(
-    ({ endedAt, ticker, realizedPnl }) =>
+  const passing = applyFilter(trades, filter);
+  if (outcome === null && period === 'all') return passing;
+  const { from, to } = periodSpan(period, today, timeZone);
+  return passing.filter(
+    ({ endedAt, realizedPnl }) =>
       endedAt !== null &&
-      endedAt >= span.from &&
-      endedAt < span.to &&
-      matchesTicker(ticker) &&
-      (filter.outcome === null || (realizedPnl !== null && outcomeOf(realizedPnl) === filter.outcome)),
+      endedAt >= from &&
+      endedAt < to &&
+      (outcome === null || (realizedPnl !== null && outcomeOf(realizedPnl) === outcome)),
   );
+}
+
+/** Each typed word as a pattern that matches it literally, whatever its case. */
+export function wordPatterns(typed: string): RegExp[] {
+  const words = typed.split(/\s+/).filter(Boolean);
+  return words.map((word) => new RegExp(word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'i'));
+}
+
+/** Whether the text is the whole ticker of one of the trades. */
+export function isWholeTicker(trades: readonly TradeSummary[], typed: string): boolean {
+  const wanted = normalizeTicker(typed);
+  return wanted !== '' && trades.some(({ ticker }) => ticker === wanted);
+}
+
+export interface Found {
+  trades: readonly TradeSummary[];
+  /** How many more mention the text, where it was taken as a ticker. */
+  mentions: number;
+}
+
+/**
+ * The trades that have every typed word in their ticker, notes, setup or tags. Taken as a ticker, the text finds
+ * that ticker alone: the total for "MS" must not take in MSFT, or a note that says "seems".
+ */
+export function searchTrades(trades: readonly TradeSummary[], typed: string, asTicker: boolean): Found {
+  const patterns = wordPatterns(typed);
+  if (patterns.length === 0) return { trades, mentions: 0 };
+  const isInWords = ({ notes, setup, tags }: TradeSummary, word: RegExp): boolean =>
+    word.test(notes) || (setup !== null && word.test(setup)) || tags.some((tag) => word.test(tag));
+  const found = trades.filter((trade) => patterns.every((word) => word.test(trade.ticker) || isInWords(trade, word)));
+  if (!asTicker) return { trades: found, mentions: 0 };
+  const wanted = normalizeTicker(typed);
+  const own = trades.filter(({ ticker }) => ticker === wanted);
+  return { trades: own, mentions: Math.max(0, found.length - own.length) };
+}
+
+const LEAD_IN = 16;
+const EXCERPT_LENGTH = 120;
+
+/** The trade with the part of its notes that matched as its excerpt, so that its row shows why it was found. */
+export function withMatchShown(trade: TradeSummary, patterns: readonly RegExp[]): TradeSummary {
+  const word = patterns.find((pattern) => !pattern.test(trade.ticker) && pattern.test(trade.notes));
+  if (!word) return trade;
+  const { notes } = trade;
+  const at = notes.search(word);
+  const lineStart = notes.lastIndexOf('\n', at) + 1;
+  const space = notes.indexOf(' ', at - LEAD_IN);
+  const start = at - lineStart <= LEAD_IN ? lineStart : space >= 0 && space < at ? space + 1 : at;
+  // Cut by code point, so that no emoji is split.
+  const text = Array.from(notes.slice(start, start + 2 * EXCERPT_LENGTH).split('\n')[0]!).slice(0, EXCERPT_LENGTH);
+  return { ...trade, excerpt: (start > lineStart ? '…' : '') + text.join('') };
 }

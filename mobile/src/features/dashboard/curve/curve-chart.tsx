@@ -1,19 +1,19 @@
-import { DAY_MS, type Plot, exact, plotSeries, roundTicks, spanOfPeriod, toDecimal } from '@journal/core';
+import { DAY_MS, type Plot, dayAt, dayStart, exact, plotSeries, roundTicks, spanOfPeriod, toDecimal } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { OneLineText } from '@/components';
-import { fallOf } from '../figures/headline-figures';
+import { Text, useTextScale } from '@/components';
 import { type DashboardView, amountText, amountsOf, sizeText } from '../view';
 import { CurveDrawing } from './curve-drawing';
 import { CurveReadout } from './curve-readout';
 
-const HEIGHT = 140;
+const HEIGHT = 132;
 const PAGE_AND_CARD_INSETS = 64;
-const MARGIN = 8;
-const AXIS_WIDTH = 44;
 const MOST_TICKS = 4;
-const TICK_LABEL_RISE = 8;
+// At the standard text size. Both grow with it, so that no label is cut off.
+const HALF_LINE = 8;
+const CHARACTER_WIDTH = 7.5;
+const AXIS_TEXT = 'font-normal normal-case tracking-normal';
 
 /** A level of the drawn curve, in few digits. */
 function levelText({ format, options, unit }: DashboardView, level: number): string {
@@ -21,15 +21,27 @@ function levelText({ format, options, unit }: DashboardView, level: number): str
   return Number.isInteger(level) ? `${format.count(level)}R` : format.r(level);
 }
 
-const fitsTwoDecimals = (tick: number) => Number(tick.toFixed(2)) === tick;
+function ticksOf(levels: readonly number[]): number[] {
+  let [low, high] = [0, 0];
+  for (const level of levels) {
+    if (level < low) low = level;
+    else if (level > high) high = level;
+  }
+  return roundTicks(low, high, MOST_TICKS).filter((tick) => Number(tick.toFixed(2)) === tick);
+}
 
-/** A period runs to the end of today, and all time to the last close. */
-function endOf({ figures: { curve }, options }: DashboardView): number {
-  return options.period === 'all' ? curve.times[curve.times.length - 1]! : spanOfPeriod(options).to - 1;
+/** The curve ends with its period, but not after today. With an open end, it ends on the day of its last close. */
+function endOf(view: DashboardView): number {
+  const { times } = amountsOf(view).curve;
+  const endOfDay = (time: number): number => dayStart(dayAt(time) + 1) - 1;
+  const lastClose = endOfDay(times[times.length - 1]!);
+  const { to } = spanOfPeriod(view.options);
+  if (!Number.isFinite(to)) return lastClose;
+  return Math.max(lastClose, Math.min(to - 1, endOfDay(Date.parse(view.options.now))));
 }
 
 function description(view: DashboardView, plot: Plot): string {
-  const from = view.format.date(view.figures.curve.times[0]!);
+  const from = view.format.date(amountsOf(view).curve.times[0]!);
   const to = view.format.date(endOf(view));
   const end = amountText(view, amountsOf(view).realizedPnl);
   const drawdown = sizeText(view, amountsOf(view).maxDrawdown);
@@ -38,18 +50,19 @@ function description(view: DashboardView, plot: Plot): string {
   return t`Cumulative result from ${from} to ${to}, starting at zero and ending at ${end}. Highest ${high}, lowest ${low}, deepest drawdown ${drawdown}.`;
 }
 
-function TimeAxis({ view }: { view: DashboardView }) {
-  const start = view.figures.curve.times[0]!;
+function TimeAxis({ view, inset }: { view: DashboardView; inset: number }) {
+  const isLargeText = useTextScale() > 1.2;
+  const start = amountsOf(view).curve.times[0]!;
   const end = endOf(view);
   const isLong = end - start > 300 * DAY_MS;
   const write = isLong ? view.format.date : view.format.dayMonth;
-  const labels = new Set((isLong ? [start, end] : [start, (start + end) / 2, end]).map(write));
+  const labels = new Set((isLong || isLargeText ? [start, end] : [start, (start + end) / 2, end]).map(write));
   return (
-    <View aria-hidden className="flex-row justify-between gap-2" style={{ marginRight: AXIS_WIDTH }}>
+    <View aria-hidden className="flex-row justify-between gap-2" style={{ marginRight: isLargeText ? 0 : inset }}>
       {[...labels].map((label) => (
-        <OneLineText key={label} variant="label" className="font-normal normal-case tracking-normal">
+        <Text key={label} variant="label" className={`shrink ${AXIS_TEXT}`}>
           {label}
-        </OneLineText>
+        </Text>
       ))}
     </View>
   );
@@ -58,11 +71,16 @@ function TimeAxis({ view }: { view: DashboardView }) {
 export function CurveChart({ view }: { view: DashboardView }) {
   // A guess that is right on a phone, so that the curve is in the first frame.
   const [width, setWidth] = useState(useWindowDimensions().width - PAGE_AND_CARD_INSETS);
-  const { curve } = view.figures;
-  const series = { xs: curve.times, ys: view.unit === 'r' ? curve.r : curve.pnl };
-  const box = { left: 5, top: MARGIN, width: width - AXIS_WIDTH - 7, height: HEIGHT - 2 * MARGIN };
-  const plot = plotSeries(series, box, { baseline: 0, until: endOf(view) });
-  const ticks = roundTicks(plot.low, plot.high, MOST_TICKS).filter(fitsTwoDecimals);
+  const scale = useTextScale();
+  const { curve } = amountsOf(view);
+  const series = { xs: curve.times, ys: curve.levels };
+  const ticks = ticksOf(curve.levels);
+  const labels = ticks.map((tick) => levelText(view, tick));
+  const axisWidth = Math.max(3, ...labels.map((label) => label.length)) * CHARACTER_WIDTH * scale + 8;
+  const margin = HALF_LINE * scale;
+  const height = HEIGHT * Math.sqrt(scale);
+  const box = { left: 5, top: margin, width: width - axisWidth - 7, height: height - 2 * margin };
+  const plot = plotSeries(series, box, { baseline: 0, until: endOf(view), stepped: true });
   return (
     <View className="gap-1">
       <View
@@ -73,26 +91,17 @@ export function CurveChart({ view }: { view: DashboardView }) {
         // A hidden tab is laid out at no width in a browser.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         className="overflow-hidden"
-        style={{ height: HEIGHT }}
+        style={{ height }}
       >
-        <CurveDrawing {...{ plot, series, box, ticks, width }} height={HEIGHT} fall={fallOf(view)} />
-        {ticks.map((tick) => (
-          <View
-            key={tick}
-            className="absolute right-0 h-4 items-end justify-center"
-            style={{ top: plot.yOf(tick) - TICK_LABEL_RISE, width: AXIS_WIDTH - 4 }}
-          >
-            <OneLineText
-              variant="label"
-              className="max-w-full shrink-0 font-normal normal-case tracking-normal"
-            >
-              {levelText(view, tick)}
-            </OneLineText>
-          </View>
+        <CurveDrawing {...{ plot, series, box, ticks, width, height }} fall={curve.fall} />
+        {ticks.map((tick, place) => (
+          <Text key={tick} variant="label" tabular className={`absolute right-0 ${AXIS_TEXT}`} style={{ top: plot.yOf(tick) - margin }}>
+            {labels[place]}
+          </Text>
         ))}
-        <CurveReadout key={view.options.period} {...{ view, plot, series, width }} />
+        <CurveReadout {...{ view, plot, series, width }} />
       </View>
-      <TimeAxis view={view} />
+      <TimeAxis view={view} inset={axisWidth} />
     </View>
   );
 }

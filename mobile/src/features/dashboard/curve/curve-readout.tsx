@@ -1,16 +1,13 @@
-import { type Plot, type Series, totalsOf, tradesAlong } from '@journal/core';
+import { type Plot, type Series, totalsOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useEffect, useRef, useState } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 import { OneLineText, cn, toneOf } from '@/components';
-import { levelAt } from '../figures/headline-figures';
+import { levelAt, tradesBetween } from '../figures/headline-figures';
 import { type DashboardView, amountText, totalIn } from '../view';
 import { tradeCountText } from '../words';
 
 const LINGER_MS = 2500;
-const HOLD_MS = 180;
-const SLOP = 8;
 
 interface ReadoutProps {
   view: DashboardView;
@@ -25,7 +22,7 @@ function Marker({ view, plot, series, width, place }: ReadoutProps & { place: nu
   const time = series.xs[place]!;
   const x = plot.xOf(time);
   const level = levelAt(view, place);
-  const step = tradesAlong(view.trades, view.figures.curve, place - 1, place);
+  const step = tradesBetween(view, place - 1, place);
   const closed = step.length === 1 ? step[0]!.ticker : tradeCountText(step.length);
   const isLeft = x < width / 2;
   return (
@@ -58,27 +55,32 @@ function Marker({ view, plot, series, width, place }: ReadoutProps & { place: nu
   );
 }
 
-/** A tap, a hold or a sideways drag reads the curve. An upward drag still scrolls the page. */
+/** A tap or a sideways drag reads the curve. An upward drag still scrolls the page, which takes the touch away. */
 export function CurveReadout(props: ReadoutProps) {
   const [touch, setTouch] = useState<{ x: number; isLifted: boolean } | null>(null);
+  // Android measures `locationX` from whichever view is under a moving finger, so moves use the page's x.
+  const leftEdge = useRef(0);
   useEffect(() => {
     const timer = touch?.isLifted ? setTimeout(() => setTouch(null), LINGER_MS) : undefined;
     return () => clearTimeout(timer);
   }, [touch]);
 
-  const follow = ({ x }: { x: number }) => setTouch({ x, isLifted: false });
-  const lift = ({ x }: { x: number }) => setTouch({ x, isLifted: true });
-  const drag = () => Gesture.Pan().runOnJS(true).onStart(follow).onUpdate(follow).onEnd(lift);
-  const gesture = Gesture.Race(
-    drag().activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]),
-    drag().activateAfterLongPress(HOLD_MS),
-    Gesture.Tap().runOnJS(true).maxDistance(SLOP).onEnd(lift),
-  );
+  const follow = ({ nativeEvent }: GestureResponderEvent) =>
+    setTouch({ x: nativeEvent.pageX - leftEdge.current, isLifted: false });
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} className="absolute inset-0">
-        {touch && <Marker {...props} place={props.plot.placeAt(touch.x)} />}
-      </View>
-    </GestureDetector>
+    <View
+      collapsable={false}
+      className="absolute inset-0 web:touch-pan-y web:select-none"
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={(event) => {
+        leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        follow(event);
+      }}
+      onResponderMove={follow}
+      onResponderRelease={() => setTouch((held) => held && { ...held, isLifted: true })}
+      onResponderTerminate={() => setTouch(null)}
+    >
+      {touch && <Marker {...props} place={props.plot.placeAt(touch.x)} />}
+    </View>
   );
 }

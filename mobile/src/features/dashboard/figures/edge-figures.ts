@@ -1,7 +1,8 @@
 import { SQN_SAMPLE, type Streak, exact, toDecimal } from '@journal/core';
 import { msg, plural, t } from '@lingui/core/macro';
-import { type Amount, type DashboardView, type Term, amountText, amountsOf } from '../view';
-import { type Figure, everyTrade, latestWhere, losers, winners } from './figure';
+import { type Amount, type DashboardView, type Term, amountText, amountsOf, inMoney, inR, tradesInUnit } from '../view';
+import { type Figure, coveredInUnit } from './figure';
+import { COLUMNS, everyTrade, latestWhere, listOf, losers, winners } from './listings';
 import { TERMS, minus, over, times, unsigned } from './terms';
 
 export const expectancy: Figure = {
@@ -10,8 +11,9 @@ export const expectancy: Figure = {
   kind: 'amount',
   value: (view) => amountsOf(view).expectancy,
   definition: msg`What the average trade of this period made or lost.`,
+  covers: coveredInUnit,
   terms: (view) => [TERMS.net(view), over(TERMS.closedTrades(view))],
-  trades: everyTrade,
+  listing: everyTrade,
 };
 
 export const averageWin: Figure = {
@@ -21,7 +23,8 @@ export const averageWin: Figure = {
   value: (view) => amountsOf(view).averageWin,
   definition: msg`The mean result of the trades that made money.`,
   terms: (view) => [TERMS.grossWins(view), over(TERMS.wins(view))],
-  trades: winners,
+  covers: coveredInUnit,
+  listing: winners,
 };
 
 export const averageLoss: Figure = {
@@ -31,7 +34,8 @@ export const averageLoss: Figure = {
   value: (view) => amountsOf(view).averageLoss,
   definition: msg`The mean result of the trades that lost money.`,
   terms: (view) => [TERMS.grossLosses(view), over(TERMS.losses(view))],
-  trades: losers,
+  covers: coveredInUnit,
+  listing: losers,
 };
 
 export const payoff: Figure = {
@@ -44,7 +48,8 @@ export const payoff: Figure = {
     { label: t`Average win`, value: amountText(view, amountsOf(view).averageWin) },
     over(unsigned({ label: t`Average loss`, value: amountText(view, amountsOf(view).averageLoss) })),
   ],
-  trades: latestWhere((trade) => trade.sign !== 0),
+  covers: coveredInUnit,
+  listing: (view) => listOf(view, latestWhere(tradesInUnit(view), ({ sign }) => sign !== 0)),
 };
 
 export const sqn: Figure = {
@@ -55,14 +60,15 @@ export const sqn: Figure = {
   caption: ({ figures }) => (figures.isSmallSample ? t`Small sample` : undefined),
   definition: msg`The system quality number sets the mean R against its scatter, and says little under ${SQN_SAMPLE} trades.`,
   terms: ({ figures, format }) => {
-    const count = format.count(figures.tradeCount);
+    const count = format.count(figures.inR.tradeCount);
     return [
-      { label: t`√${count} (closed trades)`, value: format.ratio(Math.sqrt(figures.tradeCount)) },
+      { label: t`√${count} (trades)`, value: format.ratio(Math.sqrt(figures.inR.tradeCount)) },
       times({ label: t`Mean R`, value: format.signedR(figures.avgRealizedR) }),
       over({ label: t`Standard deviation of R`, value: format.r(figures.rDeviation) }),
     ];
   },
-  trades: everyTrade,
+  covers: ({ figures }) => figures.inR.tradeCount,
+  listing: (view) => everyTrade(inR(view)),
 };
 
 function beforeFees(view: DashboardView): Amount | null {
@@ -82,7 +88,8 @@ export const fees: Figure = {
     { label: t`Before fees`, value: amountText(view, beforeFees(view)) },
     minus(TERMS.net(view)),
   ],
-  trades: latestWhere((trade) => trade.fees > 0n),
+  covers: coveredInUnit,
+  listing: (view) => listOf(view, latestWhere(tradesInUnit(view), (trade) => trade.fees !== null), COLUMNS.fees),
 };
 
 function holdTerms(view: DashboardView, meanMs: number | null, count: number, divisor: Term): Term[] {
@@ -98,8 +105,8 @@ export const winnersHeld: Figure = {
   kind: 'time',
   value: ({ figures }) => figures.winnersHeldMs,
   definition: msg`The mean time from entry to the last exit, on the trades that made money.`,
-  terms: (view) => holdTerms(view, view.figures.winnersHeldMs, view.figures.wins, TERMS.wins(view)),
-  trades: winners,
+  terms: (view) => holdTerms(view, view.figures.winnersHeldMs, view.figures.wins, TERMS.wins(inMoney(view))),
+  listing: (view) => listOf(view, latestWhere(view.trades, ({ sign }) => sign > 0), COLUMNS.held),
 };
 
 export const losersHeld: Figure = {
@@ -108,13 +115,13 @@ export const losersHeld: Figure = {
   kind: 'time',
   value: ({ figures }) => figures.losersHeldMs,
   definition: msg`The mean time from entry to the last exit, on the trades that lost money.`,
-  terms: (view) => holdTerms(view, view.figures.losersHeldMs, view.figures.losses, TERMS.losses(view)),
-  trades: losers,
+  terms: (view) => holdTerms(view, view.figures.losersHeldMs, view.figures.losses, TERMS.losses(inMoney(view))),
+  listing: (view) => listOf(view, latestWhere(view.trades, ({ sign }) => sign < 0), COLUMNS.held),
 };
 
 function streakFigure(
   name: keyof DashboardView['figures']['streaks'],
-): Pick<Figure, 'id' | 'kind' | 'value' | 'terms' | 'trades'> {
+): Pick<Figure, 'id' | 'kind' | 'value' | 'terms' | 'listing'> {
   const tradesOf = (view: DashboardView, streak: Streak | null = view.figures.streaks[name]) =>
     streak ? view.trades.slice(streak.first, streak.first + streak.length) : [];
   return {
@@ -129,32 +136,32 @@ function streakFigure(
         { label: t`Last close`, value: view.format.date(run[run.length - 1]!.closedAt) },
       ];
     },
-    trades: (view) => tradesOf(view).reverse(),
+    listing: (view) => listOf(view, tradesOf(view).reverse()),
   };
 }
 
 export const longestWins: Figure = {
   ...streakFigure('longestWins'),
-  label: msg`Wins in a row`,
-  definition: msg`The longest run of wins, in the order in which trades closed, where a breakeven ends a run.`,
+  label: msg`Most wins in a row`,
+  definition: msg`The longest streak of wins, in the order in which trades closed. A breakeven ends a streak.`,
 };
 
 export const longestLosses: Figure = {
   ...streakFigure('longestLosses'),
-  label: msg`Losses in a row`,
-  definition: msg`The longest run of losses, in the order in which trades closed, where a breakeven ends a run.`,
+  label: msg`Most losses in a row`,
+  definition: msg`The longest streak of losses, in the order in which trades closed. A breakeven ends a streak.`,
 };
 
 export const currentStreak: Figure = {
   ...streakFigure('current'),
   id: 'currentStreak',
-  label: msg`Current run`,
+  label: msg`Latest streak`,
   caption: ({ figures: { streaks } }) => {
     if (!streaks.current) return undefined;
     const { length, outcome } = streaks.current;
     return outcome === 'win'
-      ? plural(length, { one: 'win', other: 'wins' })
-      : plural(length, { one: 'loss', other: 'losses' });
+      ? plural(length, { one: 'win', other: 'wins in a row' })
+      : plural(length, { one: 'loss', other: 'losses in a row' });
   },
-  definition: msg`How many of the latest trades ended the same way, where a breakeven ends a run.`,
+  definition: msg`How many of the latest trades ended the same way. A breakeven ends a streak.`,
 };

@@ -1,15 +1,17 @@
 import {
-  type ClosedResult,
+  type ComparedFigures,
   NO_VALUE,
-  type OutcomeFigures,
-  PERIOD_DAYS,
+  dayAt,
+  daysOfPeriod,
   exact,
   toDecimal,
 } from '@journal/core';
 import type { MessageDescriptor } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { periodBeforeText } from '@/domain/calendar/period-words';
 import {
   type Amount,
+  type Listing,
   type DashboardView,
   type Term,
   type Topic,
@@ -17,17 +19,20 @@ import {
   amountText,
   shareText,
   sizeText,
+  amountsOf,
 } from '../view';
+import { coverageText } from '../words';
 
 type Value = Amount | null;
 
-/** How each kind of figure is written. Only an `amount` is a gain or a loss. */
+/** How each kind of figure is written. Only an `amount` or a `change` is a gain or a loss. */
 const WRITERS = {
   amount: amountText,
   size: sizeText,
   ratio: ({ format }, value) => format.ratio(Number(value)),
   share: (view, value) => shareText(view, Number(value)),
   count: ({ format }, value) => format.count(Number(value)),
+  change: ({ format }, value) => format.percent(Number(value) * 100, { signed: true }),
   time: ({ format }, value) => format.holdTime(Number(value)),
 } satisfies Record<string, (view: DashboardView, value: Amount) => string>;
 
@@ -46,14 +51,18 @@ export interface Figure {
   caption?: (view: DashboardView) => string | undefined;
   definition: MessageDescriptor;
   isAboutNow?: boolean;
+  /** How many trades it is worked out from, where some may lack a stop or a plan. */
+  covers?: (view: DashboardView) => number;
   terms: (view: DashboardView) => Term[];
-  /** In the order in which they are listed. */
-  trades: (view: DashboardView) => readonly { id: string }[];
+  listing: (view: DashboardView) => Listing;
 }
+
+/** `covers`, for a figure that is in R while the tab is. */
+export const coveredInUnit = (view: DashboardView): number => amountsOf(view).tradeCount;
 
 /** For a figure that shows its change against the period before. */
 export function compared(
-  read: (figures: OutcomeFigures, unit: Unit) => Value,
+  read: (figures: ComparedFigures, unit: Unit) => Value,
 ): Pick<Figure, 'value' | 'before'> {
   return {
     value: ({ figures, unit }) => read(figures, unit),
@@ -65,18 +74,12 @@ export function written(view: DashboardView, kind: Kind, value: Value): string {
   return value === null ? NO_VALUE : WRITERS[kind](view, value);
 }
 
-/** The period's trades that pass a test, the latest close first. */
-export function latestWhere(keep: (trade: ClosedResult) => boolean) {
-  return ({ trades }: DashboardView): ClosedResult[] => trades.filter(keep).reverse();
-}
-
-export const everyTrade = latestWhere(() => true);
-export const winners = latestWhere((trade) => trade.sign > 0);
-export const losers = latestWhere((trade) => trade.sign < 0);
-
 export interface Change {
   /** "↑ 0.32" */
   text: string;
+  direction: -1 | 0 | 1;
+  /** "the 30 days before" */
+  against: string;
   /** "0.32 higher than the 30 days before" */
   phrase: string;
 }
@@ -94,14 +97,16 @@ function changeOf(view: DashboardView, figure: Figure, value: Value): Change | n
   const isMoney = typeof value === 'string';
   const size = isMoney ? toDecimal(difference.abs()) : difference.abs().toNumber();
   const amount = differenceText(view, figure.kind, size);
-  const days = PERIOD_DAYS[view.options.period]!;
+  const { period, now } = view.options;
+  const { first, last } = daysOfPeriod(period, dayAt(Date.parse(now)));
+  const against = periodBeforeText(period, last! - first! + 1);
   // A float that differs only past its last shown digit has not moved.
   if (isMoney ? difference.isZero() : amount === differenceText(view, figure.kind, 0)) {
-    return { text: t`same`, phrase: t`Same as the ${days} days before` };
+    return { text: t`same`, direction: 0, against, phrase: t`Same as ${against}` };
   }
   return difference.isPositive()
-    ? { text: `↑ ${amount}`, phrase: t`${amount} higher than the ${days} days before` }
-    : { text: `↓ ${amount}`, phrase: t`${amount} lower than the ${days} days before` };
+    ? { text: `↑ ${amount}`, direction: 1, against, phrase: t`${amount} higher than ${against}` }
+    : { text: `↓ ${amount}`, direction: -1, against, phrase: t`${amount} lower than ${against}` };
 }
 
 /** A figure as it is shown. */
@@ -111,13 +116,16 @@ export function readFigure(view: DashboardView, figure: Figure) {
   const text = written(view, figure.kind, value);
   const caption = value === null ? undefined : figure.caption?.(view);
   const change = changeOf(view, figure, value);
+  const total = figure.isAboutNow ? view.open.trades.length : view.figures.tradeCount;
+  const coverage = coverageText(view, figure.covers?.(view) ?? total, total);
   return {
     label,
     text,
     caption,
     change,
-    sign: figure.kind === 'amount' ? value : null,
-    phrase: [label, text, caption, change?.phrase].filter(Boolean).join(', '),
+    coverage,
+    sign: figure.kind === 'amount' || figure.kind === 'change' ? value : null,
+    phrase: [label, text, caption, coverage, change?.phrase].filter(Boolean).join(', '),
     testID: `figure-${figure.id}`,
     onPress: () => view.explain(figureTopic(figure)),
   };
@@ -125,7 +133,7 @@ export function readFigure(view: DashboardView, figure: Figure) {
 
 function figureTopic(figure: Figure): Topic {
   return (view) => {
-    const { label, text, sign, change } = readFigure(view, figure);
+    const { label, text, sign, change, coverage } = readFigure(view, figure);
     const earlier = written(view, figure.kind, figure.before?.(view) ?? null);
     const movement = change?.phrase ?? '';
     return {
@@ -136,8 +144,8 @@ function figureTopic(figure: Figure): Topic {
       value: text,
       sign,
       terms: figure.terms(view),
-      note: change ? t`${movement}, when it was ${earlier}.` : undefined,
-      trades: figure.trades(view),
+      note: [coverage && t`It is ${coverage}: the others have no stop or no plan.`, change && t`${movement}, when it was ${earlier}.`].filter(Boolean).join(' '),
+      listing: figure.listing(view),
     };
   };
 }

@@ -1,17 +1,22 @@
-import { type ClosedResult, type TimeSpan, totalsOf } from '@journal/core';
+import { type ClosedResult, type TimeSpan, type TradeFilter, closedWithin, totalsOf } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { type Topic, amountText, totalIn } from '../view';
-import { latestWhere } from './figure';
+import { groupCaption } from '../words';
+import { latestWhere, listOf } from './listings';
 import { minus, unsigned } from './terms';
 
-/** Explains a day, a bar or a row: the period's trades that pass a test, and what they add up to. */
-export function groupTopic(title: string, definition: string, keep: (trade: ClosedResult) => boolean): Topic {
+type PickTrades = (trades: readonly ClosedResult[]) => readonly ClosedResult[];
+
+/** Explains a day, a bar or a row: some of the period's trades, and what they add up to. */
+export function groupTopic(title: string, definition: string, pick: PickTrades, filter?: TradeFilter): Topic {
   return (view) => {
-    const trades = latestWhere(keep)(view);
-    const total = totalIn(view, totalsOf(trades));
+    const trades = latestWhere(pick(view.trades));
+    const all = totalsOf(trades);
+    const total = totalIn(view, all);
     const side = (sign: number) => {
       const totals = totalsOf(trades.filter((trade) => trade.sign === sign));
-      return { count: view.format.count(totals.tradeCount), value: amountText(view, totalIn(view, totals)) };
+      const count = view.format.count(view.unit === 'r' ? totals.tradesWithR : totals.tradeCount);
+      return { count, value: amountText(view, totalIn(view, totals) ?? 0) };
     };
     const { count: wins, value: won } = side(1);
     const { count: losses, value: lost } = side(-1);
@@ -25,12 +30,11 @@ export function groupTopic(title: string, definition: string, keep: (trade: Clos
         { label: t`Wins (${wins})`, value: won },
         minus(unsigned({ label: t`Losses (${losses})`, value: lost })),
       ],
-      trades,
+      note: trades.length > 0 ? groupCaption(view, all) : undefined,
+      listing: listOf(view, trades),
+      filter,
     };
   };
 }
 
-export const closedIn =
-  ({ from, to }: TimeSpan) =>
-  ({ closedAt }: ClosedResult): boolean =>
-    closedAt >= from && closedAt < to;
+export const closedIn = (span: TimeSpan): PickTrades => (trades) => closedWithin(trades, span);

@@ -1,8 +1,9 @@
-import { type ClosedResult, totalsOf, tradesAlong } from '@journal/core';
+import { type ClosedResult, totalsOf, tradesAlong, wasPlanned } from '@journal/core';
 import { msg, t } from '@lingui/core/macro';
-import { type DashboardView, amountText, amountsOf, totalIn } from '../view';
-import { type Figure, compared, everyTrade, losers, winners } from './figure';
-import { TERMS, minus, over, plus, unsigned } from './terms';
+import { type Amount, type DashboardView, type Listing, inMoney, inR, amountText, amountsOf, totalIn, tradesInUnit } from '../view';
+import { type Figure, compared, coveredInUnit } from './figure';
+import { COLUMNS, everyTrade, latestWhere, listOf } from './listings';
+import { TERMS, counted, minus, over, plus, unsigned } from './terms';
 
 export const realizedPnl: Figure = {
   id: 'realizedPnl',
@@ -10,9 +11,10 @@ export const realizedPnl: Figure = {
   labelInR: msg`Total R`,
   kind: 'amount',
   ...compared((figures, unit) => (unit === 'r' ? figures.inR : figures).realizedPnl),
+  covers: coveredInUnit,
   definition: msg`What the trades that closed in this period made or lost, after fees.`,
   terms: (view) => [TERMS.grossWins(view), minus(unsigned(TERMS.grossLosses(view)))],
-  trades: everyTrade,
+  listing: everyTrade,
 };
 
 export const winRate: Figure = {
@@ -21,8 +23,8 @@ export const winRate: Figure = {
   kind: 'share',
   ...compared((figures) => figures.winRate),
   definition: msg`The share of closed trades that made money after fees, where a breakeven is a trade but no win.`,
-  terms: (view) => [TERMS.wins(view), over(TERMS.closedTrades(view))],
-  trades: winners,
+  terms: (view) => [TERMS.wins(inMoney(view)), over(TERMS.closedTrades(inMoney(view)))],
+  listing: (view) => listOf(view, latestWhere(view.trades, ({ sign }) => sign > 0)),
 };
 
 export const tradeCount: Figure = {
@@ -32,11 +34,11 @@ export const tradeCount: Figure = {
   ...compared((figures) => figures.tradeCount || null),
   definition: msg`The trades that closed in this period, leaving out cancelled plans and active trades.`,
   terms: (view) => [
-    TERMS.wins(view),
-    plus(TERMS.losses(view)),
-    plus({ label: t`Breakevens`, value: view.format.count(view.figures.breakevens) }),
+    TERMS.wins(inMoney(view)),
+    plus(TERMS.losses(inMoney(view))),
+    plus(counted(view, t`Breakevens`, view.figures.breakevens)),
   ],
-  trades: everyTrade,
+  listing: (view) => listOf(view, latestWhere(view.trades)),
 };
 
 export const avgPlannedRR: Figure = {
@@ -47,9 +49,10 @@ export const avgPlannedRR: Figure = {
   definition: msg`The reward for each unit of risk that these trades were planned for, as it stood at Activate.`,
   terms: (view) => [
     { label: t`Planned R:R, added up`, value: view.format.ratio(view.figures.plannedTotal) },
-    over(TERMS.closedTrades(view)),
+    over(counted(view, t`Trades with a planned R:R`, view.figures.plannedRRCount)),
   ],
-  trades: everyTrade,
+  covers: ({ figures }) => figures.plannedRRCount,
+  listing: (view) => listOf(view, latestWhere(view.trades, ({ plannedRR }) => plannedRR !== null), COLUMNS.plannedRR),
 };
 
 export const avgRealizedR: Figure = {
@@ -58,8 +61,20 @@ export const avgRealizedR: Figure = {
   kind: 'amount',
   ...compared((figures) => figures.avgRealizedR),
   definition: msg`The mean result, with each trade's P&L measured in the amount that it set out to risk.`,
-  terms: (view) => [TERMS.net({ ...view, unit: 'r' }), over(TERMS.closedTrades(view))],
-  trades: everyTrade,
+  covers: ({ figures }) => figures.inR.tradeCount,
+  terms: (view) => [TERMS.net(inR(view)), over(TERMS.closedTrades(inR(view)))],
+  listing: (view) => everyTrade(inR(view)),
+};
+
+export const returnOnAccount: Figure = {
+  id: 'returnOnAccount',
+  label: msg`Return on account`,
+  kind: 'change',
+  value: ({ figures }) => figures.returnOnAccount,
+  covers: ({ figures }) => figures.plannedCount,
+  definition: msg`Each planned trade's P&L as a share of the account size that it was sized from, added up.`,
+  terms: (view) => [counted(view, t`Planned trades`, view.figures.plannedCount)],
+  listing: (view) => listOf(view, latestWhere(view.trades, wasPlanned), COLUMNS.accountShare),
 };
 
 export const profitFactor: Figure = {
@@ -67,14 +82,16 @@ export const profitFactor: Figure = {
   label: msg`Profit factor`,
   kind: 'ratio',
   ...compared((figures, unit) => (unit === 'r' ? figures.inR : figures).profitFactor),
+  covers: coveredInUnit,
   definition: msg`What the wins made for each unit that the losses cost, so it needs at least one loss.`,
   terms: (view) => [TERMS.grossWins(view), over(unsigned(TERMS.grossLosses(view)))],
-  trades: everyTrade,
+  listing: everyTrade,
 };
 
-function largestFirst({ unit }: DashboardView, trades: ClosedResult[]): ClosedResult[] {
-  const sizeOf = (trade: ClosedResult) => Math.abs(unit === 'r' ? trade.r : trade.roughPnl);
-  return trades.sort((a, b) => sizeOf(b) - sizeOf(a));
+function largestFirst(view: DashboardView, sign: 1 | -1): Listing {
+  const sizeOf = (trade: ClosedResult) => sign * (view.unit === 'r' ? trade.r! : trade.roughPnl);
+  const trades = latestWhere(tradesInUnit(view), (trade) => trade.sign === sign);
+  return listOf(view, trades.sort((a, b) => sizeOf(b) - sizeOf(a)));
 }
 
 export const largestWin: Figure = {
@@ -82,9 +99,10 @@ export const largestWin: Figure = {
   label: msg`Largest win`,
   kind: 'amount',
   value: (view) => amountsOf(view).largestWin,
+  covers: coveredInUnit,
   definition: msg`The best result of a single trade, after fees.`,
-  terms: ({ figures, format }) => [{ label: t`Wins compared`, value: format.count(figures.wins) }],
-  trades: (view) => largestFirst(view, winners(view)),
+  terms: (view) => [counted(view, t`Wins compared`, amountsOf(view).wins)],
+  listing: (view) => largestFirst(view, 1),
 };
 
 export const largestLoss: Figure = {
@@ -92,36 +110,39 @@ export const largestLoss: Figure = {
   label: msg`Largest loss`,
   kind: 'amount',
   value: (view) => amountsOf(view).largestLoss,
+  covers: coveredInUnit,
   definition: msg`The worst result of a single trade, after fees.`,
-  terms: ({ figures, format }) => [{ label: t`Losses compared`, value: format.count(figures.losses) }],
-  trades: (view) => largestFirst(view, losers(view)),
+  terms: (view) => [counted(view, t`Losses compared`, amountsOf(view).losses)],
+  listing: (view) => largestFirst(view, -1),
 };
 
-export const fallOf = ({ figures: { curve }, unit }: DashboardView) =>
-  unit === 'r' ? curve.rFall : curve.pnlFall;
+/** The trades that take the curve from one of its places to a later one. */
+export const tradesBetween = (view: DashboardView, from: number, to: number): ClosedResult[] =>
+  tradesAlong(tradesInUnit(view), amountsOf(view).curve, from, to);
 
 /** The exact level of the curve at one of its places. */
-export const levelAt = (view: DashboardView, place: number) =>
-  totalIn(view, totalsOf(tradesAlong(view.trades, view.figures.curve, 0, place)));
+export const levelAt = (view: DashboardView, place: number): Amount =>
+  totalIn(view, totalsOf(tradesBetween(view, 0, place))) ?? 0;
 
 export const maxDrawdown: Figure = {
   id: 'maxDrawdown',
   label: msg`Max drawdown`,
   kind: 'size',
   value: (view) => amountsOf(view).maxDrawdown,
+  covers: coveredInUnit,
   definition: msg`The deepest fall of the curve from an earlier peak, counting closed trades only.`,
   terms: (view) => {
-    const fall = fallOf(view);
+    const { fall, times } = amountsOf(view).curve;
     if (!fall) return [];
-    const peakDate = view.format.date(view.figures.curve.times[fall.peak]!);
-    const troughDate = view.format.date(view.figures.curve.times[fall.trough]!);
+    const peakDate = view.format.date(times[fall.peak]!);
+    const troughDate = view.format.date(times[fall.trough]!);
     return [
       { label: t`Peak, ${peakDate}`, value: amountText(view, levelAt(view, fall.peak)) },
       minus({ label: t`Trough, ${troughDate}`, value: amountText(view, levelAt(view, fall.trough)) }),
     ];
   },
-  trades: (view) => {
-    const fall = fallOf(view);
-    return fall ? tradesAlong(view.trades, view.figures.curve, fall.peak, fall.trough).reverse() : [];
+  listing: (view) => {
+    const { fall } = amountsOf(view).curve;
+    return listOf(view, fall ? tradesBetween(view, fall.peak, fall.trough).reverse() : []);
   },
 };

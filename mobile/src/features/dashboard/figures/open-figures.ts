@@ -1,26 +1,31 @@
 import { type OpenAmounts, openNow } from '@journal/core';
 import { msg, t } from '@lingui/core/macro';
-import { type Amount, type DashboardView, type Term, amountText, sizeText } from '../view';
+import { type Amount, type DashboardView, type Listing, amountText, sizeText } from '../view';
 import type { Figure } from './figure';
-import { plus } from './terms';
-
-const TRADES_NAMED = 5;
 
 const openAmounts = ({ open, unit }: DashboardView): OpenAmounts<Amount> => (unit === 'r' ? open.inR : open);
-const OF_ACTIVE_TRADES = { isAboutNow: true, trades: ({ open }: DashboardView) => open.trades };
 
-/** A line for each of the first trades, and one for the rest. */
-function termsByTrade(view: DashboardView, field: keyof OpenAmounts<Amount>, write: typeof sizeText): Term[] {
+/** Each active trade with its share of one of the two amounts. */
+function listBy(view: DashboardView, field: keyof OpenAmounts<Amount>): Listing {
   const { trades } = view.open;
-  const groups = trades.slice(0, TRADES_NAMED).map((trade) => ({ label: trade.ticker, members: [trade] }));
-  if (trades.length > TRADES_NAMED)
-    groups.push({ label: t`The others`, members: trades.slice(TRADES_NAMED) });
-  return groups.map(({ label, members }, index) => {
-    const amounts = openAmounts({ ...view, open: openNow(members, view.options.currency) });
-    const term = { label, value: write(view, amounts[field]) };
-    return index > 0 ? plus(term) : term;
-  });
+  return {
+    heading: field === 'atRisk' ? t`At risk` : t`Realized so far`,
+    trades,
+    lineAt: (place) => {
+      const trade = trades[place]!;
+      const amount = openAmounts({ ...view, open: openNow([trade], view.options.currency) })[field];
+      const since = view.format.date(trade.activatedAt);
+      return {
+        ticker: trade.ticker,
+        direction: trade.direction,
+        caption: t`Open since ${since}`,
+        ...(field === 'atRisk' ? { value: sizeText(view, amount) } : { value: amountText(view, amount), sign: amount }),
+      };
+    },
+  };
 }
+
+const OF_ACTIVE_TRADES = { isAboutNow: true, terms: () => [] };
 
 export const activeCount: Figure = {
   id: 'openCount',
@@ -28,7 +33,7 @@ export const activeCount: Figure = {
   kind: 'count',
   value: ({ open }) => open.trades.length || null,
   definition: msg`The trades that are entered and not yet closed, which no period's figures include.`,
-  terms: () => [],
+  listing: (view) => listBy(view, 'atRisk'),
   ...OF_ACTIVE_TRADES,
 };
 
@@ -38,7 +43,8 @@ export const openRisk: Figure = {
   kind: 'size',
   value: (view) => openAmounts(view).atRisk,
   definition: msg`What the open units lose if every stop is hit, where a stop that locks in a gain counts as 0.`,
-  terms: (view) => termsByTrade(view, 'atRisk', sizeText),
+  covers: ({ open }) => open.tradesWithStop,
+  listing: (view) => listBy(view, 'atRisk'),
   ...OF_ACTIVE_TRADES,
 };
 
@@ -48,6 +54,7 @@ export const openRealized: Figure = {
   kind: 'amount',
   value: (view) => openAmounts(view).realized,
   definition: msg`What the active trades have booked on their exits so far, after fees.`,
-  terms: (view) => termsByTrade(view, 'realized', amountText),
+  covers: ({ open, unit }) => (unit === 'r' ? open.tradesWithStop : open.trades.length),
+  listing: (view) => listBy(view, 'realized'),
   ...OF_ACTIVE_TRADES,
 };

@@ -1,14 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { type DashboardView, type Term, amountText, amountsOf } from '../view';
 
-/** Lines that several sums share. */
+export const counted = ({ format }: DashboardView, label: string, count: number): Term => ({ label, value: format.count(count) });
+
+/** Lines that several sums share, in the view's unit. */
 export const TERMS = {
-  closedTrades: ({ figures, format }) => ({
-    label: t`Closed trades`,
-    value: format.count(figures.tradeCount),
-  }),
-  wins: ({ figures, format }) => ({ label: t`Wins`, value: format.count(figures.wins) }),
-  losses: ({ figures, format }) => ({ label: t`Losses`, value: format.count(figures.losses) }),
+  closedTrades: (view) => {
+    const { tradeCount } = amountsOf(view);
+    return counted(view, tradeCount < view.figures.tradeCount ? t`Trades with a stop` : t`Closed trades`, tradeCount);
+  },
+  wins: (view) => counted(view, t`Wins`, amountsOf(view).wins),
+  losses: (view) => counted(view, t`Losses`, amountsOf(view).losses),
   grossWins: (view) => ({ label: t`Gross wins`, value: amountText(view, amountsOf(view).grossWins) }),
   grossLosses: (view) => ({ label: t`Gross losses`, value: amountText(view, amountsOf(view).grossLosses) }),
   net: (view) => ({

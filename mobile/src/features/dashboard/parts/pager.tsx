@@ -24,7 +24,7 @@ export function Pager({ title, back, forward, children }: PagerProps) {
   return (
     <View className="flex-row items-center gap-2">
       <View className="min-w-0 flex-1">
-        <OneLineText variant="title" role="heading" aria-level={3}>
+        <OneLineText variant="title" role="heading" aria-level={2}>
           {title}
         </OneLineText>
         {children}
