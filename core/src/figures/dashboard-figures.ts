@@ -4,7 +4,7 @@ import { type Day, type Month, type TimeSpan, type TimeZone, dayAt, spanOfDays }
 import { type Curve, walkMoney, walkR } from './curve';
 import { type Habits, habitsOf } from './habits';
 import { type OutcomeFigures, outcomeFigures } from './outcomes';
-import { type Period, daysBeforePeriod, periodSpan } from './period';
+import { type Period, daysBeforePeriod, periodSchema, periodSpan } from './period';
 import { type PlanFigures, planFigures } from './plan-figures';
 import { type ClosedResult, selectResults } from './result';
 import { joinSides, sidesOf, tallyOfSides } from './sides';
@@ -55,6 +55,8 @@ function todayOf({ now, timeZone }: FigureOptions): Day {
 }
 
 export function spanOfPeriod(options: FigureOptions): TimeSpan {
+  if (!periodSchema.safeParse(options.period).success)
+    throw new RangeError(`Unknown period: ${JSON.stringify(options.period)}`);
   return periodSpan(options.period, todayOf(options), options.timeZone);
 }
 
@@ -67,7 +69,10 @@ function resultsIn(
 }
 
 /** The trades behind the figures, oldest close first. Streaks count places in this list. */
-export function periodResults(results: readonly ClosedResult[], options: FigureOptions): readonly ClosedResult[] {
+export function periodResults(
+  results: readonly ClosedResult[],
+  options: FigureOptions,
+): readonly ClosedResult[] {
   return resultsIn(results, spanOfPeriod(options), options);
 }
 
@@ -101,7 +106,12 @@ export function dashboardFigures(results: readonly ClosedResult[], options: Figu
     ...breakdownsOf(ordered),
     curve: money.curve,
     maxDrawdown: ordered.length > 0 ? fromUnits(money.drawdown) : null,
-    inR: { ...outcomes.inR, ...plans.inR, curve: inR.curve, maxDrawdown: tradesWithR > 0 ? inR.drawdown : null },
+    inR: {
+      ...outcomes.inR,
+      ...plans.inR,
+      curve: inR.curve,
+      maxDrawdown: tradesWithR > 0 ? inR.drawdown : null,
+    },
     sqn: habits.rDeviation ? (Math.sqrt(tradesWithR) * meanR) / habits.rDeviation : null,
     isSmallSample: tradesWithR < SQN_SAMPLE,
     months: months.map(({ key, span: monthSpan }, place) => ({

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { closedAs } from '../testing';
-import { dashboardFigures, dayAt, dayFromIso, dayStart, isoFromDay } from '.';
+import { dashboardFigures, dayAt, dayFromIso, dayStart, daysBeforePeriod, daysOfPeriod, isoFromDay } from '.';
 
 const figuresAt = (now, timeZone, period, ...closes) =>
   dashboardFigures(
@@ -39,6 +39,26 @@ describe('a period is whole calendar days', () => {
     const { previous } = figuresAt('2026-06-30T12:00:00Z', 'UTC', '30d', start, justBefore(start));
     expect(previous.tradeCount).toBe(1);
   });
+});
+
+test.each([
+  ['week', '2026-03-01', '2026-02-23 2026-03-01', '2026-02-16 2026-02-22'],
+  ['week', '2026-03-02', '2026-03-02 2026-03-08', '2026-02-23 2026-03-01'],
+  ['month', '2028-03-31', '2028-03-01 2028-03-31', '2028-02-01 2028-02-29'],
+  ['month', '2026-01-01', '2026-01-01 2026-01-31', '2025-12-01 2025-12-31'],
+  [{ year: 2025 }, '2026-06-01', '2025-01-01 2025-12-31', '2024-01-01 2024-12-31'],
+  [{ from: '2026-05-10', to: '2026-05-12' }, '2026-06-01', '2026-05-10 2026-05-12', '2026-05-07 2026-05-09'],
+])('%j on %s is %s, and is compared with %s', (period, date, days, before) => {
+  const written = ({ first, last }) => `${isoFromDay(first)} ${isoFromDay(last)}`;
+  expect(written(daysOfPeriod(period, dayFromIso(date)))).toBe(days);
+  expect(written(daysBeforePeriod(period, dayFromIso(date)))).toBe(before);
+});
+
+test('a period with a day that does not exist is refused', () => {
+  expect(() => figuresAt('2026-06-30T12:00:00Z', 'UTC', { from: '2026-02-30', to: null })).toThrow(
+    'Unknown period',
+  );
+  expect(() => figuresAt('2026-06-30T12:00:00Z', 'UTC', '7d')).toThrow('Unknown period: "7d"');
 });
 
 test('19:16 UTC on 17 May is 18 May in Singapore', () => {

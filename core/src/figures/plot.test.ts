@@ -35,6 +35,11 @@ test('the last value is held until the end that is asked for', () => {
   expect(plotSeries({ xs: [0, 5], ys: [0, -8] }, BOX, { until: 10 }).line).toBe('M10,0L60,50L110,50');
 });
 
+test('a stepped line stays level until the close that moves it', () => {
+  const plot = plotSeries({ xs: [0, 29], ys: [0, 200] }, BOX, { until: 30, stepped: true });
+  expect(plot.line).toBe('M10,50L106.7,50L106.7,0L110,0');
+});
+
 test('a flat line and a single instant stay in the box', () => {
   expect(plotSeries({ xs: [0, 5], ys: [3, 3] }, BOX).line).toBe('M10,25L110,25');
   expect(plotSeries({ xs: [5], ys: [3] }, BOX).line).toBe('M60,25');

@@ -2,7 +2,7 @@ import { closedSummary } from '@journal/core/testing';
 import { expect, test, vi } from 'vitest';
 import { resultsOf } from './closed-results';
 
-vi.mock('./journal-hooks', () => ({}));
+vi.mock('@/storage/journal-hooks', () => ({}));
 
 test('closing one trade computes only that trade’s result', () => {
   const earlier = closedSummary('200', '2026-06-10T15:00:00Z');

@@ -2,7 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { HeaderBar, IconButton, Loading, OneLineText, SegmentedControl, storeOrWarn, useTabBarClearance } from '@/components';
+import {
+  HeaderBar,
+  IconButton,
+  Loading,
+  OneLineText,
+  SegmentedControl,
+  storeOrWarn,
+  useTabBarTop,
+} from '@/components';
+import { ScreenToastDock } from '@/components/overlays/toast';
 import { usePeriodFigures } from '@/domain/figures/period-figures';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { EyeButton } from '@/domain/mask/eye-button';
@@ -66,7 +75,7 @@ export function DashboardScreen() {
   const period = usePeriodFigures();
   const accountCurrency = useSettings().currency;
   const loadFailed = useJournalState((state) => state.loadFailed);
-  const paddingBottom = useTabBarClearance();
+  const tabBarTop = useTabBarTop();
   const [section, setSection] = useState<SectionName>('overview');
   const currency = period?.options.currency ?? accountCurrency;
   return (
@@ -74,10 +83,14 @@ export function DashboardScreen() {
       <Header currency={currency} canShare={Boolean(period?.figures.tradeCount)} />
       <ScopeBar currency={currency} currencies={period?.currencies} earliest={period?.results[0]?.closedAt} />
       <SectionTabs value={section} onChange={setSection} />
-      <ScrollView key={section} contentContainerStyle={{ padding: 16, paddingTop: 12, paddingBottom, gap: 12 }}>
+      <ScrollView
+        key={section}
+        contentContainerStyle={{ padding: 16, paddingTop: 12, paddingBottom: tabBarTop + 24, gap: 12 }}
+      >
         <JournalNotices />
         {period ? <DashboardBody period={period} section={section} /> : !loadFailed && <Loading />}
       </ScrollView>
+      <ScreenToastDock clearance={tabBarTop} />
     </View>
   );
 }

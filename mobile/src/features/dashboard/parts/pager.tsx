@@ -19,7 +19,14 @@ interface PagerProps {
 /** A card's heading, with buttons that turn to earlier and later dates. */
 export function Pager({ title, back, forward, children }: PagerProps) {
   const button = (icon: 'chevronLeft' | 'chevronRight', { label, onPress }: Turn) => (
-    <IconButton icon={icon} variant="filled" label={label} disabled={!onPress} onPress={() => onPress?.()} />
+    <IconButton
+      repeats
+      icon={icon}
+      variant="filled"
+      label={label}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+    />
   );
   return (
     <View className="flex-row items-center gap-2">
