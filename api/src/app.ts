@@ -17,6 +17,8 @@ import { reportHealth } from './http/health';
 import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rate-limit';
 import { serveWebApp } from './http/web-app';
+import { checkProtocol } from './sync/protocol';
+import { noticeRollbacks } from './sync/rollback';
 import { syncRoutes } from './sync/routes';
 
 /** The whole server, not yet listening. */
@@ -70,6 +72,8 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   // Only the routes below are rate limited.
   await app.register(async (api) => {
     await limitRates(api, context);
+    checkProtocol(api);
+    noticeRollbacks(api, context);
     await api.register(emailRoutes, context);
     await api.register(passkeyRoutes, context);
     await api.register(chartRoutes, context);

@@ -1,59 +1,10 @@
-import { API_LIMITS, activate, defaultSettings, deleteTrade, hide, publish, savePlan } from '@journal/core';
-import { EXAMPLE_PLAN } from '@journal/core/testing';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { API_LIMITS, activate, defaultSettings, deleteTrade, hide, } from '@journal/core';
+import { describe, expect, it } from 'vitest';
 import { exportBackup } from '@/storage/journal';
 import { tradeKey } from '@/storage/journal/keys';
-import { TestDevice } from './device';
+import { holdReply, newDevice, replyOf, server, signedIn, unreachable } from './direct-device';
 import { settle } from './faulty-network';
-import { SERVER_URL, answer, feedIds, logsOnServer, memoryServer, sessionFor, takeBackup } from './server';
-
-const server = await memoryServer();
-afterAll(server.close);
-beforeEach(() => server.db.deleteFrom('users').execute());
-
-const unreachable = () => Promise.reject(new Error('No route'));
-const replyOf = (status, data, headers = {}) => ({ status, data, headers });
-
-/** A device whose requests reach the server at once, unless `link.intercept` answers for it. */
-function newDevice(name = 'a') {
-  const link = { isOnline: true, intercept: null, requests: [] };
-  const adapter = async (request) => {
-    link.requests.push(request);
-    const forward = () => answer(server, request);
-    return link.isOnline ? ((await link.intercept?.(request, forward)) ?? forward()) : unreachable();
-  };
-  const device = new TestDevice(name, { isOnline: () => link.isOnline, adapter });
-  return Object.assign(device, {
-    link,
-    plan: (id, change = {}) => device.journal.run(id, savePlan({ ...EXAMPLE_PLAN, ...change })),
-    publish: (id) => device.journal.run(id, publish(device.accounts.account.epoch)),
-    sync: (options?) => device.accounts.syncNow(options),
-    syncOf: (id) => device.journal.listings.get(id)?.sync,
-    onServer: () => logsOnServer(server, device.accounts.account.userId),
-  });
-}
-
-async function signedIn(name = 'a', user = 'first') {
-  const device = newDevice(name);
-  await device.signIn(SERVER_URL, await sessionFor(server, user));
-  await device.sync();
-  return device;
-}
-
-/** Lets the next request to this path reach the server, and holds its reply until released. */
-function holdReply(device, path) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  return new Promise<() => void>((arrived) => {
-    device.link.intercept = async ({ url }, forward) => {
-      if (url !== path) return undefined;
-      device.link.intercept = null;
-      const reply = await forward();
-      arrived(release);
-      return released.then(() => reply);
-    };
-  });
-}
+import { SERVER_URL, feedIds, sessionFor, takeBackup } from './server';
 
 describe('signing in', () => {
   it('is the first call that a device ever makes', async () => {
@@ -244,7 +195,7 @@ it('after a restore, sends everything again and leaves every trade private', asy
   await device.plan('t1');
   await device.publish('t1');
   await device.sync();
-  await restore({ keepsSessions: true });
+  await restore('keepingSessions');
   await device.sync();
   expect([...(await device.onServer()).keys()]).toEqual(['t1']);
   expect([await feedIds(server), device.journal.listings.get('t1').summary.isPublic]).toEqual([[], false]);

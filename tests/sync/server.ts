@@ -1,19 +1,33 @@
-import type { FeedPage, Session, TradeLog } from '@journal/core';
+import type { FeedPage, Session, SharedValue, TradeLog } from '@journal/core';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import axios from 'axios';
 import { accountForEmail } from '../../api/src/account/accounts';
 import { startSession } from '../../api/src/auth/sessions';
 import { markRestored, startNewEpoch } from '../../api/src/db/backups';
 import { tradeIdOf } from '../../api/src/db/trade-key';
+import type { Database } from '../../api/src/db/database';
 import { type Server, createServer } from '../../api/src/server';
-import { readSettings } from '../../api/src/settings';
+import { type Environment, readSettings } from '../../api/src/settings';
 
 /** Never looked up: requests are handed to the server in this process. */
 export const SERVER_URL = 'https://journal.test';
 
-export function memoryServer(): Promise<Server> {
-  const settings = readSettings({ RATE_LIMIT: '0', LOG_LEVEL: 'error' });
-  return createServer({ ...settings, sqliteFile: ':memory:' });
+export interface ClockedServer extends Server {
+  /** Set `time` to stop the server's clock there. */
+  clock: { time?: number };
+  printed: string[];
+}
+
+/** On SQLite in memory, unless `env` has a DATABASE_URL. */
+export async function memoryServer(env: Environment = {}): Promise<ClockedServer> {
+  const settings = readSettings({ RATE_LIMIT: '0', LOG_LEVEL: 'error', ...env });
+  const clock: ClockedServer['clock'] = {};
+  const printed: string[] = [];
+  const server = await createServer(
+    { ...settings, sqliteFile: ':memory:' },
+    { now: () => clock.time ?? Date.now(), print: (line) => printed.push(line) },
+  );
+  return { ...server, clock, printed };
 }
 
 export async function sessionFor(server: Server, user: string): Promise<Session> {
@@ -43,6 +57,11 @@ export async function logsOnServer({ db }: Server, userId: string): Promise<Map<
   );
 }
 
+export async function valuesOnServer({ db }: Server, userId: string): Promise<SharedValue[]> {
+  const row = await db.selectFrom('shared_values').select('entries').where('owner_id', '=', userId).executeTakeFirst();
+  return JSON.parse(row?.entries ?? '[]');
+}
+
 export async function epochOf({ db }: Server, userId: string): Promise<string> {
   return (await db.selectFrom('users').select('epoch').where('id', '=', userId).executeTakeFirstOrThrow())
     .epoch;
@@ -65,18 +84,26 @@ export async function feedIds(server: Server): Promise<string[]> {
   return reply.json<FeedPage>().setups.map(({ tradeId }) => tradeId);
 }
 
-export type Restore = (options: { keepsSessions: boolean }) => Promise<void>;
+/** `unannounced` is a disk snapshot or a copied file. The other two are told to the server. */
+export type Restore = (how: 'unannounced' | 'keepingSessions' | 'endingSessions') => Promise<void>;
 
-/** Copies the accounts' trades, and returns a way to put the server back to that. */
-export async function takeBackup({ db }: Server): Promise<Restore> {
+const ACCOUNT_TABLES = ['trades', 'shared_values', 'checkpoints', 'setups'] as const;
+
+/** Copies all that the accounts hold, and returns a way to put the server back to that. */
+export async function takeBackup({ db, now }: Server): Promise<Restore> {
+  const installation = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
   const users = await db.selectFrom('users').selectAll().execute();
-  const trades = await db.selectFrom('trades').selectAll().execute();
-  return async ({ keepsSessions }) => {
-    await db.deleteFrom('trades').execute();
-    if (trades.length > 0) await db.insertInto('trades').values(trades).execute();
-    for (const { id, rev, stored_bytes } of users) {
-      await db.updateTable('users').set({ rev, stored_bytes }).where('id', '=', id).execute();
+  const rows = await Promise.all(ACCOUNT_TABLES.map((table) => db.selectFrom(table).selectAll().execute()));
+  async function putBack(into: Database): Promise<void> {
+    await into.updateTable('installation').set(installation).execute();
+    for (const user of users) await into.updateTable('users').set(user).where('id', '=', user.id).execute();
+    for (const [at, table] of ACCOUNT_TABLES.entries()) {
+      await into.deleteFrom(table).execute();
+      if (rows[at]!.length > 0) await into.insertInto(table).values(rows[at]!).execute();
     }
-    await (keepsSessions ? startNewEpoch(db) : markRestored(db));
+  }
+  return async (how) => {
+    await db.transaction().execute(putBack);
+    if (how !== 'unannounced') await (how === 'keepingSessions' ? startNewEpoch : markRestored)(db, now());
   };
 }

@@ -1,21 +1,32 @@
 import assert from 'node:assert/strict';
-import { type Command, type TradeLog, foldTrade, holdsAll, savePlan } from '@journal/core';
-import { EXAMPLE_PLAN, type SeededRandom, seededRandom } from '@journal/core/testing';
+import { ERASE_AFTER_DAYS, type TradeLog, isDeleted, isReadable, replacesValue } from '@journal/core';
+import { type SeededRandom, seededRandom } from '@journal/core/testing';
 import { isSyncOn } from '@/api/account/account-state';
 import { looseTradeIds } from '@/api/account/signed-out-trades';
 import { readEpoch } from '@/api/sync/link';
-import type { StoredTrade } from '@/storage/journal';
-import type { Server } from '../../api/src/server';
+import type { KeyValueStore } from '@/platform/key-value';
+import { DAY } from '../../api/src/durations';
+import { eraseDeletedTrades } from '../../api/src/sync/erase-deleted';
+import { type ServerView, assertAgrees, assertCountedOnce, assertSyncedIsTrue } from './checks';
 import { TestDevice } from './device';
 import { FaultyNetwork, settle } from './faulty-network';
-import { Ledger, assertCountedOnce } from './ledger';
-import { type Restore, SERVER_URL, epochOf, logsOnServer, sessionFor, setupIds, takeBackup } from './server';
+import {
+  type ClockedServer,
+  type Restore,
+  SERVER_URL,
+  epochOf,
+  logsOnServer,
+  sessionFor,
+  setupIds,
+  takeBackup,
+  valuesOnServer,
+} from './server';
 import { storedTrades } from './stored-trades';
-import { randomCommand } from './trading';
+import { Users } from './users';
 
 const STEPS = 160;
 const FAULT_RATE = 0.25;
-const YEAR_MS = 365 * 86_400_000;
+const YEAR = 365 * DAY;
 const USERS = ['first', 'second'];
 
 /** Three devices and two accounts on a bad network, then on a good one until all must agree. */
@@ -23,19 +34,20 @@ class Simulation {
   private readonly random: SeededRandom;
   private readonly network: FaultyNetwork;
   private readonly devices: TestDevice[];
-  private readonly ledger = new Ledger();
+  private readonly users: Users;
   private readonly userIds = new Map<string, string>();
-  /** Whose journal each device has open, as its user would expect. */
-  private readonly openFor = new Map<TestDevice, string>();
   private readonly callsWithSyncOff: string[] = [];
+  /** Journals that have not synced since an unannounced rollback, and so cannot know of it. */
+  private unaware = new Set<KeyValueStore>();
   private restore!: Restore;
-  private time = Date.UTC(2026, 0, 1);
 
   constructor(
-    private readonly server: Server,
+    private readonly server: ClockedServer,
     seed: number,
   ) {
+    server.clock.time = Date.UTC(2026, 0, 1);
     this.random = seededRandom(seed);
+    this.users = new Users(this.random);
     this.network = new FaultyNetwork(server, this.random, (name, { url }) => {
       const { account } = this.devices.find((device) => device.name === name)!.accounts;
       if (url !== '/auth/sign-out' && (!account || account.sync === 'off')) this.callsWithSyncOff.push(url!);
@@ -43,84 +55,74 @@ class Simulation {
     this.devices = ['a', 'b', 'c'].map((name) => {
       const isOnline = () => this.random.chance(0.9);
       const device = new TestDevice(name, { isOnline, adapter: this.network.adapterFor(name) });
-      const clockError = this.random.pick([0, 0, -YEAR_MS, YEAR_MS, 90_000]);
-      device.now = () => this.time + clockError;
+      const clockError = this.random.pick([0, 0, -YEAR, YEAR, 90_000]);
+      device.now = () => server.now() + clockError;
       return device;
     });
   }
 
   async run(): Promise<void> {
     await this.server.db.deleteFrom('users').execute();
+    await this.server.db.updateTable('installation').set({ restored_at: 0 }).execute();
     for (const user of USERS) this.userIds.set(user, (await sessionFor(this.server, user)).userId);
     this.restore = await takeBackup(this.server);
     for (let step = 0; step < STEPS; step++) {
-      this.time += this.random.integer(0, 60_000);
+      this.server.clock.time! += this.random.integer(0, 60_000);
       await this.act(this.random.pick(this.devices));
       await settle();
       for (let moves = this.random.integer(0, 3); moves > 0; moves--) await this.network.moveOne(FAULT_RATE);
       if (step % 8 === 0) await this.assertSound();
     }
+    for (const device of this.devices) device.isInForeground = false;
     for (const user of USERS) await this.converge(user);
   }
 
   private act(device: TestDevice): unknown {
     const { accounts } = device;
+    const { users, random } = this;
     const isSignedIn = accounts.account?.expired === false;
     const actions: [weight: number, action: () => unknown][] = [
-      [6, () => this.write(device, device.newId(), savePlan(EXAMPLE_PLAN))],
-      [40, () => this.trade(device)],
+      [6, () => users.plan(device)],
+      [48, () => users.trade(device)],
+      [isSignedIn ? 3 : 0, () => users.importFile(device)],
+      [5, () => users.choose(device)],
+      [device.name === 'c' ? 4 : 0, () => users.tradeFromFuture(device)],
+      [1, () => users.withdrawUnreadable(device)],
       [22, () => device.fireTimers()],
-      [12, () => void accounts.syncNow()],
-      [isSignedIn ? 0 : 30, () => this.signIn(device, USERS[this.random.chance(0.75) ? 0 : 1]!)],
+      [12, () => void this.syncNow(device)],
+      [2, () => (device.isInForeground = !device.isInForeground)],
+      [isSignedIn ? 0 : 30, () => this.signIn(device, USERS[random.chance(0.75) ? 0 : 1]!)],
       [2, () => void accounts.signOut()],
       [1.5, () => isSyncOn(accounts.account) && void accounts.turnSyncOff()],
       [6, () => accounts.turnSyncOn()],
       [2, () => this.relaunch(device)],
       [2, () => this.fillDiskBriefly(device)],
-      [1, () => this.destroy(() => device.wipe().then(() => this.openFor.delete(device)))],
-      [1.5, async () => (this.restore = await takeBackup(this.server))],
-      [0.8, () => this.destroy(() => this.restore({ keepsSessions: this.random.chance(0.5) }))],
+      [1, () => this.destroy(() => device.wipe().then(() => users.openFor.delete(device)))],
+      [3, () => this.letAMonthPass()],
+      [2, async () => (this.restore = await takeBackup(this.server))],
+      [0.5, () => this.destroy(() => this.restore(random.pick(['keepingSessions', 'endingSessions'])))],
+      [0.8, () => this.destroy(() => this.rollBack())],
     ];
-    let roll = this.random.next() * actions.reduce((sum, [weight]) => sum + weight, 0);
+    let roll = random.next() * actions.reduce((sum, [weight]) => sum + weight, 0);
     return actions.find(([weight]) => (roll -= weight) < 0)?.[1]();
   }
 
-  private async trade(device: TestDevice): Promise<void> {
-    await device.journal.loadEverything();
-    const { open, finished } = device.journal.state.getState();
-    // Mostly the same few on every device, so that their edits collide.
-    const favourites = [...open].sort((a, b) => a.id.localeCompare(b.id)).slice(0, 2);
-    const chosen = this.random.pick(this.random.chance(0.8) ? favourites : [...open, ...finished]);
-    if (!chosen) return;
-    const trade = foldTrade((await device.journal.read([chosen.id]))[0]!.log);
-    const { account } = device.accounts;
-    const epoch = isSyncOn(account) ? account.epoch : undefined;
-    await this.write(device, trade.id, randomCommand(this.random, trade, epoch));
-  }
-
-  private async write(device: TestDevice, id: string, command: Command): Promise<void> {
-    const [before] = await device.journal.read([id]);
-    const result = await device.journal.run(id, command);
-    if (!result.ok) return;
-    const added = result.log.records.slice(before?.log.records.length);
-    this.ledger.noteWrite(this.openFor.get(device) ?? null, result.log, added);
-    if (!(await device.journal.read([id]))[0]) this.ledger.noteErased(id);
+  private async syncNow({ accounts, journal }: TestDevice): Promise<void> {
+    const [{ unaware }, session] = [this, accounts.account];
+    await accounts.syncNow();
+    if (accounts.status.getState()?.phase === 'synced' && accounts.account === session) unaware.delete(journal.store);
   }
 
   private async signIn(device: TestDevice, user: string): Promise<void> {
+    const { ledger, openFor } = this.users;
     const joins = this.random.chance(0.8);
-    const own = this.openFor.has(device) ? [] : await storedTrades(device.journal);
-    if (joins)
-      this.ledger.noteJoined(
-        user,
-        own.map(({ log }) => log.id),
-      );
+    const own = openFor.has(device) || !joins ? [] : await storedTrades(device.journal);
+    ledger.noteJoined(user, own.map(({ log }) => log.id));
     await device.signIn(SERVER_URL, await sessionFor(this.server, user), async ({ source }) => {
-      if (source === 'signedOut')
-        this.ledger.noteMoved(joins ? user : null, await looseTradeIds(device.journal));
+      if (source === 'signedOut') ledger.noteMoved(joins ? user : null, await looseTradeIds(device.journal));
       return joins ? 'join' : 'keepApart';
     });
-    this.openFor.set(device, user);
+    openFor.set(device, user);
   }
 
   private relaunch(device: TestDevice): void {
@@ -134,16 +136,33 @@ class Simulation {
     for (const store of device.stores.values()) store.isFull = false;
   }
 
+  private async letAMonthPass(): Promise<void> {
+    this.server.clock.time! += ERASE_AFTER_DAYS * DAY;
+    const everyLog = async () => new Map((await this.logsOfEveryAccount()).map((log) => [log.id, log]));
+    const before = await everyLog();
+    await eraseDeletedTrades(this.server);
+    this.users.ledger.noteSwept(before, await everyLog());
+  }
+
+  private async rollBack(): Promise<void> {
+    await this.restore('unannounced');
+    this.unaware = new Set(this.devices.flatMap(({ stores }) => [...stores.values()]));
+  }
+
   private async destroy(action: () => Promise<unknown>): Promise<void> {
     await this.assertSound();
     await action();
-    this.ledger.forgiveAllBut(await this.everyCopy());
+    this.users.ledger.forgiveAllBut(await this.everyCopy());
+  }
+
+  private async logsOfEveryAccount(): Promise<TradeLog[]> {
+    const logs: TradeLog[] = [];
+    for (const userId of this.userIds.values()) logs.push(...(await logsOnServer(this.server, userId)).values());
+    return logs;
   }
 
   private async everyCopy(): Promise<TradeLog[]> {
-    const copies: TradeLog[] = [];
-    for (const userId of this.userIds.values())
-      copies.push(...(await logsOnServer(this.server, userId)).values());
+    const copies = await this.logsOfEveryAccount();
     for (const device of this.devices) {
       for (const name of device.stores.keys()) {
         copies.push(...(await storedTrades(device.journalNamed(name))).map(({ log }) => log));
@@ -152,31 +171,46 @@ class Simulation {
     return copies;
   }
 
+  private async viewOf(user: string): Promise<ServerView> {
+    const [{ server }, userId] = [this, this.userIds.get(user)!];
+    return {
+      epoch: await epochOf(server, userId),
+      logs: await logsOnServer(server, userId),
+      values: await valuesOnServer(server, userId),
+      setups: await setupIds(server),
+    };
+  }
+
   private async assertSound(): Promise<void> {
+    const { ledger, openFor } = this.users;
     assert.deepEqual(this.callsWithSyncOff, []);
-    this.ledger.assertNothingLost(await this.everyCopy());
-    const setups = await setupIds(this.server);
-    for (const [user, userId] of this.userIds) {
-      const [logs, epoch] = [await logsOnServer(this.server, userId), await epochOf(this.server, userId)];
-      this.ledger.assertServerIsSound(user, epoch, logs, setups);
+    ledger.assertNothingLost(await this.everyCopy());
+    for (const user of USERS) {
+      const view = await this.viewOf(user);
+      ledger.assertServerIsSound(user, view.epoch, view.logs, view.setups);
+      for (const { key, value } of view.values) {
+        assert.equal((value as { by?: string } | undefined)?.by ?? user, user, `Another user's ${key} is in the account`);
+      }
       for (const device of this.devices) {
-        if (this.openFor.get(device) !== user || (await readEpoch(device.journal)) !== epoch) continue;
-        for (const { log, sync } of await storedTrades(device.journal)) {
-          const copy = logs.get(log.id);
-          assert.ok(sync.dirty || (copy && holdsAll(copy, log)), `${log.id} is marked as synced, and is not`);
-        }
+        const { journal } = device;
+        if (openFor.get(device) !== user || this.unaware.has(journal.store)) continue;
+        if ((await readEpoch(journal)) === view.epoch) await assertSyncedIsTrue(journal, view);
       }
     }
   }
 
-  private async drain(): Promise<void> {
-    for (let turns = 0; turns < 30; turns++) {
-      await settle();
-      while (!this.network.isIdle) await this.network.moveOne(0);
-      if (this.devices.every(({ timers }) => timers.size === 0)) return;
-      for (const device of this.devices) device.fireTimers();
+  /** What one device sends in a pass reaches the others in the next. */
+  private async syncUntilAtRest(): Promise<void> {
+    for (let pass = 0; pass < 3; pass++) {
+      for (const device of this.devices) void this.syncNow(device);
+      for (let turns = 0; turns === 0 || this.devices.some(({ timers }) => timers.size > 0); turns++) {
+        assert.ok(turns < 30, 'Sync never came to rest');
+        for (const device of this.devices) device.fireTimers();
+        await settle();
+        while (!this.network.isIdle) await this.network.moveOne(0);
+      }
     }
-    assert.fail('Sync never came to rest');
+    await this.assertSound();
   }
 
   private async converge(user: string): Promise<void> {
@@ -184,33 +218,28 @@ class Simulation {
       void device.accounts.signOut();
       await this.signIn(device, user);
     }
-    // What one device sends in a pass reaches the others in the next.
-    for (let pass = 0; pass < 3; pass++) {
-      for (const device of this.devices) void device.accounts.syncNow();
-      await this.drain();
-    }
-    await this.assertSound();
+    const chosen = this.devices.flatMap(({ journal }) => journal.sharedValues.all());
+    await this.syncUntilAtRest();
+    await this.letAMonthPass();
+    await this.syncUntilAtRest();
 
-    const logs = await logsOnServer(this.server, this.userIds.get(user)!);
-    const setups = await setupIds(this.server);
-    this.ledger.assertNothingLost(logs.values(), user);
-    for (const log of logs.values()) assertCountedOnce(log);
-    for (const device of this.devices) {
-      const held: StoredTrade[] = await storedTrades(device.journal);
-      assert.deepEqual(held.map(({ log }) => log.id).sort(), [...logs.keys()].sort());
-      for (const { log, sync } of held) {
-        const trade = foldTrade(log);
-        assert.deepEqual(trade, foldTrade(logs.get(log.id)!));
-        assert.ok(!sync.dirty, `${log.id} never synced`);
-        assert.equal(trade.isPublic, setups.includes(log.id), `${log.id} misstates whether it is public`);
-        assert.equal(sync.mayBePublic, trade.isPublic);
-      }
+    const view = await this.viewOf(user);
+    this.users.ledger.assertNothingLost(view.logs.values(), user);
+    for (const value of chosen) {
+      const onServer = view.values.find(({ key }) => key === value.key);
+      assert.ok(!replacesValue(value, onServer), `The newest choice of ${value.key} was lost`);
     }
+    for (const log of [...view.logs.values()].filter(isReadable)) {
+      assert.ok(!isDeleted(log), `${log.id} keeps its records a month after it was deleted`);
+      assertCountedOnce(log);
+      this.users.typed.assertShown(log);
+    }
+    for (const { journal } of this.devices) await assertAgrees(journal, view);
   }
 }
 
 /** Runs one seed on this server, which it empties first. Rejects, naming the seed, if a rule is broken. */
-export function simulate(server: Server, seed: number): Promise<void> {
+export function simulate(server: ClockedServer, seed: number): Promise<void> {
   return new Simulation(server, seed).run().catch((cause: Error) => {
     throw new Error(`Seed ${seed}: ${cause.message}`, { cause });
   });

@@ -36,17 +36,23 @@ export async function restoreBackup(backupFile: string, sqliteFile: string): Pro
 }
 
 /** A backup has forgotten later withdrawals and sign-outs, so none of its setups or sessions may stand. */
-export async function markRestored(db: Database): Promise<void> {
+export async function markRestored(db: Database, time = Date.now()): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    await startNewEpoch(transaction);
+    await startNewEpoch(transaction, time);
     await transaction.deleteFrom('sessions').execute();
     await transaction.deleteFrom('tickets').execute();
   });
 }
 
-/** Makes every device start its sync over, and voids every publish mark so far. */
-export async function startNewEpoch(db: Database): Promise<void> {
-  await db.updateTable('users').set({ epoch: newEpoch() }).execute();
+/**
+ * Makes every device start its sync over, and voids every publish mark so far. `time` must be later than
+ * that of any restore which a device has seen, or that device takes this one for another rollback.
+ */
+export async function startNewEpoch(db: Database, time = Date.now()): Promise<void> {
+  const { restored_at } = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+  await db.updateTable('installation').set({ restored_at: Math.max(time, restored_at + 1) }).execute();
+  await db.updateTable('users').set({ epoch: newEpoch(), checkpoint_id: '' }).execute();
+  await db.deleteFrom('checkpoints').execute();
   await db.deleteFrom('setups').execute();
 }
 

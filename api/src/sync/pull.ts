@@ -1,15 +1,12 @@
 import { API_LIMITS, type PullQuery } from '@journal/core';
 import type { Database } from '../db/database';
-import { signedOut } from '../http/errors';
+import { valuesChangedBetween } from './shared-values';
 import { staleEpoch } from './stale-epoch';
+import { readSyncState, replyHead } from './sync-state';
 
 /** Returns a PullReply as JSON. The logs were checked when stored, and go out without being parsed again. */
 export async function pull(db: Database, userId: string, { since, epoch, skip }: PullQuery): Promise<string> {
-  const user = await db
-    .selectFrom('users')
-    .select(['rev', 'epoch'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(signedOut);
+  const user = await readSyncState(db, userId);
   if ((epoch && epoch !== user.epoch) || since > user.rev) throw staleEpoch(user.epoch);
 
   // A trade that changes while this runs moves past `user.rev`, so the next pull finds it.
@@ -34,7 +31,9 @@ export async function pull(db: Database, userId: string, { since, epoch, skip }:
 
   const rows = count > 0 ? await changes.where('rev', '<=', rev).select(['id', 'records']).execute() : [];
   const trades = rows.map(({ id, records }) => `{"id":"${id}","records":${records}}`);
-  return `{"epoch":"${user.epoch}","rev":${rev},"hasMore":${hasMore},"trades":[${trades.join(',')}]}`;
+  const values = await valuesChangedBetween(db, userId, since, user.rev);
+  const head = JSON.stringify({ ...replyHead(user), rev, hasMore, values });
+  return `${head.slice(0, -1)},"trades":[${trades.join(',')}]}`;
 }
 
 function pageLength(sizes: { bytes: number }[]): number {

@@ -1,81 +1,90 @@
 import {
   API_LIMITS,
   emptyLog,
-  isPublicIn,
-  mergeLogs,
+  mergeCopies,
+  missingFrom,
   tradeLogSchema,
-  tradeRecordSchema,
   type PushReply,
-  type TradeLog,
-  type TradeRecord,
+  type SharedValue,
   type TradeRefusal,
 } from '@journal/core';
 import type { ServerContext } from '../context';
+import { changeTrades } from './change-trades';
+import { isTooDeep } from './nesting';
 import { staleEpoch } from './stale-epoch';
-import { changeTrades, type TradeWriter } from './trade-writer';
+import { replyHead } from './sync-state';
+import type { TradeWriter } from './trade-writer';
+import { withdrawIfPublic } from './visibility';
 
 /** A trade as it arrived, with nothing checked but that it has an id to be refused by. */
-export interface UncheckedTrade {
+interface UncheckedTrade {
   id: string;
-  records?: unknown;
 }
 
-const LIMIT_MESSAGES = {
+type Accepted = PushReply['accepted'][number];
+
+const MESSAGES = {
   trade_too_large: `A trade's records may take ${API_LIMITS.tradeBytes} bytes.`,
   account_full: `An account's trades may take ${API_LIMITS.accountBytes} bytes.`,
+  invalid_trade: `A trade may be nested ${API_LIMITS.nesting} levels deep.`,
+  send_again: `One push is merged with ${API_LIMITS.mergeBytes} bytes of stored trades. Send this one in another.`,
 };
 
-export function push(
+const refusal = (id: string, code: keyof typeof MESSAGES): TradeRefusal => ({ id, code, message: MESSAGES[code] });
+
+export async function push(
   context: Pick<ServerContext, 'db' | 'now'>,
   userId: string,
-  { epoch, trades }: { epoch: string; trades: UncheckedTrade[] },
+  { epoch, trades, values = [] }: { epoch: string; trades: UncheckedTrade[]; values?: SharedValue[] },
 ): Promise<PushReply> {
-  // Checked before the transaction, which on SQLite holds up every other request.
-  const checked = trades.map((sent) => ({ sent, outcome: check(sent) }));
   const ids = trades.map(({ id }) => id);
-
-  return changeTrades(context, userId, ids, (writer) => {
+  const { result, before, after } = await changeTrades(context, userId, ids, async (writer) => {
     if (epoch !== writer.epoch) throw staleEpoch(writer.epoch);
-    const accepted: PushReply['accepted'] = [];
+    const accepted: Accepted[] = [];
     const refused: TradeRefusal[] = [];
-    for (const { sent, outcome } of checked) {
-      const result = 'code' in outcome ? outcome : merge(writer, outcome);
-      if ('missing' in result) {
-        accepted.push(result);
+    // Counted for each copy sent, or one large trade named 500 times would be sent back 500 times.
+    let mergedBytes = 0;
+    for (const [at, sent] of trades.entries()) {
+      const heldBytes = writer.entryOf(sent.id)?.bytes ?? 0;
+      if (writer.outOfReach.has(sent.id) || (at > 0 && mergedBytes + heldBytes > API_LIMITS.mergeBytes)) {
+        refused.push(refusal(sent.id, 'send_again'));
+        continue;
+      }
+      mergedBytes += heldBytes;
+      const outcome = await merge(writer, sent);
+      if ('missing' in outcome) {
+        accepted.push(outcome);
       } else {
-        refused.push(result);
-        honourWithdrawal(writer, sent);
+        refused.push(outcome);
+        // Its setup could no longer follow it, and would show it as it once was for good.
+        withdrawIfPublic(context, writer, sent.id);
       }
     }
-    // A receipt says that the sender has the server's copy of every trade that this push wrote.
-    const isWhole = refused.length === 0 && new Set(ids).size === ids.length && ids.length > 0;
-    return { epoch, accepted, refused, receipt: isWhole ? `${writer.revs.first}-${writer.revs.last}` : null };
+    return { accepted, refused, values: values.length > 0 ? await writer.writeValues(values) : [] };
   });
+
+  // A receipt says that the sender has the server's copy of every trade that this push wrote.
+  const isWhole = result.refused.length === 0 && new Set(ids).size === ids.length;
+  const receipt = isWhole && after.rev > before.rev ? `${before.rev + 1}-${after.rev}` : null;
+  return { ...replyHead(after), ...result, receipt };
 }
 
-function check(sent: UncheckedTrade): TradeLog | TradeRefusal {
-  const parsed = tradeLogSchema.safeParse(sent);
-  if (parsed.success) return parsed.data;
-  const { path, message } = parsed.error.issues[0]!;
-  return { id: sent.id, code: 'invalid_trade', message: `${path.join('.')}: ${message}` };
-}
-
-function merge(writer: TradeWriter, sent: TradeLog): { id: string; missing: TradeRecord[] } | TradeRefusal {
-  const { id } = sent;
+async function merge(writer: TradeWriter, unchecked: UncheckedTrade): Promise<Accepted | TradeRefusal> {
+  const { id } = unchecked;
+  await writer.pause();
+  const { data: sent, error } = tradeLogSchema.safeParse(unchecked);
+  if (!sent) {
+    const { path, message } = error.issues[0]!;
+    return { id, code: 'invalid_trade', message: `${path.join('.')}: ${message}` };
+  }
+  await writer.pause();
+  if (isTooDeep(sent)) return refusal(id, 'invalid_trade');
+  await writer.pause();
   const held = writer.read(id) ?? emptyLog(id);
-  const merged = mergeLogs(held, sent);
+  await writer.pause();
+  const merged = mergeCopies(held, sent);
+  await writer.pause();
   const code = merged === held ? undefined : writer.write(merged);
-  if (code) return { id, code, message: LIMIT_MESSAGES[code] };
-  const known = new Set(sent.records);
-  return { id, missing: mergeLogs(sent, held).records.filter((record) => !known.has(record)) };
-}
-
-/** Private wins even over a refusal. One hide mark that the server has not seen is enough. */
-function honourWithdrawal(writer: TradeWriter, { id, records }: UncheckedTrade): void {
-  const held = writer.read(id);
-  if (!held || !isPublicIn(held, writer.epoch) || !Array.isArray(records)) return;
-  const heldIds = new Set(held.records.map((record) => record.id));
-  const unseen = records.find((record) => record?.type === 'hidden' && !heldIds.has(record.id));
-  const mark = tradeRecordSchema.safeParse(unseen).data;
-  if (mark) writer.writeWithdrawal(mergeLogs(held, { id, records: [mark] }));
+  await writer.pause();
+  return code ? refusal(id, code) : { id, missing: missingFrom(sent, merged) };
 }

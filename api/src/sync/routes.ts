@@ -6,8 +6,8 @@ import {
   pushRequestSchema,
   setupParamsSchema,
   setupReplySchema,
-  type PullReply,
 } from '@journal/core';
+import type { FastifyReply } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { ApiError } from '../http/errors';
@@ -19,6 +19,9 @@ import { setVisibility } from './visibility';
 /** Each trade is checked on its own later, so that one bad trade does not block the rest. */
 const pushEnvelopeSchema = pushRequestSchema.extend({ trades: z.array(z.looseObject({ id: z.string() })) });
 
+/** Fastify sends a string as it is. Checking megabytes of records again would hold up every other request. */
+const sendJson = (reply: FastifyReply, json: string): FastifyReply => reply.type('application/json').send(json);
+
 export const syncRoutes: Routes = async (app, context) => {
   app.post(
     '/sync/push',
@@ -26,35 +29,31 @@ export const syncRoutes: Routes = async (app, context) => {
       bodyLimit: API_LIMITS.pushBytes,
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: pushEnvelopeSchema }),
       async preValidation({ body }) {
-        if (Array.isArray(body?.trades) && body.trades.length > API_LIMITS.pushTrades) {
-          throw new ApiError('too_large', `A push may hold ${API_LIMITS.pushTrades} trades.`, {
-            field: 'trades',
-          });
+        for (const [field, limit] of [['trades', API_LIMITS.pushTrades], ['values', API_LIMITS.pushValues]] as const) {
+          if (Array.isArray(body?.[field]) && body[field].length > limit) {
+            throw new ApiError('too_large', `A push may hold ${limit} ${field}.`, { field });
+          }
         }
       },
       schema: {
-        summary: "Merge trades into the server's copies",
+        summary: "Merge trades and shared values into the server's copies",
         body: pushRequestSchema,
         response: { 200: pushReplySchema },
       },
     },
-    ({ userId, body }) => push(context, userId, body),
+    async ({ userId, body }, reply) => sendJson(reply, JSON.stringify(await push(context, userId, body))),
   );
 
   app.get(
     '/sync/pull',
     {
       schema: {
-        summary: 'List the trades that changed after a revision',
+        summary: 'List the trades and shared values that changed after a revision',
         querystring: pullQuerySchema,
         response: { 200: pullReplySchema },
       },
     },
-    async ({ userId, query }, reply) => {
-      const json = await pull(context.db, userId, query);
-      // Fastify sends a string of this type as it is.
-      return reply.type('application/json').send(json as unknown as PullReply);
-    },
+    async ({ userId, query }, reply) => sendJson(reply, await pull(context.db, userId, query)),
   );
 
   for (const [method, summary] of [

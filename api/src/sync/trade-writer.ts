@@ -1,106 +1,98 @@
-import { API_LIMITS, type TradeLog } from '@journal/core';
-import type { ServerContext } from '../context';
+import { API_LIMITS, type SharedValue, type TradeLog } from '@journal/core';
+import type { Database } from '../db/database';
 import { tradeIdOf, tradeKey } from '../db/trade-key';
-import { projectSetups } from '../feed/projection';
-import { signedOut } from '../http/errors';
+import { mergeValues, valuesChangedBetween } from './shared-values';
+import type { SyncState } from './sync-state';
+import { pacer } from './taking-turns';
 
-/** Some of one user's trades, inside the transaction that will store their changes. */
-export interface TradeWriter {
-  epoch: string;
-  /** The revisions set aside for these trades. */
-  revs: { first: number; last: number };
-  read: (id: string) => TradeLog | undefined;
-  /** Takes the log, or names the limit that it would pass. */
-  write: (log: TradeLog) => 'trade_too_large' | 'account_full' | undefined;
-  /** For a log that only adds a hide mark: no limit may keep a setup public. */
-  writeWithdrawal: (log: TradeLog) => void;
-}
-
-interface Entry {
-  log: TradeLog;
+export interface TradeEntry {
   json: string;
   bytes: number;
+  /** Parsed when first read. */
+  log?: TradeLog;
+  /** Only while it is as stored. */
+  rev?: number;
 }
 
-function entryOf(log: TradeLog): Entry {
+/** Some of one user's trades as they were read, and the changes to them that are yet to be committed. */
+export class TradeWriter {
+  readonly changed = new Map<string, TradeEntry & { log: TradeLog }>();
+  changedValues: SharedValue[] | null = null;
+  storedBytes: number;
+  readonly pause = pacer();
+
+  private constructor(
+    private readonly db: Database,
+    readonly state: SyncState,
+    private readonly held: Map<string, TradeEntry>,
+    /** Stored trades that were not read, since those before them are as much as one call may take on. */
+    readonly outOfReach: ReadonlySet<string>,
+  ) {
+    this.storedBytes = state.stored_bytes;
+  }
+
+  static async open(db: Database, state: SyncState, ids: readonly string[]): Promise<TradeWriter> {
+    const among = (keys: string[]) => db.selectFrom('trades').where('owner_id', '=', state.id).where('id', 'in', keys);
+    const keys = [...new Set(ids)].map(tradeKey);
+    const found = keys.length > 0 ? await among(keys).select(['id', 'bytes']).execute() : [];
+    const sizes = new Map(found.map(({ id, bytes }) => [id, bytes]));
+
+    const [within, beyond]: [string[], string[]] = [[], []];
+    let total = 0;
+    for (const key of keys.filter((each) => sizes.has(each))) {
+      total += sizes.get(key)!;
+      (within.length === 0 || total <= API_LIMITS.mergeBytes ? within : beyond).push(key);
+    }
+    const rows = within.length > 0 ? await among(within).select(['id', 'records as json', 'bytes', 'rev']).execute() : [];
+    const held = new Map<string, TradeEntry>(rows.map(({ id, ...entry }) => [tradeIdOf(id), entry]));
+    return new TradeWriter(db, state, held, new Set(beyond.map(tradeIdOf)));
+  }
+
+  get epoch(): string {
+    return this.state.epoch;
+  }
+
+  entryOf(id: string): Readonly<TradeEntry> | undefined {
+    return this.held.get(id);
+  }
+
+  read(id: string): TradeLog | undefined {
+    const entry = this.held.get(id);
+    return entry && (entry.log ??= { id, records: JSON.parse(entry.json) });
+  }
+
+  /** Takes the log, or names the limit that it would pass. */
+  write(log: TradeLog): 'trade_too_large' | 'account_full' | undefined {
+    const entry = measure(log);
+    const before = this.held.get(log.id)?.bytes;
+    const growth = entry.bytes - (before ?? 0);
+    const room = API_LIMITS.accountBytes + (before ? API_LIMITS.accountReserveBytes : 0) - this.storedBytes;
+    if (growth > 0 && entry.bytes > API_LIMITS.tradeBytes) return 'trade_too_large';
+    return growth > 0 && growth > room ? 'account_full' : this.keep(entry);
+  }
+
+  /** For a log that only adds a hide mark: no limit may keep a setup public. */
+  writeWithdrawal(log: TradeLog): void {
+    this.keep(measure(log));
+  }
+
+  /** Returns all of the account's values, with these merged in. */
+  async writeValues(values: readonly SharedValue[]): Promise<SharedValue[]> {
+    const held = await valuesChangedBetween(this.db, this.state.id, 0, this.state.rev);
+    const merged = mergeValues(held, values);
+    if (merged !== held) this.changedValues = merged;
+    return merged;
+  }
+
+  private keep(entry: TradeEntry & { log: TradeLog }): undefined {
+    const { id } = entry.log;
+    this.storedBytes += entry.bytes - (this.held.get(id)?.bytes ?? 0);
+    this.held.set(id, entry);
+    this.changed.set(id, entry);
+  }
+}
+
+function measure(log: TradeLog): TradeEntry & { log: TradeLog } {
   const json = JSON.stringify(log.records);
   return { log, json, bytes: Buffer.byteLength(json) };
-}
-
-/** The one way that trades are written. Trades, revisions and public setups commit together or not at all. */
-export function changeTrades<Result>(
-  context: Pick<ServerContext, 'db' | 'now'>,
-  userId: string,
-  ids: string[],
-  change: (writer: TradeWriter) => Result,
-): Promise<Result> {
-  return context.db.transaction().execute(async (db) => {
-    // First, because its row lock queues this user's writes on every instance: revisions commit in order,
-    // and no pull can step over one that is still on its way.
-    const user = await db
-      .updateTable('users')
-      .set((eb) => ({ rev: eb('rev', '+', ids.length) }))
-      .where('id', '=', userId)
-      .returning(['id', 'rev', 'epoch', 'stored_bytes'])
-      .executeTakeFirstOrThrow(signedOut);
-    const stored = db.selectFrom('trades').select(['id', 'records', 'bytes']).where('owner_id', '=', userId);
-    const rows = ids.length > 0 ? await stored.where('id', 'in', ids.map(tradeKey)).execute() : [];
-
-    const held = new Map<string, Entry>();
-    for (const { id: key, records, bytes } of rows) {
-      const id = tradeIdOf(key);
-      held.set(id, { log: { id, records: JSON.parse(records) }, json: records, bytes });
-    }
-    const changed = new Map<string, Entry>();
-    let storedBytes = user.stored_bytes;
-    const totalWith = ({ log, bytes }: Entry): number => storedBytes + bytes - (held.get(log.id)?.bytes ?? 0);
-    function keep(entry: Entry): undefined {
-      storedBytes = totalWith(entry);
-      held.set(entry.log.id, entry);
-      changed.set(entry.log.id, entry);
-    }
-
-    const firstRev = user.rev - ids.length + 1;
-    const result = change({
-      epoch: user.epoch,
-      revs: { first: firstRev, last: user.rev },
-      read: (id) => held.get(id)?.log,
-      write(log) {
-        const entry = entryOf(log);
-        if (entry.bytes > API_LIMITS.tradeBytes) return 'trade_too_large';
-        return totalWith(entry) > API_LIMITS.accountBytes ? 'account_full' : keep(entry);
-      },
-      writeWithdrawal: (log) => keep(entryOf(log)),
-    });
-    if (changed.size === 0) return result;
-
-    const entries = [...changed.values()];
-    await db
-      .insertInto('trades')
-      .values(
-        entries.map(({ log, json, bytes }, index) => ({
-          owner_id: userId,
-          id: tradeKey(log.id),
-          rev: firstRev + index,
-          bytes,
-          records: json,
-        })),
-      )
-      .onConflict((conflict) =>
-        conflict.columns(['owner_id', 'id']).doUpdateSet((eb) => ({
-          rev: eb.ref('excluded.rev'),
-          bytes: eb.ref('excluded.bytes'),
-          records: eb.ref('excluded.records'),
-        })),
-      )
-      .execute();
-    await db.updateTable('users').set({ stored_bytes: storedBytes }).where('id', '=', userId).execute();
-    await projectSetups(
-      db,
-      user,
-      entries.map(({ log }) => log),
-      context.now(),
-    );
-    return result;
-  });
 }

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './auth';
 export * from './charts';
+export * from './erasure';
 export * from './errors';
 export * from './feed';
 export * from './items';

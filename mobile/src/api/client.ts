@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@journal/core';
+import { PROTOCOL_HEADER, PROTOCOL_VERSION, errorReplySchema } from '@journal/core';
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { ApiError } from './api-error';
@@ -11,6 +11,7 @@ export interface ApiRequest<Reply> {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: `/${string}`;
   query?: Record<string, string | number | undefined>;
+  headers?: Record<string, string | undefined>;
   body?: unknown;
   /** A longer body is refused as `too_large` without being sent. */
   maxCharacters?: number;
@@ -34,13 +35,13 @@ export function createClient(network: Network, serverUrl: string, token?: string
   const http = axios.create({
     baseURL: serverUrl,
     allowAbsoluteUrls: false,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION, ...(token && { Authorization: `Bearer ${token}` }) },
     validateStatus: null,
     transformRequest: (json) => json,
     ...(network.adapter && { adapter: network.adapter }),
   });
 
-  return async ({ method, path, query, body, reply, signal, ...limits }) => {
+  return async ({ method, path, query, headers, body, reply, signal, ...limits }) => {
     const { timeoutMs = TIMEOUT_MS, maxCharacters = Infinity } = limits;
     const json = body === undefined ? undefined : JSON.stringify(body);
     if (json && json.length > maxCharacters) throw new ApiError('too_large');
@@ -53,7 +54,7 @@ export function createClient(network: Network, serverUrl: string, token?: string
         data: json,
         signal,
         timeout: timeoutMs,
-        headers: { 'Content-Type': json ? 'application/json' : false },
+        headers: { ...headers, 'Content-Type': json ? 'application/json' : false },
       })
       .catch(() => {
         throw new ApiError(network.isOnline() ? 'unreachable' : 'offline');

@@ -20,22 +20,34 @@ export interface RunningSync {
   stop: () => void;
 }
 
-/** Fetches all that the server holds of an account, and uploads nothing. Rejects unless it finished. */
+function inAccountEpoch(
+  device: Device,
+  account: DeviceAccount,
+  owner: Omit<SyncOwner, 'onStatus'>,
+  isWanted: () => boolean,
+  work: (link: Link) => Promise<void>,
+): Promise<void> {
+  const journal = device.journals.named(account.journalName);
+  const { generation } = journal;
+  const isCurrent = (): boolean => isWanted() && journal.generation === generation;
+  return inServerEpoch(
+    { journal, call: owner.call, isCurrent, report: device.report },
+    { epoch: account.epoch, onNewEpoch: (epoch) => owner.change({ epoch }), onSetupsLapsed: owner.onRestored },
+    work,
+  );
+}
+
+/** Fetches all that the server holds of an account, and uploads nothing. Rejects unless all of it is stored. */
 export function downloadEverything(
   device: Device,
   account: DeviceAccount,
   owner: Omit<SyncOwner, 'onStatus'>,
 ): Promise<void> {
-  const journal = device.journals.named(account.journalName);
-  const { generation } = journal;
-  return inServerEpoch(
-    { journal, call: owner.call, isCurrent: () => journal.generation === generation, report: device.report },
-    { epoch: account.epoch, onNewEpoch: (epoch) => owner.change({ epoch }) },
-    async (link) => {
-      if (journal.state.getState().unreadableCount > 0) await link.moveCursor(0);
-      await pullChanges(link);
-    },
-  );
+  // From the start, since the cursor may have passed a trade that was not understood, or is now damaged.
+  return inAccountEpoch(device, account, owner, () => true, async (link) => {
+    const { skipped } = await pullChanges(link, { since: 0 });
+    if (skipped > 0) throw new ApiError('bad_reply');
+  });
 }
 
 /** Syncs one account's own journal, for as long as its session and its sync switch stay as they are. */
@@ -51,22 +63,18 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
 
   async function round(options: { thorough: boolean }): Promise<boolean> {
     const { generation } = journal;
-    const isCurrent = (): boolean => !isStopped && journal.generation === generation;
+    const { epoch } = device.state.get().account!;
     try {
-      await inServerEpoch(
-        { journal, call: owner.call, isCurrent, report: device.report },
-        { epoch: device.state.get().account!.epoch, onNewEpoch: (epoch) => owner.change({ epoch }) },
-        (link) => work(link, options),
-      );
+      await inAccountEpoch(device, { ...account, epoch }, owner, () => !isStopped, (link) => work(link, options));
     } catch (error) {
       const isExpected = error instanceof Superseded || hasCode(error, 'offline', 'unauthorized');
       // Another kind of error might quote a trade in its message.
       if (!isExpected) device.report(error instanceof ApiError ? error : new Error('sync_storage_failed'));
       throw error;
     }
-    if (account.sync === 'on') return waitingIds(journal).length > 0;
+    if (account.sync === 'on') return waitingIds(journal).length + journal.sharedValues.waiting().length > 0;
     if (publicCount(journal) > 0) return true;
-    if (isCurrent()) owner.change({ sync: 'off' });
+    if (!isStopped && journal.generation === generation) owner.change({ sync: 'off' });
     return false;
   }
 
@@ -75,10 +83,12 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
     onStatus: owner.onStatus,
     schedule: device.schedule,
     random: device.random,
+    isInForeground: device.isInForeground,
   });
   const unsubscribe = journal.state.subscribe(({ dirtyCount }) => {
     if (dirtyCount > 0) loop.soon();
   });
+  const stopWatchingValues = journal.sharedValues.onWaiting(() => loop.soon());
   // Not at once: a round reads the whole journal, which at launch must wait for the first screen.
   loop.soon();
   return {
@@ -86,6 +96,7 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
     stop() {
       isStopped = true;
       unsubscribe();
+      stopWatchingValues();
       loop.stop();
     },
   };

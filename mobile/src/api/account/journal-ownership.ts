@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { type Journal, NEVER_SENT, OWNER_META, inPages } from '@/storage/journal';
-import { hidePublicTrades, idsWhere } from '../sync/backlog';
-import { forgetEpoch } from '../sync/link';
+import { type Journal, OWNER_META, isLive } from '@/storage/journal';
+import { idsWhere } from '../sync/backlog';
+import { forgetServer } from '../sync/round';
 import type { Device, DeviceAccount } from './account-state';
 import { forgetSignedOut } from './signed-out-trades';
 
@@ -41,12 +41,7 @@ export async function writeOwner(journal: Journal, { userId, ...account }: Owner
 
 /** Makes a journal the device's own, as if it had never synced. It keeps its owner until the rest is done. */
 export async function releaseJournal(journal: Journal): Promise<void> {
-  await journal.loadEverything();
-  await forgetEpoch(journal);
-  await hidePublicTrades(journal);
-  await inPages([...journal.listings.keys()], (page) =>
-    journal.update(page, (held) => (held ? { log: held.log, sync: NEVER_SENT } : undefined)),
-  );
+  await forgetServer(journal);
   await forgetSignedOut(journal);
   await journal.writeMeta(OWNER_META, null);
   await journal.localValues.set(OWNER_KEY, undefined);
@@ -54,7 +49,7 @@ export async function releaseJournal(journal: Journal): Promise<void> {
 
 export async function liveTradeIds(journal: Journal): Promise<string[]> {
   await journal.loadEverything();
-  return idsWhere(journal, ({ summary }) => summary !== null);
+  return idsWhere(journal, isLive);
 }
 
 export interface HeldJournal {

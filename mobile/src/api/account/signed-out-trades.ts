@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Journal } from '@/storage/journal';
+import { type Journal, isLive } from '@/storage/journal';
 import { parseStored } from '@/storage/parse-stored';
 import { idsWhere } from '../sync/backlog';
 
@@ -11,7 +11,7 @@ const OWNERS_UNSENT = 'unsent-at-sign-out';
 
 async function unsentIds(journal: Journal): Promise<string[]> {
   await journal.loadEverything();
-  return idsWhere(journal, (listing) => listing.summary !== null && !listing.sync.sent);
+  return idsWhere(journal, (listing) => isLive(listing) && !listing.sync.sent);
 }
 
 /** Does nothing if it is already noted. The note stays until the next sign-in has asked. */

@@ -1,10 +1,10 @@
-import { applyCommand, hide } from '@journal/core';
-import { type Journal, type TradeListing, changedLocally, inPages } from '@/storage/journal';
+import { withHideMark } from '@journal/core';
+import { type Journal, type TradeListing, changedLocally, inPages, isShownAsPublic } from '@/storage/journal';
 import type { Link } from './link';
 
 /** Private or deleted here, while others can still see it. */
-export function awaitsWithdrawal({ summary, sync }: TradeListing): boolean {
-  return sync.mayBePublic === true && !summary?.isPublic;
+export function awaitsWithdrawal(listing: TradeListing): boolean {
+  return listing.sync.mayBePublic === true && !isShownAsPublic(listing);
 }
 
 export function idsWhere(
@@ -56,11 +56,9 @@ export function hidePublicTrades(
   writer: Pick<Link, 'update'> | Journal = journal,
 ): Promise<void> {
   return inPages(
-    idsWhere(journal, ({ summary }) => summary?.isPublic),
+    idsWhere(journal, isShownAsPublic),
     (page) =>
-      writer.update(page, (held) => {
-        const hidden = held && applyCommand(held.log, hide(), journal.commandContext());
-        return hidden?.ok ? { log: hidden.log, sync: changedLocally(held?.sync) } : undefined;
-      }),
+      writer.update(page, (held) =>
+ held ? { log: withHideMark(held.log, journal.commandContext()), sync: changedLocally(held.sync) } : undefined),
   );
 }

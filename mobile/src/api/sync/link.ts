@@ -1,11 +1,10 @@
+import type { SharedValue, SyncReply } from '@journal/core';
 import type { Journal, TradeChange, UpdateOptions, WriteGuard } from '@/storage/journal';
-import type { ApiClient } from '../client';
+import type { ApiClient, ApiRequest } from '../client';
+import { exchange, forgetCheckpoints } from './exchange';
 
 const EPOCH = 'sync-epoch';
 const CURSOR = 'sync-cursor';
-
-/** A page of trades may be some megabytes, on a slow connection. */
-export const SYNC_TIMEOUT_MS = 60_000;
 
 /** The account was switched, or its journal wiped, since this work began. Whatever it fetched is dropped. */
 export class Superseded extends Error {}
@@ -22,6 +21,9 @@ export interface SyncPair {
 /** A pair within one server epoch. Every write checks, as it is made, that the link still stands. */
 export interface Link extends Omit<SyncPair, 'isCurrent'> {
   epoch: string;
+  /** A push or a pull. */
+  exchange: <Reply extends SyncReply>(request: ApiRequest<Reply>) => Promise<Reply>;
+  receiveValues: (onServer: readonly SharedValue[], sent?: readonly SharedValue[]) => Promise<void>;
   update: (
     ids: readonly string[],
     change: TradeChange,
@@ -39,6 +41,7 @@ export function readEpoch(journal: Journal): Promise<string | undefined> {
 export async function forgetEpoch(journal: Journal): Promise<void> {
   await journal.writeMeta(EPOCH, null);
   await journal.writeMeta(CURSOR, null);
+  await forgetCheckpoints(journal);
 }
 
 export function writeEpoch(journal: Journal, epoch: string): Promise<void> {
@@ -53,12 +56,15 @@ export function openLink({ journal, call, isCurrent, report }: SyncPair, epoch: 
       if (stored !== epoch || !isCurrent()) throw new Superseded();
     },
   };
+  const callIfCurrent: ApiClient = (request) => (isCurrent() ? call(request) : Promise.reject(new Superseded()));
   return {
     journal,
     epoch,
     report,
-    call: (request) => (isCurrent() ? call(request) : Promise.reject(new Superseded())),
-    update: (ids, change, lastRead) => journal.update(ids, change, { guard, lastRead }),
+    call: callIfCurrent,
+    exchange: (request) => exchange(journal, guard, callIfCurrent, request),
+    receiveValues: (onServer, sent = []) => journal.sharedValues.receive(onServer, sent, guard),
+    update: (ids, change, lastRead) => journal.update(ids, change, { guard, lastRead, withErased: true }),
     readCursor: async () => Number(await journal.readMeta(CURSOR)) || 0,
     moveCursor: (rev) => journal.writeMeta(CURSOR, String(rev), guard),
   };

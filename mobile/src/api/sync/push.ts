@@ -1,15 +1,18 @@
 import {
   API_LIMITS,
-  type PushReply,
+  type PushReading,
+  type SharedValue,
   type TradeLog,
   holdsAll,
   isPublicIn,
-  mergeLogs,
-  pushReplySchema,
+  pushReading,
+  serverCopyOf,
+  withHideMark,
 } from '@journal/core';
 import { z } from 'zod';
+import type { StoredTrade } from '@/storage/journal';
 import { ApiError, hasCode } from '../api-error';
-import { type Link, SYNC_TIMEOUT_MS } from './link';
+import type { Link } from './link';
 import { withServerCopy } from './receive';
 
 export const PUSH_PAGE = 200;
@@ -38,68 +41,78 @@ async function markSent(link: Link, ids: readonly string[], excerpt: Excerpt): P
   return logs;
 }
 
-async function storeReply(link: Link, sent: readonly TradeLog[], reply: PushReply): Promise<void> {
+/** The server withdraws the setup of a trade that it refuses, so that the Feed shows no state that has passed. */
+function asRefused({ journal }: Link, held: StoredTrade, sent: TradeLog, code: string): StoredTrade | undefined {
+  // One that has changed meanwhile is sent again instead.
+  if (!holdsAll(sent, held.log) && isPublicIn(held.log)) return undefined;
+  const log = isPublicIn(held.log) ? withHideMark(held.log, journal.commandContext()) : held.log;
+  return { log, sync: { ...held.sync, refusal: holdsAll(sent, held.log) ? code : null, mayBePublic: false } };
+}
+
+type Outcomes = Pick<PushReading, 'accepted' | 'refused' | 'rev'>;
+
+/** Returns those of the trades that the reply does not settle. */
+async function storeReply(link: Link, sent: readonly TradeLog[], reply: Outcomes): Promise<TradeLog[]> {
   const logs = new Map(sent.map((log) => [log.id, log]));
   const accepted = new Map(reply.accepted.map(({ id, missing }) => [id, missing]));
-  const refused = new Map(reply.refused.map(({ id, code }) => [id, code]));
-  if (sent.some(({ id }) => !accepted.has(id) && !refused.has(id))) throw new ApiError('bad_reply');
+  const refused = new Map(reply.refused.flatMap(({ id, code }) => (code === 'send_again' ? [] : [[id, code]])));
+  const isSettled = (id: string): boolean => accepted.has(id) || refused.has(id);
 
   await link.update(
-    [...logs.keys()],
+    [...logs.keys()].filter(isSettled),
     (held, id) => {
-      const log = logs.get(id)!;
-      const missing = accepted.get(id);
-      if (missing) return withServerCopy(link, held, mergeLogs(log, { id, records: missing }), reply.receipt);
-      if (!held) return undefined;
-      // One that has changed meanwhile is sent again instead. A withdrawal counts even in a refused trade.
-      const refusal = holdsAll(log, held.log) ? refused.get(id)! : null;
-      const mayBePublic = held.sync.mayBePublic && isPublicIn(log, link.epoch);
-      return { log: held.log, sync: { ...held.sync, refusal, mayBePublic } };
+      const [log, missing] = [logs.get(id)!, accepted.get(id)];
+      if (missing) return withServerCopy(link, held, serverCopyOf(log, missing), reply.rev);
+      return held ? asRefused(link, held, log, refused.get(id)!) : undefined;
     },
     logs,
   );
   for (const [id, code] of refused) link.report(new ApiError(code), id);
+  return sent.filter(({ id }) => !isSettled(id));
 }
 
-/** A trade too large to travel can still be withdrawn. */
+/** For a trade too large to travel, does what the server does when it refuses one. */
 async function refuseUnsent(link: Link, log: TradeLog): Promise<void> {
-  if (link.journal.listings.get(log.id)?.sync.mayBePublic && !isPublicIn(log, link.epoch)) {
+  if (link.journal.listings.get(log.id)?.sync.mayBePublic) {
     await link
       .call({ method: 'DELETE', path: `/setups/${encodeURIComponent(log.id)}`, reply: z.unknown() })
       .catch((error: unknown) => {
         if (!hasCode(error, 'not_found')) throw error;
       });
   }
-  const refused = [{ id: log.id, code: 'trade_too_large' as const, message: '' }];
-  await storeReply(link, [log], { epoch: link.epoch, accepted: [], refused, receipt: null });
+  await storeReply(link, [log], { accepted: [], refused: [{ id: log.id, code: 'trade_too_large' }], rev: 0 });
 }
 
-/** Null where they are too large for one request. */
-async function post(link: Link, trades: readonly TradeLog[]): Promise<PushReply | null> {
-  return link
-    .call({
-      method: 'POST',
-      path: '/sync/push',
-      body: { epoch: link.epoch, trades },
-      maxCharacters: trades.length > 1 ? REQUEST_CHARACTERS : API_LIMITS.tradeBytes,
-      reply: pushReplySchema,
-      timeoutMs: SYNC_TIMEOUT_MS,
-    })
-    .catch((error: unknown) => {
-      if (hasCode(error, 'too_large')) return null;
-      throw error;
-    });
+function post(link: Link, body: { trades: readonly TradeLog[]; values?: SharedValue[] }): Promise<PushReading> {
+  return link.exchange({
+    method: 'POST',
+    path: '/sync/push',
+    body: { epoch: link.epoch, ...body },
+    maxCharacters: body.trades.length > 1 ? REQUEST_CHARACTERS : API_LIMITS.pushBytes,
+    reply: pushReading,
+  });
 }
 
-async function send(link: Link, logs: readonly TradeLog[]): Promise<string[]> {
-  const reply = await post(link, logs);
+async function send(link: Link, trades: readonly TradeLog[]): Promise<string[]> {
+  const reply = await post(link, { trades }).catch((error: unknown) => {
+    if (!hasCode(error, 'too_large')) throw error;
+  });
   if (reply) {
-    await storeReply(link, logs, reply);
+    const rest = await storeReply(link, trades, reply);
+    if (rest.length === trades.length) throw new ApiError('bad_reply');
+    if (rest.length > 0) return send(link, rest);
     return reply.receipt ? [reply.receipt] : [];
   }
-  if (logs.length === 1) return refuseUnsent(link, logs[0]!).then(() => []);
-  const half = Math.ceil(logs.length / 2);
-  return [...(await send(link, logs.slice(0, half))), ...(await send(link, logs.slice(half)))];
+  if (trades.length === 1) return refuseUnsent(link, trades[0]!).then(() => []);
+  const half = Math.ceil(trades.length / 2);
+  return [...(await send(link, trades.slice(0, half))), ...(await send(link, trades.slice(half)))];
+}
+
+export async function pushValues(link: Link, waiting: readonly SharedValue[]): Promise<void> {
+  for (let start = 0; start < waiting.length; start += API_LIMITS.pushValues) {
+    const values = waiting.slice(start, start + API_LIMITS.pushValues);
+    await link.receiveValues((await post(link, { trades: [], values })).values, values);
+  }
 }
 
 /** Sends trades in this order, a page at a time, and returns the receipts of the replies that were stored. */

@@ -1,12 +1,10 @@
-import { type TradeLog, applyCommand, hide, holdsAll, isPublicIn, mergeLogs, recordsOf } from '@journal/core';
+import { type TradeLog, holdsAll, isPublicIn, mergeCopies, withHideMark } from '@journal/core';
 import type { StoredTrade } from '@/storage/journal';
 import type { Link } from './link';
 
 /** A publish mark from before a restore no longer counts on the server, so the device must not show it. */
 function withoutLapsedPublishing({ journal, epoch }: Link, log: TradeLog): TradeLog {
-  if (!isPublicIn(log) || isPublicIn(log, epoch)) return log;
-  const hidden = applyCommand(log, hide(), journal.commandContext());
-  return hidden.ok ? hidden.log : log;
+  return isPublicIn(log) && !isPublicIn(log, epoch) ? withHideMark(log, journal.commandContext()) : log;
 }
 
 /** The trade once the server's copy is merged in, or nothing where that changes nothing. */
@@ -14,18 +12,18 @@ export function withServerCopy(
   link: Link,
   held: StoredTrade | null,
   copy: TradeLog,
-  rev: string | null,
+  rev: number,
 ): StoredTrade | undefined {
-  const log = withoutLapsedPublishing(link, held ? mergeLogs(held.log, copy) : copy);
+  const log = withoutLapsedPublishing(link, held ? mergeCopies(held.log, copy) : copy);
   // The only place where `dirty` clears.
   const dirty = !holdsAll(copy, log);
   // A push that got no reply may still arrive.
   const isPublishingOnItsWay =
-    held?.sync.mayBePublic === true && !holdsAll(copy, { id: log.id, records: recordsOf(log, 'published') });
+    held?.sync.mayBePublic === true && !holdsAll(copy, { id: log.id, records: log.records.filter(({ type }) => type === 'published') });
   const mayBePublic = isPublicIn(copy, link.epoch) || isPublishingOnItsWay;
 
   const isSame = held?.log === log && held.sync.sent && held.sync.dirty === dirty;
   if (isSame && Boolean(held.sync.mayBePublic) === mayBePublic) return undefined;
   const refusal = dirty ? (held?.sync.refusal ?? null) : null;
-  return { log, sync: { rev: rev ?? held?.sync.rev ?? null, dirty, sent: true, refusal, mayBePublic } };
+  return { log, sync: { confirmedRev: rev, dirty, sent: true, refusal, mayBePublic } };
 }

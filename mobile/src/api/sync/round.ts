@@ -1,9 +1,9 @@
-import { API_LIMITS, type TradeLog, recordsOf } from '@journal/core';
-import { changedLocally, inPages } from '@/storage/journal';
+import { API_LIMITS, type TradeLog, isErased } from '@journal/core';
+import { type Journal, NEVER_SENT, changedLocally, inPages, isShownAsPublic } from '@/storage/journal';
 import { hasCode } from '../api-error';
 import { type Link, Superseded, type SyncPair, forgetEpoch, openLink, readEpoch, writeEpoch } from './link';
 import { pullChanges } from './pull';
-import { PUSH_PAGE, pushTrades } from './push';
+import { PUSH_PAGE, pushTrades, pushValues } from './push';
 import { awaitsWithdrawal, hidePublicTrades, idsWhere, waitingIds } from './backlog';
 
 /** Every trade is marked before the epoch is stored, so a start that is cut short is made again. */
@@ -16,28 +16,53 @@ async function startOver({ journal, isCurrent }: SyncPair, epoch: string): Promi
   await inPages(
     idsWhere(journal, ({ sync }) => !sync.dirty || sync.refusal !== null),
     (page) =>
-      journal.update(page, (held) => (held ? { ...held, sync: changedLocally(held.sync) } : undefined)),
+      journal.update(page, (held) => (held ? { ...held, sync: changedLocally(held.sync) } : undefined), { withErased: true }),
   );
+  await journal.sharedValues.markAllWaiting();
   stopIfSuperseded();
   await writeEpoch(journal, epoch);
+}
+
+/** Makes a journal as if it had never synced: private throughout, with its deleted trades erased. */
+export async function forgetServer(journal: Journal): Promise<void> {
+  await journal.loadEverything();
+  await forgetEpoch(journal);
+  await hidePublicTrades(journal);
+  await journal.sharedValues.markAllWaiting();
+  await inPages([...journal.listings.keys()], (page) =>
+    journal.update(
+      page,
+      (held) => (!held ? undefined : isErased(held.log) ? 'remove' : { log: held.log, sync: NEVER_SENT }),
+      { withErased: true },
+    ),
+  );
+}
+
+export interface KnownEpoch {
+  epoch: string;
+  onNewEpoch: (epoch: string) => void;
+  /** Trades that this device showed as public no longer are. */
+  onSetupsLapsed: () => Promise<void>;
 }
 
 /** Runs `work` in the server's epoch. After a restore, the cursor is reset and every trade is sent again. */
 export async function inServerEpoch(
   pair: SyncPair,
-  known: { epoch: string; onNewEpoch: (epoch: string) => void },
+  known: KnownEpoch,
   work: (link: Link) => Promise<void>,
 ): Promise<void> {
   await pair.journal.loadEverything();
   const stored = await readEpoch(pair.journal);
   if (stored === undefined) await startOver(pair, known.epoch);
+  const link = openLink(pair, stored ?? known.epoch);
   try {
-    await work(openLink(pair, stored ?? known.epoch));
+    await work(link);
   } catch (error) {
     const epoch = hasCode(error, 'stale_epoch') ? error.details.epoch : undefined;
     if (!epoch) throw error;
     await startOver(pair, epoch);
     known.onNewEpoch(epoch);
+    if (epoch !== link.epoch && idsWhere(pair.journal, isShownAsPublic).length > 0) await known.onSetupsLapsed();
     await work(openLink(pair, epoch));
   }
 }
@@ -54,18 +79,18 @@ export async function exchangeTrades(link: Link, { thorough }: { thorough: boole
   // A pull can name only so many receipts. Without its receipt, a page is merely sent back.
   do {
     const receipts = await pushTrades(link, waiting.splice(0, API_LIMITS.pullReceipts * PUSH_PAGE));
-    await pullChanges(link, receipts.slice(0, API_LIMITS.pullReceipts));
+    await pushValues(link, link.journal.sharedValues.waiting({ withRefused: thorough }));
+    await pullChanges(link, { receipts: receipts.slice(0, API_LIMITS.pullReceipts) });
   } while (waiting.length > 0);
 }
 
 /** What was written after a trade was withdrawn was written with sync off, and stays on the device. */
 function upToWithdrawal(log: TradeLog): TradeLog {
-  const withdrawnAt = recordsOf(log, 'hidden').pop()?.updatedAt;
+  const hides = log.records.filter(({ type }) => type === 'hidden');
+  const withdrawnAt = hides.map(({ updatedAt }) => updatedAt).sort().pop();
   if (!withdrawnAt) return log;
-  const records = log.records.filter(
-    ({ type, updatedAt }) => updatedAt <= withdrawnAt || type === 'published',
-  );
-  return records.some(({ type }) => type === 'plan') ? { id: log.id, records } : log;
+  const records = log.records.filter(({ type, updatedAt }) => updatedAt <= withdrawnAt || type === 'published');
+  return { id: log.id, records };
 }
 
 /** Withdraws every setup of the account, those that other devices published too, and uploads nothing else. */

@@ -1,10 +1,13 @@
 export * from './export-backup';
 export * from './import-backup';
 export * from './journal';
+export type * from './journal-types';
 export * from './pages';
 export {
   NEVER_SENT,
   changedLocally,
+  isLive,
+  isShownAsPublic,
   type StoredTrade,
   type SyncState,
   type TradeListing,

@@ -1,15 +1,14 @@
 import {
   type Command,
   type CommandContext,
-  type CommandResult,
-  type Refusal,
-  type TradeLog,
   applyCommand,
   emptyLog,
-  foldTrade,
+  isErased,
+  withHideMark,
 } from '@journal/core';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/platform/key-value';
+import type { JournalClock, JournalState, RunResult, UpdateOptions } from './journal-types';
 import { DAMAGED_PREFIX, META_PREFIX, OPEN_PREFIX, TRADE_PREFIX, idInKey, tradeKey } from './keys';
 import { LocalValues } from './local-values';
 import { inPages } from './pages';
@@ -17,42 +16,26 @@ import { SharedValues } from './shared-values';
 import {
   type StoredTrade,
   type TradeListing,
+  cachedListing,
   changedLocally,
   decodeListing,
   decodeTrade,
+  isLive,
 } from './stored-trade';
-import { type ListingChange, TradeIndex, type TradeLists } from './trade-index';
-import { type TradeView, TradeViews } from './trade-views';
+import { type ListingChange, TradeIndex } from './trade-index';
+import { type TradeView, TradeViews, viewOf } from './trade-views';
 import { type TradeChange, type TradeWrite, planTradeWrite } from './trade-writes';
 import { type WriteGuard, updateGuarded } from './write-guard';
 
-export type JournalRefusal = Refusal | { code: 'storageFailed' };
-export type RunResult = Extract<CommandResult, { ok: true }> | { ok: false; refusal: JournalRefusal };
-
-export interface JournalState extends TradeLists {
-  /** The open trades are read first, and are all that launch waits for. */
-  loaded: 'nothing' | 'openTrades' | 'everything';
-  loadFailed: boolean;
-  unreadableCount: number;
-  dirtyCount: number;
-}
-
-export interface JournalClock {
-  now: () => string;
-  newId: () => string;
-}
-
-export interface UpdateOptions {
-  guard?: WriteGuard;
-  /** Logs from an earlier read or update. One that is still current is not parsed again. */
-  lastRead?: ReadonlyMap<string, TradeLog>;
-}
+/** Few enough that folding them does not make a phone's screen stutter. */
+const DERIVE_PAGE = 40;
 
 /** One account's trades on this device. Every write is stored before memory, and so any screen, shows it. */
 export class Journal {
   readonly state = createStore<JournalState>(() => ({
     open: [],
     finished: [],
+    needsUpdate: [],
     loaded: 'nothing',
     loadFailed: false,
     unreadableCount: 0,
@@ -146,17 +129,24 @@ export class Journal {
     return results;
   }
 
+  /** Makes a trade private even where its view is `needsUpdate`. Rejects if it cannot store. */
+  withdraw(id: string): Promise<void> {
+    return this.update([id], (held) =>
+      held ? { log: withHideMark(held.log, this.commandContext()), sync: changedLocally(held.sync) } : undefined,
+    );
+  }
+
   /** Changes trades from their stored values, which another tab may have written. Rejects if it cannot store. */
   async update(
     ids: readonly string[],
     change: TradeChange,
-    { guard, lastRead }: UpdateOptions = {},
+    { guard, lastRead, withErased }: UpdateOptions = {},
   ): Promise<void> {
     let planned: TradeWrite[] = [];
     try {
       await updateGuarded(this.store, ids.map(tradeKey), guard, (texts) => {
         planned = ids.flatMap(
-          (id, at) => planTradeWrite(id, texts[at], change, this.clock.newId, lastRead?.get(id)) ?? [],
+          (id, at) => planTradeWrite(id, texts[at], change, { newId: this.clock.newId, lastRead: lastRead?.get(id), withErased }) ?? [],
         );
         return planned.flatMap(({ writes }) => writes);
       });
@@ -168,23 +158,23 @@ export class Journal {
     for (const { id, result, setsDamageAside } of planned) {
       if (setsDamageAside) this.damagedCount++;
       if (ids.length > 1 && !this.views.isHeld(id)) continue;
-      const trade = result?.listing.summary && (result.trade ?? foldTrade(result.stored.log));
-      this.views.set(id, trade ? { status: 'ready', ...result.stored, trade } : { status: 'missing' });
+      const isShown = result && isLive(result.listing);
+      this.views.set(id, isShown ? viewOf(result.stored, result.trade) : { status: 'missing' });
     }
     this.remember(planned.map(({ id, result }) => [id, result?.listing ?? null]));
   }
 
-  /** Whole trades, deleted ones too; null where missing or unreadable. */
+  /** Whole trades, deleted ones too; null where missing, erased or damaged. */
   async read(ids: readonly string[]): Promise<(StoredTrade | null)[]> {
     const texts = await this.store.get(ids.map(tradeKey));
     const stored = texts.map((text, at) => (text === undefined ? null : decodeTrade(ids[at]!, text)));
     this.remember(
       ids.filter((_, at) => texts[at] !== undefined && !stored[at]).map((id) => [id, 'unreadable']),
     );
-    return stored;
+    return stored.map((each) => (each && isErased(each.log) ? null : each));
   }
 
-  /** Every readable trade, deleted ones too. Complete once everything is loaded, as is `dirtyIds`. */
+  /** Every undamaged trade, deleted and erased ones too. Complete once everything is loaded, as is `dirtyIds`. */
   get listings(): ReadonlyMap<string, TradeListing> {
     return this.index.listings;
   }
@@ -212,8 +202,7 @@ export class Journal {
   async loadView(id: string): Promise<void> {
     const [stored] = await this.read([id]).catch(() => [undefined]);
     if (stored === undefined) return this.views.set(id, { status: 'readFailed' });
-    const trade = stored && foldTrade(stored.log);
-    if (trade && !trade.deleted) return this.views.set(id, { status: 'ready', ...stored, trade });
+    if (stored) return this.views.set(id, viewOf(stored));
     this.views.set(id, { status: this.index.unreadableIds.has(id) ? 'unreadable' : 'missing' });
   }
 
@@ -224,6 +213,12 @@ export class Journal {
 
   writeMeta(name: string, value: string | null, guard?: WriteGuard): Promise<void> {
     return updateGuarded(this.store, [], guard, () => [[META_PREFIX + name, value]]);
+  }
+
+  /** Changes a meta value from the stored one, which another tab may have written. */
+  changeMeta(name: string, change: (held: string | undefined) => string, guard?: WriteGuard): Promise<void> {
+    const key = META_PREFIX + name;
+    return updateGuarded(this.store, [key], guard, ([held]) => [[key, change(held)]]);
   }
 
   async wipe(): Promise<void> {
@@ -249,11 +244,15 @@ export class Journal {
     const { generation } = this;
     const written = (this.writtenSinceScan = new Set());
     const found: ListingChange[] = [];
+    const outdated: string[] = [];
     let damagedCount = 0;
     await this.loadValues();
     await this.store.scan(TRADE_PREFIX, (page) => {
-      for (const [key, text] of page)
-        found.push([idInKey(key), decodeListing(idInKey(key), text) ?? 'unreadable']);
+      for (const [key, text] of page) {
+        const listing = cachedListing(idInKey(key), text);
+        if (listing) found.push([idInKey(key), listing]);
+        else outdated.push(idInKey(key));
+      }
     });
     await this.store.scan(DAMAGED_PREFIX, (page) => (damagedCount += page.length));
     this.writtenSinceScan = null;
@@ -262,7 +261,18 @@ export class Journal {
       this.damagedCount = damagedCount;
       this.index.apply(found.filter(([id]) => !written.has(id)));
     }
+    await inPages(outdated, (page) => this.deriveAgain(page), undefined, DERIVE_PAGE);
     this.publish({ loaded: 'everything', loadFailed: false });
+  }
+
+  /** Stores the summaries that an earlier version left out of date. Each value is whole before and after. */
+  private async deriveAgain(ids: readonly string[]): Promise<void> {
+    const damaged: string[] = [];
+    await this.update(ids, (held, id) => (held ? { ...held } : void damaged.push(id)), { withErased: true }).then(
+      () => this.refresh(damaged),
+      // On a full disk they are derived for this launch alone.
+      () => this.refresh(ids),
+    );
   }
 
   private remember(changes: readonly ListingChange[]): void {

@@ -7,10 +7,11 @@ export async function inPages<Item>(
   items: readonly Item[],
   work: (page: Item[]) => Promise<void>,
   onProgress?: (share: number) => void,
+  pageSize = PAGE_SIZE,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += PAGE_SIZE) {
+  for (let start = 0; start < items.length; start += pageSize) {
     if (start > 0) await letScreenDraw();
-    await work(items.slice(start, start + PAGE_SIZE));
-    onProgress?.(Math.min(1, (start + PAGE_SIZE) / items.length));
+    await work(items.slice(start, start + pageSize));
+    onProgress?.(Math.min(1, (start + pageSize) / items.length));
   }
 }

@@ -2,7 +2,7 @@ import { type SharedValue, replacesValue, sharedValueSchema } from '@journal/cor
 import { z } from 'zod';
 import type { KeyValueStore } from '@/platform/key-value';
 import { SHARED_PREFIX } from './keys';
-import { ValueTable } from './value-table';
+import { type EntryChange, ValueTable } from './value-table';
 import type { WriteGuard } from './write-guard';
 
 /** `refused` is sent again only once it changes, or when the user asks. */
@@ -21,6 +21,8 @@ function timeAfter(held: Entry | undefined, now: string): string {
 
 /** What follows a journal's owner to their other devices, key by key: sizing settings and templates. */
 export class SharedValues extends ValueTable<Entry> {
+  private readonly senders = new Set<() => void>();
+
   constructor(
     store: KeyValueStore,
     private readonly now: () => string,
@@ -37,7 +39,8 @@ export class SharedValues extends ValueTable<Entry> {
   setAll(values: Record<string, unknown>): Promise<void> {
     return this.showWhile(values, () =>
       this.update(Object.keys(values), (held, key) => {
-        return { key, updatedAt: timeAfter(held, this.now()), value: values[key], sync: 'waiting' };
+        // Parsed, so that nothing is stored that could not be read back.
+        return entrySchema.parse({ key, updatedAt: timeAfter(held, this.now()), value: values[key], sync: 'waiting' });
       }),
     );
   }
@@ -69,6 +72,12 @@ export class SharedValues extends ValueTable<Entry> {
       .map(withoutSync);
   }
 
+  /** Hears whenever a stored change leaves values waiting to be sent. */
+  onWaiting(sender: () => void): () => void {
+    this.senders.add(sender);
+    return () => void this.senders.delete(sender);
+  }
+
   /** Merges the server's values in. One of `sent` that the server did not take counts as refused. */
   receive(values: readonly SharedValue[], sent: readonly SharedValue[], guard: WriteGuard): Promise<void> {
     const [onServer, offered] = [byKey(values), byKey(sent)];
@@ -86,6 +95,11 @@ export class SharedValues extends ValueTable<Entry> {
   markAllWaiting(): Promise<void> {
     const keys = this.entries().map(({ key }) => key);
     return this.update(keys, (held) => held && { ...held, sync: 'waiting' });
+  }
+
+  protected override async update(keys: readonly string[], change: EntryChange<Entry>, guard?: WriteGuard): Promise<void> {
+    await super.update(keys, change, guard);
+    if (this.waiting().length > 0) this.senders.forEach((sender) => sender());
   }
 
   protected entryIn(json: unknown): Entry | undefined {

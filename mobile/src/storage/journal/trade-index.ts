@@ -1,4 +1,4 @@
-import { type TradeSummary, compareText } from '@journal/core';
+import { type TradeSketch, type TradeSummary, compareText } from '@journal/core';
 import type { TradeListing } from './stored-trade';
 
 /** `null` where the trade is gone, `'unreadable'` where its value is damaged. */
@@ -9,6 +9,8 @@ export interface TradeLists {
   open: readonly TradeSummary[];
   /** Closed and cancelled, latest first. */
   finished: readonly TradeSummary[];
+  /** Trades that only a newer version of the app can read. They are in neither list, and so in no figure. */
+  needsUpdate: readonly TradeSketch[];
 }
 
 export function isOpen(summary: TradeSummary | null): boolean {
@@ -19,6 +21,9 @@ const listedAt = (summary: TradeSummary): number =>
   summary.endedAt ?? summary.activatedAt ?? summary.createdAt;
 const newestFirst = (a: TradeSummary, b: TradeSummary): number =>
   listedAt(b) - listedAt(a) || compareText(a.id, b.id);
+
+const isSame = (a: unknown, b: unknown): boolean =>
+  a === b || (Boolean(a && b) && JSON.stringify(a) === JSON.stringify(b));
 
 /** Returns `list` itself if nothing changes, and never sorts it again. */
 function revised(
@@ -39,12 +44,13 @@ function revised(
 
 /** The journal in memory. A trade that does not change keeps its summary object, and a list its array. */
 export class TradeIndex {
-  lists: TradeLists = { open: [], finished: [] };
+  lists: TradeLists = { open: [], finished: [], needsUpdate: [] };
   readonly listings = new Map<string, TradeListing>();
   readonly dirtyIds = new Set<string>();
   /** The few dirty trades that were refused or may be public, so that counting those is not a pass over all. */
   readonly refusedOrPublicIds = new Set<string>();
   readonly unreadableIds = new Set<string>();
+  private readonly sketches = new Map<string, TradeSketch>();
 
   apply(changes: Iterable<ListingChange>): void {
     const edits = {
@@ -52,16 +58,22 @@ export class TradeIndex {
       finished: { removed: new Set<TradeSummary>(), added: [] as TradeSummary[] },
     };
     const editsFor = (summary: TradeSummary) => (isOpen(summary) ? edits.open : edits.finished);
+    let haveSketchesChanged = false;
 
     for (const [id, change] of new Map(changes)) {
       const listing = change === 'unreadable' ? null : change;
       const before = this.listings.get(id)?.summary ?? null;
       const given = listing?.summary ?? null;
-      const after = before && given && JSON.stringify(before) === JSON.stringify(given) ? before : given;
+      const after = isSame(before, given) ? before : given;
       if (before && before !== after) editsFor(before).removed.add(before);
       if (after && before !== after) editsFor(after).added.push(after);
 
-      if (listing) this.listings.set(id, { summary: after, sync: listing.sync });
+      const sketch = listing?.sketch;
+      haveSketchesChanged ||= !isSame(this.sketches.get(id), sketch);
+      if (sketch) this.sketches.set(id, sketch);
+      else this.sketches.delete(id);
+
+      if (listing) this.listings.set(id, { ...listing, summary: after });
       else this.listings.delete(id);
       const sync = listing?.sync;
       this.dirtyIds[sync?.dirty ? 'add' : 'delete'](id);
@@ -73,6 +85,7 @@ export class TradeIndex {
     this.lists = {
       open: revised(this.lists.open, edits.open.removed, edits.open.added),
       finished: revised(this.lists.finished, edits.finished.removed, edits.finished.added),
+      needsUpdate: haveSketchesChanged ? [...this.sketches.values()] : this.lists.needsUpdate,
     };
   }
 }

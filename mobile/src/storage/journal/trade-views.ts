@@ -1,14 +1,23 @@
-import type { Trade } from '@journal/core';
+import { type Trade, type TradeSketch, foldTrade, isReadable, sketchOf } from '@journal/core';
 import type { StoredTrade } from './stored-trade';
 
 export type TradeView =
   | ({ status: 'ready'; trade: Trade } & StoredTrade)
+  /** It holds records from a newer version of the app. It can only be withdrawn. */
+  | ({ status: 'needsUpdate'; sketch: TradeSketch; trade?: undefined } & StoredTrade)
   /** `unreadable` is a damaged value. `readFailed` is the store's refusal, which may pass. */
   | { status: 'loading' | 'missing' | 'unreadable' | 'readFailed'; trade?: undefined };
 
 const LOADING: TradeView = { status: 'loading' };
 
 const UNWATCHED_LIMIT = 20;
+
+/** Pass `folded` where it is at hand. */
+export function viewOf(stored: StoredTrade, folded?: Trade): TradeView {
+  if (!folded && !isReadable(stored.log)) return { status: 'needsUpdate', ...stored, sketch: sketchOf(stored.log) };
+  const trade = folded ?? foldTrade(stored.log);
+  return trade.deleted ? { status: 'missing' } : { status: 'ready', ...stored, trade };
+}
 
 /** The whole trades that screens are showing, and the few that they last showed or wrote. */
 export class TradeViews {

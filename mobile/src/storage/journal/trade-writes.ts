@@ -1,14 +1,7 @@
-import { type Trade, type TradeLog, foldTrade } from '@journal/core';
+import { type Trade, type TradeLog, isErased, lastErasure, mergeLogs } from '@journal/core';
 import type { KeyWrite } from '@/platform/key-value';
 import { DAMAGED_PREFIX, ERASED_PREFIX, OPEN_PREFIX, tradeKey } from './keys';
-import {
-  type StoredTrade,
-  type TradeListing,
-  cachedListing,
-  decodeTrade,
-  encodeTrade,
-  listingOf,
-} from './stored-trade';
+import { type StoredTrade, type TradeListing, cachedListing, decodeTrade, derive, encodeTrade } from './stored-trade';
 import { isOpen } from './trade-index';
 
 /**
@@ -20,9 +13,21 @@ export type TradeChange = (held: StoredTrade | null, id: string) => StoredTrade 
 export interface TradeWrite {
   id: string;
   writes: KeyWrite[];
-  /** Null where the trade is erased. It is folded only if that was needed. */
+  /** Null where the trade's value is removed. It is folded only if that was needed. */
   result: { stored: StoredTrade; trade?: Trade; listing: TradeListing } | null;
   setsDamageAside: boolean;
+}
+
+interface WriteOptions {
+  newId: () => string;
+  lastRead?: TradeLog;
+  withErased?: boolean;
+}
+
+/** A trade that is made again under an erased id keeps the erasure mark, or sync would take it for a stale copy. */
+function changeErased(change: TradeChange, erased: TradeLog): ReturnType<TradeChange> {
+  const made = change(null, erased.id);
+  return typeof made === 'object' ? { ...made, log: mergeLogs(made.log, erased) } : made;
 }
 
 /**
@@ -33,39 +38,45 @@ export function planTradeWrite(
   id: string,
   text: string | undefined,
   change: TradeChange,
-  newId: () => string,
-  lastRead?: TradeLog,
+  { newId, lastRead, withErased }: WriteOptions,
 ): TradeWrite | null {
   const held = text === undefined ? null : decodeTrade(id, text, lastRead);
-  const stored = change(held, id);
+  const stored = held && !withErased && isErased(held.log) ? changeErased(change, held.log) : change(held, id);
   if (!stored || stored === held) return null;
-  if (stored === 'remove') {
-    const writes: KeyWrite[] = [
-      [tradeKey(id), null],
-      [OPEN_PREFIX + id, null],
-    ];
-    return held && { id, writes, result: null, setsDamageAside: false };
-  }
+  if (stored === 'remove') return held && { id, writes: removal(id), result: null, setsDamageAside: false };
 
   // Where only the sync state changes, the summary and the other keys stand.
   const cached = stored.log === held?.log && stored.sync.sent && cachedListing(id, text!);
   if (cached) {
-    const listing = { summary: cached.summary, sync: stored.sync };
+    const listing = { ...cached, sync: stored.sync };
     const writes: KeyWrite[] = [[tradeKey(id), encodeTrade(stored.log, listing)]];
     return { id, writes, result: { stored, listing }, setsDamageAside: false };
   }
 
-  const trade = foldTrade(stored.log);
   const setsDamageAside = text !== undefined && !held;
-  const writes: KeyWrite[] = setsDamageAside ? [[`${DAMAGED_PREFIX}${id}:${newId()}`, text]] : [];
-  if (trade.deleted && !stored.sync.sent) {
-    writes.push([tradeKey(id), null], [OPEN_PREFIX + id, null], [ERASED_PREFIX + id, '1']);
-    return { id, writes, result: null, setsDamageAside };
+  const { writes, result } = writeAfresh(stored, text === undefined);
+  if (setsDamageAside) writes.unshift([`${DAMAGED_PREFIX}${id}:${newId()}`, text]);
+  return { id, writes, result, setsDamageAside };
+}
+
+const removal = (id: string): KeyWrite[] => [
+  [tradeKey(id), null],
+  [OPEN_PREFIX + id, null],
+];
+
+function writeAfresh(stored: StoredTrade, isNew: boolean): Pick<TradeWrite, 'writes' | 'result'> {
+  const { log, sync } = stored;
+  const { listing, trade } = derive(stored);
+  const notedAsErased: KeyWrite = [ERASED_PREFIX + log.id, '1'];
+  if (trade?.deleted && !sync.sent) {
+    const earlier = lastErasure(log);
+    if (earlier) return writeAfresh({ log: earlier, sync }, isNew);
+    return { writes: [...removal(log.id), notedAsErased], result: null };
   }
 
-  const listing = listingOf(trade, stored.sync);
-  if (isOpen(listing.summary)) writes.push([OPEN_PREFIX + id, '1']);
-  writes.push([tradeKey(id), encodeTrade(stored.log, listing)]);
-  if (!isOpen(listing.summary) && text !== undefined) writes.push([OPEN_PREFIX + id, null]);
-  return { id, writes, result: { stored, trade, listing }, setsDamageAside };
+  const writes: KeyWrite[] = isErased(log) ? [notedAsErased] : [];
+  if (isOpen(listing.summary)) writes.push([OPEN_PREFIX + log.id, '1']);
+  writes.push([tradeKey(log.id), encodeTrade(log, listing)]);
+  if (!isOpen(listing.summary) && !isNew) writes.push([OPEN_PREFIX + log.id, null]);
+  return { writes, result: { stored, trade, listing } };
 }

@@ -1,0 +1,29 @@
+import { PROTOCOL_VERSION, type SyncReply } from '@journal/core';
+import type { Database } from '../db/database';
+import { signedOut } from '../http/errors';
+import { sealCheckpoint } from './checkpoint';
+
+/** Where an account's history stands. */
+export interface SyncState {
+  id: string;
+  epoch: string;
+  rev: number;
+  stored_bytes: number;
+  checkpoint_id: string;
+  restored_at: number;
+  id_secret: string;
+}
+
+export function readSyncState(db: Database, userId: string): Promise<SyncState> {
+  return db
+    .selectFrom(['users', 'installation'])
+    .select(['id', 'epoch', 'rev', 'stored_bytes', 'checkpoint_id', 'restored_at', 'id_secret'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(signedOut);
+}
+
+export function replyHead(state: SyncState): Omit<SyncReply, 'values'> {
+  const { id: userId, epoch, rev, restored_at: restoredAt, checkpoint_id: id } = state;
+  const checkpoint = sealCheckpoint(state.id_secret, { userId, epoch, restoredAt, id });
+  return { protocol: PROTOCOL_VERSION, epoch, checkpoint, rev };
+}
