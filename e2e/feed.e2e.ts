@@ -19,6 +19,7 @@ import {
   openAllPublic,
   setHandle,
   signIn,
+  storedText,
   syncNow,
   syncSwitch,
 } from './support/account';
@@ -26,6 +27,7 @@ import { test as base } from './support/test';
 
 const AUTHORS_JOURNAL = backupOf(
   plannedTrade({ ticker: 'AAPL', accountSize: '777000', thesis: 'A private thesis' }, { id: 'planned' }),
+  plannedTrade({ ticker: 'SAP.DE', priceCurrency: 'EUR', rate: '1.0987' }, { id: 'foreign' }),
   plannedTrade({ ticker: 'MSFT' }, { id: 'trailed' }).run(
     activate(),
     markHit('g1'),
@@ -91,7 +93,7 @@ test('acceptance 9: Clone opens a new Planned trade, sized by the user’s own s
   await openAllPublic(page);
   await expectText(
     byId(page, 'setup-card'),
-    /AAPL.*Long.*Planned Entry 50\.00 Stop 48\.00 Target 1 · 60% 54\.00 Target 2 · 40% 58.*@swing_author/,
+    /AAPL.*Long.*Planned R:R 2\.8 · Prices in USD.*Entry 50\.00 Stop 48\.00 T1 · 60% 54\.00 T2 · 40% 58.*@swing_author/,
   );
   expect(await reply).not.toMatch(/777000|"3885"|thesis|quantity|risk|example\.com/i);
   await expectAccessible(page);
@@ -144,35 +146,56 @@ test('the Editor’s toggle publishes a new plan', async ({ traders }) => {
   });
 });
 
-test('a setup whose stop has passed its entry opens as a draft, with the stop flagged', async ({
-  traders,
-}) => {
+test('a setup with a trailed stop, or in another currency, is cloned as a draft', async ({ traders }) => {
   await publish(traders.author.page, 'MSFT');
   const { page } = traders.reader;
   await openAllPublic(page);
   await button(page, 'Clone').click();
   await expectValue(byId(page, 'stop'), '51');
   await eventually(async () => expect(await byId(page, 'stop').getAttribute('aria-invalid')).toBe('true'));
+
+  await publish(traders.author.page, 'SAP.DE');
+  await page.goto('/');
+  await openAllPublic(page);
+  await button(byId(page, 'setup-card').filter({ hasText: 'Prices in EUR' }), 'Clone').click();
+  await expectValue(byId(page, 'ticker'), 'SAP.DE');
+  await expectValue(byId(page, 'rate'), '');
   await page.goto('/');
   await expectVisible(byText(page, 'No plans yet'));
 });
 
-test('following a trader fills the followed Feed, and unfollowing empties it', async ({ traders }) => {
-  await publish(traders.author.page, 'AAPL');
-  const { page } = traders.reader;
+test('a trader can be followed after changing handle, and unfollowed once they have no setups', async ({
+  traders,
+}) => {
+  const [author, page] = [traders.author.page, traders.reader.page];
+  await publish(author, 'AAPL');
   await openAllPublic(page);
   await button(page, /^@swing_author/).click();
+  await expectVisible(button(page, 'Follow'));
+  await setHandle(author, 'renamed');
+  await expectGone(byId(author, 'handle'));
   await button(page, 'Follow').click();
   await expectVisible(button(page, 'Unfollow'));
   await expectAccessible(page);
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Following' }).click();
+  await expectText(byId(page, 'setup-card'), /@renamed/);
 
-  await button(page, /^@swing_author/).click();
+  await tab(author, 'Feed').click();
+  await button(author, 'Your profile').click();
+  await expectVisible(byText(author, 'This is all that other traders can see of you.'));
+  await expectText(byId(author, 'setup-card'), /^AAPL/);
+  await button(author, 'Back').click();
+  await togglePublic(author, 'AAPL');
+  await syncNow(author);
+
+  await button(page, 'Traders you follow').click();
+  await expectText(byId(page, 'followed-trader'), /@renamed/);
   await button(page, 'Unfollow').click();
   await expectVisible(button(page, 'Follow'));
-  await button(page, 'Back').click();
-  await expectVisible(byText(page, 'No setups from traders you follow'));
+  await expectAccessible(page);
+  await page.reload();
+  await expectVisible(byText(page, 'You follow nobody yet'));
 
   await page.goto('/trader/nobody_here');
   await expectVisible(byText(page, 'No trader has this handle'));
@@ -181,7 +204,7 @@ test('following a trader fills the followed Feed, and unfollowing empties it', a
 test('the cached Feed outlives a restart and clones offline, but not its account', async ({ traders }) => {
   await publish(traders.author.page, 'AAPL');
   const { page, context } = traders.reader;
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = () => storedText(page);
   await openAllPublic(page);
   await eventually(async () => expect(await stored()).toContain('swing_author'));
 

@@ -62,7 +62,7 @@ async function onPasskeyPage(page, opener, choice, passkeys) {
   await Promise.all([popup.waitForEvent('close'), button(popup, choice).click({ noWaitAfter: true })]);
 }
 
-test('a code sent by mail signs in, returns to Settings and starts the first sync', async ({
+test('a code sent by mail outlasts a restart, signs in, returns to Settings and starts the first sync', async ({
   serve,
   openApp,
 }) => {
@@ -79,6 +79,9 @@ test('a code sent by mail signs in, returns to Settings and starts the first syn
     await button(page, 'Send code').click();
 
     await byId(page, 'sign-in-code').waitFor();
+    // As when the system ends the app while its user fetches the code.
+    await page.goto(phone.journal ? '/' : '/sign-in');
+    await expectVisible(byText(page, /^Sent to trader@example\.com/));
     const code = mailbox.lastCode();
     await byId(page, 'sign-in-code').fill(code === '000000' ? '000001' : '000000');
     await button(page, 'Sign in').click();
@@ -94,7 +97,25 @@ test('a code sent by mail signs in, returns to Settings and starts the first syn
   }
 });
 
-test('a passkey makes an account, and signs in to it on another device', async ({ serve, openApp }) => {
+test('a closed server says so, and a long wait is given as it is', async ({ serve, openApp }) => {
+  const server = await serve({ env: { ...env, SIGN_UP: 'closed' } });
+  const { page } = await openApp({ server, path: '/sign-in' });
+  await expectVisible(byText(page, /^This server takes no new accounts/));
+  await enterPrintedCode(page, server, 'new@example.com');
+  await expectVisible(byText(page, /^This server does not let you make an account/));
+
+  for (let asked = 0; asked < 5; asked++) {
+    await page.request.post('/auth/email-code', { data: { email: 'new@example.com' } });
+  }
+  await button(page, 'Change e-mail').click();
+  await button(page, 'Send code').click();
+  await expectVisible(byText(page, /^Too many tries\. Try again in (59|60) minutes/));
+});
+
+test('a passkey makes an account, which signs in on another device and adds an address', async ({
+  serve,
+  openApp,
+}) => {
   const server = await serve({ env });
   const passkeys = [];
   const { page } = await openApp({ server, journal });
@@ -108,6 +129,15 @@ test('a passkey makes an account, and signs in to it on another device', async (
   await openSignIn(other);
   await onPasskeyPage(other, button(other, 'Use a passkey'), 'Use my passkey', passkeys);
   await expectSynced(other);
+  await expectPlans(other, 'AAPL');
+
+  await button(page, 'Add an e-mail address').click();
+  await expectAccessible(page);
+  await enterPrintedCode(page, server, 'later@example.com', 'Add address');
+  await expectVisible(byText(page, /^later@example\.com on /));
+  await expectGone(byId(page, 'add-email-offer'));
+  await signOut(other);
+  await signIn(other, server, 'later@example.com');
   await expectPlans(other, 'AAPL');
 });
 

@@ -6,6 +6,7 @@ import { openDatabase } from './db/database';
 import { sweepExpired } from './db/sweep';
 import { MINUTE } from './durations';
 import { addSampleTraders } from './feed/sample-traders';
+import { upgradeSetups } from './feed/upgrade-setups';
 import { describeFault } from './http/errors';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
@@ -26,6 +27,7 @@ export async function createServer(
 ): Promise<Server> {
   const db = await openDatabase(settings);
   const context = { db, settings, now, print };
+  await upgradeSetups(db);
   if (settings.demo) await addSampleTraders(context);
   const app = await buildApp(context);
   const sweeping = setInterval(() => {

@@ -12,7 +12,12 @@ export const dialog = (page: Page): Locator => page.getByRole('alertdialog');
 export const syncSwitch = (page: Page): Locator => page.getByRole('switch', { name: 'Sync', exact: true });
 
 /** On the Sign-in screen of a server with no mail, which prints the code. */
-export async function enterPrintedCode(page: Page, server: Server, email: string): Promise<void> {
+export async function enterPrintedCode(
+  page: Page,
+  server: Server,
+  email: string,
+  submit = 'Sign in',
+): Promise<void> {
   const printedBefore = server.output().length;
   await byId(page, 'sign-in-email').fill(email);
   await button(page, 'Send code').click();
@@ -22,7 +27,7 @@ export async function enterPrintedCode(page: Page, server: Server, email: string
     return printed[0];
   });
   await byId(page, 'sign-in-code').fill(code);
-  await button(page, 'Sign in').click();
+  await button(page, submit).click();
 }
 
 export async function openSignIn(page: Page): Promise<void> {
@@ -64,4 +69,10 @@ export async function openAllPublic(page: Page): Promise<void> {
   const loaded = page.waitForResponse(/\/feed\?scope=all/);
   await button(page, 'Refresh').click();
   await loaded;
+}
+
+/** All that the page has in localStorage and IndexedDB, as one text. */
+export async function storedText(page: Page): Promise<string> {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify(origins).replaceAll('\\', '');
 }

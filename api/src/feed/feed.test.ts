@@ -55,7 +55,7 @@ describe.each(engines)('the Feed on %s', (engine) => {
     }
   });
 
-  it("holds exactly the spec's fields, in the reply and in the table", async () => {
+  it('holds exactly the public fields, in the reply and in the table', async () => {
     const { server, author, viewer } = await start();
     const plan = planned('t', { accountSize: '77700', thesis: 'private thesis' });
     const closing = closeTrade({ price: '53.21', fee: '1.11', note: 'private note' });
@@ -65,6 +65,8 @@ describe.each(engines)('the Feed on %s', (engine) => {
       ticker: 'AAPL',
       assetClass: 'stock',
       direction: 'long',
+      priceCurrency: 'USD',
+      plannedRR: 2.8,
       entry: '50',
       stop: '48',
       targets: [

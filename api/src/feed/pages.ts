@@ -1,4 +1,4 @@
-import { API_LIMITS, type FeedPage } from '@journal/core';
+import { API_LIMITS, type FeedPage, feedPageReader } from '@journal/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../db/database';
 import { tradeIdOf } from '../db/trade-key';
@@ -6,6 +6,9 @@ import { FUTURE_POSITION, timeOfPosition } from './position';
 
 /** One more than a page, which shows whether another follows. */
 const FETCH = API_LIMITS.feedPage + 1;
+
+/** Enough followed authors to fill a page between them, even if half have no setups. */
+const SAMPLE = 2 * FETCH;
 
 /** Every public setup but the viewer's own. */
 export function everyonesSetups(db: Database, viewerId: string, before = FUTURE_POSITION): Promise<FeedPage> {
@@ -26,19 +29,36 @@ export function authorsSetups(db: Database, authorId: string, before = FUTURE_PO
 /**
  * A plain join reads all of a prolific author's setups, or all of everyone's when the followed are dormant.
  * But a page can only hold authors whose newest setup is among the newest, and only a page's worth of each.
+ * A sample of the authors shows how far back the page can reach, which ends most look-ups at their first row.
  */
 export function followedSetups(db: Database, viewerId: string, before = FUTURE_POSITION): Promise<FeedPage> {
+  const follows = db.selectFrom('follows').select('followee_id').where('follower_id', '=', viewerId);
   const positions = db
     .with(
-      (cte) => cte('followed').materialized(),
+      (cte) => cte('sampled').materialized(),
       (query) =>
         query
-          .selectFrom('follows')
-          .where('follower_id', '=', viewerId)
-          .select((eb) => [
-            'followee_id as id',
-            newestBy(db, eb.ref('followee_id'), before).limit(1).as('newest'),
-          ]),
+          .selectFrom(follows.limit(SAMPLE).as('sample'))
+          .select((eb) => newestBy(db, eb.ref('followee_id'), before).limit(1).as('newest')),
+    )
+    .with(
+      (cte) => cte('followed').materialized(),
+      (query) => {
+        const oldestNeeded = query
+          .selectFrom('sampled')
+          .select('newest')
+          .where('newest', 'is not', null)
+          .orderBy('newest', 'desc')
+          .limit(1)
+          .offset(FETCH - 1);
+        return query.selectFrom(follows.as('followee')).select((eb) => [
+          'followee_id as id',
+          newestBy(db, eb.ref('followee_id'), before)
+            .where('position', '>=', eb.fn.coalesce(oldestNeeded, sql.lit('')))
+            .limit(1)
+            .as('newest'),
+        ]);
+      },
     )
     .with('leading', (query) =>
       query
@@ -79,13 +99,13 @@ export function followedSetups(db: Database, viewerId: string, before = FUTURE_P
   return readPage(db, positions);
 }
 
-/** Written as a range over (author, position), so that no planner prefers to walk the Feed's own index. */
+/** With `=` for the author, PostgreSQL may walk the Feed's own index instead, to its end for a dormant one. */
 function newestBy(db: Database, author: Expression<string>, before: string) {
   return db
     .selectFrom('setups')
     .select('position')
-    .where('author_id', '>=', author)
-    .where(sql<SqlBool>`(author_id, "position") < (${author}, ${before})`)
+    .where('author_id', 'in', [author, author])
+    .where('position', '<', before)
     .orderBy('author_id', 'desc')
     .orderBy('position', 'desc');
 }
@@ -99,7 +119,8 @@ async function readPage(db: Database, positions: Expression<{ position: string }
     .orderBy('position', 'desc')
     .execute();
   const page = rows.slice(0, API_LIMITS.feedPage);
-  return {
+  // One row that another release wrote must not fail the page for everyone.
+  return feedPageReader.parse({
     setups: page.map((row) => ({
       ...JSON.parse(row.fields),
       tradeId: tradeIdOf(row.trade_id),
@@ -108,5 +129,5 @@ async function readPage(db: Database, positions: Expression<{ position: string }
       updatedAt: new Date(timeOfPosition(row.position)).toISOString(),
     })),
     next: rows.length > page.length ? page.at(-1)!.position : null,
-  };
+  });
 }

@@ -1,4 +1,13 @@
-import { foldTrade, isPublicIn, MAX_TARGETS, type PublicSetup, type TradeLog } from '@journal/core';
+import {
+  foldTrade,
+  harmlessTicker,
+  hasPlan,
+  isPublicIn,
+  isReadable,
+  MAX_TARGETS,
+  type PublicSetup,
+  type TradeLog,
+} from '@journal/core';
 import type { Database } from '../db/database';
 import { tradeKey } from '../db/trade-key';
 import { positionAt } from './position';
@@ -8,15 +17,21 @@ export type SetupFields = Omit<PublicSetup, 'tradeId' | 'authorId' | 'authorHand
 /** A merge can add hit targets to a full ladder, but no setup may swell the Feed without bound. */
 const MOST_TARGETS_SHOWN = 2 * MAX_TARGETS;
 
-/** The allow-list: a field that is not named here cannot reach another user. Null if the trade is private. */
+/**
+ * The allow-list: a field that is not named here cannot reach another user. Null if the trade is private, or
+ * needs a newer format, which might withdraw it in a way that this server cannot see.
+ * After changing what it returns, raise `SETUPS_FORMAT`.
+ */
 export function setupFields(log: TradeLog, epoch: string): SetupFields | null {
-  if (!isPublicIn(log, epoch)) return null;
-  const { deleted, ticker, assetClass, direction, entry, stop, targets, state } = foldTrade(log);
-  if (deleted) return null;
+  if (!isPublicIn(log, epoch) || !isReadable(log)) return null;
+  const trade = foldTrade(log);
+  if (trade.deleted || !hasPlan(trade)) return null;
+  const { assetClass, direction, priceCurrency, entry, stop, targets, plannedRR, state } = trade;
+  const ticker = harmlessTicker(trade.ticker);
   const shown = targets
     .slice(0, MOST_TARGETS_SHOWN)
     .map(({ price, weightPct, hitAt }) => ({ price, weightPct, hit: hitAt !== null }));
-  return { ticker, assetClass, direction, entry, stop, targets: shown, state };
+  return { ticker, assetClass, direction, priceCurrency, entry, stop, targets: shown, plannedRR, state };
 }
 
 /** Brings the author's public setups in line with these logs. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, isoFromDay } from '../figures';
 import { assetClassSchema, tickerSchema } from '../plan';
+import { understoodItems } from './items';
 
 export const MAX_CHART_DAYS = 3660;
 
@@ -22,6 +23,12 @@ export const chartReplySchema = z.object({
   points: z.array(chartPointSchema).min(1).max(MAX_CHART_DAYS),
   /** Only from the demo server, whose prices are made up. */
   sample: z.literal(true).optional(),
+});
+
+/** For the app: a close that it cannot read is left out, and the rest are still drawn. */
+export const chartReplyReader = z.object({
+  points: understoodItems(chartPointSchema).refine((points) => points.length > 0),
+  sample: chartReplySchema.shape.sample.catch(undefined),
 });
 export type ChartReply = z.infer<typeof chartReplySchema>;
 

@@ -1,24 +1,29 @@
 import { z } from 'zod';
-import { positiveAmountSchema } from '../amounts';
-import { assetClassSchema, directionSchema, tickerSchema } from '../plan';
+import { currencySchema, positiveAmountSchema } from '../amounts';
+import { assetClassSchema, directionSchema, harmlessTicker } from '../plan';
 import { idSchema, instantSchema, tradeStateSchema } from '../trade';
 import { handleSchema } from './account';
+import { understoodItems } from './items';
 
 /** All that anyone else can learn of a public trade. */
-const publicSetupSchema = z.object({
+export const publicSetupSchema = z.object({
   /** Unique only together with `authorId`. */
   tradeId: idSchema,
   authorId: z.string(),
   authorHandle: z.string(),
-  ticker: tickerSchema,
+  /** An older trade's may hold characters that would disguise it, and so may any from an older server. */
+  ticker: z.string().min(1).max(100).overwrite(harmlessTicker),
   assetClass: assetClassSchema,
   direction: directionSchema,
+  priceCurrency: currencySchema,
   entry: positiveAmountSchema,
   /** As it stands now, so on an active trade it may have trailed past the entry. */
   stop: positiveAmountSchema,
   targets: z.array(
     z.object({ price: positiveAmountSchema, weightPct: positiveAmountSchema, hit: z.boolean() }),
   ),
+  /** As fixed at Activate, on a trade that has been. */
+  plannedRR: z.number(),
   state: tradeStateSchema,
   /** The server's time of the last change to the fields above. */
   updatedAt: instantSchema,
@@ -52,6 +57,12 @@ export const traderPageSchema = feedPageSchema.extend({
 
 /** `GET /follows`, in the order of the handles. */
 export const followListSchema = z.object({ traders: z.array(traderSchema) });
+
+// For the app: a setup that it cannot read is left out, and the rest of the page still shows.
+const understoodSetups = { setups: understoodItems(publicSetupSchema) };
+export const feedPageReader = feedPageSchema.extend(understoodSetups);
+export const traderPageReader = traderPageSchema.extend(understoodSetups);
+export const followListReader = z.object({ traders: understoodItems(traderSchema) });
 
 export type FollowList = z.infer<typeof followListSchema>;
 export type PublicSetup = z.infer<typeof publicSetupSchema>;

@@ -3,6 +3,6 @@ import { turnSyncOn } from '@/domain/account/turn-sync-on';
 import { TraderScreen } from '@/features/feed/trader-screen';
 
 export default function TraderRoute() {
-  const { handle } = useLocalSearchParams<{ handle: string }>();
-  return <TraderScreen handle={handle} onTurnOnSync={turnSyncOn} />;
+  const { handle, id } = useLocalSearchParams<{ handle: string; id?: string }>();
+  return <TraderScreen name={{ handle, id }} onTurnOnSync={turnSyncOn} />;
 }

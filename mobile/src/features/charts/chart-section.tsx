@@ -1,36 +1,116 @@
-import { type Trade, exact, toDecimal, tradingDayOf } from '@journal/core';
+import {
+  type ChartPoint,
+  type Trade,
+  exact,
+  harmlessTicker,
+  lastDays,
+  toDecimal,
+  tradingDayOf,
+} from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { hasCode } from '@/api/api-error';
 import { useOnline } from '@/api/online';
-import { Banner, Card, Chip, IconButton, Loading, SegmentedControl, Text, storeOrWarn } from '@/components';
+import { Button, Chip, SegmentedControl, Text, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { definePreference, usePreference } from '@/storage/preferences';
-import { wordChartProblem } from './chart-problem';
+import { ChartCard, ChartCardPlaceholder, isChartExpanded } from './chart-card';
+import { type ChartProblem, chartProblem } from './chart-problem';
+import { CHART_RANGES } from './chart-ranges';
+import { useFilePrices } from './file-prices';
+import { adjustForSplits, sampleAround } from './fit-closes';
+import { loadPriceFile } from './load-price-file';
 import { PriceChart } from './price-chart';
-import { CHART_RANGES, useChart } from './use-chart';
+import { useServerPrices } from './use-server-prices';
 
-const isExpanded = definePreference('chart-expanded', z.boolean(), true);
 const chosenRange = definePreference('chart-range', z.literal(CHART_RANGES), 90);
 
-function ChartBody({ trade }: { trade: Trade }) {
+/** Opening a trade, and each tap on it, is drawn first: the chart follows in a later, interruptible render. */
+export function ChartSection({ trade }: { trade: Trade }) {
+  const shown = useDeferredValue<Trade | null>(trade, null);
+  const isExpanded = usePreference(isChartExpanded);
+  if (!shown) return <ChartCardPlaceholder />;
+  return isExpanded ? <OpenChart trade={shown} /> : <ChartCard />;
+}
+
+/** While the chart is collapsed, or has a file's prices, the server is not told which ticker is open. */
+function OpenChart({ trade }: { trade: Trade }) {
   const { t } = useLingui();
   const format = useFormat();
-  const online = useOnline();
-  const range = usePreference(chosenRange);
-  const { chart, error, hasServer, retry } = useChart(trade, range);
-  if (!hasServer) {
-    const message = t`Charts come from your own server. They need its address, but no account.`;
-    const action = { label: t`Set the server’s address`, onPress: () => router.push('/sign-in') };
-    return <Banner kind="neutral" icon="server" message={message} action={action} testID="chart-message" />;
-  }
+  const file = useFilePrices(trade);
+  const load = () => loadPriceFile(file, format);
+  if (file.points === undefined) return <ChartCard />;
+  if (!file.points) return <ServerChart trade={trade} onLoadFile={load} />;
+  return (
+    <ChartCard>
+      <Drawing trade={trade} points={adjustForSplits(file.points, trade)}>
+        <Chip label={t`From your file`} />
+      </Drawing>
+      <View className="-my-2 flex-row flex-wrap gap-x-5">
+        <TextButton label={t`Load another file`} onPress={load} />
+        <TextButton label={t`Remove prices`} onPress={() => storeOrWarn(() => file.keep(null))} />
+      </View>
+    </ChartCard>
+  );
+}
 
-  const last = chart?.points[chart.points.length - 1];
-  const close = last && format.price(toDecimal(exact(last.close)), null);
-  const day = last && format.date(tradingDayOf(last));
-  const isOffline = hasCode(error, 'offline');
+function ServerChart({ trade, onLoadFile }: { trade: Trade; onLoadFile: () => unknown }) {
+  const { t } = useLingui();
+  const isOnline = useOnline();
+  const { chart, error, isLoading, retry } = useServerPrices(trade);
+  const problem =
+    chart && hasCode(error, 'offline') ? null : chartProblem(error, harmlessTicker(trade.ticker));
+  const load = <TextButton label={t`Load prices from a file`} onPress={onLoadFile} />;
+  const notice = problem && <Problem {...problem} onRetry={retry} />;
+
+  if (!chart) {
+    const waiting = <Text variant="caption" tone="muted">{t`Loading…`}</Text>;
+    return <ChartCard beside={isLoading ? waiting : load}>{notice}</ChartCard>;
+  }
+  return (
+    <ChartCard>
+      <Drawing trade={trade} points={(chart.sample ? sampleAround : adjustForSplits)(chart.points, trade)}>
+        {chart.sample && <Chip tone="warning" label={t`Sample data`} />}
+        {!isOnline && <Chip label={t`Offline`} />}
+      </Drawing>
+      {notice}
+      <View className="-my-2 items-start">{load}</View>
+    </ChartCard>
+  );
+}
+
+function TextButton(action: { label: string; onPress: () => unknown }) {
+  return <Button variant="plain" size="small" className="shrink px-0" {...action} />;
+}
+
+function Problem({ message, canRetry, onRetry }: ChartProblem & { onRetry: () => unknown }) {
+  const { t } = useLingui();
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="caption" tone="muted" aria-live="polite" testID="chart-message" className="shrink">
+        {message}
+      </Text>
+      {canRetry && <TextButton label={t`Try again`} onPress={onRetry} />}
+    </View>
+  );
+}
+
+interface DrawingProps {
+  trade: Trade;
+  points: readonly ChartPoint[];
+  /** Chips that say where the prices come from. */
+  children: ReactNode;
+}
+
+function Drawing({ trade, points, children }: DrawingProps) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const range = usePreference(chosenRange);
+  const last = points[points.length - 1]!;
+  const close = format.price(toDecimal(exact(last.close)), null);
+  const day = format.date(tradingDayOf(last));
   return (
     <>
       <SegmentedControl
@@ -40,54 +120,13 @@ function ChartBody({ trade }: { trade: Trade }) {
         value={range}
         onChange={(days) => storeOrWarn(() => chosenRange.set(days))}
       />
-      {chart && <PriceChart trade={trade} points={chart.points} />}
-      {chart && (
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Text variant="caption" tone="muted" tabular testID="chart-as-of" className="shrink">
-            {t`Last close ${close}, as of ${day}`}
-          </Text>
-          {chart.sample && <Chip tone="warning" label={t`Sample data`} />}
-          {!online && <Chip label={t`Offline`} />}
-        </View>
-      )}
-      {!chart && !error && <Loading label={t`Loading the chart`} />}
-      {error && !(chart && isOffline) && (
-        <Banner
-          kind="neutral"
-          icon={isOffline ? 'offline' : 'chart'}
-          message={wordChartProblem(error, trade.ticker)}
-          action={
-            hasCode(error, 'offline', 'no_prices', 'not_found')
-              ? undefined
-              : { label: t`Try again`, onPress: retry }
-          }
-          testID="chart-message"
-        />
-      )}
+      <PriceChart trade={trade} points={lastDays(points, range)} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant="caption" tone="muted" tabular testID="chart-as-of" className="shrink">
+          {t`Last close ${close}, as of ${day}`}
+        </Text>
+        {children}
+      </View>
     </>
-  );
-}
-
-/** While it is collapsed, the server is not told which ticker is open. */
-export function ChartSection({ trade }: { trade: Trade }) {
-  const { t } = useLingui();
-  const expanded = usePreference(isExpanded);
-  return (
-    <Card
-      label={t`Chart`}
-      action={
-        <IconButton
-          variant="plain"
-          tone="muted"
-          className="-my-3 -mr-3"
-          icon={expanded ? 'chevronUp' : 'chevronDown'}
-          label={expanded ? t`Hide chart` : t`Show chart`}
-          aria-expanded={expanded}
-          onPress={() => storeOrWarn(() => isExpanded.set(!expanded))}
-        />
-      }
-    >
-      {expanded && <ChartBody trade={trade} />}
-    </Card>
   );
 }

@@ -5,6 +5,7 @@ import {
   type Trade,
   addsUnits,
   formatPriceAmong,
+  harmlessTicker,
   ladderGeometry,
   plotSeries,
   tradingDayOf,
@@ -13,14 +14,15 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { OneLineText, useColors } from '@/components';
+import { Text, useColors, useTextScale } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 
-const HEIGHT = 200;
-const MARGIN = 9;
-const LABEL_HEIGHT = 2 * MARGIN;
+// At the standard text size. All but the leader grow with it.
+const LEAST_HEIGHT = 200;
+const LABEL_HEIGHT = 18;
+const CHARACTER_WIDTH = 6.8;
 const LEADER_WIDTH = 10;
-const CHARACTER_WIDTH = 6.6;
+const WIDEST_LABELS = 0.45;
 const SMALL_TEXT = 'font-normal normal-case tracking-normal';
 
 interface Level {
@@ -30,6 +32,7 @@ interface Level {
 }
 
 function levelsOf({ entry, stop, targets }: Trade): Level[] {
+  if (entry === null || stop === null) return [];
   return [
     { name: t`Entry`, price: entry, tone: 'foreground' },
     { name: t`Stop`, price: stop, tone: 'loss' },
@@ -43,16 +46,19 @@ function levelsOf({ entry, stop, targets }: Trade): Level[] {
 export function PriceChart({ trade, points }: { trade: Trade; points: readonly ChartPoint[] }) {
   const colors = useColors();
   const format = useFormat();
+  const scale = useTextScale();
   const [width, setWidth] = useState(0);
   const [first, last] = [points[0]!, points[points.length - 1]!];
 
   const levels = levelsOf(trade);
   const prices = levels.map(({ price }) => price);
-  const labelOf = ({ name, price }: Level) => `${name} ${formatPriceAmong(price, prices, format.locale)}`;
-  const labelsWidth = Math.min(
-    width * 0.42,
-    CHARACTER_WIDTH * Math.max(...levels.map((level) => labelOf(level).length)),
-  );
+  const inFull = ({ name, price }: Level) => `${name} ${formatPriceAmong(price, prices, format.locale)}`;
+  const widthOf = (labels: string[]) =>
+    scale * CHARACTER_WIDTH * Math.max(0, ...labels.map(({ length }) => length));
+  // Text is never shrunk to fit. Where prices would crowd the chart out, the lines keep only their names.
+  const labelOf = widthOf(levels.map(inFull)) <= width * WIDEST_LABELS ? inFull : ({ name }: Level) => name;
+  const labelHeight = scale * LABEL_HEIGHT;
+  const height = Math.max(LEAST_HEIGHT, labelHeight * (levels.length + 1));
 
   // A fill made since the last close sits at the right edge, as long as that close is recent.
   const fills = trade.executions
@@ -62,12 +68,8 @@ export function PriceChart({ trade, points }: { trade: Trade; points: readonly C
     )
     .map((fill) => ({ ...fill, day: Math.min(last.t, Math.floor(Date.parse(fill.at) / DAY_MS) * DAY_MS) }));
 
-  const box = {
-    left: 5,
-    top: MARGIN,
-    width: width - labelsWidth - LEADER_WIDTH - 9,
-    height: HEIGHT - 2 * MARGIN,
-  };
+  const gutter = levels.length > 0 ? LEADER_WIDTH + 4 + widthOf(levels.map(labelOf)) : 5;
+  const box = { left: 5, top: labelHeight / 2, width: width - 5 - gutter, height: height - labelHeight };
   const right = box.left + box.width;
   const series = { xs: points.map((point) => point.t), ys: points.map((point) => point.close) };
   const plot = plotSeries(series, box, { levels: [...levels, ...fills].map(({ price }) => Number(price)) });
@@ -77,27 +79,28 @@ export function PriceChart({ trade, points }: { trade: Trade; points: readonly C
     'long',
     [
       { r: 0, labelHeight: 0 },
-      ...levels.map((level) => ({ r: -plot.yOf(Number(level.price)), labelHeight: LABEL_HEIGHT, level })),
-      { r: -HEIGHT, labelHeight: 0 },
+      ...levels.map((level) => ({ r: -plot.yOf(Number(level.price)), labelHeight, level })),
+      { r: -height, labelHeight: 0 },
     ],
-    HEIGHT,
+    height,
   ).levels.flatMap(({ level, y, labelY }) => (level ? [{ ...level, y, labelY }] : []));
 
-  const { ticker } = trade;
+  const ticker = harmlessTicker(trade.ticker);
   const [from, to] = [format.date(tradingDayOf(first)), format.date(tradingDayOf(last))];
-  const marked = levels.map(labelOf).join(', ');
+  const marked = levels.map(inFull).join(', ');
+  const closes = t`Daily closes of ${ticker} from ${from} to ${to}`;
   return (
     <View className="gap-1">
       <View
         testID="price-chart"
         accessible
         role="img"
-        aria-label={t`Daily closes of ${ticker} from ${from} to ${to}, with lines at ${marked}.`}
+        aria-label={marked ? t`${closes}, with lines at ${marked}` : closes}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        style={{ height: HEIGHT }}
+        style={{ height }}
       >
         {width > 0 && (
-          <Svg width={width} height={HEIGHT}>
+          <Svg width={width} height={height}>
             <Path d={plot.area} fill={colors.accent} fillOpacity={0.07} />
             {placed.map(({ name, tone, y, labelY }) => (
               <Path
@@ -129,20 +132,30 @@ export function PriceChart({ trade, points }: { trade: Trade; points: readonly C
           placed.map((level) => (
             <View
               key={level.name}
-              className="absolute right-0 justify-center"
-              style={{ top: level.labelY - MARGIN, height: LABEL_HEIGHT, width: labelsWidth }}
+              className="absolute justify-center"
+              // Left open to the card's edge, in case a font runs wider than was allowed for.
+              style={{
+                top: level.labelY - labelHeight / 2,
+                minHeight: labelHeight,
+                left: right + LEADER_WIDTH + 4,
+                right: -16,
+              }}
             >
-              <OneLineText variant="label" tone={level.tone} tabular className={`shrink-0 ${SMALL_TEXT}`}>
+              <Text variant="label" tone={level.tone} tabular className={SMALL_TEXT}>
                 {labelOf(level)}
-              </OneLineText>
+              </Text>
             </View>
           ))}
       </View>
-      <View aria-hidden className="flex-row justify-between gap-2" style={{ marginRight: width - right }}>
+      <View
+        aria-hidden
+        className="flex-row flex-wrap justify-between gap-x-2"
+        style={{ marginRight: width - right }}
+      >
         {[...new Set([from, to])].map((day) => (
-          <OneLineText key={day} variant="label" className={SMALL_TEXT}>
+          <Text key={day} variant="label" className={SMALL_TEXT}>
             {day}
-          </OneLineText>
+          </Text>
         ))}
       </View>
     </View>

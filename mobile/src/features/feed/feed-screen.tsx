@@ -1,14 +1,16 @@
 import { feedScopeSchema } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import type { DeviceAccount } from '@/api/account/account-state';
 import { useSyncingAccount } from '@/api/current-account';
 import { EmptyState, IconButton, SegmentedControl, TabList, TabScreen, storeOrWarn } from '@/components';
-import { definePreference, usePreference } from '@/storage/preferences';
-import { useFeed } from './queries';
-import { NoSetups, StaleBanner, useSetupList } from './setup-list';
+import { defineJournalPreference } from '@/storage/journal-preferences';
+import { usePreference } from '@/storage/preferences';
+import { openTrader, useFeed } from './queries';
+import { NoRows, StaleBanner, useSetupList } from './setup-list';
 import { type NeedsSync, SyncExplainer } from './sync-explainer';
 
-const feedScope = definePreference('feed-scope', feedScopeSchema, 'followed');
+const feedScope = defineJournalPreference('feed-scope', feedScopeSchema, 'followed');
 
 export function FeedScreen({ onTurnOnSync }: NeedsSync) {
   const { t } = useLingui();
@@ -31,7 +33,17 @@ function Feed({ account }: { account: DeviceAccount }) {
     <TabList
       title={t`Feed`}
       testID="feed-screen"
-      actions={<IconButton icon="refresh" label={t`Refresh`} onPress={() => pages.refetch()} />}
+      leading={<IconButton icon="refresh" label={t`Refresh`} onPress={() => pages.refetch()} />}
+      actions={
+        <>
+          <IconButton icon="feed" label={t`Traders you follow`} onPress={() => router.push('/following')} />
+          <IconButton
+            icon="person"
+            label={t`Your profile`}
+            onPress={() => openTrader({ id: account.userId, handle: account.handle })}
+          />
+        </>
+      }
       header={
         <>
           <SegmentedControl
@@ -47,7 +59,7 @@ function Feed({ account }: { account: DeviceAccount }) {
         </>
       }
       empty={
-        <NoSetups pages={pages}>
+        <NoRows query={pages}>
           {scope === 'followed' ? (
             <EmptyState
               icon="follow"
@@ -62,7 +74,7 @@ function Feed({ account }: { account: DeviceAccount }) {
               message={t`Setups that other traders on this server make public will appear here.`}
             />
           )}
-        </NoSetups>
+        </NoRows>
       }
       {...list}
     />

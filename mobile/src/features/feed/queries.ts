@@ -1,13 +1,21 @@
 import {
   type FeedPage,
   type FeedScope,
+  type FollowList,
   type PublicSetup,
+  followListReader,
   type TraderPage,
-  feedPageSchema,
-  traderPageSchema,
+  feedPageReader,
+  traderPageReader,
 } from '@journal/core';
-import { type InfiniteData, type UseInfiniteQueryResult, useInfiniteQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { z } from 'zod';
 import type { DeviceAccount } from '@/api/account/account-state';
@@ -16,6 +24,11 @@ import { accountQueryKey, accounts } from '@/api/current-account';
 import { queryClient } from '@/api/query-provider';
 
 export type SetupPages<Page extends FeedPage = FeedPage> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+/** A visited screen stays mounted, so coming back to it would otherwise show what has since been withdrawn. */
+function useRefetchOnReturn({ refetch }: Pick<UseQueryResult, 'refetch'>): void {
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+}
 
 function useSetupPages<Page extends FeedPage>(
   queryKey: string[],
@@ -28,44 +41,61 @@ function useSetupPages<Page extends FeedPage>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next ?? undefined,
   });
-  // A visited tab stays mounted, so coming back to it would otherwise show setups that have been withdrawn.
-  const { refetch } = pages;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnReturn(pages);
   return pages;
 }
 
 export function useFeed(account: DeviceAccount, scope: FeedScope): SetupPages {
   const key = [...accountQueryKey(account), 'feed', scope];
-  return useSetupPages(key, { path: '/feed', query: { scope }, reply: feedPageSchema });
+  return useSetupPages(key, { path: '/feed', query: { scope }, reply: feedPageReader });
 }
 
-const traderKey = (account: DeviceAccount, handle: string): string[] => [
-  ...accountQueryKey(account),
-  'trader',
-  handle.toLowerCase(),
-];
+/** A link from outside the app has only a handle, which may since have changed or passed to someone else. */
+export interface TraderName {
+  handle: string;
+  id?: string;
+}
 
-export function useTrader(account: DeviceAccount, handle: string): SetupPages<TraderPage> {
-  const path = `/traders/${encodeURIComponent(handle)}` as const;
-  return useSetupPages(traderKey(account, handle), { path, reply: traderPageSchema });
+export const openTrader = ({ handle, id }: Required<TraderName>): void =>
+  router.push({ pathname: '/trader/[handle]', params: { handle, id } });
+
+const segmentOf = ({ handle, id }: TraderName): string =>
+  id ? `by-id/${encodeURIComponent(id)}` : encodeURIComponent(handle.toLowerCase());
+
+const tradersKey = (account: DeviceAccount): string[] => [...accountQueryKey(account), 'trader'];
+
+export function useTrader(account: DeviceAccount, name: TraderName): SetupPages<TraderPage> {
+  const segment = segmentOf(name);
+  return useSetupPages([...tradersKey(account), segment], {
+    path: `/traders/${segment}`,
+    reply: traderPageReader,
+  });
+}
+
+export function useFollowList(account: DeviceAccount): UseQueryResult<FollowList> {
+  const list = useQuery({
+    queryKey: [...accountQueryKey(account), 'follows'],
+    queryFn: ({ signal }) =>
+      accounts.call({ method: 'GET', path: '/follows', reply: followListReader, signal }),
+  });
+  useRefetchOnReturn(list);
+  return list;
 }
 
 export async function setFollowing(
   account: DeviceAccount,
-  handle: string,
+  trader: Required<TraderName>,
   following: boolean,
 ): Promise<void> {
-  const path = `/follows/${encodeURIComponent(handle)}` as const;
+  const path = `/follows/${segmentOf(trader)}` as const;
   await accounts.call({ method: following ? 'POST' : 'DELETE', path, reply: z.unknown() });
-  const queryKey = traderKey(account, handle);
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<InfiniteData<TraderPage>>(
-    queryKey,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, trader: { ...page.trader, following } })),
-      },
+  const profiles = { queryKey: tradersKey(account) };
+  // A reply that is on its way was made before this change, and would undo it on screen.
+  await queryClient.cancelQueries(profiles);
+  queryClient.setQueriesData<InfiniteData<TraderPage>>(profiles, (data) =>
+    data?.pages[0]?.trader.id === trader.id
+      ? { ...data, pages: data.pages.map((page) => ({ ...page, trader: { ...page.trader, following } })) }
+      : undefined,
   );
 }
 

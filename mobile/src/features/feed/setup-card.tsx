@@ -1,66 +1,53 @@
 import { type PublicSetup, formatPriceAmong } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { View } from 'react-native';
-import { Button, Card, Chip, OneLineText, Text, type Tone, Touchable } from '@/components';
+import { Button, Card, Chip, Text, type Tone } from '@/components';
+import { LadderStrip } from '@/domain/ladder/ladder-strip';
 import { ASSET_CLASS_NAMES, DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
-import { Avatar } from './avatar';
 import { cloneSetup } from './clone';
+import { TraderLink } from './trader-link';
 
 /** On a trader's own profile the author goes without saying. */
 export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAuthor: boolean }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { ticker, authorHandle: handle } = setup;
+  const { direction, entry, stop, targets, priceCurrency } = setup;
   const updated = format.date(setup.updatedAt);
-  // A setup carries no currency.
-  const prices = [setup.entry, setup.stop, ...setup.targets.map((target) => target.price)];
+  const prices = [entry, stop, ...targets.map((target) => target.price)];
   const price = (value: string) => formatPriceAmong(value, prices, format.locale);
+  const ratio = format.ratio(setup.plannedRR);
   return (
     <Card testID="setup-card" className="pb-3">
-      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-        <Text variant="title" className="mr-0.5 shrink">
-          {ticker}
-        </Text>
-        <DirectionChip direction={setup.direction} />
-        <Chip label={t(ASSET_CLASS_NAMES[setup.assetClass])} />
-        <View className="grow items-end">
-          <StateChip state={setup.state} />
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+          <Text variant="title" className="mr-0.5 shrink">
+            {setup.ticker}
+          </Text>
+          <DirectionChip direction={direction} />
+          <Chip label={t(ASSET_CLASS_NAMES[setup.assetClass])} />
+          <View className="grow items-end">
+            <StateChip state={setup.state} />
+          </View>
         </View>
+        <Text variant="caption" tone="muted" tabular>
+          {t`Planned R:R ${ratio} · Prices in ${priceCurrency}`}
+        </Text>
       </View>
-      <View className="gap-1.5">
-        <Level label={t`Entry`} price={price(setup.entry)} />
-        <Level label={t`Stop`} price={price(setup.stop)} tone="loss" />
-        {setup.targets.map((target, index) => {
+      <LadderStrip {...{ direction, entry, stop, targets }} />
+      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+        <Level label={t`Entry`} price={price(entry)} />
+        <Level label={t`Stop`} price={price(stop)} tone="loss" />
+        {targets.map((target, index) => {
           const place = index + 1;
           const weight = format.percent(target.weightPct);
-          return (
-            <Level
-              key={place}
-              label={t`Target ${place} · ${weight}`}
-              price={price(target.price)}
-              tone="gain"
-              isHit={target.hit}
-            />
-          );
+          const label = target.hit ? t`T${place} · ${weight} · Hit` : t`T${place} · ${weight}`;
+          return <Level key={place} label={label} price={price(target.price)} tone="gain" />;
         })}
       </View>
       <View className="flex-row items-center justify-between gap-x-3 border-t border-line pt-3">
         {showsAuthor ? (
-          <Touchable
-            accessibilityHint={t`Opens this trader’s profile`}
-            onPress={() => router.push(`/trader/${encodeURIComponent(handle)}`)}
-            className="min-h-11 shrink flex-row items-center gap-2.5"
-          >
-            <Avatar handle={handle} />
-            <View className="shrink">
-              <Text variant="strong" numberOfLines={1}>{`@${handle}`}</Text>
-              <Text variant="caption" tone="muted">
-                {updated}
-              </Text>
-            </View>
-          </Touchable>
+          <TraderLink trader={{ id: setup.authorId, handle: setup.authorHandle }} caption={updated} />
         ) : (
           <Text variant="caption" tone="muted" className="shrink">
             {updated}
@@ -72,29 +59,15 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
   );
 }
 
-function Level({
-  label,
-  price,
-  tone,
-  isHit,
-}: {
-  label: string;
-  price: string;
-  tone?: Tone;
-  isHit?: boolean;
-}) {
-  const { t } = useLingui();
+function Level({ label, price, tone }: { label: string; price: string; tone?: Tone }) {
   return (
-    <View accessible className="flex-row flex-wrap items-center gap-x-1.5">
-      <Text tone="muted" tabular className="shrink">
+    <View accessible className="max-w-full">
+      <Text variant="caption" tone="muted" tabular>
         {label}
       </Text>
-      {isHit && <Chip label={t`Hit`} icon="check" tone="gain" />}
-      <View className="max-w-full grow items-end">
-        <OneLineText tone={tone} className="font-medium">
-          {price}
-        </OneLineText>
-      </View>
+      <Text variant="strong" tone={tone} tabular>
+        {price}
+      </Text>
     </View>
   );
 }

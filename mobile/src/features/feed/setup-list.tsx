@@ -1,20 +1,15 @@
 import type { PublicSetup } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import type { FlashListProps } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { hasCode } from '@/api/api-error';
 import { wordApiError } from '@/api/error-words';
 import { useOnline } from '@/api/online';
-import { Banner, EmptyState, useColors } from '@/components';
+import { Banner, EmptyState, Loading } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { type SetupPages, setupKey, setupsIn } from './queries';
 import { SetupCard } from './setup-card';
-
-function Spinner() {
-  const { t } = useLingui();
-  return <ActivityIndicator aria-label={t`Loading setups`} color={useColors().muted} className="py-10" />;
-}
 
 /** What a list of setups needs for its rows, paging and pull to refresh. */
 export function useSetupList(pages: SetupPages, { showsAuthor }: { showsAuthor: boolean }) {
@@ -26,7 +21,7 @@ export function useSetupList(pages: SetupPages, { showsAuthor }: { showsAuthor: 
     onEndReached() {
       if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });
     },
-    ListFooterComponent: pages.isFetchingNextPage ? <Spinner /> : null,
+    ListFooterComponent: pages.isFetchingNextPage ? <Loading /> : null,
     refreshing: isPulled,
     onRefresh() {
       setPulled(true);
@@ -54,18 +49,23 @@ export function StaleBanner({ pages }: { pages: SetupPages }) {
   );
 }
 
+interface NoRowsProps {
+  query: Pick<UseQueryResult, 'data' | 'error' | 'refetch'>;
+  children: ReactElement;
+}
+
 /** In place of rows: a spinner, why nothing loaded, or the list's own empty state. */
-export function NoSetups({ pages, children }: { pages: SetupPages; children: ReactElement }) {
+export function NoRows({ query, children }: NoRowsProps) {
   const { t } = useLingui();
-  if (pages.data) return children;
-  if (!pages.error) return <Spinner />;
-  const isOffline = hasCode(pages.error, 'offline', 'unreachable');
+  if (query.data) return children;
+  if (!query.error) return <Loading />;
+  const isOffline = hasCode(query.error, 'offline', 'unreachable');
   return (
     <EmptyState
       icon={isOffline ? 'offline' : 'warning'}
-      title={isOffline ? t`Offline` : t`Setups could not be loaded`}
-      message={wordApiError(pages.error)}
-      action={{ label: t`Try again`, variant: 'tinted', onPress: () => pages.refetch() }}
+      title={isOffline ? t`Offline` : t`This could not be loaded`}
+      message={wordApiError(query.error)}
+      action={{ label: t`Try again`, variant: 'tinted', onPress: () => query.refetch() }}
     />
   );
 }

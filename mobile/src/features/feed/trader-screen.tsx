@@ -1,48 +1,28 @@
 import type { TraderPage } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DeviceAccount } from '@/api/account/account-state';
 import { hasCode } from '@/api/api-error';
-import { useSyncingAccount } from '@/api/current-account';
-import { wordApiError } from '@/api/error-words';
-import {
-  Button,
-  EmptyState,
-  OneLineText,
-  RowGap,
-  Screen,
-  SectionLabel,
-  goBack,
-  toast,
-  ListCell,
-} from '@/components';
+import { EmptyState, OneLineText, SectionLabel, Text } from '@/components';
 import { Avatar } from './avatar';
-import { setFollowing, useTrader } from './queries';
-import { NoSetups, StaleBanner, useSetupList } from './setup-list';
-import { type NeedsSync, SyncExplainer } from './sync-explainer';
+import { FollowButton } from './follow-button';
+import { CardList, ListScreen, backToFeed } from './list-screen';
+import { type TraderName, useTrader } from './queries';
+import { NoRows, StaleBanner, useSetupList } from './setup-list';
+import type { NeedsSync } from './sync-explainer';
 
-const leave = () => goBack('/feed');
-
-export function TraderScreen({ handle, onTurnOnSync }: NeedsSync & { handle: string }) {
+export function TraderScreen({ name, onTurnOnSync }: NeedsSync & { name: TraderName }) {
   const { t } = useLingui();
-  const account = useSyncingAccount();
   return (
-    <Screen title={t`Trader`} testID="trader-screen" scroll={!account} onBack={leave}>
-      {account ? (
-        <Profile key={account.sessionId} account={account} handle={handle} />
-      ) : (
-        <SyncExplainer onTurnOnSync={onTurnOnSync} />
-      )}
-    </Screen>
+    <ListScreen title={t`Trader`} testID="trader-screen" onTurnOnSync={onTurnOnSync}>
+      {(account) => <Profile key={account.sessionId} account={account} name={name} />}
+    </ListScreen>
   );
 }
 
-function Profile({ account, handle }: { account: DeviceAccount; handle: string }) {
+function Profile({ account, name }: { account: DeviceAccount; name: TraderName }) {
   const { t } = useLingui();
-  const { bottom } = useSafeAreaInsets();
-  const pages = useTrader(account, handle);
+  const pages = useTrader(account, name);
   const list = useSetupList(pages, { showsAuthor: false });
   const trader = pages.data?.pages[0]?.trader;
 
@@ -50,18 +30,18 @@ function Profile({ account, handle }: { account: DeviceAccount; handle: string }
     return (
       <EmptyState
         icon="person"
-        title={t`No trader has this handle`}
-        message={t`They may have changed it, or deleted their account.`}
-        action={{ label: t`Go back`, variant: 'tinted', onPress: leave }}
+        title={name.id ? t`This trader has left` : t`No trader has this handle`}
+        message={
+          name.id
+            ? t`Their account has been deleted.`
+            : t`They may have changed it, or deleted their account.`
+        }
+        action={{ label: t`Go back`, variant: 'tinted', onPress: backToFeed }}
       />
     );
   }
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 24 }}
-      ItemSeparatorComponent={RowGap}
+    <CardList
       ListHeaderComponent={
         trader && (
           <View className="gap-4 pb-2">
@@ -72,12 +52,16 @@ function Profile({ account, handle }: { account: DeviceAccount; handle: string }
         )
       }
       ListEmptyComponent={
-        <NoSetups pages={pages}>
+        <NoRows query={pages}>
           <EmptyState
             title={t`No public setups`}
-            message={t`Any that this trader makes public will appear here.`}
+            message={
+              trader?.id === account.userId
+                ? t`Your trades stay private unless you make one public.`
+                : t`Any that this trader makes public will appear here.`
+            }
           />
-        </NoSetups>
+        </NoRows>
       }
       {...list}
     />
@@ -86,23 +70,14 @@ function Profile({ account, handle }: { account: DeviceAccount; handle: string }
 
 function Identity({ account, trader }: { account: DeviceAccount; trader: TraderPage['trader'] }) {
   const { t } = useLingui();
-  const { id, handle, following } = trader;
-  const toggleFollow = () =>
-    setFollowing(account, handle, !following).catch((error) =>
-      toast({ kind: 'error', message: wordApiError(error) }),
-    );
   return (
-    <View className="items-center gap-3 py-3">
-      <Avatar handle={handle} large />
-      <OneLineText variant="figure">{`@${handle}`}</OneLineText>
-      {id !== account.userId && (
-        <Button
-          size="small"
-          className="min-w-40"
-          variant={following ? 'secondary' : 'primary'}
-          label={following ? t`Unfollow` : t`Follow`}
-          onPress={toggleFollow}
-        />
+    <View className="items-center gap-3 pb-3 pt-1">
+      <Avatar handle={trader.handle} large />
+      <OneLineText variant="figure">{`@${trader.handle}`}</OneLineText>
+      {trader.id === account.userId ? (
+        <Text tone="muted" className="text-center">{t`This is all that other traders can see of you.`}</Text>
+      ) : (
+        <FollowButton account={account} trader={trader} isFollowing={trader.following} className="min-w-40" />
       )}
     </View>
   );

@@ -1,7 +1,6 @@
 import type { Session } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { accountKey } from '@/api/account/account-state';
 import { accounts } from '@/api/current-account';
 import { goBack, toast } from '@/components';
 import { askToJoin } from '../join-question';
@@ -13,6 +12,6 @@ export async function finishSignIn(serverUrl: string, session: Session): Promise
   if (!(await accounts.signIn(serverUrl, session, askToJoin(name)))) return;
   toast(t`Signed in as ${name}`);
   // Whoever was interrupted by the end of their session carries on where they were.
-  if (before && accountKey(before) === accountKey({ serverUrl, ...session })) goBack('/settings');
+  if (before && before.journalName === accounts.account?.journalName) goBack('/settings');
   else router.dismissTo('/settings');
 }

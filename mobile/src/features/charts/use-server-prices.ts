@@ -1,10 +1,8 @@
-import { type ChartReply, type Trade, chartReplySchema, lastDays } from '@journal/core';
+import { type ChartReply, type Trade, chartReplyReader } from '@journal/core';
 import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 import { ApiError } from '@/api/api-error';
 import { callServer, useServerUrl } from '@/api/server';
-
-export const CHART_RANGES = [30, 90, 365] as const;
-export type ChartRange = (typeof CHART_RANGES)[number];
+import { LONGEST_RANGE } from './chart-ranges';
 
 const CHARTS = ['chart'] as const;
 const MAX_CACHED_CHARTS = 60;
@@ -17,46 +15,36 @@ function forgetOldestCharts(client: QueryClient): void {
   for (const query of idle.slice(MAX_CACHED_CHARTS - 1)) cache.remove(query);
 }
 
-export interface ChartState {
+export interface ServerPrices {
   /** Cached data outranks an error, so both may be set. */
   chart: ChartReply | undefined;
   error: Error | null;
-  hasServer: boolean;
+  isLoading: boolean;
   retry: () => Promise<unknown>;
 }
 
 /** The spec's ChartCache is this query's share of the persisted cache. The call carries no token. */
-export function useChart(
-  { ticker, assetClass }: Pick<Trade, 'ticker' | 'assetClass'>,
-  days: ChartRange,
-): ChartState {
+export function useServerPrices({ ticker, assetClass }: Pick<Trade, 'ticker' | 'assetClass'>): ServerPrices {
   const client = useQueryClient();
   const server = useServerUrl();
-  const keyFor = (range: ChartRange) => [...CHARTS, server, assetClass, ticker, range];
-
-  const { data, error, refetch } = useQuery<ChartReply>({
-    queryKey: keyFor(days),
+  const { data, error, isLoading, refetch } = useQuery<ChartReply>({
+    queryKey: [...CHARTS, server, assetClass, ticker],
     // Made-up prices are asked for again at once, so that they never outstay the demo.
     staleTime: ({ state }) => (state.data?.sample ? 0 : FRESH_FOR_MS),
     enabled: server !== null,
     queryFn: async ({ signal }) => {
-      const query = { ticker, assetClass, days };
+      const query = { ticker, assetClass, days: LONGEST_RANGE };
       const reply = await callServer({
         method: 'GET',
         path: '/charts',
         query,
-        reply: chartReplySchema,
+        reply: chartReplyReader,
         signal,
       });
       forgetOldestCharts(client);
       return reply;
     },
   });
-
-  const longer = CHART_RANGES.filter((range) => range > days)
-    .map((range) => client.getQueryData<ChartReply>(keyFor(range)))
-    .find(Boolean);
-  const cached = data ?? (longer && { ...longer, points: lastDays(longer.points, days) });
-  const isDisowned = cached?.sample && error instanceof ApiError && error.details.status === 404;
-  return { chart: isDisowned ? undefined : cached, error, hasServer: server !== null, retry: refetch };
+  const isDisowned = data?.sample && error instanceof ApiError && error.details.status === 404;
+  return { chart: isDisowned ? undefined : data, error, isLoading, retry: refetch };
 }
