@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_DECIMALS, MAX_WHOLE_DIGITS, exact, toDecimal, trimZeros } from './decimal';
+import { MAX_DECIMALS, MAX_WHOLE_DIGITS, exact, toDecimal } from './decimal';
 import { readAmountIn } from './read-amount';
 
 const PLAIN_DECIMAL = `must be a plain decimal of at most ${MAX_WHOLE_DIGITS} whole digits and ${MAX_DECIMALS} decimals`;
@@ -26,20 +26,25 @@ const FILE_MARKS = { decimalMark: '.', groupMark: '' };
 function inStoredSpelling(value: unknown, context: z.RefinementCtx): unknown {
   if (typeof value === 'number' && Number.isFinite(value)) return toDecimal(exact(value));
   if (typeof value !== 'string' || value.length > 100) return value;
-  if (/^\d+(?:\.\d+)?$/.test(value)) return trimZeros(value);
-  if (/^\d(?:\.\d+)?e[-+]?\d{1,2}$/i.test(value)) return toDecimal(exact(value));
+  if (/^-?\d+(?:\.\d+)?$/.test(value)) return toDecimal(exact(value));
+  if (/^-?\d(?:\.\d+)?e[-+]?\d{1,2}$/i.test(value)) return toDecimal(exact(value));
 
-  const reading = readAmountIn(value, FILE_MARKS);
-  if (reading.ok) return reading.value;
+  const unsigned = value.replace(/^\s*[-−]/, '');
+  const reading = readAmountIn(unsigned, FILE_MARKS);
+  if (reading.ok) return unsigned === value ? reading.value : toDecimal(exact(reading.value).negated());
   if (reading.problem === 'ambiguous')
     context.addIssue(`could be ${reading.asDecimal} or ${reading.asThousands}`);
-  if (reading.problem === 'negative') context.addIssue('must not be negative');
   return value;
 }
 
 /** Lets a schema take JSON numbers, and amounts as people type them ("$1,234.50"), too. */
 export function lenientAmount<Schema extends z.ZodType<string>>(schema: Schema) {
-  return z.preprocess(inStoredSpelling, schema);
+  return z.preprocess((value, context) => {
+    const amount = inStoredSpelling(value, context);
+    if (typeof amount === 'string' && /^-\d/.test(amount) && !schema.validate('-1'))
+      context.addIssue('must not be negative');
+    return amount;
+  }, schema);
 }
 
 export const currencySchema = z.string().regex(/^[A-Z]{3,5}$/, 'must be a currency code of 3 to 5 letters');

@@ -1,6 +1,7 @@
 export const BACKUP_FORMAT = 'trade-planning-journal';
-export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_BYTES = 200_000_000;
+export const BACKUP_VERSION = 2;
+/** Room for the export of some 500,000 trades. */
+export const MAX_BACKUP_BYTES = 2_000_000_000;
 
 export interface TradeInFile {
   /** From 1. */
@@ -28,7 +29,7 @@ function describe(problem: BackupProblem): string {
     case 'notABackup':
       return `The file is not a journal backup: its "format" is not "${BACKUP_FORMAT}".`;
     case 'newerVersion':
-      return `The file is version ${problem.version}, from a newer app; this one reads version ${BACKUP_VERSION}.`;
+      return `The file is version ${problem.version}, from a newer app; this one reads up to version ${BACKUP_VERSION}.`;
     case 'invalid': {
       const { trade, field, reason } = problem;
       const names = [trade?.ticker, trade?.id && `id ${trade.id}`].filter(Boolean).join(', ');
@@ -48,6 +49,3 @@ export class BackupError extends Error {
     this.problem = problem;
   }
 }
-
-/** Refuses the file over one field of the trade being read. */
-export type RefuseField = (field: string, reason: string) => never;

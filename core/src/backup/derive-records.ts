@@ -1,30 +1,13 @@
-import { exact, roundUpTo } from '../amounts';
-import { type PlanProblem, levelProblems, nearestFirst } from '../plan';
-import { type PlannedTarget, type Terms, type TradeRecord } from '../trade';
-import type { RefuseField } from './backup-error';
+import { type PlanVersion, type TradeRecord, isSized, tidyLabel } from '../trade';
+import { tagSlot } from '../trade/annotations';
+import { incomeSlot, splitSlot } from '../trade/event-commands';
 import { deriveFills } from './derive-fills';
-import type { FileTrade } from './file-schema';
+import { deriveTerms } from './derive-terms';
+import { refuse } from './field-readers';
+import type { FileTrade } from './file-fields';
 
-function fieldAndReason(problem: PlanProblem, trade: FileTrade): [string, string] {
-  const [losingSide, winningSide] = trade.direction === 'long' ? ['below', 'above'] : ['above', 'below'];
-  switch (problem.field) {
-    case 'targetPrice':
-      return [`targets[${problem.index}].price`, `must be ${winningSide} the entry of a ${trade.direction}`];
-    case 'targetWeight':
-      return [`targets[${problem.index}].weightPct`, 'must have at most two decimals'];
-    case 'targets':
-      return problem.code === 'weightsTotal'
-        ? ['targets', `have weights (weightPct) that total ${problem.total}%, and must total 100%`]
-        : ['targets', 'must have 1 to 5 entries'];
-    default:
-      return [
-        trade.executions?.length && trade.initialStop ? 'initialStop' : 'stop',
-        `must be ${losingSide} the entry of a ${trade.direction}`,
-      ];
-  }
-}
-
-function refuseRepeatedIds(field: string, items: readonly { id: string }[], refuse: RefuseField): void {
+function refuseRepeatedIds(field: string, items: readonly { id: string }[] = []): void {
+  if (items.length < 2) return;
   const seen = new Set<string>();
   items.forEach(({ id }, index) => {
     if (seen.has(id)) refuse(`${field}[${index}].id`, 'is used twice');
@@ -32,54 +15,87 @@ function refuseRepeatedIds(field: string, items: readonly { id: string }[], refu
   });
 }
 
+function deriveEvents({ updatedAt, executions = [], income = [], splits = [] }: FileTrade): TradeRecord[] {
+  if (income.length + splits.length === 0) return [];
+  if (executions.length === 0)
+    refuse(income.length > 0 ? 'income' : 'splits', 'must be empty on a trade with no executions');
+  const taken = new Set(executions.map(({ id }) => id));
+  /** A file's lists may each count from 1, while a trade's records share one set of ids. */
+  const unique = (name: string, instead: string): string => {
+    const free = taken.has(name) ? instead : name;
+    taken.add(free);
+    return free;
+  };
+  const counted = { updatedAt, counter: 0, removed: false };
+  return [
+    ...income.map(({ id, amount, at, label }, index): TradeRecord => {
+      const place = { id: unique(id, `import:income:${index}`), slot: incomeSlot(id) };
+      return { type: 'income', ...place, ...counted, amount, at, ...(label && { label }) };
+    }),
+    ...splits.map(({ id, newUnits, oldUnits, at }, index): TradeRecord => {
+      const place = { id: unique(id, `import:split:${index}`), slot: unique(splitSlot(at), `split:${id}`) };
+      return { type: 'split', ...place, ...counted, newUnits, oldUnits, at };
+    }),
+  ];
+}
+
+function deriveAnnotations({ updatedAt, setup, review, cancelReason, tags }: FileTrade): TradeRecord[] {
+  if (!setup && !review && !cancelReason && !tags?.length) return [];
+  const bySlot = new Map([
+    ['setup', setup && tidyLabel(setup)],
+    ['review', review],
+    ['cancelReason', cancelReason],
+  ]);
+  for (const tag of tags ?? []) if (!bySlot.has(tagSlot(tag))) bySlot.set(tagSlot(tag), tidyLabel(tag));
+  return [...bySlot].flatMap(([slot, text], index): TradeRecord[] =>
+    text
+      ? [
+          {
+            type: 'annotation',
+            id: `import:note:${index}:${updatedAt}`,
+            updatedAt,
+            slot,
+            counter: 0,
+            removed: false,
+            text,
+          },
+        ]
+      : [],
+  );
+}
+
 /**
- * The records of a trade that a file gives by the spec's fields alone. Their ids come from the file,
+ * The records of a trade that a file gives by its fields alone. Their ids come from the file,
  * so reading it twice gives the same records.
  */
-export function deriveRecords(trade: FileTrade, defaultCurrency: string, refuse: RefuseField): TradeRecord[] {
-  const executions = trade.executions ?? [];
-  const initialStop = executions.length > 0 ? (trade.initialStop ?? trade.stop) : trade.stop;
-  const [problem] = levelProblems({ ...trade, stop: initialStop });
-  if (problem) refuse(...fieldAndReason(problem, trade));
-  refuseRepeatedIds('targets', trade.targets, refuse);
-  refuseRepeatedIds('executions', executions, refuse);
+export function deriveRecords(trade: FileTrade, defaultCurrency: string): TradeRecord[] {
+  const terms = deriveTerms(trade, defaultCurrency);
+  for (const field of ['targets', 'executions', 'income', 'splits'] as const)
+    refuseRepeatedIds(field, trade[field]);
 
-  const targets: PlannedTarget[] = nearestFirst(trade.direction, trade.targets).map(
-    ({ id, price, weightPct }) => ({
-      id,
-      price,
-      weightPct,
-    }),
-  );
-  const terms: Omit<Terms, 'fixedAt'> = {
-    ticker: trade.ticker,
-    assetClass: trade.assetClass,
-    direction: trade.direction,
-    currency: trade.currency ?? defaultCurrency,
-    // Rounded up, so that sizing it again does not come out a share short.
-    accountSize: trade.accountSize ?? roundUpTo(exact(trade.riskAmount).times(100).div(trade.riskPct), 8),
-    riskPct: trade.riskPct,
-    riskAmount: trade.riskAmount,
-    quantity: trade.quantity,
-    entry: trade.entry,
-    initialStop,
-    targets,
-  };
-  const plan: TradeRecord = {
+  const { updatedAt } = trade;
+  const hasMoved = trade.stop !== undefined && trade.stop !== terms.initialStop;
+  const plan: PlanVersion = {
     type: 'plan',
-    id: `import:plan:${trade.updatedAt}`,
-    updatedAt: trade.updatedAt,
+    id: `import:plan:${updatedAt}`,
+    updatedAt,
     basedOn: [],
     ...terms,
-    stop: trade.stop,
+    ...((isSized(terms) || hasMoved) && { stop: trade.stop }),
     thesis: trade.thesis ?? '',
     coinId: trade.coinId ?? null,
     clonedFromId: trade.clonedFromId ?? null,
     createdAt: trade.createdAt,
-    cancelledAt: trade.state === 'cancelled' ? (trade.cancelledAt ?? trade.updatedAt) : null,
+    cancelledAt: trade.state === 'cancelled' ? (trade.cancelledAt ?? updatedAt) : null,
     deleted: false,
   };
-  // Just before the plan version, so that its stop counts as a move.
-  const fixedAt = new Date(Date.parse(trade.updatedAt) - 1).toISOString();
-  return [plan, ...deriveFills(trade, { ...terms, fixedAt }, refuse)];
+  // Before the plan version, so that its stop counts as a move.
+  const fixedAt =
+    trade.createdAt < updatedAt ? trade.createdAt : new Date(Date.parse(updatedAt) - 1).toISOString();
+  return [
+    plan,
+    ...deriveFills(trade, { ...terms, fixedAt }),
+    ...deriveEvents(trade),
+    ...deriveAnnotations(trade),
+  ];
 }

@@ -1,6 +1,8 @@
-export { BACKUP_FORMAT, BACKUP_VERSION, BackupError, MAX_BACKUP_BYTES } from './backup-error';
-export type { BackupProblem, TradeInFile } from './backup-error';
-export type { BackupSettings } from './file-schema';
-export * from './read-backup';
-export { backupEntry, writeBackup } from './write-backup';
-export type { BackupParts, SyncFields, UnreadableEntry } from './write-backup';
+export * from './backup-error';
+export * from './backup-stream';
+export type { BackupSettings } from './file-fields';
+export * from './merge-imported';
+export { type Backup, type BackupContents, type BackupOptions, readBackup } from './read-backup';
+export type { ImportedLog } from './read-entry';
+export { BackupWriter, backupEntry, writeBackup } from './write-backup';
+export type { BackupHead, SyncFields, UnreadableEntry } from './write-backup';

@@ -1,54 +1,36 @@
-import type { z } from 'zod';
-import { type LadderTemplate, ladderTemplateSchema } from '../ladder';
-import { type Trade, type TradeLog, foldTrade } from '../trade';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  BackupError,
-  MAX_BACKUP_BYTES,
-  type RefuseField,
-  type TradeInFile,
-} from './backup-error';
-import { deriveRecords } from './derive-records';
-import {
-  type BackupSettings,
-  type FileTrade,
-  fileSettingsSchema,
-  fileTradeSchema,
-  reasonFor,
-} from './file-schema';
-import { specFieldsOf, withoutPublishing } from './write-backup';
+import type { LadderTemplate } from '../ladder';
+import type { Trade } from '../trade';
+import { BACKUP_FORMAT, BACKUP_VERSION, BackupError, type TradeInFile } from './backup-error';
+import { FieldProblem, isObject, refuse } from './field-readers';
+import { type BackupSettings, readHead } from './file-fields';
+import { type EntryContext, type ImportedLog, type ReadEntry, readEntry } from './read-entry';
 
-export interface Backup {
+export interface BackupContents {
   settings: BackupSettings;
   templates: LadderTemplate[];
-  trades: Trade[];
-  /** The records of each trade, in the same order. */
-  logs: TradeLog[];
+  /** The records of each trade, those that only a later version can read included. */
+  logs: ImportedLog[];
   /** Damaged entries that the exporting device kept. They stay in the file. */
   unreadableCount: number;
 }
 
-const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null;
-
-function refusalsAt(trade: TradeInFile | null): RefuseField {
-  return (field, reason) => {
-    throw new BackupError({ code: 'invalid', trade, field, reason });
-  };
+export interface Backup extends BackupContents {
+  trades: Trade[];
 }
 
-function parsed<Output>(
-  schema: z.ZodType<Output>,
-  value: unknown,
-  root: string,
-  refuse: RefuseField,
-): Output {
-  const result = schema.safeParse(value, { error: reasonFor });
-  if (result.success) return result.data;
-  const { path, message } = result.error.issues[0]!;
-  const field = path.map((step) => (typeof step === 'number' ? `[${step}]` : `.${String(step)}`)).join('');
-  return refuse((root + field).replace(/^\./, '') || 'the entry', message);
+export interface BackupOptions {
+  /** Where given, a trade that has no records is refused if it is dated in the future. */
+  now?: string;
+}
+
+function asBackupError(error: unknown, trade: TradeInFile | null): unknown {
+  if (!(error instanceof FieldProblem)) return error;
+  return new BackupError({
+    code: 'invalid',
+    trade,
+    field: error.path.slice(1) || 'the entry',
+    reason: error.message,
+  });
 }
 
 function isCutOff(json: string, reason: string): boolean {
@@ -57,8 +39,7 @@ function isCutOff(json: string, reason: string): boolean {
   return position ? Number(position) >= json.length : !json.endsWith('}') || /end of/i.test(reason);
 }
 
-function parseJson(text: string): unknown {
-  if (text.length > MAX_BACKUP_BYTES) throw new BackupError({ code: 'tooLarge' });
+export function parseJson(text: string): unknown {
   const json = text.trim();
   if (json === '') throw new BackupError({ code: 'empty' });
   try {
@@ -69,86 +50,56 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** The first field, if any, in which `listed` says something that `derived` does not. */
-function disagreement(listed: unknown, derived: unknown, path: string): string | undefined {
-  if (listed === undefined || listed === null) return undefined;
-  if (!isObject(listed) || !isObject(derived)) return listed === derived ? undefined : path;
-  if (Array.isArray(listed) && listed.length !== derived.length) return path;
-  for (const key of Object.keys(listed)) {
-    const step = Array.isArray(listed) ? `${path}[${key}]` : `${path}${path && '.'}${key}`;
-    const found = disagreement(listed[key], derived[key], step);
-    if (found) return found;
-  }
-  return undefined;
-}
-
-function tradeFrom(
-  listed: FileTrade,
-  currency: string,
-  refuse: RefuseField,
-): { log: TradeLog; trade: Trade } {
-  const { records, ...fields } = listed;
-  const log = withoutPublishing({
-    id: listed.id,
-    records: records ?? deriveRecords(listed, currency, refuse),
-  });
-  const trade = foldTrade(log);
-
-  // The records are what is imported, so an edit to the fields beside them would be lost without a word.
-  const edited = records && disagreement(fields, specFieldsOf(trade), '');
-  if (edited) refuse(edited, 'differs from the trade\'s "records"; remove those to import the edited fields');
-  return { log, trade };
-}
-
 function placeInFile(entry: unknown, index: number): TradeInFile {
   const text = (value: unknown): string | null => (typeof value === 'string' ? value.slice(0, 64) : null);
   const { id, ticker } = isObject(entry) ? entry : { id: null, ticker: null };
   return { position: index + 1, id: text(id), ticker: text(ticker) };
 }
 
-/** Reads a backup, yielding the share of trades done so that a screen can stay alive. Throws a `BackupError`. */
-export function* readBackupInSteps(text: string): Generator<number, Backup> {
-  const file = parseJson(text);
+/** All of a file but its trades, which are left as they were parsed. */
+export function readFileHead(file: unknown) {
   if (!isObject(file) || file.format !== BACKUP_FORMAT) throw new BackupError({ code: 'notABackup' });
-  const refuse: RefuseField = refusalsAt(null);
-  const version = typeof file.version === 'string' ? Number(file.version) : file.version;
-  if (typeof version === 'number' && version > BACKUP_VERSION)
-    throw new BackupError({ code: 'newerVersion', version });
-  if (version !== BACKUP_VERSION) refuse('version', `must be ${BACKUP_VERSION}`);
-
-  const settings = parsed(fileSettingsSchema, file.settings, 'settings', refuse);
-  const templates = parsed(ladderTemplateSchema.array(), file.templates ?? [], 'templates', refuse);
-  const entries: unknown[] = Array.isArray(file.trades) ? file.trades : refuse('trades', 'must be a list');
-  const unreadableCount = Array.isArray(file.unreadable) ? file.unreadable.length : 0;
-  const backup: Backup = { settings, templates, trades: [], logs: [], unreadableCount };
-  const ids = new Set<string>();
-
-  for (const [index, entry] of entries.entries()) {
-    const refuseTrade = refusalsAt(placeInFile(entry, index));
-    const listed = parsed(fileTradeSchema, entry, '', refuseTrade);
-    if (ids.has(listed.id)) refuseTrade('id', 'is used by an earlier trade');
-    ids.add(listed.id);
-    if (listed.deleted) continue;
-
-    const { log, trade } = tradeFrom(listed, settings.currency, refuseTrade);
-    backup.logs.push(log);
-    backup.trades.push(trade);
-    yield index / entries.length;
+  const version = Number(
+    typeof file.version === 'string' || typeof file.version === 'number' ? file.version : NaN,
+  );
+  if (version > BACKUP_VERSION) throw new BackupError({ code: 'newerVersion', version });
+  try {
+    if (!Number.isInteger(version) || version < 1) refuse('version', `must be 1 or ${BACKUP_VERSION}`);
+    const { settings, templates = [] } = readHead(file);
+    const entries: unknown[] = Array.isArray(file.trades) ? file.trades : refuse('trades', 'must be a list');
+    const unreadableCount = Array.isArray(file.unreadable) ? file.unreadable.length : 0;
+    return { version, settings, templates, entries, unreadableCount };
+  } catch (error) {
+    throw asBackupError(error, null);
   }
-  return backup;
+}
+
+/** Reads a file's trades in their order. Returns null for a deleted one. */
+export function entryReader(context: EntryContext): (entry: unknown) => ReadEntry | null {
+  const ids = new Set<string>();
+  let index = -1;
+  return (entry) => {
+    index++;
+    try {
+      const read = readEntry(entry, index + 1, context);
+      if (read && ids.has(read.log.id)) refuse('id', 'is used by an earlier trade');
+      if (read) ids.add(read.log.id);
+      return read;
+    } catch (error) {
+      throw asBackupError(error, placeInFile(entry, index));
+    }
+  };
 }
 
 /** Reads a whole backup file, or throws a `BackupError` that names the cause. */
-export function readBackup(text: string): Backup {
-  const steps = readBackupInSteps(text);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
+export function readBackup(text: string, { now }: BackupOptions = {}): Backup {
+  const { version, entries, ...head } = readFileHead(parseJson(text));
+  const read = entryReader({ version, currency: head.settings.currency, now });
+  const backup: Backup = { ...head, trades: [], logs: [] };
+  for (const entry of entries) {
+    const { log, trade } = read(entry) ?? {};
+    if (log) backup.logs.push(log);
+    if (trade) backup.trades.push(trade);
   }
-}
-
-/** Adds what a file has and the device lacks. A file never replaces a record that is already held. */
-export function recordsNewTo(held: TradeLog, imported: TradeLog): TradeLog {
-  const ids = new Set(held.records.map((record) => record.id));
-  return { id: held.id, records: imported.records.filter((record) => !ids.has(record.id)) };
+  return backup;
 }

@@ -1,7 +1,8 @@
 import type { LadderTemplate } from '../ladder';
 import type { Settings } from '../plan';
-import { type Trade, type TradeLog, foldTrade } from '../trade';
+import { type TradeLog, foldTrade, isReadable, sketchOf } from '../trade';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backup-error';
+import { entryFieldsOf } from './entry-fields';
 
 export interface SyncFields {
   ownerId: string | null;
@@ -20,75 +21,50 @@ export function withoutPublishing(log: TradeLog): TradeLog {
   return { id: log.id, records: log.records.filter((record) => record.type !== 'published') };
 }
 
-export function specFieldsOf(trade: Trade) {
-  return {
-    id: trade.id,
-    ticker: trade.ticker,
-    assetClass: trade.assetClass,
-    coinId: trade.coinId,
-    direction: trade.direction,
-    state: trade.state,
-    currency: trade.currency,
-    accountSize: trade.accountSize,
-    entry: trade.entry,
-    stop: trade.stop,
-    initialStop: trade.initialStop,
-    riskPct: trade.riskPct,
-    riskAmount: trade.riskAmount,
-    quantity: trade.quantity,
-    thesis: trade.thesis,
-    closeNote: trade.closeNote,
-    isPublic: trade.isPublic,
-    clonedFromId: trade.clonedFromId,
-    createdAt: trade.createdAt,
-    activatedAt: trade.activatedAt,
-    closedAt: trade.closedAt,
-    cancelledAt: trade.cancelledAt,
-    updatedAt: trade.updatedAt,
-    deleted: trade.deleted,
-    targets: trade.targets.map(({ quantity, ...target }) => target),
-    executions: trade.executions.map(({ recordedQuantity, traded, rate, ref, ...execution }) => execution),
-  };
-}
-
 const NEVER_SYNCED: SyncFields = { ownerId: null, rev: null, dirty: true };
 
-/** One trade of a backup, as JSON: the spec's fields for readers, and its records for a whole restore. */
-export function backupEntry(
-  log: TradeLog,
-  sync: SyncFields = NEVER_SYNCED,
-  trade: Trade = foldTrade(log),
-): string {
-  return JSON.stringify({
-    ...specFieldsOf(trade),
-    ...sync,
-    records: withoutPublishing(log).records,
-  });
+/** One trade of a backup, as JSON: its fields for readers, and its records for a whole restore. Null if it is deleted. */
+export function backupEntry(log: TradeLog, sync: SyncFields = NEVER_SYNCED): string | null {
+  const trade = isReadable(log) ? foldTrade(log) : null;
+  if (trade?.deleted) return null;
+  const fields = trade
+    ? entryFieldsOf(log, trade)
+    : { id: log.id, ticker: sketchOf(log).ticker, needsUpdate: true };
+  return JSON.stringify({ ...fields, ...sync, records: withoutPublishing(log).records });
 }
 
-export interface BackupParts {
+export interface BackupHead {
   settings: Settings;
   templates?: readonly LadderTemplate[];
   exportedAt: string;
-  /** From `backupEntry`, so that a large journal can be written a page at a time. */
-  entries: readonly string[];
-  unreadable?: readonly UnreadableEntry[];
+}
+
+/** Writes a backup a piece at a time, so that a large journal is never in memory at once. */
+export class BackupWriter {
+  private separator = '';
+
+  start({ exportedAt, settings, templates = [] }: BackupHead): string {
+    const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt, settings, templates };
+    return `${JSON.stringify(head).slice(0, -1)},"trades":[`;
+  }
+
+  /** Takes what `backupEntry` returns. */
+  add(entry: string | null): string {
+    if (entry === null) return '';
+    const text = `${this.separator}\n${entry}`;
+    this.separator = ',';
+    return text;
+  }
+
+  end(unreadable: readonly UnreadableEntry[] = []): string {
+    return `\n],"unreadable":${JSON.stringify(unreadable)}}\n`;
+  }
 }
 
 export function writeBackup({
-  settings,
-  templates = [],
-  exportedAt,
   entries,
-  unreadable = [],
-}: BackupParts): string {
-  const head = JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    exportedAt,
-    settings,
-    templates,
-    unreadable,
-  });
-  return `${head.slice(0, -1)},"trades":[\n${entries.join(',\n')}\n]}\n`;
+  ...head
+}: BackupHead & { entries: readonly (string | null)[] }): string {
+  const writer = new BackupWriter();
+  return writer.start(head) + entries.map((entry) => writer.add(entry)).join('') + writer.end();
 }

@@ -18,6 +18,9 @@ export interface JournalOptions {
   days?: number;
   accountSize?: Decimal;
   currency?: string;
+  /** How many names to draw each trade's setup, and up to three tags, from. */
+  setups?: number;
+  tags?: number;
 }
 
 const MARKETS: readonly [ticker: string, assetClass: AssetClass, price: number, places: number][] = [
@@ -150,6 +153,22 @@ function generateTrade(
   return { ...trade, stop, closeNote, executions };
 }
 
+const SETUPS = ['Breakout', 'Pullback', 'Earnings gap', 'Range reversal'];
+const TAGS = ['Chased', 'Followed the plan', 'Early exit', 'News', 'Oversized', 'Tired'];
+
+function generateLabels(random: SeededRandom, { setups = 0, tags = 0 }: JournalOptions) {
+  const pick = (names: readonly string[], count: number): string => {
+    const index = random.integer(0, count - 1);
+    return names[index] ?? `${names[index % names.length]} ${Math.floor(index / names.length) + 1}`;
+  };
+  return {
+    ...(setups > 0 && random.chance(0.85) && { setup: pick(SETUPS, setups) }),
+    ...(tags > 0 && {
+      tags: [...new Set(Array.from({ length: random.integer(0, 3) }, () => pick(TAGS, tags)))],
+    }),
+  };
+}
+
 /** A believable swing trader's journal as the text of a backup file, newest opened first. The prices are made up. */
 export function generateJournal(options: JournalOptions): string {
   const {
@@ -164,12 +183,18 @@ export function generateJournal(options: JournalOptions): string {
   const days = options.days ?? Math.min(3650, Math.max(20, closed * 3));
   const latest = Date.parse(options.now) - 60_000;
   const random = seededRandom(seed);
+  // Apart, so that a journal's trades are the same with and without labels.
+  const labelling = seededRandom(seed + 1);
 
   const trades = Object.entries({ closed, cancelled, active, planned })
     .flatMap(([state, count]) => Array<TradeState>(count).fill(state as TradeState))
     .map((state, index) => {
       const age = random.between(0, state === 'active' || state === 'planned' ? 5 : days) * DAY_MS;
-      return { ...generateTrade(random, `s${seed}-${index}`, state, latest - age, accountSize), currency };
+      return {
+        ...generateTrade(random, `s${seed}-${index}`, state, latest - age, accountSize),
+        currency,
+        ...generateLabels(labelling, options),
+      };
     })
     .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
   const settings = { accountSize, currency, defaultRiskPct: '1' };

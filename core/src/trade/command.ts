@@ -84,7 +84,7 @@ export type CommandResult =
 
 const refused = (refusal: Refusal): CommandResult => ({ ok: false, refusal });
 
-function folding(log: TradeLog): Folded | null {
+export function folding(log: TradeLog): Folded | null {
   const records = readRecords(log);
   return records && foldRecords(log, records);
 }

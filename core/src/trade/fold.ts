@@ -1,5 +1,5 @@
 import { type Price, compareDecimals } from '../amounts';
-import { type Direction, isBeyond } from '../plan';
+import { type Direction, harmlessTicker, isBeyond } from '../plan';
 import { annotationsOf } from './annotations';
 import { basisOf } from './basis';
 import { type TradeLog, compareText } from './envelope';
@@ -127,7 +127,7 @@ export function foldRecords(log: TradeLog, records: Records): Folded {
 
   const fields = {
     id: log.id,
-    ticker: fixed.ticker,
+    ticker: harmlessTicker(fixed.ticker),
     assetClass: fixed.assetClass,
     coinId: newest.coinId,
     direction,

@@ -12,7 +12,7 @@ export type { IncomeDetails, SplitDetails } from './event-commands';
 export * from './fill-commands';
 export { type FillDetails, isFarFromPlan } from './fill-rules';
 export { addsUnits } from './fill-slots';
-export { isInFuture } from './fill-times';
+export { EARLIEST_TIME, isInFuture } from './fill-times';
 export { correctionsOf, foldTrade } from './fold';
 export * from './merge';
 export {

@@ -5,7 +5,15 @@ import { type FillChange, changedFill, fillIfChanged } from './fill-changes';
 import { type FillAmounts, amountsOf, closeNoteOf, fitsStorage, isForeign, openAfter } from './fill-rules';
 import { type CountedFill, closingSlotOf } from './fill-slots';
 import { typedTime } from './fill-times';
-import { ENTRY_SLOT, type ExecutionKind, type NewRecord, type Terms, ownSlot } from './records';
+import {
+  ENTRY_SLOT,
+  type ExecutionKind,
+  type NewRecord,
+  type PlannedTarget,
+  type Terms,
+  ownSlot,
+  targetSlot,
+} from './records';
 import { nextInSlot, slotNamed } from './slots';
 import type { Restating } from './splits';
 
@@ -21,9 +29,11 @@ export interface FillEdit {
   fee?: Money;
   rate?: Decimal;
   at: string;
+  /** The target that a new exit hit. */
+  target?: PlannedTarget;
 }
 
-interface Wanted extends FillAmounts, Pick<FillEdit, 'ref' | 'adds' | 'at'> {
+interface Wanted extends FillAmounts, Pick<FillEdit, 'ref' | 'adds' | 'at' | 'target'> {
   held: CountedFill | undefined;
 }
 
@@ -32,16 +42,29 @@ function wantedFill(edit: FillEdit, { folded, now }: CommandInput, terms: Terms)
   if (edit.id !== undefined && !held) return { code: 'fillMissing' };
   const amounts = amountsOf(
     { ...edit, rate: edit.rate ?? held?.fill.rate ?? folded?.trade.latestRate },
-    { adds: edit.adds, mayBeEmpty: held?.fill.quantity === '0', needsRate: isForeign(terms) },
+    {
+      adds: edit.adds,
+      mayBeEmpty: (held?.fill.target ?? edit.target) !== undefined,
+      needsRate: isForeign(terms),
+    },
   );
   if (isRefusal(amounts)) return amounts;
   const at = edit.at === held?.fill.at ? edit.at : typedTime(edit.at, now);
-  return isRefusal(at) ? at : { ...amounts, at, adds: edit.adds, ref: edit.ref ?? held?.fill.ref, held };
+  return isRefusal(at)
+    ? at
+    : {
+        ...amounts,
+        at,
+        adds: edit.adds,
+        ref: edit.ref ?? held?.fill.ref,
+        target: edit.adds ? undefined : (held?.fill.target ?? edit.target),
+        held,
+      };
 }
 
-function kindOf({ adds, held }: Wanted, isFirst: boolean, closes: boolean): ExecutionKind {
+function kindOf({ adds, target }: Wanted, isFirst: boolean, closes: boolean): ExecutionKind {
   if (adds) return isFirst ? 'entry' : 'scaleIn';
-  if (held?.fill.target) return 'targetExit';
+  if (target) return 'targetExit';
   return closes ? 'close' : 'partialExit';
 }
 
@@ -89,7 +112,14 @@ export function setFills(input: CommandInput, { fills, terms, restating, closeNo
     const kind = kindOf(fill, index === 0, fill === closing);
     const keepsSlot =
       held && held.fill.slot !== ENTRY_SLOT && unclaimed.has(held.fill.slot) && !(adds && held.fill.target);
-    const slot = index === 0 ? ENTRY_SLOT : keepsSlot ? held.fill.slot : ownSlot(fill.ref ?? input.newId());
+    const slot =
+      index === 0
+        ? ENTRY_SLOT
+        : keepsSlot
+          ? held.fill.slot
+          : fill.target
+            ? targetSlot(fill.target.id)
+            : ownSlot(fill.ref ?? input.newId());
     const change = {
       ...values,
       kind,

@@ -1,4 +1,4 @@
-import { tickerSchema } from '../plan';
+import { harmlessTicker, tickerSchema } from '../plan';
 import type { CommandContext } from './command';
 import { type TradeLog, nextUpdatedAt, oldestFirst } from './envelope';
 import { isUnderstood } from './read-records';
@@ -12,10 +12,12 @@ export function hideMarkIds(log: TradeLog): string[] {
  * Given a server epoch, only marks made in that epoch count.
  */
 export function isPublicIn(log: TradeLog, epoch?: string): boolean {
+  const hides = hideMarkIds(log);
   return log.records.some((mark) => {
     if (mark.type !== 'published' || !isUnderstood(mark) || mark.type !== 'published') return false;
+    if (mark.seenHides.length < hides.length || (epoch !== undefined && mark.epoch !== epoch)) return false;
     const seen = new Set(mark.seenHides);
-    return (epoch === undefined || mark.epoch === epoch) && hideMarkIds(log).every((id) => seen.has(id));
+    return hides.every((id) => seen.has(id));
   });
 }
 
@@ -35,5 +37,9 @@ export interface TradeSketch {
 export function sketchOf(log: TradeLog): TradeSketch {
   const plans = log.records.filter(({ type }) => type === 'plan').sort(oldestFirst);
   const { ticker } = (plans.pop() ?? {}) as { ticker?: unknown };
-  return { id: log.id, ticker: tickerSchema.safeParse(ticker).data ?? null, isPublic: isPublicIn(log) };
+  return {
+    id: log.id,
+    ticker: tickerSchema.transform(harmlessTicker).safeParse(ticker).data ?? null,
+    isPublic: isPublicIn(log),
+  };
 }

@@ -1,6 +1,12 @@
 import { type Decimal, type Price, sumOf, toDecimal } from '../amounts';
-import { type AssetClass, type Direction, levelProblems, normalizeTicker, thesisProblems } from '../plan';
-import { tickerProblems } from './bridge';
+import {
+  type AssetClass,
+  type Direction,
+  levelProblems,
+  normalizeTicker,
+  thesisProblems,
+  tickerProblems,
+} from '../plan';
 import {
   type Command,
   type CommandInput,
@@ -79,7 +85,7 @@ export interface PastTrade extends SizeAnswer {
   currency: string;
   priceCurrency?: string;
   /** As traded. Those of one instant keep this order. */
-  fills: readonly Omit<FillEdit, 'id'>[];
+  fills: readonly Omit<FillEdit, 'id' | 'target'>[];
   income?: readonly (IncomeDetails & { at: string; ref?: string })[];
   splits?: readonly Required<SplitDetails>[];
   /** Required if the fills leave nothing open. A note that the trade already has is kept. */

@@ -1,15 +1,45 @@
 import { t } from '@lingui/core/macro';
+import { dismissToast, toast } from '@/components';
+import { StoreLost } from '@/platform/key-value';
+import { currentJournal } from '@/storage/current-journal';
+import type { Journal } from '@/storage/journal';
 import { saveBackup } from '@/storage/save-backup';
-import { toast } from '@/components';
 
-/** Export JSON, with a toast for how it went. False if it failed or was cancelled. */
-export async function exportJournal(): Promise<boolean> {
+const QUIET_MS = 300;
+const PROGRESS_EVERY_MS = 1000;
+
+/** A small journal is done before any progress is shown. */
+function progressToasts(): (share: number) => void {
+  let showAt = Date.now() + QUIET_MS;
+  return (share) => {
+    if (Date.now() < showAt) return;
+    showAt = Date.now() + PROGRESS_EVERY_MS;
+    const percent = Math.round(share * 100);
+    toast(t`Exporting… ${percent}%`);
+  };
+}
+
+const underWay = new Map<Journal, Promise<boolean>>();
+
+async function saveAndSay(journal: Journal, suffix: string | undefined): Promise<boolean> {
   try {
-    const outcome = await saveBackup();
+    const outcome = await saveBackup(journal, { suffix, onProgress: progressToasts() });
     if (outcome === 'saved') toast(t`Journal exported`);
+    else dismissToast();
     return outcome !== 'cancelled';
-  } catch {
-    toast({ kind: 'error', message: t`Could not export the journal. Free some storage and try again.` });
+  } catch (error) {
+    const message =
+      error instanceof StoreLost
+        ? t`The browser erased this journal, so there is nothing to export.`
+        : t`Could not export the journal. Free some storage and try again.`;
+    toast({ kind: 'error', message });
     return false;
   }
+}
+
+/** Export JSON, with a toast for how it went. False if it failed or was cancelled. A tap while it runs saves no second file. */
+export function exportJournal(journal: Journal = currentJournal(), suffix?: string): Promise<boolean> {
+  const saving = underWay.get(journal) ?? saveAndSay(journal, suffix).finally(() => underWay.delete(journal));
+  underWay.set(journal, saving);
+  return saving;
 }

@@ -1,54 +1,74 @@
 import {
-  type Backup,
-  type TradeLog,
-  applyCommand,
-  foldTrade,
-  mergeLogs,
-  readBackupInSteps,
-  recordsNewTo,
-  undeleteTrade,
+  type BackupContents,
+  BackupError,
+  BackupStream,
+  type ImportedLog,
+  MAX_BACKUP_BYTES,
+  isDeleted,
+  isErased,
+  mergeImported,
 } from '@journal/core';
-import { letScreenDraw } from '@/platform/key-value';
+import type { PickedFile } from '@/platform/file-types';
 import type { Journal } from './journal';
 import { ERASED_PREFIX } from './keys';
 import { inPages } from './pages';
 import { NEVER_SENT, changedLocally } from './stored-trade';
+import { workSlices } from './work-slices';
 
 type OnProgress = (share: number) => void;
 
-const WORK_SLICE_MS = 40;
+/** About thirty trades. */
+const STEP_BYTES = 32 * 1024;
 
-/** `readBackup` without freezing the screen. Rejects with a `BackupError`. */
-export async function readBackupFile(text: string, onProgress?: OnProgress): Promise<Backup> {
-  const steps = readBackupInSteps(text);
-  for (let pauseAt = Date.now() + WORK_SLICE_MS; ;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-    if (Date.now() < pauseAt) continue;
-    onProgress?.(step.value);
-    await letScreenDraw();
-    pauseAt = Date.now() + WORK_SLICE_MS;
+/** Reads a backup without freezing the screen. Rejects with a `BackupError`. */
+export async function readBackupFile(
+  file: Pick<PickedFile, 'size' | 'chunks'>,
+  onProgress?: OnProgress,
+): Promise<BackupContents> {
+  if (file.size > MAX_BACKUP_BYTES) throw new BackupError({ code: 'tooLarge' });
+  const stream = new BackupStream({ now: new Date().toISOString() });
+  const decoder = new TextDecoder();
+  const pauseIfDue = workSlices();
+  let done = 0;
+  for await (const chunk of file.chunks()) {
+    for (let start = 0; start < chunk.length; start += STEP_BYTES) {
+      stream.push(decoder.decode(chunk.subarray(start, start + STEP_BYTES), { stream: true }));
+      await pauseIfDue();
+    }
+    done += chunk.length;
+    onProgress?.(done / file.size);
   }
+  return stream.finish();
 }
 
 /** A file's trades, by what importing them would do. */
-export type ImportPreview = Record<'added' | 'updated' | 'unchanged' | 'deleted', TradeLog[]>;
+export type ImportPreview = Record<'added' | 'updated' | 'unchanged' | 'deleted', ImportedLog[]>;
 
-export async function previewImport(journal: Journal, logs: readonly TradeLog[]): Promise<ImportPreview> {
+/** Rejects with a `BackupError` if a trade's edited fields cannot be applied to the one that is held. */
+export async function previewImport(
+  journal: Journal,
+  logs: readonly ImportedLog[],
+  onProgress?: OnProgress,
+): Promise<ImportPreview> {
   const preview: ImportPreview = { added: [], updated: [], unchanged: [], deleted: [] };
-  await inPages(logs, async (page) => {
+  const pauseIfDue = workSlices();
+  const sortPage = async (page: ImportedLog[]): Promise<void> => {
     const ids = page.map(({ id }) => id);
     const [stored, erased] = await Promise.all([
       journal.read(ids),
       journal.store.get(ids.map((id) => ERASED_PREFIX + id)),
     ]);
-    page.forEach((log, at) => {
+    for (const [at, log] of page.entries()) {
       const held = stored[at]?.log;
-      if (!held) preview[erased[at] ? 'deleted' : 'added'].push(log);
-      else if (foldTrade(held).deleted) preview.deleted.push(log);
-      else preview[recordsNewTo(held, log).records.length > 0 ? 'updated' : 'unchanged'].push(log);
-    });
-  });
+      if (!held || isErased(held)) preview[held || erased[at] ? 'deleted' : 'added'].push(log);
+      else {
+        const changes = mergeImported(held, log, journal.commandContext()) !== held;
+        preview[isDeleted(held) ? 'deleted' : changes ? 'updated' : 'unchanged'].push(log);
+        await pauseIfDue();
+      }
+    }
+  };
+  await inPages(logs, sortPage, onProgress);
   return preview;
 }
 
@@ -58,7 +78,7 @@ export async function previewImport(journal: Journal, logs: readonly TradeLog[])
  */
 export async function importTrades(
   journal: Journal,
-  logs: readonly TradeLog[],
+  logs: readonly ImportedLog[],
   onProgress?: OnProgress,
 ): Promise<void> {
   await inPages(
@@ -67,10 +87,8 @@ export async function importTrades(
       const byId = new Map(page.map((log) => [log.id, log]));
       return journal.update([...byId.keys()], (held, id) => {
         const imported = byId.get(id)!;
-        if (!held) return { log: imported, sync: NEVER_SENT };
-        const merged = mergeLogs(held.log, recordsNewTo(held.log, imported));
-        const revived = applyCommand(merged, undeleteTrade(), journal.commandContext());
-        const log = revived.ok ? revived.log : merged;
+        if (!held) return { log: { id, records: imported.records }, sync: NEVER_SENT };
+        const log = mergeImported(held.log, imported, journal.commandContext());
         return log === held.log ? undefined : { log, sync: changedLocally(held.sync) };
       });
     },
