@@ -12,8 +12,18 @@ export const MAX_WHOLE_DIGITS = 15;
 export const MAX_DECIMALS = 18;
 export const SMALLEST_AMOUNT = `0.${'1'.padStart(MAX_DECIMALS, '0')}`;
 
+// Without a JIT, reading a decimal costs more than any sum with it, and one trade reads the same few many times.
+const recentlyRead = new Map<Decimal, Exact>();
+const RECENT_LIMIT = 1000;
+
 export function exact(value: Decimal | number | Exact): Exact {
-  return new ExactNumber(value);
+  if (typeof value !== 'string') return typeof value === 'number' ? new ExactNumber(value) : value;
+  let read = recentlyRead.get(value);
+  if (!read) {
+    if (recentlyRead.size >= RECENT_LIMIT) recentlyRead.clear();
+    recentlyRead.set(value, (read = new ExactNumber(value)));
+  }
+  return read;
 }
 
 export function toDecimal(value: Exact): Decimal {
@@ -21,8 +31,8 @@ export function toDecimal(value: Exact): Decimal {
 }
 
 export function sumOf(values: Iterable<Decimal | Exact>): Exact {
-  let total = exact(0);
-  for (const value of values) total = total.plus(value);
+  let total = exact('0');
+  for (const value of values) total = total.plus(exact(value));
   return total;
 }
 

@@ -50,7 +50,7 @@ function required<Field extends keyof FileTrade>(
 
 /** Rounded up, so that sizing it again does not come out a share short. */
 function accountSizeFor(riskAmount: Decimal, riskPct: Decimal): Decimal {
-  return roundUpTo(exact(riskAmount).times(100).div(riskPct), 8);
+  return roundUpTo(exact(riskAmount).times(exact('100')).div(exact(riskPct)), 8);
 }
 
 /** The terms of a trade that a file gives by its fields. One with neither risk % nor quantity has no plan. */

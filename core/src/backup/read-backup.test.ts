@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { backupEntry, readBackup, writeBackup } from '.';
+import { BackupStream, backupEntry, readBackup, writeBackup } from '.';
 import { defaultSettings } from '../plan';
 import { generateJournal, plannedTrade } from '../testing';
 import { activate, publish, summarizeTrade } from '../trade';
@@ -90,6 +90,86 @@ describe('a minimal file', () => {
       expect(read({ executions })).toMatchObject({ state: 'closed', realizedPnl: '200', flags: [] });
     }
   });
+});
+
+describe('version 2', () => {
+  const noPlan = Object.fromEntries(
+    ['entry', 'stop', 'initialStop', 'riskPct', 'riskAmount', 'quantity', 'targets'].map((field) => [
+      field,
+      undefined,
+    ]),
+  );
+
+  it('gives rates, labels, income and splits', () => {
+    const trade = read({
+      currency: 'EUR',
+      priceCurrency: 'USD',
+      rate: '0.9',
+      setup: 'Flag',
+      tags: ['Late', 'late', 'News'],
+      review: 'Hm',
+      income: [{ id: 'x1', amount: '-3.5', at: '2026-03-04T00:00:00Z' }],
+      splits: [{ id: 's', newUnits: 2, oldUnits: 1, at: '2026-03-05T00:00:00Z' }],
+      executions: [entry, { ...close, price: '27', quantity: '100', rate: '0.92', fee: -0.5 }],
+    });
+    expect(trade).toMatchObject({
+      realizedPnl: '231',
+      entry: '25',
+      setup: 'Flag',
+      tags: ['Late', 'News'],
+      review: 'Hm',
+    });
+  });
+
+  it('gives a trade with no plan, with or without a stop', () => {
+    expect(read(noPlan)).toMatchObject({ basis: 'none', realizedPnl: '200', rMultiple: null });
+    expect(read({ ...noPlan, stop: '49' })).toMatchObject({ basis: 'stop', rMultiple: 4, stopMoves: [] });
+  });
+
+  it('refuses a foreign trade with no rate, and a close in the future', () => {
+    expect(() => read({ priceCurrency: 'HKD' })).toThrow('rate is missing');
+    expect(() => readBackup(file(), { now: '2026-03-05T00:00:00.000Z' })).toThrow(
+      'executions[1].at is in the future',
+    );
+  });
+});
+
+describe('a stream', () => {
+  function streamed(text, step) {
+    const stream = new BackupStream();
+    for (let at = 0; at < text.length; at += step) stream.push(text.slice(at, at + step));
+    return stream.finish();
+  }
+  const tricky = { ...TRADE, thesis: 'a "trades":[{ \\ } ] 📈' };
+  const settingsLast = JSON.stringify({
+    trades: [tricky],
+    other: { trades: [{}] },
+    settings,
+    version: 1,
+    format: 'trade-planning-journal',
+  });
+
+  it.each([1, 7, 5000])('gives what the whole text does, in pieces of %i', (step) => {
+    for (const text of [
+      file(tricky),
+      JSON.stringify(JSON.parse(file(tricky)), null, 2),
+      settingsLast,
+      exported(plannedTrade().log),
+    ]) {
+      const { trades, ...contents } = readBackup(text);
+      expect(streamed(text, step)).toEqual(contents);
+    }
+  });
+
+  it.each([
+    ['', 'empty'],
+    [file().slice(0, 300), 'cut off'],
+    ['[1]', 'not a journal backup'],
+    [file({}, { trades: [TRADE, 5] }), 'the entry must be an object'],
+    [file({ entry: 'x' }), 'Trade 1 (AAPL, id t1): entry'],
+    [file().replace('"ticker"', 'ticker'), 'not valid JSON'],
+    [`{"a":${'['.repeat(1000)}`, 'nested too deeply'],
+  ])('names the cause, case %#', (text, cause) => expect(() => streamed(text, 50)).toThrow(cause));
 });
 
 describe('a bad file', () => {

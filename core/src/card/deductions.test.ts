@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { plannedTrade } from '../testing';
-import { activate, cancelPlan, closeTrade, markHit, partialExit, publish } from '../trade';
+import { plannedTrade, unplannedTrade } from '../testing';
+import { activate, cancelPlan, closeTrade, markHit, partialExit, publish, scaleIn } from '../trade';
 import { shareCardContent, tradeCardDeductions } from '.';
 
 const closeAt = (price) => [activate(), closeTrade({ price, note: 'Done' })];
@@ -11,6 +11,7 @@ function deductions(commands, shown, plan = {}) {
     showPrices: shown.includes('prices'),
     showPnl: shown.includes('pnl'),
     showQuantity: shown.includes('quantity'),
+    showHits: shown.includes('hits'),
   };
   return tradeCardDeductions(trade, shareCardContent(trade, toggles));
 }
@@ -21,7 +22,7 @@ const SIZE = { code: 'sizeFromPricesAndQuantity', positionValue: '2500', risked:
 const RESULT = { code: 'riskFromResult', risked: '100' };
 const HITS = { code: 'riskFromHits', risked: '100' };
 const QUANTITY = { code: 'sizeFromPricesAndPnl', risked: '100', quantity: '50', positionValue: '2500' };
-const LEVELS = { code: 'levelsFromQuantityAndPnl', risked: '100', stopDistance: '2' };
+const LEVELS = { code: 'levelsFromQuantityAndPnl', risked: '100', stopDistance: '2', priceCurrency: 'USD' };
 const ACCOUNT = { code: 'accountFromRisk' };
 const pnlOf = (pnl) => ({ code: 'pnlFromPricesAndQuantity', pnl });
 
@@ -80,4 +81,38 @@ test('prices and quantity give what the floored position risks, not the budget',
 
 test('a result drawn as 0.0R cannot be divided by', () => {
   expect(deductions(closeAt('50.002'), 'pnl')).toEqual([{ code: 'scaleFromPnl' }]);
+});
+
+test('after a scale-in the amounts are the trade’s own', () => {
+  const commands = [activate(), scaleIn({ price: '52', quantity: '50' })];
+  expect(deductions(commands, 'prices, quantity')[0]).toMatchObject({ positionValue: '5100', risked: '300' });
+});
+
+test('a foreign trade’s amounts are in the account’s currency, and its distance in the price’s', () => {
+  const plan = { currency: 'EUR', priceCurrency: 'USD', rate: '0.8', accountSize: '8000' };
+  expect(deductions(closeAt('54'), 'pnl, quantity', plan)).toMatchObject([
+    { positionValue: '2000' },
+    { risked: '80' },
+    { stopDistance: '2', priceCurrency: 'USD' },
+    ACCOUNT,
+  ]);
+});
+
+test('hits beside a smaller result expose a position of a few shares', () => {
+  const plan = { entry: '900', stop: '840', targets: [{ id: 'g1', price: '1020', weightPct: '100' }] };
+  const hit = [activate(), markHit('g1', { note: 'Done' })];
+  expect([deductions(hit, 'hits', plan), deductions(hit, '', plan)]).toEqual([
+    [{ code: 'fewSharesFromHits' }],
+    [],
+  ]);
+  expect(deductions([activate(), markHit('g1'), closeTrade({ price: '48', note: 'Done' })], 'hits')).toEqual(
+    [],
+  );
+});
+
+test('with no stop, P&L and the percentage give the position, and nothing gives a risk', () => {
+  const { trade } = unplannedTrade();
+  const shown = (toggles) => tradeCardDeductions(trade, shareCardContent(trade, toggles));
+  expect(shown({ showPnl: true })).toEqual([{ code: 'valueFromResult', positionValue: '2500' }]);
+  expect(shown({ showPrices: true, showQuantity: true })).toEqual([{ ...SIZE, risked: null }, pnlOf('200')]);
 });

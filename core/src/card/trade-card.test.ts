@@ -1,8 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { exact, toDecimal } from '../amounts';
-import { plannedTrade } from '../testing';
-import { activate, adjustTrade, cancelPlan, closeTrade, markHit, partialExit, scaleIn } from '../trade';
+import { plannedTrade, unplannedTrade } from '../testing';
+import {
+  activate,
+  adjustTrade,
+  annotate,
+  recordSplit,
+  cancelPlan,
+  closeTrade,
+  markHit,
+  partialExit,
+  scaleIn,
+} from '../trade';
 import { NOTHING_SHOWN, hasRealizedPnl, shareCardContent } from '.';
 
 const EVERYTHING = { showPrices: true, showPnl: true, showQuantity: true };
@@ -122,7 +132,11 @@ function tradeOf(story, { prices = 1, units = 1, currency = 'USD', words = 'A', 
       weightPct: String(index ? 100 - story.weight : story.weight),
     })),
   };
-  const entered = activate({ quantity: String(quantity), fee: String(prices * units) });
+  const entered = activate({
+    quantity: String(quantity),
+    fee: String(prices * units),
+    isWholePosition: false,
+  });
   const commands = {
     planned: [],
     cancelled: [cancelPlan()],
@@ -132,6 +146,78 @@ function tradeOf(story, { prices = 1, units = 1, currency = 'USD', words = 'A', 
   };
   return plannedTrade(plan, origin).run(...commands[story.state]).trade;
 }
+
+describe('a card', () => {
+  test('gives the R:R of the targets that it draws', () => {
+    const script = plannedTrade({ targets: [{ price: '54', weightPct: '100' }] });
+    script.run(activate(), adjustTrade({ targets: [{ price: '60', weightPct: '100' }] }));
+    expect(shareCardContent(script.trade, NOTHING_SHOWN)).toMatchObject({
+      plannedRR: 5,
+      isRevised: true,
+      targets: [{ r: 5 }],
+    });
+  });
+
+  test('prints a stop move that is too small to show in R', () => {
+    const plan = { entry: '900', stop: '840', targets: [{ price: '1020', weightPct: '100' }] };
+    const { trade } = plannedTrade(plan).run(activate(), adjustTrade({ stop: '840.25' }));
+    expect(shareCardContent(trade, EVERYTHING).prices.movedStop).toBe('840.25');
+    expect(shareCardContent(trade, NOTHING_SHOWN)).not.toHaveProperty('movedStopR');
+  });
+
+  test('marks a closed trade’s hits only by their toggle', () => {
+    const { trade } = plannedTrade().run(
+      activate(),
+      markHit('g1'),
+      closeTrade({ price: '50', note: 'Done' }),
+    );
+    expect(
+      shareCardContent(trade, { ...NOTHING_SHOWN, showHits: true }).targets.map(({ hit }) => hit),
+    ).toEqual([true, undefined]);
+  });
+
+  test('prices a foreign trade in its own currency, and holds no rate or label', () => {
+    const script = plannedTrade({ currency: 'EUR', priceCurrency: 'USD', rate: '0.8', accountSize: '8000' });
+    script.run(
+      activate(),
+      closeTrade({ price: '54', note: 'Done' }),
+      annotate({ setup: 'Flag', addTags: ['Late'], review: 'Hm' }),
+    );
+    expect(shareCardContent(script.trade, EVERYTHING)).toStrictEqual({
+      ...shareCardContent(closedAt54(), EVERYTHING),
+      pnl: { amount: '160', currency: 'EUR' },
+    });
+  });
+
+  test('is the same in R after a split', () => {
+    const { trade } = plannedTrade().run(
+      activate(),
+      recordSplit({ newUnits: '2', oldUnits: '1' }),
+      closeTrade({ price: '27', note: 'Done' }),
+    );
+    expect(shareCardContent(trade, NOTHING_SHOWN)).toStrictEqual(
+      shareCardContent(closedAt54(), NOTHING_SHOWN),
+    );
+    expect(shareCardContent(trade, EVERYTHING)).toMatchObject({ prices: { entry: '25' }, quantity: '100' });
+  });
+
+  test('shows the result of a trade with no stop in percent', () => {
+    const card = {
+      kind: 'trade',
+      ticker: 'AAPL',
+      direction: 'long',
+      state: 'closed',
+      hasNoStop: true,
+      targets: [],
+      resultPct: 8,
+    };
+    expect(shareCardContent(unplannedTrade().trade, NOTHING_SHOWN)).toStrictEqual(card);
+    expect(shareCardContent(unplannedTrade().trade, EVERYTHING).prices).toMatchObject({
+      entry: '50',
+      exit: '54',
+    });
+  });
+});
 
 describe('for any trade', () => {
   const options = { seed: 5, numRuns: 150 };

@@ -1,37 +1,45 @@
-import { type Decimal, signOf } from '../amounts';
-import { type Direction, levelInR, nearestFirst } from '../plan';
-import { type Trade, type TradeState, addsUnits } from '../trade';
+import { type Decimal, type Price, exact, roundTo, signOf, sumOf } from '../amounts';
+import { type Direction, levelInR, nearestFirst, plannedRR } from '../plan';
+import { type RiskedTrade, type Trade, type TradeState, addsUnits, hasStop } from '../trade';
 import { type CardMoney, type CardToggles, drawnMoney, drawnRatio } from './content';
 
 export interface CardTarget {
   r: number;
   weightPct: Decimal;
-  /** Only ever set while the trade is active. */
   hit?: true;
 }
 
 export interface CardPrices {
   currency: string;
-  entry: Decimal;
-  initialStop: Decimal;
-  movedStop?: Decimal;
+  entry: Price;
+  initialStop?: Price;
+  movedStop?: Price;
+  /** The average exit of a closed trade that has no stop. */
+  exit?: Price;
   /** In the order of the card's targets. */
-  targets: Decimal[];
+  targets: Price[];
 }
 
-/** All that a trade's card may draw. The entry is 0R and the initial stop −1R on every card. */
+/** All that a trade's card may draw. Where there is a stop, the entry is 0R and the initial stop −1R. */
 export interface TradeCardContent {
   kind: 'trade';
   ticker: string;
   direction: Direction;
   state: TradeState;
-  plannedRR: number;
+  /** It has no R, and so no levels in R. */
+  hasNoStop?: true;
+  /** Of the targets that are drawn. */
+  plannedRR?: number;
+  /** The targets were changed after the entry, so their R:R is not the planned one. */
+  isRevised?: true;
   /** Nearest first. */
   targets: CardTarget[];
   /** Where an active trade's stop stands, once it has been moved. */
   movedStopR?: number;
   /** A closed trade's R multiple. */
   resultR?: number;
+  /** With no stop, a closed trade's P&L as a percentage of all that was put in. */
+  resultPct?: number;
   prices?: CardPrices;
   pnl?: CardMoney;
   quantity?: Decimal;
@@ -44,47 +52,66 @@ export function hasRealizedPnl(trade: Trade): boolean {
 
 /** The planned quantity, or all that was entered once there are fills. */
 export function positionQuantity(trade: Trade): Decimal {
-  return trade.activatedAt === null ? trade.quantity : trade.enteredQuantity;
+  return trade.activatedAt === null && trade.quantity !== null ? trade.quantity : trade.enteredQuantity;
 }
+
+type Drawn = Omit<TradeCardContent, 'kind' | 'ticker' | 'direction' | 'state' | 'pnl' | 'quantity'>;
 
 /**
- * A closed card shows the plan as it was activated, and no hits: a hit +2R target beside a 1.2R result
- * would expose the flooring, and so a one-share position.
+ * Unless asked, a closed card shows the plan as it was activated, and no hits: a hit +2R target beside a 1.2R
+ * result would expose the flooring, and so a one-share position.
  */
-function targetsShown(trade: Trade): { price: Decimal; weightPct: Decimal; hitAt?: string | null }[] {
-  return trade.state === 'closed' ? nearestFirst(trade.direction, trade.plannedTargets) : trade.targets;
-}
+function drawnInR(trade: RiskedTrade, { showPrices, showHits }: CardToggles): Drawn {
+  const { direction, state, entry, initialStop, stop, rMultiple } = trade;
+  const inR = (price: Price): number => drawnRatio(levelInR({ direction, entry, stop: initialStop }, price));
+  const targets: { price: Price; weightPct: Decimal; hitAt?: string | null }[] =
+    state === 'closed' && !showHits ? nearestFirst(direction, trade.plannedTargets) : trade.targets;
 
-/** Names every field that it takes, so that a field added to `Trade` can never reach a card by itself. */
-export function shareCardContent(trade: Trade, toggles: CardToggles): TradeCardContent {
-  const { ticker, direction, state, currency, entry, initialStop, rMultiple, realizedPnl } = trade;
-  const inR = (price: Decimal): number =>
-    drawnRatio(levelInR({ direction, entry, stop: initialStop }, price));
-  const targets = targetsShown(trade);
-  const stopMoved = state === 'active' && inR(trade.stop) !== -1;
-
-  const content: TradeCardContent = {
-    kind: 'trade',
-    ticker,
-    direction,
-    state,
-    plannedRR: drawnRatio(trade.plannedRR),
+  const drawn: Drawn = {
     targets: targets.map(({ price, weightPct, hitAt }) => ({
       r: inR(price),
       weightPct,
       ...(hitAt && { hit: true }),
     })),
   };
-  if (stopMoved) content.movedStopR = inR(trade.stop);
-  if (state === 'closed' && rMultiple !== null) content.resultR = drawnRatio(rMultiple);
+  if (targets.length > 0) {
+    const ladderRR = (ladder: typeof targets): number =>
+      drawnRatio(plannedRR({ entry, stop: initialStop, targets: ladder }));
+    drawn.plannedRR = ladderRR(targets);
+    if (drawn.plannedRR !== ladderRR(trade.plannedTargets)) drawn.isRevised = true;
+  }
+  // A move too small to show in R still shows in the prices.
+  const showsMove = state === 'active' && (showPrices ? stop !== initialStop : inR(stop) !== -1);
+  if (showsMove) drawn.movedStopR = inR(stop);
+  if (state === 'closed' && rMultiple !== null) drawn.resultR = drawnRatio(rMultiple);
+  if (showPrices) {
+    const levels = { entry, initialStop, ...(showsMove && { movedStop: stop }) };
+    drawn.prices = { currency: trade.priceCurrency, ...levels, targets: targets.map(({ price }) => price) };
+  }
+  return drawn;
+}
 
-  if (toggles.showPrices) {
-    content.prices = { currency, entry, initialStop, targets: targets.map(({ price }) => price) };
-    if (stopMoved) content.prices.movedStop = trade.stop;
+function drawnInPercent(trade: Trade, { showPrices }: CardToggles): Drawn {
+  const drawn: Drawn = { hasNoStop: true, targets: [] };
+  const isClosed = trade.state === 'closed';
+  const adds = trade.executions.filter(addsUnits);
+  const putIn = sumOf(adds.map(({ traded, rate }) => exact(traded.price).times(traded.quantity).times(rate)));
+  if (isClosed && putIn.gt(0))
+    drawn.resultPct = Number(roundTo(exact(trade.realizedPnl!).times(100).div(putIn), 1));
+  if (showPrices) {
+    const exit = isClosed && trade.averageExit !== null && { exit: trade.averageExit };
+    drawn.prices = { currency: trade.priceCurrency, entry: trade.averageEntry!, ...exit, targets: [] };
   }
-  if (toggles.showPnl && realizedPnl !== null && hasRealizedPnl(trade)) {
+  return drawn;
+}
+
+/** Names every field that it takes, so that a field added to `Trade` can never reach a card by itself. */
+export function shareCardContent(trade: Trade, toggles: CardToggles): TradeCardContent {
+  const { ticker, direction, state, currency, realizedPnl } = trade;
+  const drawn = hasStop(trade) ? drawnInR(trade, toggles) : drawnInPercent(trade, toggles);
+  const content: TradeCardContent = { kind: 'trade', ticker, direction, state, ...drawn };
+  if (toggles.showPnl && realizedPnl !== null && hasRealizedPnl(trade))
     content.pnl = drawnMoney(realizedPnl, currency);
-  }
   if (toggles.showQuantity) content.quantity = positionQuantity(trade);
   return content;
 }

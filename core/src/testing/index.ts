@@ -6,4 +6,5 @@ export * from './plan-oracle';
 export * from './random-plan';
 export * from './png-file';
 export * from './seeded-random';
+export * from './trade-oracle';
 export * from './trade-script';

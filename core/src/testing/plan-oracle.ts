@@ -86,7 +86,7 @@ function outcomeChecks({ budget, unitRisk, targets }: Terms, sized: SizedPlan, s
     ['stopped at once loses what is at risk', ZERO.minus(lost(0)).equals(shown.stoppedAtOnce.pnl)],
     ['each stop after a target is exact', stopsAreRight],
     ['all hit is exact', allHit.equals(shown.allHit.pnl) && allHit.over(budget).isNear(shown.allHit.r)],
-    ['the break-even win rate is right', lost(0).over(lost(0).plus(allHit)).isNear(shown.breakEvenWinRate)],
+    ['the break-even win rate is right', lost(0).over(lost(0).plus(allHit)).isNear(shown.breakEvenWinRate!)],
   ];
 }
 

@@ -39,6 +39,18 @@ export class Rational {
     return this.compare(Rational.of(decimal)) === 0;
   }
 
+  /** For an amount that needed a division. */
+  isWithin(tolerance: Rational, decimal: string): boolean {
+    const difference = this.minus(Rational.of(decimal));
+    return difference.compare(tolerance) <= 0 && Rational.of('0').minus(difference).compare(tolerance) <= 0;
+  }
+
+  /** Of a positive value. */
+  floorTo(places: number): Rational {
+    const scale = 10n ** BigInt(places);
+    return new Rational((this.top * scale) / this.bottom, scale);
+  }
+
   isWhole(): boolean {
     return this.top % this.bottom === 0n;
   }

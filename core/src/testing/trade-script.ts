@@ -8,6 +8,7 @@ import {
   emptyLog,
   foldTrade,
   mergeLogs,
+  recordTrade,
   savePlan,
 } from '../trade';
 
@@ -86,4 +87,23 @@ export function plannedTrade(
   { id = 't1', now = '2026-03-02T13:00:00Z' } = {},
 ): TradeScript {
   return new TradeScript(emptyLog(id), id, now).run(savePlan({ ...EXAMPLE_PLAN, ...plan }));
+}
+
+/** Bought 50 at 50 and, unless it is left open, sold at 54, with no plan or stop. */
+export function unplannedTrade({ id = 't1', isOpen = false } = {}): TradeScript {
+  const fills = [
+    { adds: true, price: '50', quantity: '50', at: '2026-02-02T15:00:00Z' },
+    { adds: false, price: '54', quantity: '50', at: '2026-02-09T15:00:00Z' },
+  ];
+  const { ticker, assetClass, direction, currency } = EXAMPLE_PLAN;
+  return new TradeScript(emptyLog(id), id, '2026-03-02T13:00:00Z').run(
+    recordTrade({
+      ticker,
+      assetClass,
+      direction,
+      currency,
+      closeNote: 'Logged',
+      fills: fills.slice(0, isOpen ? 1 : 2),
+    }),
+  );
 }

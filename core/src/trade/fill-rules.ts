@@ -76,7 +76,7 @@ type Moved = Pick<Fill, 'kind' | 'quantity' | 'at' | 'order'>;
 /** Follows the fills through time. Returns what is open at the end, or null if it ever goes below 0. */
 export function openAfter(fills: readonly Moved[], restating: Restating): Decimal | null {
   const entryFirst = (fill: Moved): number => Number(fill.kind !== 'entry');
-  let open = exact(0);
+  let open = exact('0');
   for (const fill of [...fills].sort((a, b) => entryFirst(a) - entryFirst(b) || inTimeOrder(a, b))) {
     const units = restating.units(fill.quantity, fill.at);
     open = addsUnits(fill) ? open.plus(units) : open.minus(units);

@@ -50,7 +50,7 @@ function balance(
   restating: Restating,
 ): boolean {
   const unitsOf = ({ quantity, fill }: CountedFill) => restating.units(quantity, fill.at);
-  let open = exact(0);
+  let open = exact('0');
   for (const each of fills) if (addsUnits(each.fill)) open = open.plus(unitsOf(each));
   for (const exit of fills) {
     if (addsUnits(exit.fill)) continue;
@@ -58,7 +58,7 @@ function balance(
     const isDust = restating.isNeeded && roundTo(left, MAX_DECIMALS) === '0';
     const isOversold = left.isNegative() && !left.isZero() && !isDust;
     if (isOversold) exit.quantity = restating.tradedUnits(open, exit.fill.at);
-    open = isOversold || isDust ? exact(0) : left;
+    open = isOversold || isDust ? exact('0') : left;
   }
   if (open.isZero()) return true;
   if (closing) closing.quantity = restating.tradedUnits(unitsOf(closing).plus(open), closing.fill.at);

@@ -35,7 +35,7 @@ interface Lot {
 type Traded = { fill: Pick<Fill, 'kind' | 'price' | 'rate' | 'at'>; quantity: Decimal };
 
 function lotOf({ fill, quantity }: Traded, restating: Restating): Lot {
-  const value = exact(fill.price).times(quantity);
+  const value = exact(fill.price).times(exact(quantity));
   return {
     units: restating.units(quantity, fill.at),
     value,
@@ -89,7 +89,9 @@ export function pnlOfExits({ direction, executions, splits }: Trade): Map<string
 
 function sumOfMoney(amounts: readonly Money[]): Money {
   const some = amounts.filter((amount) => amount !== '0');
-  return some.length > 1 ? toDecimal(some.reduce((sum, amount) => sum.plus(amount), ZERO)) : (some[0] ?? '0');
+  return some.length > 1
+    ? toDecimal(some.reduce((sum, amount) => sum.plus(exact(amount)), ZERO))
+    : (some[0] ?? '0');
 }
 
 const NOT_ENTERED: Position = {
@@ -132,7 +134,7 @@ export function positionOf(terms: PositionTerms, { fills, closing, restating }: 
     ? null
     : fills.reduce((held, fill, index) => openAfterFill(held, fill, lots[index]!), NOTHING);
   let realized = gainPerUnit(direction, open ? entered.money.minus(open.money) : entered.money, exited.money);
-  if (fees !== '0') realized = realized.minus(fees);
+  if (fees !== '0') realized = realized.minus(exact(fees));
   if (incomeTotal !== '0') realized = realized.plus(incomeTotal);
   const realizedPnl = toDecimal(realized);
 

@@ -33,7 +33,7 @@ export function Reveals({ content, deductions, currency }: RevealsProps) {
   const format = useFormat();
   return (
     <Card label={t`What this reveals`} testID="reveals">
-      <View aria-live="polite">
+      <View>
         {deductions.length > 0 ? (
           <Point
             icon="warning"
@@ -56,7 +56,7 @@ export function Reveals({ content, deductions, currency }: RevealsProps) {
         icon="lock"
         tone="muted"
         title={t`Never on a card`}
-        lines={[t`Account size, risk, notes, dates or a price chart.`]}
+        lines={[t`Account size, risk, notes, setups, tags, dates, exchange rates or a price chart.`]}
       />
     </Card>
   );

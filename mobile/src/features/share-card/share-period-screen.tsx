@@ -1,4 +1,4 @@
-import { periodCardContent, periodCardDeductions } from '@journal/core';
+import { periodCardContent, periodCardDeductions, periodResults } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Group } from '@/components';
 import { usePeriodFigures } from '@/domain/figures/period-figures';
@@ -6,13 +6,17 @@ import { NothingToShare, ShareScreen } from './share-screen';
 import { PnlToggle } from './toggle-rows';
 import { useCardToggles } from './use-card-toggles';
 
-/** The card of the period and currency that the Dashboard shows. */
+/** The card of the period, currency and filter that the Dashboard shows. */
 export function SharePeriodScreen() {
   const { t } = useLingui();
   const period = usePeriodFigures();
   const state = useCardToggles();
   if (!period) return <NothingToShare />;
-  const content = periodCardContent(period.figures, period.options, state.toggles);
+  const content = periodCardContent(
+    period.figures,
+    { ...period.options, hasSeveralCurrencies: period.hasSeveralCurrencies },
+    state.toggles,
+  );
   if (!content) {
     const reason = {
       title: t`No closed trades in this period`,
@@ -23,7 +27,7 @@ export function SharePeriodScreen() {
   return (
     <ShareScreen
       content={content}
-      deductions={periodCardDeductions(content)}
+      deductions={periodCardDeductions(content, periodResults(period.results, period.options))}
       currency={period.options.currency}
     >
       <Group>

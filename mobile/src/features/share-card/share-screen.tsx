@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { EmptyState, Screen, goBack } from '@/components';
+import { type ReactNode, useRef } from 'react';
+import { EmptyState, Screen, type ScreenScroll, goBack } from '@/components';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { usePreference } from '@/storage/preferences';
 import { CardPreview } from './card-preview';
@@ -8,6 +8,7 @@ import { ExportButtons } from './export-buttons';
 import { LookPicker, rememberedShape, rememberedStyle } from './look-picker';
 import { Reveals, type RevealsProps } from './reveals';
 import { useCardImage } from './use-card-image';
+import { Verdict } from './verdict';
 
 /** The children are the toggles. */
 export function ShareScreen({ children, ...reveals }: RevealsProps & { children: ReactNode }) {
@@ -16,8 +17,15 @@ export function ShareScreen({ children, ...reveals }: RevealsProps & { children:
   const shape = usePreference(rememberedShape);
   const drawing = { content: reveals.content, cardStyle, shape };
   const { cardRef, takeImage } = useCardImage(drawing);
+  const scroll = useRef<ScreenScroll>(null);
+  const footer = (
+    <>
+      <Verdict deductions={reveals.deductions} onPress={() => scroll.current?.scrollToEnd()} />
+      <ExportButtons takeImage={takeImage} />
+    </>
+  );
   return (
-    <Screen title={t`Share Card`} actions={<EyeButton />} footer={<ExportButtons takeImage={takeImage} />}>
+    <Screen title={t`Share Card`} actions={<EyeButton />} footer={footer} scrollRef={scroll}>
       <CardPreview ref={cardRef} {...drawing} />
       <LookPicker />
       {children}

@@ -1,3 +1,4 @@
+import { type Trade, hasRealizedPnl } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Group, SwitchRow } from '@/components';
 import type { ToggleState } from './use-card-toggles';
@@ -19,7 +20,7 @@ export function PnlToggle({ state, realized = true }: { state: ToggleState; real
   );
 }
 
-export function TradeToggles({ state, realized }: { state: ToggleState; realized: boolean }) {
+export function TradeToggles({ state, trade }: { state: ToggleState; trade: Trade }) {
   const { t } = useLingui();
   return (
     <Group>
@@ -30,7 +31,7 @@ export function TradeToggles({ state, realized }: { state: ToggleState; realized
         onChange={(showPrices) => state.change({ showPrices })}
         className="px-4"
       />
-      <PnlToggle state={state} realized={realized} />
+      <PnlToggle state={state} realized={hasRealizedPnl(trade)} />
       <SwitchRow
         testID="toggle-quantity"
         label={t`Show quantity`}
@@ -38,6 +39,15 @@ export function TradeToggles({ state, realized }: { state: ToggleState; realized
         onChange={(showQuantity) => state.change({ showQuantity })}
         className="px-4"
       />
+      {trade.state === 'closed' && trade.targets.some(({ hitAt }) => hitAt) && (
+        <SwitchRow
+          testID="toggle-hits"
+          label={t`Show targets hit`}
+          value={state.toggles.showHits === true}
+          onChange={(showHits) => state.change({ showHits })}
+          className="px-4"
+        />
+      )}
     </Group>
   );
 }

@@ -1,4 +1,4 @@
-import { hasRealizedPnl, shareCardContent, tradeCardDeductions } from '@journal/core';
+import { shareCardContent, tradeCardDeductions } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useTrade } from '@/storage/journal-hooks';
 import { NothingToShare, ShareScreen } from './share-screen';
@@ -20,7 +20,7 @@ export function TradeCardScreen({ id }: { id: string }) {
   const content = shareCardContent(trade, state.toggles);
   return (
     <ShareScreen content={content} deductions={tradeCardDeductions(trade, content)} currency={trade.currency}>
-      <TradeToggles state={state} realized={hasRealizedPnl(trade)} />
+      <TradeToggles state={state} trade={trade} />
     </ShareScreen>
   );
 }

@@ -15,7 +15,8 @@ interface Drawing {
 const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
 
 function fileName(content: CardContent): string {
-  const subject = content.kind === 'trade' ? content.ticker : content.period;
+  const subject =
+    content.kind === 'trade' ? content.ticker : typeof content.period === 'string' ? content.period : '';
   return `${[content.kind, ...(subject.match(/[A-Za-z0-9]+/g) ?? [])].join('-')}.png`;
 }
 

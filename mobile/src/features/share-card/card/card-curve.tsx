@@ -17,15 +17,19 @@ export function CardCurve({ card, height }: { card: PeriodCardContent; height: n
   const format = useFormat();
   const id = useId();
   const { ys } = card.curve;
-  const ticks = roundTicks(Math.min(...ys), Math.max(...ys), Math.round(height / TICK_SPACING)).map((r) => ({
+  // With no R the curve is a shape alone, since a scale would be money.
+  const levels = card.inR
+    ? roundTicks(Math.min(...ys), Math.max(...ys), Math.round(height / TICK_SPACING))
+    : [0];
+  const ticks = levels.map((r) => ({
     r,
-    text: format.signedR(r),
+    text: card.inR ? format.signedR(r) : '',
   }));
   const plotWidth =
     INNER_WIDTH - INSET - Math.max(...ticks.map(({ text }) => textWidth(text, TICK_TEXT_SIZE)));
   const box = { left: 1.5, top: INSET, width: plotWidth - INSET, height: height - 2 * INSET };
   const plot = plotSeries(card.curve, box, { baseline: 0 });
-  const ink = inkOf(card.totalR);
+  const ink = inkOf(ys[ys.length - 1]!);
   const [color, tint] = [palette[ink], palette.tint[ink]];
   const end = { cx: box.left + box.width, cy: plot.yOf(ys[ys.length - 1]!), fill: color };
   const zeroAt = plot.high > plot.low ? plot.high / (plot.high - plot.low) : 0.5;

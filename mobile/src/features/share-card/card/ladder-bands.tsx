@@ -64,7 +64,7 @@ export function LadderBands({ layout, height }: { layout: LadderLayout; height: 
   const find = (kind: PlacedRung['kind']) => rungs.find((rung) => rung.kind === kind);
   const [entry, stop, initialStop, result] = [
     find('entry')!,
-    find('stop')!,
+    find('stop'),
     find('initialStop'),
     find('result'),
   ];
@@ -76,7 +76,10 @@ export function LadderBands({ layout, height }: { layout: LadderLayout; height: 
   return (
     <Art width={INNER_WIDTH} height={height}>
       {initialStop && <Band {...across} y={initialStop.y} color={palette.tint.muted} strength={0.14} />}
-      {stop.r < 0 && <Band {...across} y={stop.y} color={palette.tint.loss} strength={0.36} />}
+      {!stop && result && result.r !== 0 && (
+        <Band {...across} y={result.y} color={palette.tint[result.ink]} strength={0.38} />
+      )}
+      {stop && stop.r < 0 && <Band {...across} y={stop.y} color={palette.tint.loss} strength={0.36} />}
       {columns.map(({ target, ...column }) => (
         <Band
           key={column.x}
@@ -104,7 +107,7 @@ export function LadderBands({ layout, height }: { layout: LadderLayout; height: 
         />
       )}
       <Bar {...across} y={entry.y} color={palette.text} />
-      <Bar {...across} y={stop.y} color={palette.loss} />
+      {stop && <Bar {...across} y={stop.y} color={palette.loss} />}
       {rungs.map(({ name, y, labelY, ink, kind }) => (
         <Path
           key={name}

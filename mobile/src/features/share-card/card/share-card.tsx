@@ -10,7 +10,7 @@ import { CardLadder } from './card-ladder';
 import { PaletteContext, steps } from './drawing';
 import { Headline, StatRow } from './figures';
 import { PALETTES, type CardStyle } from './palettes';
-import { periodFigures, periodTitle } from './period-wording';
+import { periodFigures, periodNote, periodScope, periodTitle } from './period-wording';
 import { FRAMES, GRID_WIDTH, pictureHeight, type CardShape } from './shapes';
 import { spokenCard } from './spoken-card';
 import { tradeFigures, tradeNote, tradeRungs } from './trade-wording';
@@ -42,15 +42,15 @@ function TradeCard({ card, shape }: { card: TradeCardContent; shape: CardShape }
 }
 
 function PeriodCard({ card, shape }: { card: PeriodCardContent; shape: CardShape }) {
-  const { t } = useLingui();
+  const format = useFormat(UNMASKED);
   const frame = FRAMES[shape];
-  const { hero, stats } = periodFigures(card, useFormat(UNMASKED));
+  const { hero, stats } = periodFigures(card, format);
   return (
     <CardFrame
       frame={frame}
       title={periodTitle(card)}
-      chips={[{ label: t`Closed trades` }]}
-      note={t`1R is the planned risk`}
+      chips={periodScope(card).map((label) => ({ label }))}
+      note={periodNote(card, format)}
     >
       <Headline frame={frame} hero={hero} aside={[]} />
       <StatRow figures={stats} />

@@ -29,8 +29,23 @@ export function pnlFigure(label: string, { amount, currency }: CardMoney, format
   return { label, value: format.signedMoney(amount, currency), ink: inkOf(Number(amount)) };
 }
 
+const signedPercent = (value: number, format: Format): string => format.percent(value, { signed: true });
+
+/** With no stop there is no R, so the two levels are in percent. */
+function rungsInPercent({ prices, resultPct }: TradeCardContent, format: Format): Rung[] {
+  const rung = (kind: Rung['kind'], name: string, percent: number, price: Decimal | undefined): Rung => {
+    const value = prices && price ? format.price(price, prices.currency) : signedPercent(percent, format);
+    return { kind, name, shortName: name, r: percent, ink: inkOf(percent), value };
+  };
+  const entry = rung('entry', t`Entry`, 0, prices?.entry);
+  return resultPct === undefined
+    ? [entry]
+    : [rung('result', prices ? t`Exit` : t`Result`, resultPct, prices?.exit), entry];
+}
+
 /** From the furthest target to the stop. */
 export function tradeRungs(card: TradeCardContent, format: Format): Rung[] {
+  if (card.hasNoStop) return rungsInPercent(card, format);
   const { prices, movedStopR, resultR } = card;
   const rung = (kind: Rung['kind'], name: string, r: number, ink: Ink, price?: Decimal): Rung => {
     const inR = format.signedR(r);
@@ -62,20 +77,29 @@ export function tradeRungs(card: TradeCardContent, format: Format): Rung[] {
   return rungs;
 }
 
-export function tradeFigures(card: TradeCardContent, format: Format): { hero: Hero; others: Figure[] } {
-  const { resultR, pnl, quantity } = card;
-  const plan = { label: t`Planned R:R`, value: format.ratio(card.plannedRR) };
-  const others: Figure[] = resultR === undefined ? [] : [plan];
-  if (pnl) others.push(pnlFigure(card.state === 'active' ? t`P&L so far` : t`P&L`, pnl, format));
-  if (quantity) others.push({ label: t`Quantity`, value: format.quantity(quantity) });
-  const hero =
-    resultR === undefined
-      ? { ...plan, unit: ' : 1' }
-      : { label: t`Result`, value: format.signedR(resultR), ink: inkOf(resultR) };
-  return { hero, others };
+function resultOf({ resultR, resultPct }: TradeCardContent, format: Format): Hero | undefined {
+  if (resultR !== undefined) return { label: t`Result`, value: format.signedR(resultR), ink: inkOf(resultR) };
+  if (resultPct === undefined) return undefined;
+  return { label: t`Result`, value: signedPercent(resultPct, format), ink: inkOf(resultPct) };
 }
 
-export function tradeNote({ state }: TradeCardContent): string {
-  if (state === 'closed') return t`1R is the planned risk`;
-  return state === 'cancelled' ? t`A plan, never entered` : t`A plan, not a result`;
+export function tradeFigures(card: TradeCardContent, format: Format): { hero: Hero; others: Figure[] } {
+  const { plannedRR, pnl, quantity } = card;
+  const result = resultOf(card, format);
+  const label = card.isRevised ? t`Revised R:R` : t`Planned R:R`;
+  const plan = plannedRR === undefined ? undefined : { label, value: format.ratio(plannedRR) };
+  const others: Figure[] = result && plan ? [plan] : [];
+  if (pnl) others.push(pnlFigure(card.state === 'active' ? t`P&L so far` : t`P&L`, pnl, format));
+  if (quantity) others.push({ label: t`Quantity`, value: format.quantity(quantity) });
+  return {
+    hero: result ?? (plan ? { ...plan, unit: ' : 1' } : { label: t`Position`, value: t`Open` }),
+    others,
+  };
+}
+
+export function tradeNote({ state, hasNoStop, plannedRR }: TradeCardContent): string {
+  if (state === 'cancelled') return t`A plan, never entered`;
+  if (state !== 'closed') return plannedRR === undefined ? t`No result yet` : t`A plan, not a result`;
+  if (hasNoStop) return t`After fees, on all put in`;
+  return plannedRR === undefined ? t`1R is the risk to the stop` : t`1R is the planned risk`;
 }

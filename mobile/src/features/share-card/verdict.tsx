@@ -1,0 +1,25 @@
+import type { Deduction } from '@journal/core';
+import { useLingui } from '@lingui/react/macro';
+import { Icon, Text, Touchable } from '@/components';
+import { wordVerdict } from './reveal-wording';
+
+/** Stays in view beside Share, so that nobody shares without seeing it. A tap goes to the details. */
+export function Verdict({ deductions, onPress }: { deductions: Deduction[]; onPress: () => void }) {
+  const { t } = useLingui();
+  const verdict = wordVerdict(deductions);
+  const isSafe = deductions.length === 0;
+  return (
+    <Touchable
+      testID="reveals-verdict"
+      aria-label={t`What this reveals: ${verdict}`}
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2"
+    >
+      <Icon name={isSafe ? 'shield' : 'warning'} size={20} tone={isSafe ? 'gain' : 'warning'} />
+      <Text variant="caption" tone="foreground" className="flex-1" aria-live="polite">
+        {verdict}
+      </Text>
+      <Icon name="chevronDown" size={16} tone="muted" />
+    </Touchable>
+  );
+}
