@@ -1,5 +1,6 @@
 export * from './geometry';
 export * from './live';
+export * from './live-totals';
 export * from './outcomes';
 export * from './preview';
 export * from './prices';

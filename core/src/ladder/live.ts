@@ -1,31 +1,44 @@
-import { type Decimal, exact, sumOf, toDecimal } from '../amounts';
-import { gainPerUnit, isBeyond, splitAcrossTargets } from '../plan';
-import { type Execution, type Trade, addsUnits, adjustmentProblems } from '../trade';
-import type { PlanResult } from './outcomes';
+import { type Decimal, type Money, type Price, exact, ratioOf, toDecimal, toMoney } from '../amounts';
+import { type PositionSize, gainPerUnit, isBeyond, sizePosition, splitAcrossTargets } from '../plan';
+import {
+  type Doubt,
+  type Execution,
+  type PlannedTrade,
+  type RiskedTrade,
+  type Trade,
+  adjustmentProblems,
+  doubtAbout,
+  planOf,
+} from '../trade';
 import type { RiskLevels } from './prices';
 
 /** Some units at one price. */
 export type Lot = Pick<Execution, 'price' | 'quantity'>;
 
 /** What a trade's levels in R are measured from, wherever its stop has moved to. */
-export function initialLevelsOf({ direction, entry, initialStop }: Trade): RiskLevels {
-  return { direction, entry, stop: initialStop };
+export function initialLevelsOf({ direction, entry, initialStop, assetClass }: RiskedTrade): RiskLevels {
+  return { direction, entry, stop: initialStop, assetClass };
 }
 
-export function resultOf({ riskAmount }: Pick<Trade, 'riskAmount'>, pnl: Decimal): PlanResult {
-  return { pnl, r: pnl === '0' ? 0 : exact(pnl).div(riskAmount).toNumber() };
+/** An amount in R, which a trade with no stop does not have. */
+export function amountInR({ riskAmount }: Pick<Trade, 'riskAmount'>, amount: Money | null): number | null {
+  return riskAmount === null || amount === null ? null : ratioOf(amount, riskAmount);
 }
 
-/** What exiting a lot books before fees: from the unrounded mean entry, or before Activate from the planned one. */
-export function exitPnl(trade: Trade, { price, quantity }: Lot): Decimal {
-  const entries = trade.executions.filter(addsUnits);
-  const cost =
-    entries.length === 0
-      ? exact(trade.entry).times(quantity)
-      : sumOf(entries.map((fill) => exact(fill.price).times(fill.quantity)))
-          .times(quantity)
-          .div(trade.enteredQuantity);
-  return toDecimal(gainPerUnit(trade.direction, cost, exact(price).times(quantity)));
+export function negated(amount: Money): Money {
+  return toDecimal(exact(amount).negated());
+}
+
+/** What the planned quantity risks and costs at the planned levels. */
+export function plannedSizeOf(trade: PlannedTrade): PositionSize {
+  return sizePosition({ ...planOf(trade), quantity: trade.quantity });
+}
+
+/** What exiting a lot would book before fees: against the cost of the open units, or else the planned entry. */
+export function exitPnl(trade: RiskedTrade, { price, quantity }: Lot): Money {
+  const valueAt = (level: Price): Money => toMoney(exact(level).times(quantity), trade.latestRate);
+  const cost = trade.openCost === null ? valueAt(trade.entry) : exact(trade.openCost).times(quantity).div(trade.openQuantity);
+  return toDecimal(gainPerUnit(trade.direction, cost, valueAt(price)));
 }
 
 export function fillOfTarget(trade: Trade, targetId: string): Execution | undefined {
@@ -39,19 +52,38 @@ export function takesLastUnit(trade: Trade, quantity: Decimal | null): boolean {
 /** A percentage of the open quantity, in the steps and with the rounding of a target of that weight. */
 export function portionOfOpen(trade: Trade, percent: number): Decimal {
   const weights = percent === 100 ? ['100'] : [String(percent), String(100 - percent)];
-  return splitAcrossTargets(trade.openQuantity, weights, trade.assetClass)[0]!;
+  return splitAcrossTargets(trade.openQuantity, weights, trade.assetClass, trade.fractionalShares)[0]!;
 }
 
-/** The average entry, once a target is hit and while moving the stop there would tighten it. */
-export function breakevenStop(trade: Trade): Decimal | null {
-  const { averageEntry: stop } = trade;
+/** The cost of the open units, once a target is hit and while moving the stop there would tighten it. */
+export function breakevenStop(trade: RiskedTrade): Price | null {
+  const { averageCost: stop } = trade;
   const isOffered =
-    trade.state === 'active' &&
     stop !== null &&
     trade.targets.some((target) => target.hitAt !== null) &&
     isBeyond(trade.direction, stop, trade.stop) &&
     adjustmentProblems(trade, { stop }).length === 0;
   return isOffered ? stop : null;
+}
+
+export interface DoubtedPrice {
+  price: Price;
+  doubt: Doubt;
+}
+
+/**
+ * The first fill that a change to a trade's fills makes look mistyped. One that looked so before, at the
+ * same price, was queried then. `before` is null for a new trade.
+ */
+export function newlyDoubted(before: Trade | null, after: Trade): DoubtedPrice | null {
+  const doubtIn = (trade: Trade, fill: Execution): Doubt | null =>
+    fill.quantity === '0' ? null : doubtAbout(trade, { ...fill, replacing: fill.id });
+  for (const fill of after.executions) {
+    const doubt = doubtIn(after, fill);
+    const earlier = before?.executions.find(({ id, price }) => id === fill.id && price === fill.price);
+    if (doubt && !(before && earlier && doubtIn(before, earlier))) return { price: fill.price, doubt };
+  }
+  return null;
 }
 
 /** In milliseconds, once the trade is closed. */

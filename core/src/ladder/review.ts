@@ -1,12 +1,12 @@
-import { type Decimal, sumOf, toDecimal } from '../amounts';
+import { type Money, ratioOf, sumOf, toDecimal, toMoney } from '../amounts';
 import { gainPerUnit, splitAcrossTargets } from '../plan';
-import { type Execution, type Trade, addsUnits } from '../trade';
-import { type Lot, exitPnl, fillOfTarget, resultOf } from './live';
+import { type Execution, type PlannedTrade, addsUnits, pnlOfExits } from '../trade';
+import { type Lot, fillOfTarget } from './live';
 import type { PlanResult } from './outcomes';
 
 /** A lot and what it books before fees. */
 export interface BookedLot extends Lot {
-  pnl: Decimal;
+  pnl: Money;
 }
 
 export interface TargetReview {
@@ -21,23 +21,25 @@ export interface TargetReview {
 
 export interface TradeReview {
   targets: TargetReview[];
-  /** Partial exits and the close. With the targets' fills, less fees, they add up to the trade's P&L. */
+  /** Partial exits and the close. With the targets' fills, less fees and with income, they add up to the trade's P&L. */
   otherExits: (Execution & BookedLot)[];
   /** Every planned target hit at its price. */
   planned: PlanResult;
 }
 
 /** The plan as Activate fixed it, beside what came of it. */
-export function reviewTrade(trade: Trade): TradeReview {
+export function reviewTrade(trade: PlannedTrade): TradeReview {
   const weights = trade.plannedTargets.map((target) => target.weightPct);
-  const slices = splitAcrossTargets(trade.quantity, weights, trade.assetClass);
+  const slices = splitAcrossTargets(trade.quantity, weights, trade.assetClass, trade.fractionalShares);
   const plans = new Map(
     trade.plannedTargets.map(({ id, price }, index): [string, BookedLot] => {
       const quantity = slices[index]!;
-      const pnl = toDecimal(gainPerUnit(trade.direction, trade.entry, price).times(quantity));
+      const pnl = toMoney(gainPerUnit(trade.direction, trade.entry, price).times(quantity), trade.rate);
       return [id, { price, quantity, pnl }];
     }),
   );
+  const plannedPnl = toDecimal(sumOf([...plans.values()].map(({ pnl }) => pnl)));
+  const booked = pnlOfExits(trade);
   const ids = new Set([...trade.targets.map(({ id }) => id), ...plans.keys()]);
   return {
     targets: [...ids].map((id) => {
@@ -46,12 +48,12 @@ export function reviewTrade(trade: Trade): TradeReview {
         id,
         order: trade.targets.find((target) => target.id === id)?.order ?? null,
         planned: plans.get(id) ?? null,
-        filled: fill ? { price: fill.price, quantity: fill.quantity, pnl: exitPnl(trade, fill) } : null,
+        filled: fill ? { price: fill.price, quantity: fill.quantity, pnl: booked.get(fill.id)! } : null,
       };
     }),
     otherExits: trade.executions
       .filter((fill) => !addsUnits(fill) && fill.targetId === null)
-      .map((fill) => ({ ...fill, pnl: exitPnl(trade, fill) })),
-    planned: resultOf(trade, toDecimal(sumOf([...plans.values()].map(({ pnl }) => pnl)))),
+      .map((fill) => ({ ...fill, pnl: booked.get(fill.id)! })),
+    planned: { pnl: plannedPnl, r: ratioOf(plannedPnl, trade.riskAmount) },
   };
 }

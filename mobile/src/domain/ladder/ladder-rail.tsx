@@ -5,7 +5,6 @@ import { type Rung, rungTone } from './rung';
 
 export type PlacedRung = Rung & PlacedLevel;
 
-const LEADER_WIDTH = 24;
 const DOT_RADIUS = 3.5;
 const TICK_RADIUS = 7;
 const THINNEST_BAND = 0.12;
@@ -42,16 +41,18 @@ function bandsOf(rungs: readonly PlacedRung[], basis: PlacedRung): Band[] {
 interface LadderRailProps {
   rungs: readonly PlacedRung[];
   bandWidth: number;
+  /** Of the curves that join each level to its label. */
+  leaderWidth: number;
   height: number;
 }
 
 /** The drawing: bands and levels to scale, each level joined to its label. */
-export function LadderRail({ rungs, bandWidth, height }: LadderRailProps) {
+export function LadderRail({ rungs, bandWidth, leaderWidth, height }: LadderRailProps) {
   const colors = useColors();
   const basis =
     rungs.find((rung) => rung.kind === 'averageEntry') ?? rungs.find((rung) => rung.kind === 'entry');
-  const dotX = bandWidth + LEADER_WIDTH;
-  const bend = bandWidth + LEADER_WIDTH / 2;
+  const dotX = bandWidth + leaderWidth;
+  const bend = bandWidth + leaderWidth / 2;
   return (
     <Svg width={dotX + TICK_RADIUS} height={height}>
       {basis &&

@@ -10,11 +10,18 @@ const HEIGHT_GUESS = 51;
 /** Room beyond what the labels need, so that the distances between levels show. */
 const SLACK = 72;
 const NARROW_SCREEN = 360;
+const RAILS = {
+  wide: { bandWidth: 56, leaderWidth: 24 },
+  narrow: { bandWidth: 32, leaderWidth: 24 },
+  compact: { bandWidth: 14, leaderWidth: 14 },
+};
 
 interface LadderProps {
   direction: Direction;
   /** In any order; levels at one price keep the order given. */
   rungs: readonly Rung[];
+  /** Leaves the width to the rungs' controls, and takes no more height than they need. */
+  compact?: boolean;
   testID?: string;
 }
 
@@ -22,17 +29,14 @@ interface LadderProps {
  * Stop, entry and targets to scale, for a card. The labels are ordinary text in a column, so they cannot
  * overlap, follow the text size, and are the drawing's text alternative.
  */
-export function Ladder({ direction, rungs, testID = 'ladder' }: LadderProps) {
+export function Ladder({ direction, rungs, compact = false, testID = 'ladder' }: LadderProps) {
   const { t } = useLingui();
   const { width } = useWindowDimensions();
   const [measured, setMeasured] = useState<Record<string, number>>({});
-  const sized = rungs.map((rung) => ({
-    ...rung,
-    labelHeight: measured[`label:${rung.key}`] ?? HEIGHT_GUESS,
-    footHeight: rung.actions ? (measured[`foot:${rung.key}`] ?? HEIGHT_GUESS) : 0,
-  }));
-  const labelsHeight = sized.reduce((sum, rung) => sum + rung.labelHeight + rung.footHeight, 0);
-  const { height, levels } = ladderGeometry(direction, sized, labelsHeight + SLACK);
+  const sized = rungs.map((rung) => ({ ...rung, labelHeight: measured[rung.key] ?? HEIGHT_GUESS }));
+  const labelsHeight = sized.reduce((sum, rung) => sum + rung.labelHeight, 0);
+  const { height, levels } = ladderGeometry(direction, sized, labelsHeight + (compact ? 0 : SLACK));
+  const rail = RAILS[compact ? 'compact' : width < NARROW_SCREEN ? 'narrow' : 'wide'];
 
   const measure = (key: string) => (event: LayoutChangeEvent) => {
     const found = Math.round(event.nativeEvent.layout.height);
@@ -43,22 +47,20 @@ export function Ladder({ direction, rungs, testID = 'ladder' }: LadderProps) {
   return (
     <View testID={testID} className="flex-row gap-1.5">
       <View aria-hidden>
-        <LadderRail rungs={levels} height={height} bandWidth={width < NARROW_SCREEN ? 32 : 56} />
+        <LadderRail rungs={levels} height={height} {...rail} />
       </View>
       <View role="list" aria-label={t`Price levels, highest first`} className="min-w-0 flex-1">
         {levels.map((rung, place) => {
           const above = levels[place - 1];
-          const taken = above ? above.labelY + above.labelHeight / 2 + above.footHeight : 0;
+          const taken = above ? above.labelY + above.labelHeight / 2 : 0;
           return (
             <View
               key={rung.key}
               role="listitem"
+              onLayout={measure(rung.key)}
               style={{ marginTop: rung.labelY - rung.labelHeight / 2 - taken }}
             >
-              <View onLayout={measure(`label:${rung.key}`)}>
-                <RungLabel rung={rung} />
-              </View>
-              {rung.actions ? <View onLayout={measure(`foot:${rung.key}`)}>{rung.actions}</View> : null}
+              {rung.content ?? <RungLabel rung={rung} />}
             </View>
           );
         })}

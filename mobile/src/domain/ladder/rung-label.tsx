@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { OneLineText, Text, useTextWidth } from '@/components';
+import { joinPhrases } from '@/domain/trade/phrases';
 import type { Rung } from './rung';
 
 /** With less room than this beside the name and price, the figure takes a line of its own. */
@@ -9,7 +10,7 @@ const NAME_WIDTH = 108;
 export function RungLabel({ rung }: { rung: Rung }) {
   const { kind, title, price, details = [], figure, figureTone, testID } = rung;
   const flexBasis = useTextWidth()(NAME_WIDTH);
-  const detail = details.map((part) => part.replace(/ /g, '\u00a0')).join('\u00a0· ');
+  const detail = joinPhrases(details);
   return (
     <View accessible testID={testID} className="py-1.5">
       <View className="flex-row flex-wrap items-start gap-x-2">

@@ -24,8 +24,8 @@ export interface Rung {
   weightPct?: number;
   /** Ticks the level. Say so in `details` too, for a screen reader. */
   hit?: boolean;
-  /** Buttons beneath the label. */
-  actions?: ReactNode;
+  /** Drawn in place of the label, for a level that has controls. */
+  content?: ReactNode;
   testID?: string;
 }
 

@@ -11,6 +11,22 @@ export function openTrade(id: string): void {
   router.navigate(`/trade/${encodeURIComponent(id)}`);
 }
 
+const TAGS_SHOWN = 2;
+
+function Labels({ setup, tags }: Pick<TradeSummary, 'setup' | 'tags'>) {
+  const format = useFormat();
+  if (setup === null && tags.length === 0) return null;
+  return (
+    <View className="w-full flex-row flex-wrap gap-1.5 pt-0.5">
+      {setup !== null && <Chip label={setup} tone="accent" />}
+      {tags.slice(0, TAGS_SHOWN).map((tag) => (
+        <Chip key={tag} label={tag} />
+      ))}
+      {tags.length > TAGS_SHOWN && <Chip label={`+${format.count(tags.length - TAGS_SHOWN)}`} />}
+    </View>
+  );
+}
+
 interface TradeRowProps {
   trade: TradeSummary;
   /** Opens Trade Detail unless given. */
@@ -62,17 +78,20 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
             <OneLineText variant="title" tone={result.tone}>
               {result.figure}
             </OneLineText>
-            <Text
-              variant="caption"
-              tabular
-              tone={result.tone === 'foreground' ? 'muted' : result.tone}
-              className="text-right"
-            >
-              {result.caption}
-            </Text>
+            {result.caption ? (
+              <Text
+                variant="caption"
+                tabular
+                tone={result.tone === 'foreground' ? 'muted' : result.tone}
+                className="text-right"
+              >
+                {result.caption}
+              </Text>
+            ) : null}
           </View>
         )}
       </View>
+      <Labels setup={trade.setup} tags={trade.tags} />
     </Touchable>
   );
 }

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { EmptyState, Group } from '@/components';
+import { ImportButton } from '@/domain/import/import-button';
+import { PastTradeButton } from '@/domain/trade/past-trade-button';
 import { AccountSizeRow, DefaultRiskRow } from '@/domain/settings/setting-rows';
 import { LadderSketch } from './ladder-sketch';
 
@@ -15,6 +17,10 @@ export function NoPlans({ onCreate }: { onCreate: () => void }) {
           message={t`Set an entry, a stop and your targets. The position size follows from your risk.`}
           action={{ label: t`Create a plan`, icon: 'add', onPress: onCreate }}
         />
+      </View>
+      <View className="gap-1">
+        <ImportButton />
+        <PastTradeButton />
       </View>
       <Group label={t`Plans are sized from`}>
         <AccountSizeRow />

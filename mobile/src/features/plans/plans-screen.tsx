@@ -1,14 +1,17 @@
-import type { TradeSummary } from '@journal/core';
+import { type TradeSummary, openTotals } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { IconButton, Loading, SectionLabel, TabList } from '@/components';
 import { JournalNotices } from '@/domain/journal/journal-notices';
+import { KeepSafe } from '@/domain/journal/keep-safe';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { STATE_NAMES } from '@/domain/trade/trade-chips';
 import { TradeRow } from '@/domain/trade/trade-row';
 import { useFormat } from '@/i18n/use-format';
 import { useJournalState, useOpenTrades } from '@/storage/journal-hooks';
+import { useSettings } from '@/storage/settings';
 import { NoPlans } from './no-plans';
+import { OpenTotalsCard } from './open-totals-card';
 
 interface Heading {
   id: string;
@@ -31,6 +34,7 @@ export function PlansScreen() {
   const { t } = useLingui();
   const format = useFormat();
   const trades = useOpenTrades();
+  const { currency } = useSettings();
   const loadFailed = useJournalState((state) => state.loadFailed);
   return (
     <TabList
@@ -40,7 +44,15 @@ export function PlansScreen() {
       actions={
         <IconButton icon="add" variant="primary" label={t`New plan`} testID="new-plan" onPress={newPlan} />
       }
-      header={<JournalNotices />}
+      header={
+        <>
+          <JournalNotices />
+          <KeepSafe />
+          {openTotals(trades ?? [], currency).map((totals) => (
+            <OpenTotalsCard key={totals.currency} totals={totals} />
+          ))}
+        </>
+      }
       empty={trades ? <NoPlans onCreate={newPlan} /> : !loadFailed && <Loading />}
       data={groupedByState(trades ?? [])}
       keyExtractor={(item) => `${kindOf(item)} ${item.id}`}

@@ -1,29 +1,42 @@
 import type { Trade, TradeState } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
+import { useStore } from '@tanstack/react-form';
 import { View } from 'react-native';
 import { Button, type ButtonProps, FieldError } from '@/components';
-import type { InlineEdits } from './edits/use-inline-edits';
+import { useLeaveGuard } from '@/domain/trade/use-leave-guard';
+import { useFormat } from '@/i18n/use-format';
+import { type EditForm, readEdits } from './edits/edit-form';
+import { useInlineEdits } from './edits/use-inline-edits';
 import type { TradeActions } from './use-trade-actions';
 
 interface TradeFooterProps {
   trade: Trade;
   actions: TradeActions;
-  edits: InlineEdits;
+  form: EditForm;
 }
 
-/** The next steps, under the thumb, the main one last. While something is being typed they are Discard and Save. */
-export function TradeFooter({ trade, actions, edits }: TradeFooterProps) {
+/** The next steps, under the thumb. While something is being typed they are Discard and Save. */
+export function TradeFooter({ trade, actions, form }: TradeFooterProps) {
   const { t } = useLingui();
+  const format = useFormat();
+  const edits = useInlineEdits(trade, form);
+  const isDirty = useStore(form.store, ({ values }) => readEdits(values, trade, format).isDirty);
+  const hasTargetsOpen = useStore(form.store, ({ values }) => values.targets !== undefined);
+  const failure = useStore(form.store, ({ values }) => values.failure);
+  const isEditing = isDirty || (hasTargetsOpen && trade.state === 'active');
+  useLeaveGuard(isDirty, edits.settle);
+
   const finished: ButtonProps[] = [
     { label: t`Duplicate`, onPress: actions.duplicate },
-    { label: t`Share`, icon: 'share', onPress: actions.share },
+    { label: t`Share`, icon: 'share', variant: 'primary', onPress: actions.share },
   ];
   const steps: Record<TradeState, ButtonProps[]> = {
     planned: [
-      { label: t`Cancel`, onPress: actions.cancel },
+      { label: t`Cancel`, onPress: () => actions.openSheet({ kind: 'cancel' }) },
       { label: t`Edit`, onPress: actions.edit },
-      { label: t`Activate`, icon: 'activate', onPress: actions.activate },
+      { label: t`Activate`, icon: 'activate', variant: 'primary', onPress: actions.activate },
     ],
+    // None of these leads: the main action of an active trade is its next target's.
     active: [
       { label: t`Scale in`, onPress: () => actions.openSheet({ kind: 'scaleIn' }) },
       { label: t`Partial exit`, onPress: () => actions.openSheet({ kind: 'partialExit' }) },
@@ -33,20 +46,19 @@ export function TradeFooter({ trade, actions, edits }: TradeFooterProps) {
     cancelled: finished,
   };
   const editing: ButtonProps[] = [
-    { label: t`Discard`, onPress: edits.askToDiscard },
-    { label: t`Save changes`, onPress: edits.save },
+    { label: t`Discard`, onPress: () => void edits.askToDiscard() },
+    { label: t`Save changes`, variant: 'primary', onPress: edits.save },
   ];
-  const buttons = edits.isOpen ? editing : steps[trade.state];
   return (
     <>
-      {edits.isOpen && edits.failure ? <FieldError testID="edit-failure">{edits.failure}</FieldError> : null}
+      {isEditing && failure ? <FieldError testID="edit-failure">{failure}</FieldError> : null}
       <View className="flex-row flex-wrap gap-2">
-        {buttons.map((button, place) => (
+        {(isEditing ? editing : steps[trade.state]).map((button) => (
           <Button
             key={button.label}
             size="small"
-            variant={place === buttons.length - 1 ? 'primary' : 'secondary'}
-            className="min-h-13 max-w-full grow px-3"
+            variant="secondary"
+            className="min-h-12 max-w-full grow px-3"
             {...button}
           />
         ))}

@@ -1,23 +1,29 @@
 import { type Command, type Trade, removeFill } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { shieldTaps, toast } from '@/components';
+import { toast } from '@/components';
 import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { useJournal } from '@/storage/current-journal';
 import type { RunResult } from '@/storage/journal';
 
+type Stored = Extract<RunResult, { ok: true }>;
+
+/** Stored all together, or not at all. */
+export type Commands = Command | [Command, ...Command[]];
+
 export interface Announcement {
-  message: string;
-  /** From the trade as the command left it. Null where it cannot be undone. */
-  undo?: (after: Trade) => Command | null;
+  /** Left out where the screen itself shows the change. */
+  message?: string;
+  /** Null where it cannot be undone. */
+  undo?: (stored: Stored) => Command | null;
 }
 
 /** Undoes the fill that a command added to this trade, unless that fill closed it. */
 export function undoNewFill(before: Trade): Announcement['undo'] {
-  return (after) => {
-    const fill = after.executions.find(({ id }) => !before.executions.some((old) => old.id === id));
-    return fill && after.state === 'active' ? removeFill(fill.id) : null;
+  return ({ trade }) => {
+    const fill = trade.executions.find(({ id }) => !before.executions.some((old) => old.id === id));
+    return fill && trade.state === 'active' ? removeFill(fill.id) : null;
   };
 }
 
@@ -26,11 +32,10 @@ export function useRecord(trade: Trade) {
   const format = useFormat();
   const journal = useJournal();
 
-  async function store(command: Command): Promise<RunResult> {
-    shieldTaps();
-    const result = await journal.run(trade.id, command);
-    // A slow write can outlast the first shield.
-    shieldTaps();
+  async function store(commands: Commands): Promise<RunResult> {
+    const result = await (Array.isArray(commands)
+      ? journal.run(trade.id, ...commands)
+      : journal.run(trade.id, commands));
     (result.ok ? haptics.success : haptics.error)();
     return result;
   }
@@ -45,10 +50,10 @@ export function useRecord(trade: Trade) {
   }
 
   /** For a form, which shows a refusal itself. */
-  async function attempt(command: Command, { message, undo }: Announcement): Promise<RunResult> {
-    const result = await store(command);
-    if (!result.ok) return result;
-    const reverse = undo?.(result.trade);
+  async function attempt(commands: Commands, { message, undo }: Announcement): Promise<RunResult> {
+    const result = await store(commands);
+    if (!result.ok || message === undefined) return result;
+    const reverse = undo?.(result);
     const action = reverse ? { label: t`Undo`, onPress: () => undoWith(reverse) } : undefined;
     // A toast can outlast this screen, so an Undo says whose it is.
     toast({ message: action ? `${trade.ticker} · ${message}` : message, action });
@@ -57,7 +62,7 @@ export function useRecord(trade: Trade) {
 
   return {
     attempt,
-    record: async (command: Command, announcement: Announcement) =>
-      report(await attempt(command, announcement)),
+    record: async (commands: Commands, announcement: Announcement = {}) =>
+      report(await attempt(commands, announcement)),
   };
 }

@@ -1,90 +1,96 @@
 import {
-  type Decimal,
-  type Settings,
+  type Command,
+  type Price,
   type Target,
   type Trade,
   activate,
   adjustTrade,
-  cancelPlan,
   deleteTrade,
-  dismissEdit,
-  keepMergedQuantities,
+  doubtAbout,
+  feeUnder,
+  hasPlan,
   markHit,
-  resizePlan,
-  restoreEdit,
   takesLastUnit,
+  undoAdjustment,
+  type Lot,
 } from '@journal/core';
-import { useLingui } from '@lingui/react/macro';
-import { type Href, router } from 'expo-router';
-import { confirm, dismissToast, shieldTaps } from '@/components';
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { confirm, dismissToast } from '@/components';
+import { passesDoubt } from '@/domain/trade/fill-questions';
 import { useFormat } from '@/i18n/use-format';
-import type { InlineEdits } from './edits/use-inline-edits';
+import { fieldsIn } from './edits/edit-draft';
+import type { EditForm } from './edits/edit-form';
+import { useInlineEdits } from './edits/use-inline-edits';
 import type { SheetRequest, SheetStore } from './sheets/sheet-store';
 import { wordLot } from './trade-words';
 import { undoNewFill, useRecord } from './use-record';
+import { useUsualFee } from './usual-fee';
 
-interface Surroundings {
+/** What one screen's parts share. It never changes, so passing it re-renders nothing. */
+export interface Desk {
   sheets: SheetStore;
-  edits: InlineEdits;
+  form: EditForm;
   onDeleted: () => void;
 }
 
 export type TradeActions = ReturnType<typeof useTradeActions>;
 
 /** All that a button on the trade can do. */
-export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surroundings) {
-  const { t } = useLingui();
+export function useTradeActions(trade: Trade, { sheets, form, onDeleted }: Desk) {
   const format = useFormat();
   const { record } = useRecord(trade);
-  const { id, ticker } = trade;
+  const edits = useInlineEdits(trade, form);
+  const usualFee = useUsualFee(trade);
+  const { id, ticker, priceCurrency } = trade;
   const undo = undoNewFill(trade);
 
   /**
    * Unsaved typing is saved or discarded before anything else is done. An action that is `atOnce` then waits
    * for another tap, as the figures that it would record may just have changed.
    */
-  function whenSaved<Args extends unknown[]>(action: (...args: Args) => unknown, { atOnce = false } = {}) {
+  function whenSaved<Args extends unknown[]>(action: (...args: Args) => unknown, atOnce = false) {
     return (...args: Args): unknown => {
-      if (edits.isDirty)
-        return void edits.settle().then((isSettled) => isSettled && !atOnce && action(...args));
-      if (edits.isOpen) edits.discard();
+      if (edits.isDirty()) return void edits.settle().then((isSettled) => isSettled && !atOnce && action(...args));
+      if (fieldsIn(form.state.values).length > 0) edits.discard();
       return action(...args);
     };
   }
 
-  function visit(href: Href): void {
-    shieldTaps();
-    router.push(href);
-  }
-
   function openSheet(request: SheetRequest): void {
-    shieldTaps();
     dismissToast();
     sheets.getState().show(request);
   }
 
-  function hit(target: Target): unknown {
-    if (takesLastUnit(trade, target.quantity)) return openSheet({ kind: 'hit', target });
+  /** "30 @ $54.00, fee $1.00" */
+  function wordOneTap(filled: Lot): string {
+    const lot = wordLot(filled, trade, format);
+    const charged = feeUnder(usualFee, { ...filled, rate: trade.latestRate });
+    const fee = format.money(charged, trade.currency);
+    return charged === '0' ? lot : t`${lot}, fee ${fee}`;
+  }
+
+  function activateAsPlanned(): unknown {
+    const lot = hasPlan(trade) ? wordOneTap({ price: trade.entry, quantity: trade.quantity }) : '';
+    return record(activate({ usualFee }), { message: t`Activated: ${lot}`, undo });
+  }
+
+  async function hit(target: Target): Promise<unknown> {
+    const request = { kind: 'hit', target } as const;
+    if (takesLastUnit(trade, target.quantity)) return openSheet(request);
+    const doubt = target.quantity === '0' ? null : doubtAbout(trade, { ...target, kind: 'targetExit' });
+    if (doubt && !(await passesDoubt({ doubt, price: target.price }, trade, format))) return openSheet(request);
     const place = target.order + 1;
-    const lot = wordLot(target, trade, format);
-    return record(markHit(target.id), { message: t`Target ${place} hit: ${lot}`, undo });
+    const lot = wordOneTap(target);
+    return record(markHit(target.id, { usualFee }), { message: t`Target ${place} hit: ${lot}`, undo });
   }
 
-  function moveStop(stop: Decimal): unknown {
-    const price = format.price(stop, trade.currency);
-    const back = adjustTrade({ stop: trade.stop });
-    return record(adjustTrade({ stop }), { message: t`Stop moved to ${price}`, undo: () => back });
-  }
-
-  async function cancel(): Promise<void> {
-    const isSure = await confirm({
-      title: t`Cancel this plan?`,
-      message: t`It moves to History and counts in no figure. It can be duplicated, but not reopened.`,
-      confirmLabel: t`Cancel plan`,
-      cancelLabel: t`Keep plan`,
-      destructive: true,
+  function moveStop(stop: Price): unknown {
+    const price = format.price(stop, priceCurrency);
+    return record(adjustTrade({ stop }), {
+      message: t`Stop moved to ${price}`,
+      undo: ({ added }) => undoAdjustment(added),
     });
-    if (isSure) await record(cancelPlan(), { message: t`Plan cancelled` });
   }
 
   async function remove(): Promise<void> {
@@ -95,24 +101,22 @@ export function useTradeActions(trade: Trade, { sheets, edits, onDeleted }: Surr
       destructive: true,
     });
     if (!isSure || !(await record(deleteTrade(), { message: t`${ticker} deleted` }))) return;
-    edits.discard();
+    edits.drop(fieldsIn(form.state.values));
     onDeleted();
   }
 
-  const lot = wordLot({ price: trade.entry, quantity: trade.quantity }, trade, format);
   return {
-    activate: () => record(activate(), { message: t`Activated: ${lot}`, undo }),
-    markHit: whenSaved(hit, { atOnce: true }),
-    moveStop: whenSaved(moveStop, { atOnce: true }),
+    activate: whenSaved(activateAsPlanned),
+    markHit: whenSaved(hit, true),
+    moveStop: whenSaved(moveStop, true),
     openSheet: whenSaved(openSheet),
-    share: whenSaved(() => visit({ pathname: '/share/[id]', params: { id } })),
-    duplicate: whenSaved(() => visit({ pathname: '/editor', params: { duplicate: id } })),
-    edit: () => visit({ pathname: '/editor', params: { edit: id } }),
-    resize: (account: Settings) => record(resizePlan(account), { message: t`Plan re-sized` }),
-    keepQuantities: () => record(keepMergedQuantities(), { message: t`Quantities kept` }),
-    restoreEdit: whenSaved((editId: string) => record(restoreEdit(editId), { message: t`Edit restored` })),
-    dismissEdit: (editId: string) => record(dismissEdit(editId), { message: t`Edit dismissed` }),
-    cancel: () => void cancel(),
+    /** For a notice's one-tap remedy. */
+    apply: whenSaved((command: Command, message: string) => record(command, { message }), true),
+    share: whenSaved(() => router.push({ pathname: '/share/[id]', params: { id } })),
+    duplicate: whenSaved(() => router.push({ pathname: '/editor', params: { duplicate: id } })),
+    edit: whenSaved(() => router.push({ pathname: '/editor', params: { edit: id } })),
+    correct: whenSaved(() => router.push({ pathname: '/trade/correct/[id]', params: { id } })),
+    editTargets: edits.editTargets,
     remove,
   };
 }

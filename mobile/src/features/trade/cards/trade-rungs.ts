@@ -1,11 +1,15 @@
 import {
   type Decimal,
+  type Money,
+  type Price,
+  type RiskedTrade,
   type Target,
-  type Trade,
   exitPnl,
   fillOfTarget,
-  levelInR,
   initialLevelsOf,
+  levelInR,
+  movePct,
+  pnlOfExits,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { toneOf } from '@/components';
@@ -14,20 +18,23 @@ import type { Rung } from '@/domain/ladder/rung';
 import type { Format } from '@/i18n/use-format';
 import { wordFill, wordTarget } from '../trade-words';
 
-/** The trade's levels as they stand. A target's key is `target:ID`; the others' is their kind. */
-export function tradeRungs(trade: Trade, format: Format): Rung[] {
+export const rungKeyOf = (target: Target): string => `target:${target.id}`;
+
+/** The trade's levels as they stand. A target's key is `rungKeyOf` it; the others' is their kind. */
+export function tradeRungs(trade: RiskedTrade, format: Format): Rung[] {
   const levels = initialLevelsOf(trade);
+  const booked = pnlOfExits(trade);
   const units = (quantity: Decimal) => wordUnits(quantity, trade.assetClass, format);
-  const level = (kind: Rung['kind'], title: string, price: Decimal) => ({
+  const priceText = (price: Price | null) => format.price(price, trade.priceCurrency);
+  const level = (kind: Rung['kind'], title: string, price: Price) => ({
     key: kind,
     kind,
     title,
     r: levelInR(levels, price),
-    price: format.price(price, trade.currency),
-    details: wordDistance(levels, price, format),
+    price: priceText(price),
     testID: `rung-${kind}`,
   });
-  const books = (pnl: Decimal) => ({
+  const books = (pnl: Money) => ({
     figure: format.signedMoney(pnl, trade.currency),
     figureTone: toneOf(pnl),
   });
@@ -35,7 +42,7 @@ export function tradeRungs(trade: Trade, format: Format): Rung[] {
   function targetRung(target: Target): Rung {
     const rung = {
       ...level('target', wordTarget(target.order), target.price),
-      key: `target:${target.id}`,
+      key: rungKeyOf(target),
       weightPct: Number(target.weightPct),
       testID: `rung-target-${target.order}`,
     };
@@ -43,42 +50,51 @@ export function tradeRungs(trade: Trade, format: Format): Rung[] {
     const fill = fillOfTarget(trade, target.id);
     if (fill) {
       const day = format.dayMonth(fill.at);
-      const price = format.price(fill.price, trade.currency);
+      const price = priceText(fill.price);
       const details = [distance, t`Hit ${day}`, units(fill.quantity)];
       if (fill.price !== target.price) details.push(t`at ${price}`);
-      return { ...rung, hit: true, details, ...books(exitPnl(trade, fill)) };
+      return { ...rung, hit: true, details, ...books(booked.get(fill.id)!) };
     }
     if (trade.state === 'closed') return { ...rung, details: [distance, t`Not hit`] };
     const weight = format.percent(target.weightPct);
-    // Grey until it is booked.
-    const { figure } = books(exitPnl(trade, target));
     const details = [distance, units(target.quantity), t`weight ${weight}`];
-    return { ...rung, details, figure, figureTone: 'muted' };
+    // Grey until it is booked.
+    return { ...rung, details, ...books(exitPnl(trade, target)), figureTone: 'muted' };
+  }
+
+  function entryRungs(): Rung[] {
+    const { entry, averageEntry, averageCost } = trade;
+    const held = units(trade.activatedAt ? trade.enteredQuantity : trade.quantity!);
+    const basis = averageCost ?? averageEntry ?? entry;
+    const average = priceText(averageEntry);
+    const isCostApart = averageCost !== null && averageCost !== averageEntry;
+    if (!isCostApart && basis === entry) return [{ ...level('entry', t`Entry`, entry), details: [held] }];
+
+    const basisRung = isCostApart
+      ? { ...level('averageEntry', t`Cost of open units`, basis), details: [t`Average entry ${average}`] }
+      : { ...level('averageEntry', t`Average entry`, basis), details: [held] };
+    const title = trade.basis === 'plan' ? t`Planned entry` : t`First entry`;
+    // An active trade's rungs are kept few, so that its stop stays in view.
+    return trade.state === 'active' ? [basisRung] : [basisRung, level('entry', title, entry)];
+  }
+
+  function stopRung(): Rung {
+    const rung = level('stop', t`Stop`, trade.stop);
+    if (trade.activatedAt) return { ...rung, details: wordDistance(levels, trade.stop, format) };
+    // A floored size loses less than 1R, so the level's −1R is left out beside the amount.
+    const details = [format.percent(movePct(trade.entry, trade.stop), { signed: true })];
+    const loss = exitPnl(trade, { price: trade.stop, quantity: trade.quantity! });
+    return { ...rung, details, ...books(loss), figureTone: 'muted' };
   }
 
   const rungs = trade.targets.map(targetRung);
   if (trade.direction === 'long') rungs.reverse();
-
   const close = trade.executions.find((fill) => fill.kind === 'close');
   if (close) {
     const exit = level('exit', wordFill(close, trade), close.price);
-    const details = [format.signedR(exit.r), units(close.quantity)];
-    rungs.push({ ...exit, details, ...books(exitPnl(trade, close)) });
+    rungs.push({ ...exit, details: [format.signedR(exit.r), units(close.quantity)], ...books(booked.get(close.id)!) });
   }
-
-  const held = [units(trade.activatedAt ? trade.enteredQuantity : trade.quantity)];
-  if (trade.averageEntry !== null && levelInR(levels, trade.averageEntry) !== 0) {
-    rungs.push({ ...level('averageEntry', t`Average entry`, trade.averageEntry), details: held });
-    rungs.push({ ...level('entry', t`Planned entry`, trade.entry), details: [] });
-  } else {
-    rungs.push({ ...level('entry', t`Entry`, trade.entry), details: held });
-  }
-
-  const exposed = trade.activatedAt ? trade.openQuantity : trade.quantity;
-  const atStop = exposed === '0' ? {} : books(exitPnl(trade, { price: trade.stop, quantity: exposed }));
-  rungs.push({ ...level('stop', t`Stop`, trade.stop), ...atStop, figureTone: 'muted' });
-  if (trade.stop !== trade.initialStop) {
-    rungs.push({ ...level('initialStop', t`Initial stop`, trade.initialStop), details: [] });
-  }
+  rungs.push(...entryRungs(), stopRung());
+  if (trade.stop !== trade.initialStop) rungs.push(level('initialStop', t`Initial stop`, trade.initialStop));
   return rungs;
 }

@@ -1,8 +1,14 @@
-import { type AdjustmentDraft, type Trade, parseAmount, initialLevelsOf } from '@journal/core';
+import {
+  type AdjustmentDraft,
+  type Trade,
+  hasStop,
+  initialLevelsOf,
+  parseAmount,
+} from '@journal/core';
 import { z } from 'zod';
-import { readTarget } from '@/domain/ladder/typed-target';
+import { defineDrafts } from '@/domain/drafts/draft-store';
+import { readTarget, retypedTarget } from '@/domain/ladder/typed-target';
 import type { Format } from '@/i18n/use-format';
-import { definePreference } from '@/storage/preferences';
 
 const draftTargetSchema = z.object({
   id: z.string(),
@@ -13,57 +19,74 @@ const draftTargetSchema = z.object({
 export type DraftTarget = z.infer<typeof draftTargetSchema>;
 
 /** The text of the fields being edited. The others follow the trade, which another device may change. */
-const editDraftSchema = z.object({
+const editedSchema = z.object({
   stop: z.string().optional(),
   targets: z.array(draftTargetSchema).optional(),
   thesis: z.string().optional(),
+  review: z.string().optional(),
 });
+export type Edited = z.infer<typeof editedSchema>;
+export type EditedField = keyof Edited;
+
+/** What the trade held in each of those fields when typing began. */
+const seenSchema = z.object({
+  stop: z.string().nullable().optional(),
+  targets: z.array(z.object({ id: z.string(), price: z.string(), weightPct: z.string() })).optional(),
+  thesis: z.string().optional(),
+  review: z.string().nullable().optional(),
+});
+export type Seen = z.infer<typeof seenSchema>;
+
+const editDraftSchema = editedSchema.extend({ seen: seenSchema.optional() });
 export type EditDraft = z.infer<typeof editDraftSchema>;
 
-const keptDrafts = definePreference('trade-drafts', z.array(z.tuple([z.string(), editDraftSchema])), []);
-
-export function isEmptyDraft(draft: EditDraft): boolean {
-  return Object.values(draft).every((field) => field === undefined);
-}
-
-export function keptDraft(tradeId: string): EditDraft {
-  return new Map(keptDrafts.get()).get(tradeId) ?? {};
-}
-
 /** So that typing outlives the app being killed. */
-export function keepDraft(tradeId: string, draft: EditDraft): void {
-  const others = keptDrafts.get().filter(([id]) => id !== tradeId);
-  try {
-    keptDrafts.set(isEmptyDraft(draft) ? others : [...others, [tradeId, draft]]);
-  } catch {
-    // On a full disk the draft stays on screen, and Save reports the cause.
-  }
+export const editDrafts = defineDrafts<EditDraft>({
+  key: 'trade-drafts',
+  schema: editDraftSchema,
+  tradeIdOf: (source) => source,
+  retyped: (draft, retype) => ({
+    ...draft,
+    stop: draft.stop && retype(draft.stop),
+    targets: draft.targets?.map((target) => retypedTarget(target, retype)),
+  }),
+});
+
+export function fieldsIn(edited: Edited): EditedField[] {
+  return editedSchema.keyof().options.filter((field) => edited[field] !== undefined);
 }
 
-export function draftTargetsOf(trade: Trade, format: Format): DraftTarget[] {
-  return trade.targets.map(({ id, price, weightPct }) => ({
-    id,
-    price: format.typed(price),
-    r: null,
-    weight: format.typed(weightPct),
-  }));
+export function seenIn({ stop, targets, thesis, review }: Trade): Required<Seen> {
+  return { stop, targets: targets.map(({ id, price, weightPct }) => ({ id, price, weightPct })), thesis, review };
 }
 
-/** The draft without the fields that say what the trade already does. */
-export function changesIn({ stop, targets, thesis }: EditDraft, trade: Trade, format: Format): EditDraft {
-  const isSameLadder = JSON.stringify(targets) === JSON.stringify(draftTargetsOf(trade, format));
+/** The fields' text for these values of a trade's. */
+export function textOf(values: Required<Seen>, { priceCurrency }: Trade, format: Format): Required<Edited> {
   return {
-    stop: stop === format.typed(trade.stop) ? undefined : stop,
-    targets: isSameLadder ? undefined : targets,
-    thesis: thesis === trade.thesis ? undefined : thesis,
+    stop: values.stop === null ? '' : format.typed(values.stop, priceCurrency),
+    targets: values.targets.map(({ id, price, weightPct }) => ({
+      id,
+      price: format.typed(price, priceCurrency),
+      r: null,
+      weight: format.typed(weightPct),
+    })),
+    thesis: values.thesis,
+    review: values.review ?? '',
   };
 }
 
-export function readDraft(
-  { stop, targets, thesis }: EditDraft,
-  trade: Trade,
-  locale: string,
-): AdjustmentDraft {
+/** The fields that the user changed: those that say neither what they started from nor what the trade now does. */
+export function changesIn(draft: EditDraft, trade: Trade, format: Format): Edited {
+  if (fieldsIn(draft).length === 0) return {};
+  const current = seenIn(trade);
+  const unchanged = [current, { ...current, ...draft.seen }].map((values) => textOf(values, trade, format));
+  const isChanged = (field: EditedField) =>
+    unchanged.every((text) => JSON.stringify(text[field]) !== JSON.stringify(draft[field]));
+  return Object.fromEntries(fieldsIn(draft).flatMap((field) => (isChanged(field) ? [[field, draft[field]]] : [])));
+}
+
+export function adjustmentIn({ stop, targets, thesis }: Edited, trade: Trade, locale: string): AdjustmentDraft {
+  const levels = hasStop(trade) ? initialLevelsOf(trade) : null;
   return {
     stop: stop === undefined ? undefined : parseAmount(stop, locale),
     // A target that was hit since the draft began is fixed as it was hit.
@@ -71,7 +94,7 @@ export function readDraft(
       (typed) =>
         trade.targets.find(({ id, hitAt }) => hitAt && id === typed.id) ?? {
           id: typed.id,
-          ...readTarget(typed, initialLevelsOf(trade), locale),
+          ...readTarget(typed, levels, locale),
         },
     ),
     thesis,

@@ -1,14 +1,19 @@
 import type { Trade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Button, Card, Text, ValueLine } from '@/components';
+import { Button, Card, Text, ValueLine, confirmDiscard } from '@/components';
 import { wordTarget } from '../trade-words';
-import type { InlineEdits } from './use-inline-edits';
+import { fieldsIn } from './edit-draft';
+import { type EditForm, useEditReading } from './edit-form';
+import { useInlineEdits } from './use-inline-edits';
 
 /** Shows what was being typed when Undo or another device ended the trade, until the user lets it go. */
-export function StrandedEdits({ trade, edits }: { trade: Trade; edits: InlineEdits }) {
+export function StrandedEdits({ trade, form }: { trade: Trade; form: EditForm }) {
   const { t } = useLingui();
-  if (!edits.stranded) return null;
-  const { stop, targets = [], thesis } = edits.stranded;
+  const edits = useInlineEdits(trade, form);
+  const { stranded } = useEditReading(form, trade);
+  if (!stranded) return null;
+  const { stop, targets = [], thesis } = stranded;
+  const discard = async () => (await confirmDiscard()) && edits.drop(fieldsIn(stranded));
   return (
     <Card label={t`Not saved`} testID="stranded-edits">
       <Text variant="caption" tone="muted">
@@ -25,7 +30,7 @@ export function StrandedEdits({ trade, edits }: { trade: Trade; edits: InlineEdi
         />
       ))}
       {thesis ? <Text selectable>{thesis}</Text> : null}
-      <Button size="small" variant="secondary" label={t`Discard`} onPress={edits.askToDiscard} />
+      <Button size="small" variant="secondary" label={t`Discard`} onPress={() => void discard()} />
     </Card>
   );
 }

@@ -1,103 +1,78 @@
-import {
-  MAX_TARGETS,
-  type Trade,
-  type TradeLog,
-  adjustTrade,
-  applyCommand,
-  parseAmount,
-  restOfWeight,
-  initialLevelsOf,
-  weightsTotal,
-} from '@journal/core';
+import { MAX_TARGETS, type RiskedTrade, type TradeLog, initialLevelsOf, parseAmount } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Fragment } from 'react';
-import { Button, Card, ChipRow, Divider, FieldError, FilterChip, ValueLine, shieldTaps } from '@/components';
+import { Button, Card, Divider, ValueLine } from '@/components';
 import { wordUnits } from '@/domain/ladder/level-words';
 import { TargetFields } from '@/domain/ladder/target-fields';
+import { targetWidths } from '@/domain/ladder/target-widths';
+import { WeightTotal } from '@/domain/ladder/weight-total';
+import { type Place, messageAt } from '@/domain/plan/field-problems';
 import { useFormat } from '@/i18n/use-format';
 import { newId } from '@/platform/new-id';
-import { useJournal } from '@/storage/current-journal';
 import { wordTarget } from '../trade-words';
 import type { DraftTarget } from './edit-draft';
-import type { InlineEdits } from './use-inline-edits';
+import { type EditForm, useAdjusted, useEditReading } from './edit-form';
+import { StopField } from './stop-field';
+import { useInlineEdits } from './use-inline-edits';
 
 interface TargetsFormProps {
-  trade: Trade;
+  trade: RiskedTrade;
   log: TradeLog;
-  targets: DraftTarget[];
-  edits: InlineEdits;
+  form: EditForm;
 }
 
 /** Takes the ladder's place while its open targets are edited. */
-export function TargetsForm({ trade, log, targets, edits }: TargetsFormProps) {
+export function TargetsForm({ trade, log, form }: TargetsFormProps) {
   const { t } = useLingui();
   const format = useFormat();
-  const journal = useJournal();
-  const weights = targets.map(({ weight }) => parseAmount(weight, format.locale));
-  const total = weightsTotal(weights);
-  const adjusted =
-    edits.adjustment && applyCommand(log, adjustTrade(edits.adjustment), journal.commandContext());
-  const resplit = adjusted?.ok ? adjusted.trade.targets : [];
-  const openCount = targets.length - trade.targets.filter(({ hitAt }) => hitAt).length;
+  const edits = useInlineEdits(trade, form);
+  const { values, problems, adjustment, changes } = useEditReading(form, trade);
+  const adjusted = useAdjusted(log, adjustment);
+  const { targets = [] } = values;
+  const levels = initialLevelsOf(trade);
+  const widths = targetWidths(targets, levels, format);
+  const resplit = changes.targets ? (adjusted?.targets ?? []) : trade.targets;
+  const hitOf = ({ id }: DraftTarget) => trade.targets.find((target) => target.hitAt && target.id === id);
+  const fixed = targets.flatMap((target, index) => (hitOf(target) ? index : []));
+  const errorAt = (...places: Place[]) => (values.failure ? messageAt(problems, ...places) : undefined);
 
-  const update = (id: string, change: Partial<DraftTarget>) =>
-    edits.change({
-      targets: targets.map((target) => (target.id === id ? { ...target, ...change } : target)),
-    });
-  const rearrange = (next: DraftTarget[]) => {
-    shieldTaps();
-    edits.change({ targets: next });
-  };
+  const replace = (next: DraftTarget[]) => edits.type('targets', next);
+  const update = (index: number, change: Partial<DraftTarget>) =>
+    replace(targets.map((target, place) => (place === index ? { ...target, ...change } : target)));
 
   function row(target: DraftTarget, index: number) {
-    const hit = trade.targets.find(({ id, hitAt }) => hitAt && id === target.id);
+    const hit = hitOf(target);
     if (hit) {
-      const value = `${format.price(hit.price, trade.currency)} · ${format.percent(hit.weightPct)}`;
-      return <ValueLine label={wordTarget(index)} value={value} caption={t`Hit, so it is fixed`} />;
+      const value = `${format.price(hit.price, trade.priceCurrency)} · ${format.percent(hit.weightPct)}`;
+      return <ValueLine key={target.id} label={wordTarget(index)} value={value} caption={t`Hit, so it is fixed`} />;
     }
     const units = resplit.find(({ id }) => id === target.id)?.quantity;
-    const rest = total === '100' ? null : restOfWeight(weights, index);
+    const canRemove = targets.length - fixed.length > 1;
     return (
       <TargetFields
+        key={target.id}
         index={index}
         value={target}
-        onChange={(change) => update(target.id, change)}
-        levels={initialLevelsOf(trade)}
-        currency={trade.currency}
+        onChange={(change) => update(index, change)}
+        levels={levels}
+        widths={widths}
+        currency={trade.priceCurrency}
         caption={units && wordUnits(units, trade.assetClass, format)}
-        priceError={edits.errors[`targetPrice${index}`]}
-        weightError={edits.errors[`targetWeight${index}`]}
-        onRemove={openCount > 1 ? () => rearrange(targets.filter((other) => other !== target)) : undefined}
-      >
-        {rest !== null && (
-          <ChipRow>
-            <FilterChip
-              label={t`Give the rest to this target`}
-              onPress={() => {
-                shieldTaps();
-                update(target.id, { weight: format.typed(rest) });
-              }}
-            />
-          </ChipRow>
-        )}
-      </TargetFields>
+        priceError={errorAt(`price-${index}`, `r-${index}`)}
+        weightError={errorAt(`weight-${index}`)}
+        onRemove={canRemove ? () => replace(targets.filter((other) => other !== target)) : undefined}
+      />
     );
   }
 
   return (
     <Card label={t`Targets`}>
-      {targets.map((target, index) => (
-        <Fragment key={target.id}>
-          {row(target, index)}
-          <Divider />
-        </Fragment>
-      ))}
-      <ValueLine
-        label={t`Total weight`}
-        value={format.percent(total)}
-        tone={total === '100' ? undefined : 'warning'}
+      {targets.map(row)}
+      <WeightTotal
+        weights={targets.map(({ weight }) => parseAmount(weight, format.locale))}
+        error={errorAt('weights')}
+        fixed={fixed}
+        onGiveRest={(index, weight) => update(index, { weight: format.typed(weight) })}
       />
-      {edits.errors.targets ? <FieldError>{edits.errors.targets}</FieldError> : null}
       {targets.length < MAX_TARGETS && (
         <Button
           size="small"
@@ -105,9 +80,11 @@ export function TargetsForm({ trade, log, targets, edits }: TargetsFormProps) {
           icon="add"
           label={t`Add target`}
           testID="add-target"
-          onPress={() => rearrange([...targets, { id: newId(), price: '', r: null, weight: '' }])}
+          onPress={() => replace([...targets, { id: newId(), price: '', r: null, weight: '' }])}
         />
       )}
+      <Divider />
+      <StopField trade={trade} log={log} form={form} />
     </Card>
   );
 }

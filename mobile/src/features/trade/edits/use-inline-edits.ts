@@ -1,81 +1,107 @@
-import { type Adjustment, type Trade, adjustTrade, adjustmentProblems } from '@journal/core';
-import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { type Trade, adjustTrade, annotate, undoAdjustment, unlessChanged } from '@journal/core';
+import { t } from '@lingui/core/macro';
 import { Keyboard } from 'react-native';
-import { choose, confirmDiscard, shieldTaps } from '@/components';
+import { choose, confirmDiscard } from '@/components';
+import { messageAt } from '@/domain/plan/field-problems';
+import { askWhichToKeep } from '@/domain/trade/fill-questions';
 import { wordRefusal } from '@/domain/trade/problem-words';
-import { useFormat } from '@/i18n/use-format';
+import { type Format, useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
-import { useRecord } from '../use-record';
-import {
-  type EditDraft,
-  changesIn,
-  draftTargetsOf,
-  isEmptyDraft,
-  keepDraft,
-  keptDraft,
-  readDraft,
-} from './edit-draft';
-import { type EditErrors, editErrors } from './edit-errors';
+import { type Announcement, useRecord } from '../use-record';
+import { type Edited, type EditedField, type Seen, editDrafts, fieldsIn, seenIn, textOf } from './edit-draft';
+import { type EditForm, readEdits } from './edit-form';
+
+const QUOTED_LENGTH = 300;
+
+function wordCurrent(field: EditedField, trade: Trade, format: Format): string {
+  const price = (value: string | null) => format.price(value, trade.priceCurrency);
+  const quoted = (text: string) => `“${text.length > QUOTED_LENGTH ? `…${text.slice(-QUOTED_LENGTH)}` : text}”`;
+  const stop = price(trade.stop);
+  const targets = trade.targets.map((target) => `${price(target.price)} (${format.percent(target.weightPct)})`).join(', ');
+  const [thesis, review] = [quoted(trade.thesis), quoted(trade.review ?? '')];
+  return {
+    stop: t`The stop is now ${stop}.`,
+    targets: t`The targets are now ${targets}.`,
+    thesis: t`The notes now say ${thesis}`,
+    review: t`The review now says ${review}`,
+  }[field];
+}
 
 export type InlineEdits = ReturnType<typeof useInlineEdits>;
 
-/** The stop, targets and notes of an active trade, typed in place and saved as one change. */
-export function useInlineEdits(trade: Trade) {
-  const { t } = useLingui();
+/** Types into the edit form, saves it and discards it. It reads the form on each call, and subscribes to nothing. */
+export function useInlineEdits(trade: Trade, form: EditForm) {
   const format = useFormat();
-  const navigation = useNavigation();
   const { attempt } = useRecord(trade);
-  const [draft, setDraft] = useState(() => keptDraft(trade.id));
-  const [showsErrors, setShowsErrors] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const read = () => readEdits(form.state.values, trade, format);
 
-  const isActive = trade.state === 'active';
-  const changes = changesIn(draft, trade, format);
-  const isDirty = !isEmptyDraft(changes);
-  const read = readDraft(changes, trade, format.locale);
-  const problems = adjustmentProblems(trade, read);
-  const errors = editErrors(problems, changes, trade, format);
-  const shownErrors: EditErrors = showsErrors ? errors : { thesis: errors.thesis };
-  /** Null while a field is wrong. With no problem, no amount is missing. */
-  const adjustment = problems.length === 0 ? (read as Adjustment) : null;
-
-  function replaceDraft(next: EditDraft): void {
-    setDraft(next);
-    setFailure(null);
-    if (isEmptyDraft(next)) setShowsErrors(false);
-    keepDraft(trade.id, changesIn(next, trade, format));
+  function keep(): void {
+    const { failure: _, ...draft } = form.state.values;
+    editDrafts.keep(trade.id, fieldsIn(draft).length > 0 ? draft : null, format.locale);
   }
 
-  function change(fields: EditDraft): void {
-    const next = { ...draft, ...fields };
-    replaceDraft({ ...changesIn(next, trade, format), targets: next.targets });
+  function type<Field extends EditedField>(field: Field, text: Edited[Field]): void {
+    const { values } = form.state;
+    const current = seenIn(trade);
+    // A field that is typed back to what the trade says follows the trade again.
+    const isBack = field !== 'targets' && text === textOf(current, trade, format)[field];
+    if (values[field] === undefined) form.setFieldValue('seen', { ...values.seen, [field]: current[field] });
+    if (values.failure) form.setFieldValue('failure', undefined);
+    form.setFieldValue<EditedField>(field, isBack ? undefined : text);
+    keep();
   }
 
-  function discard(): void {
+  function drop(fields: readonly EditedField[]): void {
     Keyboard.dismiss();
-    shieldTaps();
-    replaceDraft({});
+    const dropped = Object.fromEntries(fields.map((field) => [field, undefined]));
+    form.reset({ ...form.state.values, ...dropped, failure: undefined }, { keepDefaultValues: true });
+    keep();
   }
 
-  async function save(): Promise<boolean> {
-    setShowsErrors(true);
-    if (!adjustment) {
-      haptics.error();
-      const part = errors.stop ? t`the stop` : errors.thesis ? t`the notes` : t`the targets`;
-      setFailure(t`Not saved. Check ${part}.`);
-      return false;
+  /** Typing that is stranded is dropped only from its own card. */
+  const discard = () => drop(trade.state === 'active' ? fieldsIn(form.state.values) : ['review']);
+
+  function fail(message: string): false {
+    haptics.error();
+    form.setFieldValue('failure', message);
+    return false;
+  }
+
+  function announcementOf(changes: Edited, stop: string | undefined): Announcement {
+    if (stop === undefined || fieldsIn(changes).length > 1) return { message: t`Changes saved` };
+    const price = format.price(stop, trade.priceCurrency);
+    return { message: t`Stop moved to ${price}`, undo: ({ added }) => (added.length > 0 ? undoAdjustment(added) : null) };
+  }
+
+  async function save(overwrites: readonly EditedField[] = []): Promise<boolean> {
+    const { changes, adjustment, problems, isReviewTooLong } = read();
+    if (problems.length > 0 || isReviewTooLong) {
+      const isIn = (place: 'stop' | 'thesis') => messageAt(problems, place) !== undefined;
+      const part = isIn('stop') ? t`the stop` : isIn('thesis') ? t`the notes` : isReviewTooLong ? t`the review` : t`the targets`;
+      return fail(t`Not saved. Check ${part}.`);
     }
-    const result = await attempt(adjustTrade(adjustment), { message: t`Changes saved` });
-    if (result.ok) discard();
-    else setFailure(wordRefusal(result.refusal, trade, format));
-    return result.ok;
-  }
+    const { review, ...seen }: Seen = Object.fromEntries(
+      fieldsIn(changes).map((field) => [field, overwrites.includes(field) ? undefined : form.state.values.seen?.[field]]),
+    );
+    const [first, ...rest] = [
+      ...(changes.review === undefined ? [] : [unlessChanged({ review }, annotate({ review: changes.review }))]),
+      ...(adjustment ? [unlessChanged(seen, adjustTrade(adjustment))] : []),
+    ];
+    if (!first) {
+      discard();
+      return true;
+    }
+    const result = await attempt([first, ...rest], announcementOf(changes, adjustment?.stop));
+    if (result.ok) {
+      discard();
+      return true;
+    }
+    if (result.refusal.code !== 'changedMeanwhile') return fail(wordRefusal(result.refusal, trade, format));
 
-  async function askToDiscard(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) discard();
+    const contested = result.refusal.fields as EditedField[];
+    const answer = await askWhichToKeep(contested.map((field) => wordCurrent(field, trade, format)).join('\n'));
+    if (answer === 'theirs') drop(contested);
+    return answer !== null && save([...overwrites, ...contested]);
   }
 
   /** Asks what to do with the typing. False if it is still there. */
@@ -93,31 +119,16 @@ export function useInlineEdits(trade: Trade) {
     return answer === 'save' ? save() : answer === 'discard';
   }
 
-  usePreventRemove(isActive && isDirty, async ({ data }) => {
-    if (await settle()) navigation.dispatch(data.action);
-  });
-
   return {
-    isOpen: isActive && (isDirty || draft.targets !== undefined),
-    isDirty: isActive && isDirty,
-    /** Typing that can no longer be saved, as the trade stopped being active beneath it. */
-    stranded: !isActive && isDirty ? changes : null,
-    stop: draft.stop ?? format.typed(trade.stop),
-    validStop: errors.stop ? null : (read.stop ?? trade.stop),
-    thesis: draft.thesis ?? trade.thesis,
-    targets: isActive ? draft.targets : undefined,
-    adjustment,
-    errors: shownErrors,
-    failure,
-    change,
-    editTargets: () => {
-      shieldTaps();
-      change({ targets: draftTargetsOf(trade, format) });
-    },
-    revealErrors: () => setShowsErrors(isDirty),
-    save,
+    isDirty: () => read().isDirty,
+    type,
+    drop,
     discard,
-    askToDiscard: () => void askToDiscard(),
     settle,
+    save: () => save(),
+    editTargets: () => type('targets', textOf(seenIn(trade), trade, format).targets),
+    askToDiscard: async () => {
+      if (!read().isDirty || (await confirmDiscard())) discard();
+    },
   };
 }

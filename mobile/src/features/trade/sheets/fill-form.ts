@@ -2,72 +2,83 @@ import {
   type Command,
   type CommandResult,
   type Decimal,
+  type FeeRule,
   type Refusal,
   type Trade,
+  feeUnder,
   parseAmount,
   takesLastUnit,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { wordAmountProblem } from '@/components';
+import { type TypedRate, typedRateOf } from '@/domain/currency/typed-rate';
+import { formReader } from '@/domain/trade/form-reader';
 import { wordRefusal } from '@/domain/trade/problem-words';
 import type { Format } from '@/i18n/use-format';
 import type { FillInput, FillTask } from './fill-task';
 
-/** The text of a sheet's fields. `at` is an instant, or empty while the user has not changed it. */
-export type FillValues = Record<keyof FillInput, string>;
-export type FillField = keyof FillValues;
-type FillErrors = Partial<Record<FillField, string>>;
+/** The text of a sheet's fields. */
+export interface FillValues {
+  price: string;
+  quantity: string;
+  /** Each of these is null, or empty, until the user changes it. */
+  fee: string | null;
+  rate: TypedRate | null;
+  at: string;
+  tags: string[] | null;
+  note: string;
+}
 
-export function startingValues({ start }: FillTask, format: Format): FillValues {
-  const typed = (amount: Decimal = '') => format.typed(amount);
+export type FillField = Exclude<keyof FillValues, 'tags'>;
+
+export function startingValues({ start }: FillTask, trade: Trade, format: Format): FillValues {
   return {
-    price: typed(start.price),
-    quantity: typed(start.quantity),
-    fee: start.fee === '0' ? '' : typed(start.fee),
+    price: start.price === undefined ? '' : format.typed(start.price, trade.priceCurrency),
+    quantity: format.typed(start.quantity ?? ''),
+    fee: null,
+    rate: null,
     at: '',
+    tags: null,
     note: start.note ?? '',
   };
 }
 
-function closesTrade(task: FillTask, values: FillValues, trade: Trade, locale: string): boolean {
-  return (
-    task.preview === 'exit' &&
-    takesLastUnit(trade, task.fixedQuantity ?? parseAmount(values.quantity, locale))
-  );
+export interface FillSubject {
+  task: FillTask;
+  fillId: string;
+  trade: Trade;
+  usualFee: FeeRule;
+  tryOut: (command: Command) => CommandResult;
 }
 
-/** The input, or null with the fields that could not be read. */
-function readFill(
-  task: FillTask,
-  values: FillValues,
-  format: Format,
-): { input: FillInput | null; errors: FillErrors } {
-  const errors: FillErrors = {};
-  const missing = { price: t`Enter the price`, quantity: t`Enter the quantity`, fee: undefined };
-  const amount = (field: keyof typeof missing): Decimal => {
-    const reading = format.read(values[field]);
-    if (reading.ok) return reading.value;
-    const error = reading.problem === 'empty' ? missing[field] : wordAmountProblem(reading, format.locale);
-    if (error && task.priceLabel !== null) errors[field] = error;
-    return '0';
+function readFill(values: FillValues, { task, trade, usualFee }: FillSubject, format: Format) {
+  const read = formReader<FillField>(format);
+  const amount = (field: 'price' | 'quantity', missing: string): Decimal =>
+    task.priceLabel === null ? '0' : read.amount(field, values[field], missing);
+  const price = amount('price', t`Enter the price`);
+  const quantity = task.fixedQuantity ?? amount('quantity', t`Enter the quantity`);
+  const rate = values.rate ? read.rate('rate', values.rate, trade) : (task.start.rate ?? trade.latestRate);
+  const fee =
+    values.fee === null ? (task.start.fee ?? feeUnder(usualFee, { price, quantity, rate })) : read.fee('fee', values.fee);
+  const input: FillInput = { price, quantity, fee, rate, at: read.time('at', values.at || undefined), note: values.note };
+  return {
+    input: read.isClean() ? input : null,
+    errors: read.errors,
+    shownFee: values.fee ?? (fee === '0' ? '' : format.typed(fee, trade.currency)),
+    shownRate: values.rate ?? typedRateOf(rate, trade, format.locale),
   };
-  const input = {
-    price: amount('price'),
-    quantity: task.fixedQuantity ?? amount('quantity'),
-    fee: amount('fee'),
-    at: values.at || undefined,
-    note: values.note,
-  };
-  return { input: Object.keys(errors).length === 0 ? input : null, errors };
 }
 
 const FIELD_AT_FAULT: Partial<Record<Refusal['code'], FillField>> = {
   priceNotPositive: 'price',
   quantityNotPositive: 'quantity',
   exitTooLarge: 'quantity',
+  rateRequired: 'rate',
   timeInFuture: 'at',
+  timeInvalid: 'at',
+  timeTooEarly: 'at',
   timeBeforeEntry: 'at',
   timeBeforeLastFill: 'at',
+  timeBeforeSplit: 'at',
   entryAfterFill: 'at',
   noteRequired: 'note',
   noteTooLong: 'note',
@@ -76,35 +87,33 @@ const FIELD_AT_FAULT: Partial<Record<Refusal['code'], FillField>> = {
 /** More typing cannot put these right, so they need not wait for the user to leave the field. */
 const SHOWN_AT_ONCE: readonly Refusal['code'][] = ['exitTooLarge', 'noteTooLong'];
 
-export interface FillSubject {
-  task: FillTask;
-  fillId: string;
-  trade: Trade;
-  /** Runs a command on a copy of the trade. */
-  tryOut: (command: Command) => CommandResult;
-}
+export type FillCheck = ReturnType<typeof checkFill>;
 
 /** Runs the real command on a copy, so that the preview is what will be stored. */
-export function checkFill(values: FillValues, { task, fillId, trade, tryOut }: FillSubject, format: Format) {
-  const { input, errors } = readFill(task, values, format);
-  const command = input && task.command({ ...input, fillId });
-  const result = command && tryOut(command);
+export function checkFill(values: FillValues, subject: FillSubject, format: Format) {
+  const { task, fillId, trade, tryOut } = subject;
+  const { input, errors, ...shown } = readFill(values, subject, format);
+  const run = (change: Partial<FillInput>) => input && tryOut(task.command({ ...input, fillId, ...change }));
+  const result = run({});
   const refusal = result && !result.ok ? result.refusal : null;
+  const question = refusal?.code === 'sizeQuestion' ? refusal : null;
   const field = refusal && FIELD_AT_FAULT[refusal.code];
-  const refusalText = refusal && wordRefusal(refusal, trade, format);
+  const refusalText = refusal && !question ? wordRefusal(refusal, trade, format) : null;
   if (field && refusalText) errors[field] = refusalText;
 
-  // The result shows before the note is written.
-  const preview =
-    input && field === 'note' ? tryOut(task.command({ ...input, fillId, note: task.title })) : result;
+  // The result shows before the note is written, or the size question is answered.
+  const preview = question || field === 'note' ? run({ note: task.title, isWholePosition: false }) : result;
+  const quantity = task.fixedQuantity ?? parseAmount(values.quantity, format.locale);
   return {
+    ...shown,
     /** Null while anything is wrong. */
-    command: refusal ? null : command,
-    closes: closesTrade(task, values, trade, format.locale),
+    input: refusalText ? null : input,
+    refusal,
+    closes: task.preview === 'exit' && takesLastUnit(trade, quantity),
     /** The trade as the fill would leave it. */
     after: preview?.ok ? preview.trade : null,
     errors,
-    showsAtOnce: field === 'at' || (refusal !== null && SHOWN_AT_ONCE.includes(refusal.code)),
+    showsAtOnce: refusal !== null && SHOWN_AT_ONCE.includes(refusal.code),
     /** A refusal that is about no one field. */
     obstacle: field ? null : refusalText,
   };

@@ -1,50 +1,38 @@
-import { type Trade, type TradeLog, portionOfOpen } from '@journal/core';
+import { needsRate, portionOfOpen } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { type TextInput, View } from 'react-native';
-import { useStore } from 'zustand';
-import {
-  AmountField,
-  Banner,
-  Button,
-  ChipRow,
-  DateTimeField,
-  FieldCell,
-  FieldError,
-  FieldRow,
-  FilterChip,
-  Sheet,
-  TextField,
-  confirmDiscard,
-  shieldTaps,
-} from '@/components';
+import { AmountField, ChipRow, FieldCell, FieldRow, FilterChip, TextField } from '@/components';
+import { RateField } from '@/domain/currency/rate-field';
+import { TagChips } from '@/domain/labels/label-chips';
+import { FeeField } from '@/domain/trade/fee-field';
+import { textProps } from '@/domain/trade/form-reader';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { FillPreview } from './fill-preview';
-import type { SheetStore } from './sheet-store';
-import { type FillForm, type FillFormOptions, useFillForm } from './use-fill-form';
+import { SheetFrame, TimeField } from './sheet-frame';
+import type { FillRequest, SheetRequest } from './sheet-store';
+import { type FillForm, useFillForm } from './use-fill-form';
+import type { TradeSheetProps } from './use-sheet-save';
 
 const PORTIONS = [25, 50, 100];
 
-function Portions({ form }: { form: FillForm }) {
+function Portions({ fill: { form, trade, values } }: { fill: FillForm }) {
   const { t } = useLingui();
   const format = useFormat();
-  const quantity = form.field('quantity');
   return (
     <ChipRow>
       {PORTIONS.map((percent) => {
-        const portion = format.typed(portionOfOpen(form.trade, percent));
+        const portion = format.typed(portionOfOpen(trade, percent));
         return (
           <FilterChip
             key={percent}
             label={percent === 100 ? t`All` : format.percent(percent)}
-            selected={quantity.value === portion}
+            selected={values.quantity === portion}
             disabled={portion === '0'}
             onPress={() => {
               haptics.select();
-              quantity.onChangeText(portion);
+              form.setFieldValue('quantity', portion);
             }}
           />
         );
@@ -53,25 +41,15 @@ function Portions({ form }: { form: FillForm }) {
   );
 }
 
-function TimeField({ form }: { form: FillForm }) {
-  const { t } = useLingui();
-  const [openedAt] = useState(() => new Date().toISOString());
-  const { value, error, onChangeText } = form.field('at');
-  return (
-    <DateTimeField
-      label={t`Date and time`}
-      testID="sheet-time"
-      value={value || (form.task.start.at ?? openedAt)}
-      onChange={onChangeText}
-      error={error}
-    />
-  );
+interface FillSheetProps extends TradeSheetProps {
+  request: FillRequest;
+  onOpenOther: (request: SheetRequest) => void;
 }
 
-function FillSheet({ isOpen, ...options }: FillFormOptions & { isOpen: boolean }) {
+export function FillSheet({ request, onOpenOther, ...sheet }: FillSheetProps) {
   const { t } = useLingui();
-  const form = useFillForm(options);
-  const { task, trade, values, closes } = form;
+  const fill = useFillForm(request, sheet);
+  const { form, task, trade, values, closes, errors, isUrgent, refusal } = fill;
   const priceInput = useRef<TextInput>(null);
   const quantityInput = useRef<TextInput>(null);
   const feeInput = useRef<TextInput>(null);
@@ -79,118 +57,134 @@ function FillSheet({ isOpen, ...options }: FillFormOptions & { isOpen: boolean }
   const isNoteOnly = task.priceLabel === null;
   const takesQuantity = task.fixedQuantity === undefined;
   const takesNote = closes || isNoteOnly;
-  // The price and the quantity share a line, so their errors get the full width beneath it.
-  const { error: priceError, ...price } = form.field('price');
-  const { error: quantityError, ...quantity } = form.field('quantity');
+  const digits = Math.max(9, values.price.length + 1, values.quantity.length);
 
-  // A phone's Back reaches the sheet, but a browser's leaves the whole screen.
-  const navigation = useNavigation();
-  usePreventRemove(isOpen && form.isDirty, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
-
-  async function submit(): Promise<void> {
-    const inputs = { price: priceInput, quantity: quantityInput, fee: feeInput, note: noteInput, at: null };
-    if (form.firstFault) inputs[form.firstFault]?.current?.focus();
-    await form.submit();
+  function submit(): Promise<void> {
+    const inputs = [
+      errors.price && priceInput,
+      errors.quantity && quantityInput,
+      errors.fee && feeInput,
+      errors.note && noteInput,
+    ];
+    inputs.find((input) => typeof input === 'object')?.current?.focus();
+    return form.handleSubmit();
   }
 
+  const misdated =
+    refusal?.code === 'fillInFuture' && trade.executions.find(({ id }) => id === refusal.executionId);
   const fee = (
-    <AmountField
-      ref={feeInput}
-      label={t`Fee (optional)`}
-      testID="sheet-fee"
-      currency={trade.currency}
-      {...form.field('fee')}
-    />
+    <form.Field name="fee">
+      {(field) => (
+        <FeeField
+          ref={feeInput}
+          testID="sheet-fee"
+          currency={trade.currency}
+          {...textProps(field, errors.fee, isUrgent)}
+          value={fill.shownFee}
+        />
+      )}
+    </form.Field>
   );
   return (
-    <Sheet
-      open={isOpen}
-      onClose={() => {
-        shieldTaps();
-        options.onDone();
-      }}
+    <SheetFrame
+      save={fill.save}
       title={task.title}
       subtitle={task.subtitle}
-      dirty={form.isDirty}
       testID="fill-sheet"
-      footer={
-        <>
-          {form.failure ? <Banner kind="error" testID="sheet-failure" message={form.failure} /> : null}
-          <View className="flex-row flex-wrap gap-2">
-            {form.remove && (
-              <Button variant="dangerTinted" className="grow" label={t`Remove fill`} onPress={form.remove} />
-            )}
-            <Button
-              className="max-w-full grow"
-              testID="sheet-submit"
-              label={closes ? t`Close trade` : task.submitLabel}
-              onPress={submit}
-            />
-          </View>
-        </>
+      isDirty={fill.isDirty}
+      obstacle={fill.obstacle}
+      remedy={
+        misdated
+          ? { label: t`Correct its date`, onPress: () => onOpenOther({ kind: 'correct', fill: misdated }) }
+          : undefined
       }
+      other={fill.remove && { label: t`Remove fill`, onPress: fill.remove }}
+      submit={{ label: closes ? t`Close trade` : task.submitLabel, onPress: submit }}
     >
-      {task.priceLabel !== null && (
+      {!isNoteOnly && (
         <>
           <View className="gap-1.5">
             <FieldRow>
-              <FieldCell digits={Math.max(8, values.price.length)}>
-                <AmountField
-                  ref={priceInput}
-                  selectTextOnFocus={task.start.price !== undefined}
-                  autoFocus={task.start.price === undefined}
-                  label={task.priceLabel}
-                  testID="sheet-price"
-                  currency={trade.currency}
-                  invalid={Boolean(priceError)}
-                  returnKeyType="next"
-                  onSubmitEditing={() => (takesQuantity ? quantityInput : noteInput).current?.focus()}
-                  {...price}
-                />
+              <FieldCell digits={digits}>
+                <form.Field name="price">
+                  {(field) => (
+                    <AmountField
+                      ref={priceInput}
+                      selectTextOnFocus={task.start.price !== undefined}
+                      autoFocus={task.start.price === undefined}
+                      label={task.priceLabel ?? ''}
+                      testID="sheet-price"
+                      currency={trade.priceCurrency}
+                      returnKeyType="next"
+                      onSubmitEditing={() => (takesQuantity ? quantityInput : noteInput).current?.focus()}
+                      {...textProps(field, errors.price, isUrgent)}
+                    />
+                  )}
+                </form.Field>
               </FieldCell>
-              <FieldCell digits={Math.max(8, values.quantity.length)}>
+              <FieldCell digits={digits}>
                 {takesQuantity ? (
-                  <AmountField
-                    ref={quantityInput}
-                    selectTextOnFocus={task.start.quantity !== undefined}
-                    label={t`Quantity`}
-                    testID="sheet-quantity"
-                    invalid={Boolean(quantityError)}
-                    {...quantity}
-                  />
+                  <form.Field name="quantity">
+                    {(field) => (
+                      <AmountField
+                        ref={quantityInput}
+                        selectTextOnFocus={task.start.quantity !== undefined}
+                        label={t`Quantity`}
+                        testID="sheet-quantity"
+                        {...textProps(field, errors.quantity, isUrgent)}
+                      />
+                    )}
+                  </form.Field>
                 ) : (
                   fee
                 )}
               </FieldCell>
             </FieldRow>
-            {priceError ? <FieldError>{priceError}</FieldError> : null}
-            {quantityError ? <FieldError>{quantityError}</FieldError> : null}
-            {task.preview === 'exit' && takesQuantity && <Portions form={form} />}
+            {task.preview === 'exit' && takesQuantity && <Portions fill={fill} />}
           </View>
-          <FillPreview form={form} />
+          {needsRate(trade) && (
+            <form.Field name="rate">
+              {({ state, handleChange, handleBlur }) => (
+                <RateField
+                  selectTextOnFocus
+                  pair={trade}
+                  testID="sheet-rate"
+                  value={fill.shownRate}
+                  onChange={handleChange}
+                  onBlur={handleBlur}
+                  error={isUrgent || state.meta.isBlurred ? errors.rate : undefined}
+                />
+              )}
+            </form.Field>
+          )}
+          <FillPreview fill={fill} />
         </>
       )}
-      {(takesNote || form.hasTypedNote) && (
-        <TextField
-          ref={noteInput}
-          multiline
-          label={t`Why did you close?`}
-          hint={takesNote ? undefined : t`Only an exit that closes the trade keeps a note`}
-          testID="sheet-note"
-          {...form.field('note')}
-        />
+      {(takesNote || fill.hasTypedNote) && (
+        <form.Field name="note">
+          {(field) => (
+            <TextField
+              ref={noteInput}
+              multiline
+              label={t`Why did you close?`}
+              hint={takesNote ? undefined : t`Only an exit that closes the trade keeps a note`}
+              testID="sheet-note"
+              {...textProps(field, errors.note, isUrgent)}
+            />
+          )}
+        </form.Field>
+      )}
+      {(closes || values.tags) && (
+        <form.Field name="tags">
+          {({ state, handleChange }) => (
+            <TagChips saves="withForm" value={state.value ?? fill.tagsSeen} onChange={handleChange} />
+          )}
+        </form.Field>
       )}
       {!isNoteOnly && takesQuantity && fee}
-      {!isNoteOnly && <TimeField form={form} />}
-    </Sheet>
-  );
-}
-
-export function FillSheetHost({ sheets, trade, log }: { sheets: SheetStore; trade: Trade; log: TradeLog }) {
-  const { sheet, isOpen, hide } = useStore(sheets);
-  return (
-    sheet && <FillSheet key={sheet.fillId} {...sheet} trade={trade} log={log} isOpen={isOpen} onDone={hide} />
+      {!isNoteOnly && (
+        <form.Field name="at">{(field) => <TimeField field={field} held={task.start.at} error={errors.at} />}</form.Field>
+      )}
+    </SheetFrame>
   );
 }

@@ -1,15 +1,22 @@
-import type { Execution, Target } from '@journal/core';
+import type { Execution, Income, Split, Target } from '@journal/core';
 import { createStore } from 'zustand';
 import { newId } from '@/platform/new-id';
 
-export type SheetRequest =
-  | { kind: 'activate' | 'scaleIn' | 'partialExit' | 'close' | 'stoppedOut' | 'note' }
+export type FillRequest =
+  | { kind: 'activate' | 'scaleIn' | 'partialExit' | 'close' | 'stoppedOut' | 'writeOff' | 'note' }
   | { kind: 'hit'; target: Target }
   | { kind: 'correct'; fill: Execution };
 
+export type SheetRequest =
+  | FillRequest
+  | { kind: 'income'; income?: Income }
+  | { kind: 'split'; split?: Split }
+  | { kind: 'giveStop' }
+  | { kind: 'cancel' };
+
 interface SheetState {
-  /** Kept after closing, while the sheet slides away. Each opening has its own `fillId`. */
-  sheet: { request: SheetRequest; fillId: string } | null;
+  /** Kept after closing, while the sheet slides away. Each opening has its own `openingId`. */
+  sheet: { request: SheetRequest; openingId: string } | null;
   isOpen: boolean;
   show: (request: SheetRequest) => void;
   hide: () => void;
@@ -22,7 +29,7 @@ export function createSheetStore() {
   return createStore<SheetState>((set) => ({
     sheet: null,
     isOpen: false,
-    show: (request) => set({ sheet: { request, fillId: newId() }, isOpen: true }),
+    show: (request) => set({ sheet: { request, openingId: newId() }, isOpen: true }),
     hide: () => set({ isOpen: false }),
   }));
 }

@@ -1,4 +1,4 @@
-import { type BookedLot, type Decimal, type Trade, reviewTrade } from '@journal/core';
+import { type BookedLot, type Decimal, type PlannedTrade, negated, reviewTrade } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { Card, Divider, OneLineText, Text, type Tone, toneOf, useTextWidth } from '@/components';
@@ -38,7 +38,7 @@ function CellText({ figure, caption, tone }: Partial<Cell>) {
 }
 
 /** A closed trade's plan beside its outcome, line by line. The outcome's lines add up to its P&L. */
-export function ReviewCard({ trade }: { trade: Trade }) {
+export function OutcomeCard({ trade }: { trade: PlannedTrade }) {
   const { t } = useLingui();
   const format = useFormat();
   const textWidth = useTextWidth();
@@ -47,7 +47,7 @@ export function ReviewCard({ trade }: { trade: Trade }) {
   const money = (pnl: Decimal | null) => ({ figure: format.signedMoney(pnl, currency), tone: toneOf(pnl) });
   const booked = (lot: BookedLot): Cell => ({ ...money(lot.pnl), caption: wordLot(lot, trade, format) });
   const entered = (price: Decimal | null, quantity: Decimal): Cell => ({
-    figure: format.price(price, currency),
+    figure: format.price(price, trade.priceCurrency),
     caption: wordUnits(quantity, trade.assetClass, format),
   });
 
@@ -69,7 +69,8 @@ export function ReviewCard({ trade }: { trade: Trade }) {
       name: wordFill(fill, trade),
       outcome: booked(fill),
     })),
-    ...(trade.fees === '0' ? [] : [{ key: 'fees', name: t`Fees`, outcome: money(`-${trade.fees}`) }]),
+    ...(trade.fees === '0' ? [] : [{ key: 'fees', name: t`Fees`, outcome: money(negated(trade.fees)) }]),
+    ...(trade.income.length === 0 ? [] : [{ key: 'income', name: t`Income`, outcome: money(trade.incomeTotal) }]),
   ];
   const total: Row = {
     key: 'total',
@@ -94,7 +95,7 @@ export function ReviewCard({ trade }: { trade: Trade }) {
         accessible
         accessibilityLabel={t`${name}. Plan: ${planText}. Outcome: ${outcomeText}`}
         role="group"
-        testID="review-row"
+        testID="outcome-row"
         className="flex-row flex-wrap"
       >
         <Text variant="caption" tone="muted" className="pt-0.5 font-medium" style={nameBox}>

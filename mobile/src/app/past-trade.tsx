@@ -1,0 +1,1 @@
+export { PastTradeScreen as default } from '@/features/past-trade/past-trade-screen';
