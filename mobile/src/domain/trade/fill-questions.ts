@@ -42,7 +42,8 @@ export async function askIfWholePosition(
   const { quantity } = executions[0]!.traded;
   const filled = wordUnits(quantity, assetClass, format);
   const plan = format.quantity(planned);
-  const [follows, stays] = [asWhole, asPart].map(({ trade }) => format.money(trade.riskAmount, currency));
+  const follows = format.money(asWhole.trade.riskAmount, currency);
+  const stays = format.money(asPart.trade.riskAmount, currency);
   const isOver = exact(quantity).gt(planned);
   const answer = await choose({
     title: t`${filled}, of ${plan} planned`,

@@ -10,6 +10,7 @@ import { TradeRow } from '@/domain/trade/trade-row';
 import { useFormat } from '@/i18n/use-format';
 import { useJournalState, useOpenTrades } from '@/storage/journal-hooks';
 import { useSettings } from '@/storage/settings';
+import { NeedsUpdate } from './needs-update';
 import { NoPlans } from './no-plans';
 import { OpenTotalsCard } from './open-totals-card';
 
@@ -48,6 +49,7 @@ export function PlansScreen() {
         <>
           <JournalNotices />
           <KeepSafe />
+          <NeedsUpdate />
           {openTotals(trades ?? [], currency).map((totals) => (
             <OpenTotalsCard key={totals.currency} totals={totals} />
           ))}

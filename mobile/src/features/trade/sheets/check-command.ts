@@ -22,7 +22,7 @@ export interface CheckedCommand<Place extends string> {
 export function checkCommand<Place extends string>(
   command: Command,
   { errors, isClean }: Reading<Place>,
-  placeOf: (refusal: Refusal) => Place | undefined,
+  placeOf: (refusal: Refusal) => NoInfer<Place> | undefined,
   { trade, tryOut }: SheetSave,
   format: Format,
 ): CheckedCommand<Place> {
@@ -30,7 +30,13 @@ export function checkCommand<Place extends string>(
   if (result?.ok) return { command, after: result.trade, errors, obstacle: null };
   const message = result && wordRefusal(result.refusal, trade, format);
   const place = result && placeOf(result.refusal);
-  return { command: null, after: null, errors: place ? { ...errors, [place]: message } : errors, obstacle: place ? null : message };
+  return {
+    command: null,
+    after: null,
+    errors: place ? { ...errors, [place]: message } : errors,
+    obstacle: place ? null : message,
+  };
 }
 
-export const isAboutTime = ({ code }: Refusal): boolean => code.startsWith('time') || code === 'entryAfterFill';
+export const isAboutTime = ({ code }: Refusal): boolean =>
+  code.startsWith('time') || code === 'entryAfterFill';
