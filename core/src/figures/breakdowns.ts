@@ -1,5 +1,5 @@
 import type { AssetClass, Direction } from '../plan';
-import { labelKey } from '../trade';
+import { groupIdLimit } from './group-ids';
 import type { ClosedResult } from './result';
 import { type Tally, type Totals, addTally, emptyTally, totalsFrom } from './totals';
 
@@ -16,81 +16,84 @@ export interface Breakdowns {
   byTag: Group<string>[];
 }
 
-/** The trades that share a ticker, an asset class and a direction. */
-interface Market extends Pick<ClosedResult, 'ticker' | 'assetClass' | 'direction'> {
-  tally: Tally;
-  next: Market | undefined;
+type Keyed<Key> = { key: Key; tally: Tally };
+
+/** One kind of group: its tallies by id, and in the order in which they were opened. */
+function ledger<Key>() {
+  const byId = Array<Tally | null>(groupIdLimit()).fill(null);
+  const opened: Keyed<Key>[] = [];
+  const open = (id: number, key: Key): Tally => {
+    const tally = (byId[id] = emptyTally());
+    opened.push({ key, tally });
+    return tally;
+  };
+  return [byId, open, opened] as const;
 }
 
-interface Tallies {
-  markets: Market[];
-  /** By spelling. */
-  setups: Map<string | null, Tally>;
-  tags: Map<string, Tally>;
-}
-
-/** The few markets of one ticker are chained, which saves building a key for each trade. */
-function talliesOf(results: readonly ClosedResult[]): Tallies {
-  const markets: Market[] = [];
-  const chains = new Map<string, Market>();
-  const setups = new Map<string | null, Tally>();
-  const tagged = new Map<string, Tally>();
+/** The sum is written out three times, because without a JIT a call costs as much as the sum itself. */
+function talliesOf(results: readonly ClosedResult[]) {
+  const [marketsById, openMarket, markets] = ledger<ClosedResult>();
+  const [setupsById, openSetup, setups] = ledger<string | null>();
+  const [tagsById, openTag, tags] = ledger<string>();
   for (let index = 0, { length } = results; index < length; index++) {
-    const { ticker, assetClass, direction, setup, tags, sign, pnl, r } = results[index]!;
-    let market = chains.get(ticker);
-    while (market && (market.direction !== direction || market.assetClass !== assetClass))
-      market = market.next;
-    if (!market) {
-      market = { ticker, assetClass, direction, tally: emptyTally(), next: chains.get(ticker) };
-      chains.set(ticker, market);
-      markets.push(market);
+    const result = results[index]!;
+    const { pnl, r, tagIds } = result;
+    const won = result.sign > 0;
+    const market = marketsById[result.marketId] ?? openMarket(result.marketId, result);
+    const setup = setupsById[result.setupId] ?? openSetup(result.setupId, result.setup);
+    market.count++;
+    setup.count++;
+    market.pnl += pnl;
+    setup.pnl += pnl;
+    if (won) {
+      market.wins++;
+      setup.wins++;
     }
-
-    // Adds the trade to its market, then its setup, then each tag. A call for each would cost more than the sums.
-    let tally: Tally | undefined = market.tally;
-    for (let place = -1, tagCount = tags.length; ; place++) {
-      tally.count++;
-      if (sign > 0) tally.wins++;
-      tally.pnl += pnl;
-      if (r === null) tally.withoutR++;
-      else tally.r += r;
-      if (place === tagCount) break;
-      if (place < 0) {
-        tally = setups.get(setup);
-        if (!tally) setups.set(setup, (tally = emptyTally()));
-      } else {
-        tally = tagged.get(tags[place]!);
-        if (!tally) tagged.set(tags[place]!, (tally = emptyTally()));
-      }
+    if (r === null) {
+      market.withoutR++;
+      setup.withoutR++;
+    } else {
+      market.r += r;
+      setup.r += r;
+    }
+    for (let place = tagIds.length; place-- > 0;) {
+      const tag = tagsById[tagIds[place]!] ?? openTag(tagIds[place]!, result.tags[place]!);
+      tag.count++;
+      tag.pnl += pnl;
+      if (won) tag.wins++;
+      if (r === null) tag.withoutR++;
+      else tag.r += r;
     }
   }
-  return { markets, setups, tags: tagged };
+  return { markets, setups, tags };
 }
 
-/** Merges the tallies that `identify` finds alike, under the key of the one that comes first. */
-function ranked<Key>(
-  tallies: Iterable<readonly [Key, Tally]>,
-  identify: (key: Key) => unknown = (key) => key,
-): Group<Key>[] {
-  const merged = new Map<unknown, { key: Key; sum: Tally }>();
-  for (const [key, tally] of tallies) {
-    const identity = identify(key);
-    const group = merged.get(identity);
-    if (group) addTally(group.sum, tally);
-    else merged.set(identity, { key, sum: { ...tally } });
+function ranked<Key>(groups: Keyed<Key>[]): Group<Key>[] {
+  return groups
+    .sort(({ tally: a }, { tally: b }) => (a.pnl > b.pnl ? -1 : a.pnl < b.pnl ? 1 : 0))
+    .map(({ key, tally }) => Object.assign(totalsFrom(tally), { key }));
+}
+
+function marketsBy<Field extends 'ticker' | 'assetClass' | 'direction'>(
+  markets: readonly Keyed<ClosedResult>[],
+  field: Field,
+): Group<ClosedResult[Field]>[] {
+  const groups = new Map<ClosedResult[Field], Keyed<ClosedResult[Field]>>();
+  for (const { key: example, tally } of markets) {
+    const key = example[field];
+    if (!groups.has(key)) groups.set(key, { key, tally: emptyTally() });
+    addTally(groups.get(key)!.tally, tally);
   }
-  return [...merged.values()]
-    .sort((a, b) => (a.sum.pnl > b.sum.pnl ? -1 : a.sum.pnl < b.sum.pnl ? 1 : 0))
-    .map(({ key, sum }) => ({ key, ...totalsFrom(sum) }));
+  return ranked([...groups.values()]);
 }
 
 export function breakdownsOf(results: readonly ClosedResult[]): Breakdowns {
   const { markets, setups, tags } = talliesOf(results);
   return {
-    byDirection: ranked(markets.map(({ direction, tally }) => [direction, tally])),
-    byAssetClass: ranked(markets.map(({ assetClass, tally }) => [assetClass, tally])),
-    byTicker: ranked(markets.map(({ ticker, tally }) => [ticker, tally])),
-    bySetup: ranked(setups, (name) => name && labelKey(name)),
-    byTag: ranked(tags, labelKey),
+    byDirection: marketsBy(markets, 'direction'),
+    byAssetClass: marketsBy(markets, 'assetClass'),
+    byTicker: marketsBy(markets, 'ticker'),
+    bySetup: ranked(setups),
+    byTag: ranked(tags),
   };
 }

@@ -2,6 +2,7 @@ import type { Decimal } from '../amounts';
 import { type AssetClass, type Direction, MAX_TARGETS } from '../plan';
 import { type Trade, type TradeSummary, summarizeTrade } from '../trade';
 import type { TimeSpan } from './calendar-days';
+import { type GroupIds, groupIdsOf } from './group-ids';
 import { rBinOf } from './r-bins';
 import { type Units, fromUnits, toUnits } from './units';
 
@@ -22,7 +23,7 @@ export interface Slips {
 }
 
 /** What the figures need of one closed trade, with all text already read into numbers. */
-export interface ClosedResult {
+export interface ClosedResult extends GroupIds {
   id: string;
   ticker: string;
   assetClass: AssetClass;
@@ -72,7 +73,9 @@ function slipsOf(trade: TradeSummary, beforeFees: Units): Slips | null {
     pastRisk: excess < 0n ? measure(fromUnits(excess)) : null,
     stopWidened: cost !== null && trade.stopWidened,
   };
-  return (slips.entry ?? slips.targets ?? slips.pastStop ?? slips.pastRisk) || slips.stopWidened ? slips : null;
+  return (slips.entry ?? slips.targets ?? slips.pastStop ?? slips.pastRisk) || slips.stopWidened
+    ? slips
+    : null;
 }
 
 /** Null unless the trade is closed. */
@@ -82,6 +85,7 @@ export function closedResult(trade: TradeSummary): ClosedResult | null {
   const pnl = toUnits(trade.realizedPnl!);
   const fees = toUnits(trade.fees);
   const roughPnl = Number(trade.realizedPnl);
+  const { marketId, setupId, tagIds } = groupIdsOf(trade);
   return {
     id: trade.id,
     ticker: trade.ticker,
@@ -90,6 +94,9 @@ export function closedResult(trade: TradeSummary): ClosedResult | null {
     currency: trade.currency,
     setup: trade.setup,
     tags: trade.tags,
+    marketId,
+    setupId,
+    tagIds,
     closedAt: trade.endedAt!,
     heldMs: trade.endedAt! - trade.activatedAt!,
     sign: pnl > 0n ? 1 : pnl < 0n ? -1 : 0,

@@ -17,11 +17,15 @@ export function toUnits(amount: Decimal): Units {
   return BigInt(amount.slice(0, point) + fraction) * POWERS_OF_TEN[PLACES - fraction.length]!;
 }
 
-const FRACTION_DIGITS = /^\d*[1-9]/;
+/** Most amounts end within a few decimals, and writing out and trimming the zeros after those is slow. */
+const USUAL_PLACES = [2, 12, PLACES];
 
 export function fromUnits(units: Units): Decimal {
   if (units < 0n) return `-${fromUnits(-units)}`;
-  const digits = units.toString().padStart(PLACES + 1, '0');
-  const fraction = FRACTION_DIGITS.exec(digits.slice(-PLACES));
-  return fraction ? `${digits.slice(0, -PLACES)}.${fraction[0]}` : digits.slice(0, -PLACES);
+  const places = USUAL_PLACES.find((count) => units % POWERS_OF_TEN[PLACES - count]! === 0n)!;
+  const digits = (units / POWERS_OF_TEN[PLACES - places]!).toString().padStart(places + 1, '0');
+  const point = digits.length - places;
+  let end = digits.length;
+  while (end > point && digits[end - 1] === '0') end--;
+  return end > point ? `${digits.slice(0, point)}.${digits.slice(point, end)}` : digits.slice(0, point);
 }
