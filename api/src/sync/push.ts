@@ -10,7 +10,6 @@ import {
 } from '@journal/core';
 import type { ServerContext } from '../context';
 import { changeTrades } from './change-trades';
-import { isTooDeep } from './nesting';
 import { staleEpoch } from './stale-epoch';
 import { replyHead } from './sync-state';
 import type { TradeWriter } from './trade-writer';
@@ -26,7 +25,6 @@ type Accepted = PushReply['accepted'][number];
 const MESSAGES = {
   trade_too_large: `A trade's records may take ${API_LIMITS.tradeBytes} bytes.`,
   account_full: `An account's trades may take ${API_LIMITS.accountBytes} bytes.`,
-  invalid_trade: `A trade may be nested ${API_LIMITS.nesting} levels deep.`,
   send_again: `One push is merged with ${API_LIMITS.mergeBytes} bytes of stored trades. Send this one in another.`,
 };
 
@@ -77,8 +75,6 @@ async function merge(writer: TradeWriter, unchecked: UncheckedTrade): Promise<Ac
     const { path, message } = error.issues[0]!;
     return { id, code: 'invalid_trade', message: `${path.join('.')}: ${message}` };
   }
-  await writer.pause();
-  if (isTooDeep(sent)) return refusal(id, 'invalid_trade');
   await writer.pause();
   const held = writer.read(id) ?? emptyLog(id);
   await writer.pause();

@@ -14,6 +14,7 @@ import { ApiError } from '../http/errors';
 import type { Routes } from '../http/routes';
 import { pull } from './pull';
 import { push } from './push';
+import { limitJsonShape } from './push-body';
 import { setVisibility } from './visibility';
 
 /** Each trade is checked on its own later, so that one bad trade does not block the rest. */
@@ -23,6 +24,8 @@ const pushEnvelopeSchema = pushRequestSchema.extend({ trades: z.array(z.looseObj
 const sendJson = (reply: FastifyReply, json: string): FastifyReply => reply.type('application/json').send(json);
 
 export const syncRoutes: Routes = async (app, context) => {
+  limitJsonShape(app);
+
   app.post(
     '/sync/push',
     {

@@ -1,6 +1,5 @@
 import { API_LIMITS, type SharedValue, replacesValue } from '@journal/core';
 import type { Database } from '../db/database';
-import { isTooDeep } from './nesting';
 
 /** All of the account's values, if any of them last changed in this span of revisions. */
 export async function valuesChangedBetween(
@@ -30,12 +29,12 @@ export async function storeValues(db: Database, userId: string, rev: number, val
 
 const bytesOf = (value: SharedValue | undefined): number => (value ? Buffer.byteLength(JSON.stringify(value)) : 0);
 
-/** Key by key, leaving out any that would pass a limit. Returns `held` itself if nothing is taken. */
+/** Key by key, leaving out any that would pass the limit. Returns `held` itself if nothing is taken. */
 export function mergeValues(held: SharedValue[], incoming: readonly SharedValue[]): SharedValue[] {
   const byKey = new Map(held.map((value) => [value.key, value]));
   let bytes = held.reduce((sum, value) => sum + bytesOf(value), 0);
   let changed = false;
-  for (const value of incoming.filter((each) => !isTooDeep(each))) {
+  for (const value of incoming) {
     const before = byKey.get(value.key);
     const after = bytes + bytesOf(value) - bytesOf(before);
     if (after > API_LIMITS.sharedValueBytes || !replacesValue(value, before)) continue;

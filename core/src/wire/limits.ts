@@ -6,6 +6,9 @@ export const API_LIMITS = {
   pushBytes: 8 * 1024 * 1024,
   pushTrades: 500,
   pushValues: 500,
+  /** Of a push's JSON values, and their levels. The largest trade stays within both. */
+  pushItems: 300_000,
+  pushNesting: 32,
   /** Of the stored trades that one push is merged with, which bounds its work and its reply. */
   mergeBytes: 8 * 1024 * 1024,
   /** Of one trade's records as JSON, after merging. */
@@ -21,8 +24,6 @@ export const API_LIMITS = {
   pullBytes: 4 * 1024 * 1024,
   pullReceipts: 100,
   checkpoints: 10,
-  /** Levels of objects and lists in a trade or a shared value. */
-  nesting: 32,
   feedPage: 30,
   follows: 1000,
   passkeys: 20,

@@ -3,7 +3,7 @@ import type { ApiClient } from '../client';
 import { type Link, Superseded } from '../sync/link';
 import { type LoopStatus, SyncLoop } from '../sync/loop';
 import { pullChanges } from '../sync/pull';
-import { exchangeTrades, inServerEpoch, withdrawEverything } from '../sync/round';
+import { exchangeTrades, inServerEpoch, withdrawEverything, withdrawWithoutSync } from '../sync/round';
 import { publicCount, waitingIds } from '../sync/backlog';
 import type { Device, DeviceAccount } from './account-state';
 
@@ -56,9 +56,14 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
   let isStopped = false;
 
   async function work(link: Link, options: { thorough: boolean }): Promise<void> {
-    // With no network a push would most likely go nowhere, yet its trades would count as sent.
-    if (!device.network.isOnline()) await pullChanges(link);
-    await (account.sync === 'stopping' ? withdrawEverything(link) : exchangeTrades(link, options));
+    try {
+      // With no network a push would most likely go nowhere, yet its trades would count as sent.
+      if (!device.network.isOnline()) await pullChanges(link);
+      await (account.sync === 'stopping' ? withdrawEverything(link) : exchangeTrades(link, options));
+    } catch (error) {
+      if (hasCode(error, 'app_outdated', 'server_outdated')) await withdrawWithoutSync(link);
+      throw error;
+    }
   }
 
   async function round(options: { thorough: boolean }): Promise<boolean> {

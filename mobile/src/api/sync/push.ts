@@ -71,15 +71,18 @@ async function storeReply(link: Link, sent: readonly TradeLog[], reply: Outcomes
   return sent.filter(({ id }) => !isSettled(id));
 }
 
+/** Withdraws a setup without sending its trade. */
+export async function deleteSetup(link: Link, id: string): Promise<void> {
+  await link
+    .call({ method: 'DELETE', path: `/setups/${encodeURIComponent(id)}`, reply: z.unknown() })
+    .catch((error: unknown) => {
+      if (!hasCode(error, 'not_found')) throw error;
+    });
+}
+
 /** For a trade too large to travel, does what the server does when it refuses one. */
 async function refuseUnsent(link: Link, log: TradeLog): Promise<void> {
-  if (link.journal.listings.get(log.id)?.sync.mayBePublic) {
-    await link
-      .call({ method: 'DELETE', path: `/setups/${encodeURIComponent(log.id)}`, reply: z.unknown() })
-      .catch((error: unknown) => {
-        if (!hasCode(error, 'not_found')) throw error;
-      });
-  }
+  if (link.journal.listings.get(log.id)?.sync.mayBePublic) await deleteSetup(link, log.id);
   await storeReply(link, [log], { accepted: [], refused: [{ id: log.id, code: 'trade_too_large' }], rev: 0 });
 }
 

@@ -1,9 +1,9 @@
-import { API_LIMITS, type TradeLog, isErased } from '@journal/core';
+import { API_LIMITS, type TradeLog, isErased, isPublicIn } from '@journal/core';
 import { type Journal, NEVER_SENT, changedLocally, inPages, isShownAsPublic } from '@/storage/journal';
 import { hasCode } from '../api-error';
 import { type Link, Superseded, type SyncPair, forgetEpoch, openLink, readEpoch, writeEpoch } from './link';
 import { pullChanges } from './pull';
-import { PUSH_PAGE, pushTrades, pushValues } from './push';
+import { PUSH_PAGE, deleteSetup, pushTrades, pushValues } from './push';
 import { awaitsWithdrawal, hidePublicTrades, idsWhere, waitingIds } from './backlog';
 
 /** Every trade is marked before the epoch is stored, so a start that is cut short is made again. */
@@ -64,6 +64,16 @@ export async function inServerEpoch(
     known.onNewEpoch(epoch);
     if (epoch !== link.epoch && idsWhere(pair.journal, isShownAsPublic).length > 0) await known.onSetupsLapsed();
     await work(openLink(pair, epoch));
+  }
+}
+
+/** For when the app and the server cannot sync until one is updated, which must keep no setup public. */
+export async function withdrawWithoutSync(link: Link): Promise<void> {
+  for (const id of idsWhere(link.journal, awaitsWithdrawal)) {
+    await deleteSetup(link, id);
+    await link.update([id], (held) =>
+      held && !isPublicIn(held.log) ? { ...held, sync: { ...held.sync, mayBePublic: false } } : undefined,
+    );
   }
 }
 

@@ -1,3 +1,4 @@
+import { text as textOf } from 'node:stream/consumers';
 import {
   activate,
   closeTrade,
@@ -37,7 +38,7 @@ function listed(journal) {
   return { open: open.map(({ id }) => id), finished: finished.map(({ id }) => id), unreadableCount };
 }
 
-const backupOf = (journal) => exportBackup(journal, defaultSettings(null));
+const backupOf = (journal) => textOf(exportBackup(journal, { settings: defaultSettings(null) }));
 const counts = (preview) =>
   Object.fromEntries(Object.entries(preview).map(([kind, logs]) => [kind, logs.length]));
 
@@ -113,7 +114,7 @@ describe('the journal', () => {
     await withTrades(store);
     const stale = store.entries
       .get('trade:closed')
-      .replace('"summaryVersion":1', '"summaryVersion":0')
+      .replace(/"summaryVersion":\d+/, '"summaryVersion":0')
       .replace('"200"', '"1"');
     store.entries.set('trade:closed', stale);
     expect((await launch(store)).state.getState().finished[0].realizedPnl).toBe('200');
@@ -123,7 +124,7 @@ describe('the journal', () => {
 describe('a damaged trade', () => {
   it.each([
     (text) => text.slice(0, -20),
-    (text) => text.replace('"version":1', '"version":2'),
+    (text) => text.replace(/"version":\d+/, '"version":99'),
     () => 'not json',
   ])('is kept, reported and exported while the rest opens, case %#', async (damage) => {
     const store = memoryStore();

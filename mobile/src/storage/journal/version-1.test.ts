@@ -1,10 +1,12 @@
 // The fixtures hold what version 1 wrote. Every later version must open them, so never edit them.
 import { readFileSync } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { closeTrade, emptyLog, foldTrade, readBackup } from '@journal/core';
 import { describe, expect, it } from 'vitest';
 import { openLink, readEpoch } from '@/api/sync/link';
 import { Journal, exportBackup, importTrades, previewImport } from '.';
 import { memoryStore } from './memory-store';
+import { cachedListing } from './stored-trade';
 
 const fixture = (name) => readFileSync(new URL(`../../../../fixtures/v1/${name}`, import.meta.url), 'utf8');
 
@@ -90,6 +92,27 @@ describe('a version 1 device store', () => {
     expect(journal.listings.get('short').summary).toMatchObject({ ticker: 'BRK.B', realizedPnl: '156.9' });
   });
 
+  it('is brought up to date once, with its records untouched, wherever that is cut short', async () => {
+    const original = stored().store.entries;
+    const recordLines = (entries) => IDS.map((id) => entries.get(`trade:${id}`).split('\n')[1]);
+    for (let writesLeft = 0, isDone = false; !isDone; writesLeft++) {
+      const cutShort = stored();
+      const { entries } = cutShort.store;
+      let writes = 0;
+      Object.defineProperty(cutShort.store, 'isFull', { get: () => writes++ >= writesLeft });
+      await cutShort.loadEverything();
+      expect(listsOf(cutShort)).toEqual(LISTS);
+      isDone = writes <= writesLeft;
+
+      const next = journalOf(Object.fromEntries(entries));
+      await next.loadEverything();
+      expect(next.listings).toEqual(cutShort.listings);
+      expect(recordLines(next.store.entries)).toEqual(recordLines(original));
+      expect(IDS.filter((id) => !cachedListing(id, next.store.entries.get(`trade:${id}`)))).toEqual([]);
+      expect(next.store.entries.get('trade:cut-off')).toBe(original.get('trade:cut-off'));
+    }
+  });
+
   it('opens each trade, and carries on with an active one', async () => {
     const journal = stored();
     const trades = await tradesOf(journal);
@@ -112,7 +135,7 @@ describe('a version 1 device store', () => {
   });
 
   it('exports its trades, their owner and its damaged values', async () => {
-    const { trades, unreadable } = JSON.parse(await exportBackup(stored(), SETTINGS));
+    const { trades, unreadable } = JSON.parse(await text(exportBackup(stored(), { settings: SETTINGS })));
     expect(trades).toMatchObject(IDS.map((id) => ({ id, ownerId: 'u1' })));
     expect(unreadable).toMatchObject([{ key: 'trade:cut-off' }, { key: 'damaged:cancelled:r34' }]);
   });
