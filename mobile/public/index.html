@@ -81,7 +81,15 @@
       /* The navigator collapses a covered screen. Its list would then measure each row as 0 and draw them all. */
       #root div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        z-index: -1;
+      }
+      /* It only stacks a hidden tab behind the others, where it would still be laid out, painted and tabbed into. */
+      #root div[aria-hidden='true'][style*='display: none'],
+      #root div[style*='z-index: -1'] {
+        content-visibility: hidden;
+        @supports not (content-visibility: hidden) {
+          visibility: hidden;
+        }
       }
     </style>
   </head>

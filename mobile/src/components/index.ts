@@ -23,7 +23,7 @@ export * from './overlays/overflow-menu';
 export * from './overlays/store-or-warn';
 export * from './overlays/sheet';
 export const shieldTaps = (): void => {};
-export { dismissToast, toast } from './overlays/toast';
+export { dismissToast, ScreenToastDock, toast } from './overlays/toast';
 
 export * from './screens/app-frame';
 export * from './screens/header-bar';

@@ -1,9 +1,11 @@
-import { useRef, useState, type Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { Pressable, type PressableProps, type View, type ViewProps } from 'react-native';
 import { acceptTap } from '@/platform/double-tap';
 import { cn } from '../theme/cn';
 
-export interface TouchableProps extends PressableProps {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: ViewProps['style'];
+  children?: ReactNode;
   /** For a control that is tapped several times running, such as a stepper. Any other ignores a double tap. */
   repeats?: boolean;
   ref?: Ref<View>;
