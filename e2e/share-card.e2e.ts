@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { activate, closeTrade, markHit, pngChunks } from '@journal/core';
-import { backupOf, plannedTrade } from '@journal/core/testing';
+import { activate, annotate, closeTrade, markHit, pngChunks } from '@journal/core';
+import { backupOf, plannedTrade, unplannedTrade } from '@journal/core/testing';
 import english from '@tesseract.js-data/eng';
 import { PNG } from 'pngjs';
 import { createWorker, PSM } from 'tesseract.js';
@@ -17,7 +17,7 @@ function closedTrade({ prices = 1, units = 1, currency = 'USD', note = 'Breakout
   ];
   const plan = { entry: price(7357), stop: price(7179), targets, currency, thesis: note };
   return plannedTrade({ ...plan, accountSize: String(24_386 * prices * units) }, origin).run(
-    activate({ quantity: String(137 * units) }),
+    activate({ quantity: String(137 * units), isWholePosition: false }),
     closeTrade({ price: price(7729), note }),
   );
 }
@@ -89,8 +89,9 @@ test('a scaled trade gives the same pixels, on any screen, theme or font size', 
     id: 'period',
     now: '2021-08-09T01:00:00Z',
   };
+  const labels = annotate({ setup: 'Flag', addTags: ['Late'], review: 'Hm' });
   const { page } = await openApp({
-    journal: backupOf(closedTrade(other)),
+    journal: backupOf(closedTrade(other).run(labels)),
     path: '/share/period',
     colorScheme: 'dark',
     width: 320,
@@ -181,13 +182,18 @@ test('"What this reveals" uses the trade’s numbers, and the eye hides them', a
   const reveals = byId(page, 'reveals');
   await expectText(reveals, /Your size stays private/);
   await toggle(page, 'pnl').click();
-  await expectText(reveals, /P&L and R together show that you risked \$243\.86\./);
+  await expectText(reveals, /give away your 1R, which is \$243\.86\./);
+  const verdict = byId(page, 'reveals-verdict');
+  await expectText(verdict, 'A viewer can estimate your risk and account size.');
+  const [{ y, height }, share] = [await verdict.boundingBox(), await button(page, 'Share').boundingBox()];
+  expect(share.y - (y + height)).toBeLessThan(20);
+  expect(share.y + share.height).toBeLessThanOrEqual(page.viewportSize().height);
   await toggle(page, 'quantity').click();
-  await expectText(reveals, /a position of roughly \$10,079\.09/);
+  await expectText(reveals, /At its largest it is \$10,079\.09/);
   await expectAccessible(page);
 
   await button(page, 'Hide amounts').click();
-  await expectText(reveals, /^\D*a position of roughly ••••\D*$/);
+  await expectText(reveals, /^\D*At its largest it is ••••\D*$/);
   expect(await toggle(page, 'pnl').isEnabled()).toBe(false);
   expect(await byId(page, 'share-card').innerText()).not.toMatch(/[$•]/);
   await button(page, 'Show amounts').click();
@@ -206,6 +212,23 @@ test('P&L is unavailable on a plan, and a hit is marked on an active trade', asy
   await expectVisible(byText(page, 'Trade not found'));
 });
 
+test('a closed card marks its hits by their toggle, and one with no stop shows a percentage', async ({
+  openApp,
+}) => {
+  const scaledOut = plannedTrade().run(activate(), markHit('g1'), closeTrade({ price: '50', note: 'Done' }));
+  const { page } = await openApp({
+    journal: backupOf(scaledOut, unplannedTrade({ id: 't2' })),
+    path: '/share/t1',
+  });
+  await expectVisible(page.getByRole('img', { name: /Target 1 · 60% at \+2\.0R/ }));
+  await toggle(page, 'hits').click();
+  await expectVisible(page.getByRole('img', { name: /Target 1 · 60% hit at \+2\.0R/ }));
+
+  await page.goto('/share/t2');
+  await expectText(byId(page, 'share-card'), /RESULT \+8%/);
+  expect(await byId(page, 'share-card').innerText()).not.toMatch(/\dR|\$/);
+});
+
 test('the period card shows money only by its toggle', async ({ openApp }) => {
   const { page } = await openApp({ journal, path: '/dashboard' });
   await byId(page, 'share-period').click();
@@ -213,5 +236,5 @@ test('the period card shows money only by its toggle', async ({ openApp }) => {
   expect(await textIn((await downloadOf(page)).png)).not.toContain('509.64');
   await toggle(page, 'pnl').click();
   expect(await textIn((await downloadOf(page)).png)).toContain('509.64');
-  await expectText(byId(page, 'reveals'), /you typically risk about \$243\.85 a trade/);
+  await expectText(byId(page, 'reveals'), /typically risk, which is \$243\.86 a trade/);
 });

@@ -51,13 +51,18 @@ export function planInForce(records: Records, { fills }: CountedFills): PlanInFo
   const fixed = terms ?? newest;
   const adjustments = terms ? adjustmentsOf(terms, records) : [];
   const adjusted = adjustments[adjustments.length - 1];
+  // An edit that did not see a hit cannot move that target.
+  const asHit = (target: PlannedTarget): PlannedTarget => {
+    const hit = fills.find(({ fill }) => fill.target?.id === target.id)?.fill.target;
+    return hit ? { ...target, price: hit.price, weightPct: hit.weightPct } : target;
+  };
   return {
     newest,
     terms,
     fixed,
     adjustments,
     stop: adjusted?.stop ?? fixed.initialStop,
-    targets: adjusted?.targets ?? fixed.targets ?? [],
+    targets: adjusted ? (adjusted.targets ?? fixed.targets ?? []).map(asHit) : (fixed.targets ?? []),
     thesis: thesisOf(newest, records),
   };
 }

@@ -151,6 +151,18 @@ describe('what loses to another device is shown, and can be taken or dismissed',
     expect(settled(script, dismissReplaced)).toMatchObject({ stop: '48', replaced: [] });
   });
 
+  it('an edit of a target that the other device hit', () => {
+    const targets = [
+      { id: 'g1', price: '54', weightPct: '60' },
+      { id: 'g2', price: '60', weightPct: '40' },
+    ];
+    const script = merged(active(), [markHit('g2')], [adjustTrade({ targets })]);
+    expect(script.trade).toMatchObject({
+      targets: [{}, { price: '58' }],
+      replaced: [{ changes: { targets } }],
+    });
+  });
+
   it('a review, even after the winner is edited again', () => {
     const script = merged(active(), [annotate({ review: 'One' })], [annotate({ review: 'Two' })]).run(
       annotate({ review: 'Three' }),

@@ -1,13 +1,17 @@
 import type { Deduction } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { Icon, Text, Touchable } from '@/components';
+import { Icon, Text, Touchable, useTextScale } from '@/components';
 import { wordVerdict } from './reveal-wording';
+
+const LARGE_TEXT = 1.3;
 
 /** Stays in view beside Share, so that nobody shares without seeing it. A tap goes to the details. */
 export function Verdict({ deductions, onPress }: { deductions: Deduction[]; onPress: () => void }) {
   const { t } = useLingui();
-  const verdict = wordVerdict(deductions);
   const isSafe = deductions.length === 0;
+  // In large text the list would fill half the screen.
+  const verdict =
+    useTextScale() > LARGE_TEXT && !isSafe ? t`A viewer can work out more.` : wordVerdict(deductions);
   return (
     <Touchable
       testID="reveals-verdict"

@@ -76,7 +76,7 @@ export function LadderBands({ layout, height }: { layout: LadderLayout; height: 
   return (
     <Art width={INNER_WIDTH} height={height}>
       {initialStop && <Band {...across} y={initialStop.y} color={palette.tint.muted} strength={0.14} />}
-      {!stop && result && result.r !== 0 && (
+      {result && result.r !== 0 && (result.r > 0 ? columns.length === 0 : !stop) && (
         <Band {...across} y={result.y} color={palette.tint[result.ink]} strength={0.38} />
       )}
       {stop && stop.r < 0 && <Band {...across} y={stop.y} color={palette.tint.loss} strength={0.36} />}

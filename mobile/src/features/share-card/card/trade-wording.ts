@@ -100,6 +100,6 @@ export function tradeFigures(card: TradeCardContent, format: Format): { hero: He
 export function tradeNote({ state, hasNoStop, plannedRR }: TradeCardContent): string {
   if (state === 'cancelled') return t`A plan, never entered`;
   if (state !== 'closed') return plannedRR === undefined ? t`No result yet` : t`A plan, not a result`;
-  if (hasNoStop) return t`After fees, on all put in`;
+  if (hasNoStop) return t`Return on cost, after fees`;
   return plannedRR === undefined ? t`1R is the risk to the stop` : t`1R is the planned risk`;
 }
