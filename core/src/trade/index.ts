@@ -39,4 +39,3 @@ export * from './summary';
 export * from './trade';
 export { type TradeSketch, isPublicIn, sketchOf, withHideMark } from './visibility';
 export * from './whole-trade-commands';
-export * from './bridge';

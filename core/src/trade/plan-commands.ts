@@ -1,4 +1,11 @@
-import { type Plan, type PlanProblem, normalizeTicker, planProblems, sizePosition } from '../plan';
+import {
+  type Plan,
+  type PlanProblem,
+  type WeightedTarget,
+  normalizeTicker,
+  planProblems,
+  sizePosition,
+} from '../plan';
 import { annotate } from './annotation-commands';
 import {
   ANY_STATE,
@@ -89,12 +96,16 @@ export function resizePlan(
   });
 }
 
+export type SeenFields = { [Field in Exclude<keyof Trade, 'targets'>]?: Trade[Field] } & {
+  targets?: readonly WeightedTarget[];
+};
+
 /**
  * Refuses if a field is no longer what a form started from, so that saving never erases an edit that
  * arrived while the form was open.
  */
-export function unlessChanged(seen: { [Field in keyof Trade]?: Trade[Field] }, command: Command): Command {
-  const keyOf = (from: typeof seen, field: keyof Trade): string =>
+export function unlessChanged(seen: SeenFields, command: Command): Command {
+  const keyOf = (from: SeenFields, field: keyof Trade): string =>
     field === 'targets' ? ladderKey(from.targets) : JSON.stringify(from[field]);
   return (input) => {
     const decision = command(input);
