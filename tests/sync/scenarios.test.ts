@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers';
-import { API_LIMITS, activate, defaultSettings, deleteTrade, } from '@journal/core';
+import { API_LIMITS, activate, defaultSettings, deleteTrade, isDeleted } from '@journal/core';
 import { describe, expect, it } from 'vitest';
 import { exportBackup } from '@/storage/journal';
 import { tradeKey } from '@/storage/journal/keys';
@@ -64,6 +64,18 @@ describe('a push', () => {
     await device.journal.run('t1', deleteTrade());
     expect(await device.accounts.sendPending('account')).toEqual({ unsynced: 1, public: 1 });
     expect(await feedIds(server)).toEqual([]);
+  });
+
+  it('counts as sent across a restart, though the trade’s own value was never written again', async () => {
+    const device = await signedIn();
+    await device.plan('t1');
+    device.link.intercept = (_, forward) => forward().then(unreachable);
+    await device.sync();
+    device.link.intercept = null;
+    device.launch();
+    await device.journal.run('t1', deleteTrade());
+    await device.sync();
+    expect(isDeleted((await device.onServer()).get('t1'))).toBe(true);
   });
 
   it('is not tried offline, so a trade made and deleted there leaves no trace', async () => {
@@ -194,7 +206,8 @@ it('deleting the account keeps the trades, private and unsent, and erases the de
   await device.publish('kept');
   await device.sync();
   await device.journal.run('deleted', deleteTrade());
-  const exported = async () => JSON.parse(await text(exportBackup(device.journal, { settings: defaultSettings(null) }))).trades;
+  const exported = async () =>
+    JSON.parse(await text(exportBackup(device.journal, { settings: defaultSettings(null) }))).trades;
   expect(await exported()).toMatchObject([{ ownerId: device.accounts.account.userId }]);
   await device.accounts.deleteAccount(async () => false);
   expect(await exported()).toMatchObject([{ ownerId: null }]);

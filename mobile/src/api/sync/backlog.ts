@@ -55,10 +55,11 @@ export function hidePublicTrades(
   journal: Journal,
   writer: Pick<Link, 'update'> | Journal = journal,
 ): Promise<void> {
-  return inPages(
-    idsWhere(journal, isShownAsPublic),
-    (page) =>
-      writer.update(page, (held) =>
- held ? { log: withHideMark(held.log, journal.commandContext()), sync: changedLocally(held.sync) } : undefined),
+  return inPages(idsWhere(journal, isShownAsPublic), (page) =>
+    writer.update(page, (held) =>
+      held
+        ? { log: withHideMark(held.log, journal.commandContext()), sync: changedLocally(held.sync) }
+        : undefined,
+    ),
   );
 }

@@ -1,5 +1,12 @@
 import type { SharedValue, SyncReply } from '@journal/core';
-import type { Journal, TradeChange, UpdateOptions, WriteGuard } from '@/storage/journal';
+import {
+  type Journal,
+  OFFERED_META,
+  type TradeChange,
+  type UpdateOptions,
+  type WriteGuard,
+  offeredIn,
+} from '@/storage/journal';
 import type { ApiClient, ApiRequest } from '../client';
 import { exchange, forgetCheckpoints } from './exchange';
 
@@ -29,6 +36,8 @@ export interface Link extends Omit<SyncPair, 'isCurrent'> {
     change: TradeChange,
     lastRead?: UpdateOptions['lastRead'],
   ) => Promise<void>;
+  /** Stores that these trades may reach the server, so that deleting one from now on leaves a record of it. */
+  offer: (ids: readonly string[]) => Promise<void>;
   readCursor: () => Promise<number>;
   moveCursor: (rev: number) => Promise<void>;
 }
@@ -56,7 +65,8 @@ export function openLink({ journal, call, isCurrent, report }: SyncPair, epoch: 
       if (stored !== epoch || !isCurrent()) throw new Superseded();
     },
   };
-  const callIfCurrent: ApiClient = (request) => (isCurrent() ? call(request) : Promise.reject(new Superseded()));
+  const callIfCurrent: ApiClient = (request) =>
+    isCurrent() ? call(request) : Promise.reject(new Superseded());
   return {
     journal,
     epoch,
@@ -65,6 +75,13 @@ export function openLink({ journal, call, isCurrent, report }: SyncPair, epoch: 
     exchange: (request) => exchange(journal, guard, callIfCurrent, request),
     receiveValues: (onServer, sent = []) => journal.sharedValues.receive(onServer, sent, guard),
     update: (ids, change, lastRead) => journal.update(ids, change, { guard, lastRead, withErased: true }),
+    async offer(ids) {
+      const isUnsent = (id: string): boolean => !journal.listings.get(id)?.sync.sent;
+      if (!ids.some(isUnsent)) return;
+      const withThese = (held: string | undefined) =>
+        [...new Set([...offeredIn(held), ...ids])].filter(isUnsent);
+      await journal.changeMeta(OFFERED_META, (held) => JSON.stringify(withThese(held)), guard);
+    },
     readCursor: async () => Number(await journal.readMeta(CURSOR)) || 0,
     moveCursor: (rev) => journal.writeMeta(CURSOR, String(rev), guard),
   };

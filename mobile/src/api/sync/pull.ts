@@ -34,7 +34,7 @@ export async function pullChanges(link: Link, options: PullOptions = {}): Promis
 
   let skipped = 0;
   let cursor = options.since ?? (await link.readCursor());
-  for (let page: PullReading | null = await fetchPage(cursor); page; ) {
+  for (let page: PullReading | null = await fetchPage(cursor); page;) {
     // The next page travels while this one is stored. Its failure is met below, unless storing fails first.
     const next: Promise<PullReading> | null = page.hasMore ? fetchPage(page.rev) : null;
     next?.catch(() => undefined);

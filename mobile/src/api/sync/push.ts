@@ -24,17 +24,17 @@ const REQUEST_CHARACTERS = 900_000;
 /** Picks what of a trade to send. */
 export type Excerpt = (log: TradeLog) => TradeLog;
 
-/** Stores that these trades were sent before they are, so that deleting one now leaves a record of it. */
-async function markSent(link: Link, ids: readonly string[], excerpt: Excerpt): Promise<TradeLog[]> {
+/** What a push may bring about is stored before it leaves, since its reply may never come. */
+async function takeForSending(link: Link, ids: readonly string[], excerpt: Excerpt): Promise<TradeLog[]> {
   const logs: TradeLog[] = [];
   const absent: string[] = [];
+  await link.offer(ids);
   await link.update(ids, (held, id) => {
     if (!held) return void absent.push(id);
     const log = excerpt(held.log);
     logs.push(log);
-    const mayBePublic = held.sync.mayBePublic || isPublicIn(log, link.epoch);
-    if (held.sync.sent && mayBePublic === Boolean(held.sync.mayBePublic)) return undefined;
-    return { log: held.log, sync: { ...held.sync, sent: true, mayBePublic } };
+    if (held.sync.mayBePublic || !isPublicIn(log, link.epoch)) return undefined;
+    return { log: held.log, sync: { ...held.sync, sent: true, mayBePublic: true } };
   });
   // Reading a damaged trade lists it as unreadable, and so no longer as waiting.
   if (absent.length > 0) await link.journal.read(absent);
@@ -42,11 +42,19 @@ async function markSent(link: Link, ids: readonly string[], excerpt: Excerpt): P
 }
 
 /** The server withdraws the setup of a trade that it refuses, so that the Feed shows no state that has passed. */
-function asRefused({ journal }: Link, held: StoredTrade, sent: TradeLog, code: string): StoredTrade | undefined {
+function asRefused(
+  { journal }: Link,
+  held: StoredTrade,
+  sent: TradeLog,
+  code: string,
+): StoredTrade | undefined {
   // One that has changed meanwhile is sent again instead.
   if (!holdsAll(sent, held.log) && isPublicIn(held.log)) return undefined;
   const log = isPublicIn(held.log) ? withHideMark(held.log, journal.commandContext()) : held.log;
-  return { log, sync: { ...held.sync, refusal: holdsAll(sent, held.log) ? code : null, mayBePublic: false } };
+  return {
+    log,
+    sync: { ...held.sync, sent: true, refusal: holdsAll(sent, held.log) ? code : null, mayBePublic: false },
+  };
 }
 
 type Outcomes = Pick<PushReading, 'accepted' | 'refused' | 'rev'>;
@@ -55,7 +63,9 @@ type Outcomes = Pick<PushReading, 'accepted' | 'refused' | 'rev'>;
 async function storeReply(link: Link, sent: readonly TradeLog[], reply: Outcomes): Promise<TradeLog[]> {
   const logs = new Map(sent.map((log) => [log.id, log]));
   const accepted = new Map(reply.accepted.map(({ id, missing }) => [id, missing]));
-  const refused = new Map(reply.refused.flatMap(({ id, code }) => (code === 'send_again' ? [] : [[id, code]])));
+  const refused = new Map(
+    reply.refused.flatMap(({ id, code }) => (code === 'send_again' ? [] : [[id, code]])),
+  );
   const isSettled = (id: string): boolean => accepted.has(id) || refused.has(id);
 
   await link.update(
@@ -86,7 +96,10 @@ async function refuseUnsent(link: Link, log: TradeLog): Promise<void> {
   await storeReply(link, [log], { accepted: [], refused: [{ id: log.id, code: 'trade_too_large' }], rev: 0 });
 }
 
-function post(link: Link, body: { trades: readonly TradeLog[]; values?: SharedValue[] }): Promise<PushReading> {
+function post(
+  link: Link,
+  body: { trades: readonly TradeLog[]; values?: SharedValue[] },
+): Promise<PushReading> {
   return link.exchange({
     method: 'POST',
     path: '/sync/push',
@@ -129,7 +142,7 @@ export async function pushTrades(
   let next = 0;
   async function sendPages(): Promise<void> {
     while (next < ids.length && failures.length === 0) {
-      const logs = await markSent(link, ids.slice(next, (next += PUSH_PAGE)), excerpt);
+      const logs = await takeForSending(link, ids.slice(next, (next += PUSH_PAGE)), excerpt);
       if (logs.length > 0) receipts.push(...(await send(link, logs)));
     }
   }

@@ -19,7 +19,8 @@ export function withServerCopy(
   const dirty = !holdsAll(copy, log);
   // A push that got no reply may still arrive.
   const isPublishingOnItsWay =
-    held?.sync.mayBePublic === true && !holdsAll(copy, { id: log.id, records: log.records.filter(({ type }) => type === 'published') });
+    held?.sync.mayBePublic === true &&
+    !holdsAll(copy, { id: log.id, records: log.records.filter(({ type }) => type === 'published') });
   const mayBePublic = isPublicIn(copy, link.epoch) || isPublishingOnItsWay;
 
   const isSame = held?.log === log && held.sync.sent && held.sync.dirty === dirty;

@@ -1,5 +1,12 @@
 import { API_LIMITS, type TradeLog, isErased, isPublicIn } from '@journal/core';
-import { type Journal, NEVER_SENT, changedLocally, inPages, isShownAsPublic } from '@/storage/journal';
+import {
+  type Journal,
+  NEVER_SENT,
+  OFFERED_META,
+  changedLocally,
+  inPages,
+  isShownAsPublic,
+} from '@/storage/journal';
 import { hasCode } from '../api-error';
 import { type Link, Superseded, type SyncPair, forgetEpoch, openLink, readEpoch, writeEpoch } from './link';
 import { pullChanges } from './pull';
@@ -16,7 +23,9 @@ async function startOver({ journal, isCurrent }: SyncPair, epoch: string): Promi
   await inPages(
     idsWhere(journal, ({ sync }) => !sync.dirty || sync.refusal !== null),
     (page) =>
-      journal.update(page, (held) => (held ? { ...held, sync: changedLocally(held.sync) } : undefined), { withErased: true }),
+      journal.update(page, (held) => (held ? { ...held, sync: changedLocally(held.sync) } : undefined), {
+        withErased: true,
+      }),
   );
   await journal.sharedValues.markAllWaiting();
   stopIfSuperseded();
@@ -27,6 +36,7 @@ async function startOver({ journal, isCurrent }: SyncPair, epoch: string): Promi
 export async function forgetServer(journal: Journal): Promise<void> {
   await journal.loadEverything();
   await forgetEpoch(journal);
+  await journal.writeMeta(OFFERED_META, null);
   await hidePublicTrades(journal);
   await journal.sharedValues.markAllWaiting();
   await inPages([...journal.listings.keys()], (page) =>
@@ -62,7 +72,8 @@ export async function inServerEpoch(
     if (!epoch) throw error;
     await startOver(pair, epoch);
     known.onNewEpoch(epoch);
-    if (epoch !== link.epoch && idsWhere(pair.journal, isShownAsPublic).length > 0) await known.onSetupsLapsed();
+    if (epoch !== link.epoch && idsWhere(pair.journal, isShownAsPublic).length > 0)
+      await known.onSetupsLapsed();
     await work(openLink(pair, epoch));
   }
 }
@@ -97,9 +108,14 @@ export async function exchangeTrades(link: Link, { thorough }: { thorough: boole
 /** What was written after a trade was withdrawn was written with sync off, and stays on the device. */
 function upToWithdrawal(log: TradeLog): TradeLog {
   const hides = log.records.filter(({ type }) => type === 'hidden');
-  const withdrawnAt = hides.map(({ updatedAt }) => updatedAt).sort().pop();
+  const withdrawnAt = hides
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .pop();
   if (!withdrawnAt) return log;
-  const records = log.records.filter(({ type, updatedAt }) => updatedAt <= withdrawnAt || type === 'published');
+  const records = log.records.filter(
+    ({ type, updatedAt }) => updatedAt <= withdrawnAt || type === 'published',
+  );
   return { id: log.id, records };
 }
 

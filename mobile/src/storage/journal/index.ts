@@ -2,6 +2,7 @@ export * from './export-backup';
 export * from './import-backup';
 export * from './journal';
 export type * from './journal-types';
+export * from './offered';
 export * from './pages';
 export {
   NEVER_SENT,

@@ -25,4 +25,3 @@ export interface UpdateOptions {
   /** Whether the change is shown what is left of an erased trade, which to all but sync is no trade. */
   withErased?: boolean;
 }
-

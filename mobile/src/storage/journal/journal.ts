@@ -1,16 +1,11 @@
-import {
-  type Command,
-  type CommandContext,
-  applyCommand,
-  emptyLog,
-  isErased,
-  withHideMark,
-} from '@journal/core';
+import { type Command, type CommandContext, isErased, withHideMark } from '@journal/core';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/platform/key-value';
+import { type CommandsFor, commandChange } from './command-change';
 import type { JournalClock, JournalState, RunResult, UpdateOptions } from './journal-types';
 import { DAMAGED_PREFIX, META_PREFIX, OPEN_PREFIX, TRADE_PREFIX, idInKey, tradeKey } from './keys';
 import { LocalValues } from './local-values';
+import { OFFERED_META, offeredIn } from './offered';
 import { inPages } from './pages';
 import { SharedValues } from './shared-values';
 import {
@@ -110,20 +105,15 @@ export class Journal {
   /** Like `run` on each trade by itself. Where a page of them cannot be stored, the other pages still are. */
   async runOnEach(
     ids: readonly string[],
-    commandsFor: (id: string) => Command | readonly [Command, ...Command[]],
+    commandsFor: CommandsFor,
     onProgress?: (share: number) => void,
   ): Promise<Map<string, RunResult>> {
     const results = new Map<string, RunResult>();
-    const change: TradeChange = (held, id) => {
-      let log = held?.log ?? emptyLog(id);
-      for (const command of [commandsFor(id)].flat()) {
-        const result = applyCommand(log, command, this.commandContext());
-        results.set(id, result);
-        if (!result.ok) return undefined;
-        log = result.log;
-      }
-      return log === held?.log ? undefined : { log, sync: changedLocally(held?.sync) };
-    };
+    const change = commandChange(
+      commandsFor,
+      () => this.commandContext(),
+      (id, result) => results.set(id, result),
+    );
     const fail = (id: string) => results.set(id, { ok: false, refusal: { code: 'storageFailed' } });
     await inPages(ids, (page) => this.update(page, change).catch(() => page.forEach(fail)), onProgress);
     return results;
@@ -132,7 +122,9 @@ export class Journal {
   /** Makes a trade private even where its view is `needsUpdate`. Rejects if it cannot store. */
   withdraw(id: string): Promise<void> {
     return this.update([id], (held) =>
-      held ? { log: withHideMark(held.log, this.commandContext()), sync: changedLocally(held.sync) } : undefined,
+      held
+        ? { log: withHideMark(held.log, this.commandContext()), sync: changedLocally(held.sync) }
+        : undefined,
     );
   }
 
@@ -144,10 +136,10 @@ export class Journal {
   ): Promise<void> {
     let planned: TradeWrite[] = [];
     try {
-      await updateGuarded(this.store, ids.map(tradeKey), guard, (texts) => {
-        planned = ids.flatMap(
-          (id, at) => planTradeWrite(id, texts[at], change, { newId: this.clock.newId, lastRead: lastRead?.get(id), withErased }) ?? [],
-        );
+      await updateGuarded(this.store, [...ids.map(tradeKey), META_PREFIX + OFFERED_META], guard, (texts) => {
+        const wasOffered = (id: string): boolean => offeredIn(texts[ids.length]).includes(id);
+        const options = { newId: this.clock.newId, wasOffered, lastRead, withErased };
+        planned = ids.flatMap((id, at) => planTradeWrite(id, texts[at], change, options) ?? []);
         return planned.flatMap(({ writes }) => writes);
       });
     } catch (error) {
@@ -268,7 +260,9 @@ export class Journal {
   /** Stores the summaries that an earlier version left out of date. Each value is whole before and after. */
   private async deriveAgain(ids: readonly string[]): Promise<void> {
     const damaged: string[] = [];
-    await this.update(ids, (held, id) => (held ? { ...held } : void damaged.push(id)), { withErased: true }).then(
+    await this.update(ids, (held, id) => (held ? { ...held } : void damaged.push(id)), {
+      withErased: true,
+    }).then(
       () => this.refresh(damaged),
       // On a full disk they are derived for this launch alone.
       () => this.refresh(ids),

@@ -40,7 +40,12 @@ export class SharedValues extends ValueTable<Entry> {
     return this.showWhile(values, () =>
       this.update(Object.keys(values), (held, key) => {
         // Parsed, so that nothing is stored that could not be read back.
-        return entrySchema.parse({ key, updatedAt: timeAfter(held, this.now()), value: values[key], sync: 'waiting' });
+        return entrySchema.parse({
+          key,
+          updatedAt: timeAfter(held, this.now()),
+          value: values[key],
+          sync: 'waiting',
+        });
       }),
     );
   }
@@ -97,7 +102,11 @@ export class SharedValues extends ValueTable<Entry> {
     return this.update(keys, (held) => held && { ...held, sync: 'waiting' });
   }
 
-  protected override async update(keys: readonly string[], change: EntryChange<Entry>, guard?: WriteGuard): Promise<void> {
+  protected override async update(
+    keys: readonly string[],
+    change: EntryChange<Entry>,
+    guard?: WriteGuard,
+  ): Promise<void> {
     await super.update(keys, change, guard);
     if (this.waiting().length > 0) this.senders.forEach((sender) => sender());
   }

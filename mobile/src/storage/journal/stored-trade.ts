@@ -26,7 +26,7 @@ const syncStateSchema = z.object({
   confirmedRev: z.number().nullable(),
   /** Holds records that the server has not confirmed. */
   dirty: z.boolean(),
-  /** Was put in a push, answered or not, or came from the server. Until then, deleting erases it. */
+  /** The server may have it. Until then, and unless it is among the offered trades, deleting erases it. */
   sent: z.boolean(),
   /** Why the server last refused it. */
   refusal: z.string().nullable(),
@@ -39,7 +39,10 @@ export type SyncState = z.infer<typeof syncStateSchema>;
 const version1SyncSchema = syncStateSchema
   .omit({ confirmedRev: true })
   .extend({ rev: z.string().nullable() })
-  .transform(({ rev, ...sync }): SyncState => ({ confirmedRev: Number(rev?.split('-').pop()) || null, ...sync }));
+  .transform(({ rev, ...sync }): SyncState => ({
+    confirmedRev: Number(rev?.split('-').pop()) || null,
+    ...sync,
+  }));
 
 export const NEVER_SENT: SyncState = { confirmedRev: null, dirty: true, sent: false, refusal: null };
 
@@ -61,9 +64,11 @@ export interface TradeListing {
   sync: SyncState;
 }
 
-export const isLive = ({ summary, sketch }: TradeListing): boolean => summary !== null || sketch !== undefined;
+export const isLive = ({ summary, sketch }: TradeListing): boolean =>
+  summary !== null || sketch !== undefined;
 
-export const isShownAsPublic = ({ summary, sketch }: TradeListing): boolean => (summary ?? sketch)?.isPublic === true;
+export const isShownAsPublic = ({ summary, sketch }: TradeListing): boolean =>
+  (summary ?? sketch)?.isPublic === true;
 
 const headerSchema = z.discriminatedUnion('version', [
   z.object({ version: z.literal(1), sync: version1SyncSchema }),

@@ -14,7 +14,8 @@ const UNWATCHED_LIMIT = 20;
 
 /** Pass `folded` where it is at hand. */
 export function viewOf(stored: StoredTrade, folded?: Trade): TradeView {
-  if (!folded && !isReadable(stored.log)) return { status: 'needsUpdate', ...stored, sketch: sketchOf(stored.log) };
+  if (!folded && !isReadable(stored.log))
+    return { status: 'needsUpdate', ...stored, sketch: sketchOf(stored.log) };
   const trade = folded ?? foldTrade(stored.log);
   return trade.deleted ? { status: 'missing' } : { status: 'ready', ...stored, trade };
 }

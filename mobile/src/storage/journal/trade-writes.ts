@@ -1,7 +1,14 @@
 import { type Trade, type TradeLog, isErased, lastErasure, mergeLogs } from '@journal/core';
 import type { KeyWrite } from '@/platform/key-value';
 import { DAMAGED_PREFIX, ERASED_PREFIX, OPEN_PREFIX, tradeKey } from './keys';
-import { type StoredTrade, type TradeListing, cachedListing, decodeTrade, derive, encodeTrade } from './stored-trade';
+import {
+  type StoredTrade,
+  type TradeListing,
+  cachedListing,
+  decodeTrade,
+  derive,
+  encodeTrade,
+} from './stored-trade';
 import { isOpen } from './trade-index';
 
 /**
@@ -20,7 +27,8 @@ export interface TradeWrite {
 
 interface WriteOptions {
   newId: () => string;
-  lastRead?: TradeLog;
+  wasOffered: (id: string) => boolean;
+  lastRead?: ReadonlyMap<string, TradeLog>;
   withErased?: boolean;
 }
 
@@ -38,10 +46,11 @@ export function planTradeWrite(
   id: string,
   text: string | undefined,
   change: TradeChange,
-  { newId, lastRead, withErased }: WriteOptions,
+  { newId, wasOffered, lastRead, withErased }: WriteOptions,
 ): TradeWrite | null {
-  const held = text === undefined ? null : decodeTrade(id, text, lastRead);
-  const stored = held && !withErased && isErased(held.log) ? changeErased(change, held.log) : change(held, id);
+  const held = text === undefined ? null : decodeTrade(id, text, lastRead?.get(id));
+  const stored =
+    held && !withErased && isErased(held.log) ? changeErased(change, held.log) : change(held, id);
   if (!stored || stored === held) return null;
   if (stored === 'remove') return held && { id, writes: removal(id), result: null, setsDamageAside: false };
 
@@ -54,7 +63,7 @@ export function planTradeWrite(
   }
 
   const setsDamageAside = text !== undefined && !held;
-  const { writes, result } = writeAfresh(stored, text === undefined);
+  const { writes, result } = writeAfresh(stored, text === undefined, wasOffered);
   if (setsDamageAside) writes.unshift([`${DAMAGED_PREFIX}${id}:${newId()}`, text]);
   return { id, writes, result, setsDamageAside };
 }
@@ -64,13 +73,18 @@ const removal = (id: string): KeyWrite[] => [
   [OPEN_PREFIX + id, null],
 ];
 
-function writeAfresh(stored: StoredTrade, isNew: boolean): Pick<TradeWrite, 'writes' | 'result'> {
+function writeAfresh(
+  stored: StoredTrade,
+  isNew: boolean,
+  wasOffered: WriteOptions['wasOffered'],
+): Pick<TradeWrite, 'writes' | 'result'> {
   const { log, sync } = stored;
   const { listing, trade } = derive(stored);
   const notedAsErased: KeyWrite = [ERASED_PREFIX + log.id, '1'];
   if (trade?.deleted && !sync.sent) {
+    if (wasOffered(log.id)) return writeAfresh({ log, sync: { ...sync, sent: true } }, isNew, wasOffered);
     const earlier = lastErasure(log);
-    if (earlier) return writeAfresh({ log: earlier, sync }, isNew);
+    if (earlier) return writeAfresh({ log: earlier, sync }, isNew, wasOffered);
     return { writes: [...removal(log.id), notedAsErased], result: null };
   }
 

@@ -128,7 +128,11 @@ describe('a version 1 device store', () => {
     expect(await readEpoch(journal)).toBe('e1');
     expect(await openLink({ journal }, 'e1').readCursor()).toBe(4);
     expect([...journal.dirtyIds].sort()).toEqual(['cancelled', 'deleted', 'planned', 'short']);
-    expect(journal.listings.get('active').sync).toMatchObject({ confirmedRev: 3, sent: true, mayBePublic: true });
+    expect(journal.listings.get('active').sync).toMatchObject({
+      confirmedRev: 3,
+      sent: true,
+      mayBePublic: true,
+    });
     expect(journal.listings.get('short').sync.refusal).toBe('account_full');
     const { deleted } = await previewImport(journal, ['deleted', 'erased', 'other'].map(emptyLog));
     expect(deleted).toMatchObject([{ id: 'deleted' }, { id: 'erased' }]);
