@@ -1,4 +1,4 @@
-import { activate, markHit } from '@journal/core';
+import { activate, markHit, publish } from '@journal/core';
 import { backupOf, plannedTrade } from '@journal/core/testing';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as Haptics from 'expo-haptics';
@@ -122,11 +122,26 @@ test('a trade goes from the Editor through both targets to its planned R:R', asy
 test("a fill takes its time from the platform's picker", async () => {
   const picked = new Date('2026-03-04T14:30:00.000Z');
   await openTrade(plannedTrade().run(activate()));
-  await tapButton('Other fill for target 1');
+  await tapId('other-fill-0');
   DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, picked));
   await tapId('sheet-time');
   if (Platform.OS === 'ios') fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, picked);
   await tapId('sheet-submit');
   await expectText('open-quantity', '20');
   expect(currentJournal().view('t1').trade.targets[0].hitAt).toBe(picked.toISOString());
+});
+
+test('a public trade that needs a newer app can still be withdrawn', async () => {
+  await openTrade(plannedTrade());
+  const unknown = { id: 'new', type: 'hedge', updatedAt: '2026-03-05T00:00:00.000Z', needs: 99 };
+  await act(async () => {
+    await currentJournal().run('t1', publish('epoch'));
+    await currentJournal().update(['t1'], (held) => ({
+      ...held,
+      log: { ...held.log, records: [...held.log.records, unknown] },
+    }));
+  });
+  expect(await screen.findByText('Update the app')).toBeOnTheScreen();
+  await tapButton('Withdraw');
+  await waitFor(() => expect(currentJournal().view('t1').sketch.isPublic).toBe(false));
 });

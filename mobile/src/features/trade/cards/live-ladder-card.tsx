@@ -1,7 +1,7 @@
 import { type RiskedTrade, type Target, type TradeLog, breakevenStop, hasPlan } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@tanstack/react-form';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Button, Card, OneLineText, Text, Touchable, useTextWidth } from '@/components';
 import { Ladder } from '@/domain/ladder/ladder';
 import { wordUnits } from '@/domain/ladder/level-words';
@@ -15,58 +15,71 @@ import type { TradeActions } from '../use-trade-actions';
 import { CardAction } from './card-action';
 import { rungKeyOf, tradeRungs } from './trade-rungs';
 
+const NAME_WIDTH = 54;
 const DIGIT_WIDTH = 9;
-const NAME_WIDTH = 64;
+const CAPTION_DIGIT_WIDTH = 6.6;
+const BUTTON_WIDTH = 96;
+/** The page's and the card's insets, and the rail. */
+const SURROUND_WIDTH = 105;
+
+/** One for the whole ladder, so that every target wraps alike. */
+interface TargetLayout {
+  /** The least that a name and price need beside the button. */
+  nameWidth: number;
+  /** The units and amount are too long to fit there, and take the full width beneath. */
+  hasLongDetails: boolean;
+}
 
 interface OpenTargetProps {
-  trade: RiskedTrade;
   target: Target;
   rung: Rung;
+  details: string;
   isNext: boolean;
-  /** Characters in the ladder's longest price, so that every target's button wraps at the same width. */
-  priceLength: number;
+  layout: TargetLayout;
   actions: TradeActions;
 }
 
-function OpenTarget({ trade, target, rung, isNext, priceLength, actions }: OpenTargetProps) {
+function OpenTarget({ target, rung, details, isNext, layout, actions }: OpenTargetProps) {
   const { t } = useLingui();
   const format = useFormat();
-  const flexBasis = useTextWidth()(NAME_WIDTH + priceLength * DIGIT_WIDTH);
-  const place = target.order + 1;
-  const details = joinPhrases([wordUnits(target.quantity, trade.assetClass, format), rung.figure]);
+  const detailsLine = (
+    <Text variant="caption" tone="muted" tabular>
+      {details}
+    </Text>
+  );
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 py-1">
-      <Touchable
-        testID={rung.testID}
-        aria-label={t`Other fill for target ${place}`}
-        accessibilityHint={`${rung.price}, ${details}`}
-        onPress={() => actions.openSheet({ kind: 'hit', target })}
-        className="min-h-11 min-w-0 shrink grow-[100] justify-center"
-        style={{ flexBasis }}
-      >
-        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-          <Text variant="caption" tone="muted" className="font-medium">
-            {rung.title}
-          </Text>
-          <OneLineText variant="strong" tone="accent">
-            {rung.price}
-          </OneLineText>
-          <Text variant="caption" tone="muted" tabular>
-            {format.signedR(rung.r)}
-          </Text>
-        </View>
-        <Text variant="caption" tone="muted" tabular>
-          {details}
-        </Text>
-      </Touchable>
-      <Button
-        size="small"
-        variant={isNext ? 'primary' : 'plain'}
-        className="max-w-full grow px-3"
-        label={t`Mark hit`}
-        testID={`mark-hit-${target.order}`}
-        onPress={() => actions.markHit(target)}
-      />
+    <View testID={rung.testID} className="py-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Touchable
+          testID={`other-fill-${target.order}`}
+          accessibilityHint={t`Records this target at another price, fee or time`}
+          onPress={() => actions.openSheet({ kind: 'hit', target })}
+          className="min-h-11 min-w-0 shrink grow-[100] justify-center"
+          style={{ flexBasis: layout.nameWidth }}
+        >
+          <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+            <Text variant="caption" tone="muted" className="font-medium">
+              {rung.title}
+            </Text>
+            <OneLineText variant="strong" tone="accent">
+              {rung.price}
+            </OneLineText>
+            <Text variant="caption" tone="muted" tabular>
+              {format.signedR(rung.r)}
+            </Text>
+          </View>
+          {!layout.hasLongDetails && detailsLine}
+        </Touchable>
+        <Button
+          size="small"
+          variant={isNext ? 'primary' : 'plain'}
+          className="max-w-full grow px-3"
+          label={t`Mark hit`}
+          testID={`mark-hit-${target.order}`}
+          onPress={() => actions.markHit(target)}
+        />
+      </View>
+      {layout.hasLongDetails && detailsLine}
     </View>
   );
 }
@@ -115,24 +128,34 @@ function StopRung({ trade, log, form, actions }: LiveLadderProps) {
 export function LiveLadderCard(props: LiveLadderProps) {
   const { t } = useLingui();
   const format = useFormat();
+  const textWidth = useTextWidth();
+  const { width } = useWindowDimensions();
   const { trade, log, form, actions } = props;
   const isEditingTargets = useStore(form.store, ({ values }) => values.targets !== undefined);
   if (isEditingTargets) return <TargetsForm {...{ trade, log, form }} />;
 
   const levels = tradeRungs(trade, format);
-  const open = trade.targets.filter(({ hitAt }) => hitAt === null);
-  const priceLength = Math.max(...levels.map(({ price = '' }) => price.length));
+  const open = trade.targets.flatMap((target) => {
+    const rung = levels.find(({ key }) => key === rungKeyOf(target))!;
+    const details = joinPhrases([wordUnits(target.quantity, trade.assetClass, format), rung.figure]);
+    return target.hitAt === null ? [{ target, rung, details }] : [];
+  });
+  const nameWidth = textWidth(NAME_WIDTH + DIGIT_WIDTH * Math.max(0, ...open.map(({ rung }) => rung.price!.length)));
+  const detailsWidth = textWidth(CAPTION_DIGIT_WIDTH * Math.max(0, ...open.map(({ details }) => details.length)));
+  const room = width - SURROUND_WIDTH - textWidth(BUTTON_WIDTH);
+  const layout = { nameWidth, hasLongDetails: nameWidth <= room && detailsWidth > room };
+
   const rungs = levels.map((rung) => {
     if (rung.kind === 'stop') return { ...rung, content: <StopRung {...props} /> };
-    const target = open.find((each) => rungKeyOf(each) === rung.key);
-    if (!target) return rung;
-    const isNext = target === open[0];
-    return { ...rung, content: <OpenTarget {...{ trade, target, rung, isNext, priceLength, actions }} /> };
+    const shown = open.find((each) => each.rung === rung);
+    return shown
+      ? { ...rung, content: <OpenTarget {...shown} isNext={shown === open[0]} layout={layout} actions={actions} /> }
+      : rung;
   });
   return (
     <Card
       label={t`Levels`}
-      className="gap-2 pb-3"
+      className="gap-2.5 pb-3"
       action={hasPlan(trade) && <CardAction label={t`Edit targets`} onPress={actions.editTargets} />}
     >
       <Ladder compact direction={trade.direction} rungs={rungs} />

@@ -64,18 +64,19 @@ export function tradeRungs(trade: RiskedTrade, format: Format): Rung[] {
 
   function entryRungs(): Rung[] {
     const { entry, averageEntry, averageCost } = trade;
-    const held = units(trade.activatedAt ? trade.enteredQuantity : trade.quantity!);
+    // An active trade's rungs are kept few and short, so that its stop stays in view.
+    const isActive = trade.state === 'active';
+    const held = isActive ? [] : [units(trade.activatedAt ? trade.enteredQuantity : trade.quantity!)];
     const basis = averageCost ?? averageEntry ?? entry;
     const average = priceText(averageEntry);
     const isCostApart = averageCost !== null && averageCost !== averageEntry;
-    if (!isCostApart && basis === entry) return [{ ...level('entry', t`Entry`, entry), details: [held] }];
+    if (!isCostApart && basis === entry) return [{ ...level('entry', t`Entry`, entry), details: held }];
 
     const basisRung = isCostApart
       ? { ...level('averageEntry', t`Cost of open units`, basis), details: [t`Average entry ${average}`] }
-      : { ...level('averageEntry', t`Average entry`, basis), details: [held] };
+      : { ...level('averageEntry', t`Average entry`, basis), details: held };
     const title = trade.basis === 'plan' ? t`Planned entry` : t`First entry`;
-    // An active trade's rungs are kept few, so that its stop stays in view.
-    return trade.state === 'active' ? [basisRung] : [basisRung, level('entry', title, entry)];
+    return isActive ? [basisRung] : [basisRung, level('entry', title, entry)];
   }
 
   function stopRung(): Rung {
