@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { renderApp } from './support/render-app';
 
 const now = '2026-06-15T12:00:00Z';
-const journal = generateJournal({ closed: 12, active: 1, now });
+const journal = generateJournal({ closed: 12, active: 1, setups: 2, tags: 3, now });
 
 test('the Dashboard draws the journal, and explains a figure', async () => {
   const results = closedResults(readBackup(journal).trades);
@@ -12,11 +12,22 @@ test('the Dashboard draws the journal, and explains a figure', async () => {
   const total = formatMoney(realizedPnl, 'USD', 'en-US', { signed: true });
   await renderApp('/dashboard', { journal });
   expect(await screen.findByTestId('figure-realizedPnl')).toHaveTextContent(total);
-  expect(await screen.findByTestId('calendar')).toBeOnTheScreen();
-
-  expect(screen.getByTestId('curve-line').props.d.split('L')).toHaveLength(13);
+  expect(screen.getByTestId('curve-line').props.d.split('L')).toHaveLength(26);
 
   fireEvent.press(screen.getByTestId('figure-realizedPnl'));
   expect(await screen.findByTestId('explain-value')).toHaveTextContent(total);
   expect((await screen.findAllByTestId('trade-row')).length).toBeGreaterThan(0);
+});
+
+test('every section draws, and a finger reads the curve', async () => {
+  await renderApp('/dashboard', { journal });
+  const nativeEvent = { pageX: 900, locationX: 900 };
+  fireEvent(await screen.findByTestId('curve-touch'), 'responderGrant', { nativeEvent });
+  expect(screen.getByTestId('curve-readout')).toBeOnTheScreen();
+
+  const cards = { setups: 'breakdown-tag', execution: 'execution-cost', calendar: 'calendar', details: 'r-histogram' };
+  for (const [section, card] of Object.entries(cards)) {
+    fireEvent.press(screen.getByTestId(`section-${section}`));
+    expect(await screen.findByTestId(card)).toBeOnTheScreen();
+  }
 });

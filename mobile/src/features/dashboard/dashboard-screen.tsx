@@ -84,7 +84,7 @@ export function DashboardScreen() {
       <ScopeBar currency={currency} currencies={period?.currencies} earliest={period?.results[0]?.closedAt} />
       <SectionTabs value={section} onChange={setSection} />
       <ScrollView
-        key={section}
+        key={section} testID="dashboard-section"
         contentContainerStyle={{ padding: 16, paddingTop: 12, paddingBottom: tabBarTop + 24, gap: 12 }}
       >
         <JournalNotices />

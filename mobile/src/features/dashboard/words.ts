@@ -17,12 +17,12 @@ export function winRateText(view: DashboardView, { winRate }: Totals): string {
   return t`${share} won`;
 }
 
-/** "+0.4R avg", or "+0.4R avg of 3" where some of the trades have no R. */
+/** "+0.4R avg", or "+0.4R avg from 3" where some of the trades have no R. */
 export function averageRText({ format }: DashboardView, totals: Totals): string {
   if (totals.tradesWithR === 0) return t`No R`;
   const average = format.signedR(totals.avgRealizedR);
   const count = format.count(totals.tradesWithR);
-  return totals.tradesWithR < totals.tradeCount ? t`${average} avg of ${count}` : t`${average} avg`;
+  return totals.tradesWithR < totals.tradeCount ? t`${average} avg from ${count}` : t`${average} avg`;
 }
 
 /** "12 trades · 58.3% won · +0.4R avg" */

@@ -1,6 +1,7 @@
 import { type Outcome, type Period, type TradeFilter } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { ChipRow, FilterChip, Icon, IconButton, TextField } from '@/components';
 import { PeriodSheet } from '@/domain/calendar/period-sheet';
 import { periodText } from '@/domain/calendar/period-words';
@@ -13,11 +14,17 @@ const ROLLING_PERIODS: readonly Period[] = ['30d', '90d', '1y', 'all'];
 const setPeriod = (period: Period) => changeFilter({ period });
 const setTradeFilter = (trades: TradeFilter) => changeFilter({ trades });
 
-export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }) {
+interface SearchProps {
+  value: string;
+  onChange: (text: string) => void;
+}
+
+function SearchField({ value, onChange }: SearchProps) {
   const { t } = useLingui();
   return (
     <TextField
       hideLabel
+      className="flex-1"
       label={t`Search by ticker or note`}
       placeholder={t`Ticker or note`}
       testID="history-ticker"
@@ -44,7 +51,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (tex
   );
 }
 
-export function FilterChips({ earliest }: { earliest: number | undefined }) {
+export function FilterBar({ earliest, ...search }: SearchProps & { earliest: number | undefined }) {
   const { t } = useLingui();
   const format = useFormat();
   const { outcome, period, trades } = usePreference(historyFilter);
@@ -57,6 +64,10 @@ export function FilterChips({ earliest }: { earliest: number | undefined }) {
   ];
   return (
     <>
+      <View className="flex-row items-center gap-2">
+        <SearchField {...search} />
+        <IconButton icon="filter" tone="accent" label={t`Filter by setup or tag`} testID="history-filter" onPress={() => setSheet('filter')} />
+      </View>
       <ChipRow>
         {outcomes.map(([value, label]) => (
           <FilterChip
@@ -73,7 +84,6 @@ export function FilterChips({ earliest }: { earliest: number | undefined }) {
           selected={period !== 'all'}
           onPress={() => setSheet('period')}
         />
-        <FilterChip icon="filter" testID="history-filter" label={t`Setup or tag`} onPress={() => setSheet('filter')} />
         <AppliedFilterChips value={trades} onChange={setTradeFilter} />
       </ChipRow>
       <PeriodSheet

@@ -13,7 +13,7 @@ import { TradeRow } from '@/domain/trade/trade-row';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useFinishedTrades, useJournalState } from '@/storage/journal-hooks';
 import { usePreference } from '@/storage/preferences';
-import { FilterChips, SearchField } from './filter-bar';
+import { FilterBar } from './filter-bar';
 import { NO_FILTER, filterTrades, isWholeTicker, searchTrades, withMatchShown, wordPatterns } from './filter-trades';
 import { HistoryActions, SelectionLine, TagSelected } from './history-actions';
 import { changeFilter, historyFilter } from './history-filter';
@@ -94,8 +94,7 @@ export function HistoryScreen() {
           <JournalNotices />
           {all.length > 0 && (
             <View className="gap-1.5">
-              <SearchField value={typed} onChange={setTyped} />
-              <FilterChips earliest={all[all.length - 1]?.endedAt ?? undefined} />
+              <FilterBar value={typed} onChange={setTyped} earliest={all[all.length - 1]?.endedAt ?? undefined} />
               {mentions > 0 && (
                 <Button
                   variant="plain"

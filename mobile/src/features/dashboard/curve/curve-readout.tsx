@@ -69,6 +69,7 @@ export function CurveReadout(props: ReadoutProps) {
     setTouch({ x: nativeEvent.pageX - leftEdge.current, isLifted: false });
   return (
     <View
+      testID="curve-touch"
       collapsable={false}
       className="absolute inset-0 web:touch-pan-y web:select-none"
       onStartShouldSetResponder={() => true}

@@ -121,13 +121,20 @@ export const losersHeld: Figure = {
 
 function streakFigure(
   name: keyof DashboardView['figures']['streaks'],
-): Pick<Figure, 'id' | 'kind' | 'value' | 'terms' | 'listing'> {
+): Pick<Figure, 'id' | 'kind' | 'value' | 'caption' | 'terms' | 'listing'> {
   const tradesOf = (view: DashboardView, streak: Streak | null = view.figures.streaks[name]) =>
     streak ? view.trades.slice(streak.first, streak.first + streak.length) : [];
   return {
     id: name,
     kind: 'count',
     value: ({ figures }) => (figures.tradeCount > 0 ? (figures.streaks[name]?.length ?? 0) : null),
+    caption: (view) => {
+      const run = tradesOf(view);
+      if (!run[0]) return undefined;
+      return run[0].sign > 0
+        ? plural(run.length, { one: 'win', other: 'wins in a row' })
+        : plural(run.length, { one: 'loss', other: 'losses in a row' });
+    },
     terms: (view) => {
       const run = tradesOf(view);
       if (run.length === 0) return [];
@@ -142,13 +149,13 @@ function streakFigure(
 
 export const longestWins: Figure = {
   ...streakFigure('longestWins'),
-  label: msg`Most wins in a row`,
+  label: msg`Best streak`,
   definition: msg`The longest streak of wins, in the order in which trades closed. A breakeven ends a streak.`,
 };
 
 export const longestLosses: Figure = {
   ...streakFigure('longestLosses'),
-  label: msg`Most losses in a row`,
+  label: msg`Worst streak`,
   definition: msg`The longest streak of losses, in the order in which trades closed. A breakeven ends a streak.`,
 };
 
@@ -156,12 +163,5 @@ export const currentStreak: Figure = {
   ...streakFigure('current'),
   id: 'currentStreak',
   label: msg`Latest streak`,
-  caption: ({ figures: { streaks } }) => {
-    if (!streaks.current) return undefined;
-    const { length, outcome } = streaks.current;
-    return outcome === 'win'
-      ? plural(length, { one: 'win', other: 'wins in a row' })
-      : plural(length, { one: 'loss', other: 'losses in a row' });
-  },
   definition: msg`How many of the latest trades ended the same way. A breakeven ends a streak.`,
 };

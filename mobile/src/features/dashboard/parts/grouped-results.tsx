@@ -6,6 +6,7 @@ import { Button, Chip, Text, Touchable, toneOf } from '@/components';
 import { groupTopic } from '../figures/group-topic';
 import { type DashboardView, amountText, totalIn } from '../view';
 import { averageRText, groupPhrase, tradeCountText, winRateText } from '../words';
+import { NamedValue } from './meter-row';
 
 const BEST_SHOWN = 4;
 const WORST_SHOWN = 3;
@@ -22,17 +23,9 @@ function ResultRow({ view, group, name, onPress }: GroupRowProps) {
   const total = totalIn(view, group);
   return (
     <Touchable aria-label={groupPhrase(view, name, group)} onPress={onPress} className="gap-1 border-t border-line py-2.5">
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text className="shrink font-medium">{name}</Text>
-        <Text variant="caption" tone="muted" tabular>
-          {tradeCountText(group.tradeCount)}
-        </Text>
-        <Text variant="strong" tabular tone={toneOf(total)} className="shrink grow text-right">
-          {amountText(view, total)}
-        </Text>
-      </View>
+      <NamedValue label={name} caption={tradeCountText(group.tradeCount)} text={amountText(view, total)} tone={toneOf(total)} />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="h-1.5 w-14 overflow-hidden rounded-full bg-line">
+        <View className="h-1.5 w-10 overflow-hidden rounded-full bg-line">
           <View className="h-full rounded-full bg-accent" style={{ width: `${group.winRate! * 100}%` }} />
         </View>
         <Text variant="caption" tone="muted" tabular className="grow">

@@ -1,17 +1,39 @@
 import { View } from 'react-native';
-import { OneLineText, Text, type Tone, Touchable, useColors } from '@/components';
+import { OneLineText, Text, type Tone, Touchable, useColors, useTextWidth } from '@/components';
 
-interface MeterRowProps {
+interface NamedValueProps {
   label: string;
   caption?: string;
   text: string;
   tone?: Tone;
+  testID?: string;
+}
+
+/** The caption wraps first, and the value drops to a line of its own only under large text. */
+export function NamedValue({ label, caption, text, tone, testID }: NamedValueProps) {
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      <View className="shrink grow flex-row flex-wrap items-baseline gap-x-2" style={{ flexBasis: useTextWidth()(110) }}>
+        <Text className="shrink font-medium">{label}</Text>
+        {caption ? (
+          <Text variant="caption" tone="muted" tabular className="shrink">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      <OneLineText variant="strong" tone={tone} testID={testID} className="ml-auto">
+        {text}
+      </OneLineText>
+    </View>
+  );
+}
+
+interface MeterRowProps extends NamedValueProps {
   /** From 0 to 1. */
   share: number;
   barTone: Tone;
   phrase: string;
   onPress: () => void;
-  testID?: string;
 }
 
 /** A labelled figure over a bar of its size. */
@@ -29,19 +51,7 @@ export function MeterRow({
   const backgroundColor = useColors()[barTone];
   return (
     <Touchable aria-label={phrase} onPress={onPress} className="min-h-11 justify-center gap-1.5 py-0.5">
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text className="shrink font-medium">{label}</Text>
-        {caption ? (
-          <Text variant="caption" tone="muted" tabular className="shrink">
-            {caption}
-          </Text>
-        ) : null}
-        <View className="max-w-full grow items-end">
-          <OneLineText variant="strong" tone={tone} testID={testID}>
-            {text}
-          </OneLineText>
-        </View>
-      </View>
+      <NamedValue {...{ label, caption, text, tone, testID }} />
       <View className="h-1.5 rounded-full bg-fill">
         {share > 0 && (
           <View
