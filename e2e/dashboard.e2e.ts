@@ -150,9 +150,9 @@ test('setups, execution cost and one filter for the whole tab', async ({ openApp
   await button(page, 'Dismiss').click();
 
   await tab(page, 'Setups').click();
-  await expectVisible(button(page, 'No setup, −$100.00, 1 trade · 0% won · No R'));
+  await expectVisible(button(page, 'No setup 1 trade −$100.00 0% won No R'));
   await expectAccessible(page);
-  await button(page, 'Breakout, +$63.00, 2 trades · 50% won · +0.32R avg').click();
+  await button(page, 'Breakout 2 trades +$63.00 50% won +0.32R avg').click();
   await button(page, 'Show only these trades').click();
   await tab(page, 'Overview').click();
   await expectFigures(page, { realizedPnl: '+$63.00' });
@@ -170,7 +170,7 @@ test('a day, a week, a bar and a row each open their own trades', async ({ openA
   const { page } = await openApp(dashboard(WIN, LOSS, trade('MAY', '56', '2026-05-05T15:00:00Z')));
   for (const [section, card, name, total, count] of [
     ['Details', 'r-histogram', '+2.5R to +3.5R, 1 trade', '+3.0R', 1],
-    ['Details', 'breakdown-direction', /^Long, /, '+$400.00', 3],
+    ['Details', 'breakdown-direction', /^Long /, '+$400.00', 3],
     ['Calendar', 'calendar', /^Week of Jun 8 /, '+$100.00', 2],
     ['Calendar', 'calendar', /^Jun 12, 2026, −\$100.00/, '−$100.00', 1],
     ['Calendar', 'month-bars', /^June 2026, \+\$100.00/, '+$100.00', 2],

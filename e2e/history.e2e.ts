@@ -55,7 +55,7 @@ test('History lists closed and cancelled trades, newest first, with a net for ea
 }) => {
   const { page } = await openApp({ journal, path: '/history' });
   await expectHistory(page, ['AAPL', 'NVDA', 'MSFT', 'MS', 'SAP']);
-  await expectVisible(button(page, /^AAPL Long .* \+\$200\.00 \+2\.0R$/));
+  await expectVisible(button(page, /^AAPL Long .* \+\$200\.00 \+2\.0R/));
   await expectVisible(button(page, /^NVDA Long Cancelled.*May 14, 2026$/));
   await expectText(byId(page, 'history-count'), '4 CLOSED · 1 CANCELLED');
   await expectText(byId(page, 'history-net-USD'), '+$100.00');

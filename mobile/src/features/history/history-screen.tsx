@@ -2,7 +2,7 @@ import type { TradeSummary } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, Loading, TabList } from '@/components';
 import { useToday } from '@/domain/calendar/use-today';
@@ -59,9 +59,8 @@ export function HistoryScreen() {
   const { t } = useLingui();
   const finished = useLastShown(useFinishedTrades());
   const all = finished ?? NONE;
-  const [typed, setTyped] = useState('');
-  // The letter appears first, and the list follows.
-  const search = useDeferredValue(typed);
+  // Not deferred: FlashList changes its layouts while rendering, and throws if that render is then dropped.
+  const [search, setSearch] = useState('');
   const [widenedFor, setWidenedFor] = useState<string | null>(null);
   const filtered = filterTrades(all, usePreference(historyFilter), useToday());
   const { trades: shown, mentions } = searchTrades(filtered, search, widenedFor !== search && isWholeTicker(all, search));
@@ -71,7 +70,7 @@ export function HistoryScreen() {
   const { ids, toggle } = selection;
   const selected = ids ? all.filter(({ id }) => ids.has(id)) : NONE;
   const clear = () => {
-    setTyped('');
+    setSearch('');
     changeFilter(NO_FILTER);
   };
   const renderRow = ({ item }: { item: TradeSummary }) =>
@@ -94,7 +93,7 @@ export function HistoryScreen() {
           <JournalNotices />
           {all.length > 0 && (
             <View className="gap-1.5">
-              <FilterBar value={typed} onChange={setTyped} earliest={all[all.length - 1]?.endedAt ?? undefined} />
+              <FilterBar value={search} onChange={setSearch} earliest={all[all.length - 1]?.endedAt ?? undefined} />
               {mentions > 0 && (
                 <Button
                   variant="plain"

@@ -10,14 +10,14 @@ import { CurveChart } from './curve-chart';
 
 function Headline({ view }: { view: DashboardView }) {
   const { t } = useLingui();
-  const { label, text, change, coverage, sign, phrase, testID, onPress } = readFigure(view, realizedPnl);
+  const { label, text, change, coverage, sign, testID, onPress } = readFigure(view, realizedPnl);
   const { period } = view.options;
   const { tradeCount, curve } = amountsOf(view);
   const start = view.format.date(curve.times[0]!);
   const span = period === 'all' && tradeCount > 0 ? t`Since ${start}` : periodText(period, view.format);
   const against = change?.against ?? '';
   return (
-    <Touchable aria-label={change ? phrase : `${phrase}, ${span}`} onPress={onPress}>
+    <Touchable accessibilityHint={change?.phrase} onPress={onPress}>
       <Text variant="label">{label}</Text>
       <OneLineText variant="display" tone={toneOf(sign)} testID={testID}>
         {text}

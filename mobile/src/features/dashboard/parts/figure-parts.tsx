@@ -44,7 +44,7 @@ export function StatGrid({ view, figures }: FiguresProps) {
             <OneLineText variant="title" tone={toneOf(sign)} testID={testID}>
               {text}
             </OneLineText>
-            <Footnote>{[caption, change?.text, coverage].filter(Boolean).join('\n')}</Footnote>
+            <Footnote>{[caption, coverage, change?.text].filter(Boolean).join('\n')}</Footnote>
           </Touchable>
         );
       })}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, Chip, Text, Touchable, toneOf } from '@/components';
 import { groupTopic } from '../figures/group-topic';
 import { type DashboardView, amountText, totalIn } from '../view';
-import { averageRText, groupPhrase, tradeCountText, winRateText } from '../words';
+import { averageRText, tradeCountText, winRateText } from '../words';
 import { NamedValue } from './meter-row';
 
 const BEST_SHOWN = 4;
@@ -22,7 +22,7 @@ interface GroupRowProps {
 function ResultRow({ view, group, name, onPress }: GroupRowProps) {
   const total = totalIn(view, group);
   return (
-    <Touchable aria-label={groupPhrase(view, name, group)} onPress={onPress} className="gap-1 border-t border-line py-2.5">
+    <Touchable onPress={onPress} className="gap-1 border-t border-line py-2.5">
       <NamedValue label={name} caption={tradeCountText(group.tradeCount)} text={amountText(view, total)} tone={toneOf(total)} />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="h-1.5 w-10 overflow-hidden rounded-full bg-line">

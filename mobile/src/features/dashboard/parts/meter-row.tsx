@@ -32,7 +32,6 @@ interface MeterRowProps extends NamedValueProps {
   /** From 0 to 1. */
   share: number;
   barTone: Tone;
-  phrase: string;
   onPress: () => void;
 }
 
@@ -44,13 +43,12 @@ export function MeterRow({
   tone,
   share,
   barTone,
-  phrase,
   onPress,
   testID,
 }: MeterRowProps) {
   const backgroundColor = useColors()[barTone];
   return (
-    <Touchable aria-label={phrase} onPress={onPress} className="min-h-11 justify-center gap-1.5 py-0.5">
+    <Touchable onPress={onPress} className="min-h-11 justify-center gap-1.5 py-0.5">
       <NamedValue {...{ label, caption, text, tone, testID }} />
       <View className="h-1.5 rounded-full bg-fill">
         {share > 0 && (

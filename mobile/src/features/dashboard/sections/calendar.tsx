@@ -20,7 +20,7 @@ import { periodText } from '@/domain/calendar/period-words';
 import { closedIn, groupTopic } from '../figures/group-topic';
 import { Pager } from '../parts/pager';
 import { type DashboardView, amountText, shortText, totalIn } from '../view';
-import { averageRText, groupPhrase, tradeCountText, winRateText } from '../words';
+import { averageRText, groupCaption, groupPhrase, tradeCountText, winRateText } from '../words';
 import { MonthsCard } from './months-card';
 
 const WEEKDAYS = [0, 1, 2, 3, 4];
@@ -84,7 +84,7 @@ function WeekCell({ view, totals }: { view: DashboardView; totals: DatedGroup<Da
   const title = t`Week of ${dates}`;
   return (
     <Touchable
-      aria-label={groupPhrase(view, title, totals)}
+      aria-label={`${title}, ${shortText(view, total)}, ${groupCaption(view, totals)}`}
       onPress={() => view.explain(groupTopic(title, t`The period's trades that closed in this week.`, closedIn(totals.span)))}
       className={cn(WEEK_CELL, 'bg-fill px-0.5')}
     >

@@ -26,11 +26,10 @@ interface FigureMeterProps {
 
 function FigureMeter({ view, figure, full = 1, caption, isRepeat = false }: FigureMeterProps) {
   const reading = readFigure(view, figure);
-  const { label, text, sign, phrase, testID, onPress } = reading;
+  const { label, text, sign, testID, onPress } = reading;
   return (
     <MeterRow
       {...{ label, text, onPress }}
-      phrase={caption ? `${phrase}, ${caption}` : phrase}
       caption={caption ?? [reading.caption, reading.coverage].filter(Boolean).join(', ')}
       testID={isRepeat ? undefined : testID}
       tone={toneOf(sign)}
@@ -42,7 +41,7 @@ function FigureMeter({ view, figure, full = 1, caption, isRepeat = false }: Figu
 
 function CostCard({ view }: { view: DashboardView }) {
   const { t } = useLingui();
-  const { label, text, sign, coverage, phrase, testID, onPress } = readFigure(view, executionTotal);
+  const { label, text, sign, coverage, testID, onPress } = readFigure(view, executionTotal);
   const other = readFigure(inOtherUnit(view), executionTotal);
   const largest = Math.max(...PARTS.map((part) => Math.abs(Number(part.value(view)))));
   return (
@@ -51,7 +50,7 @@ function CostCard({ view }: { view: DashboardView }) {
         <Text tone="muted">{t`This needs trades that were planned here. Imported and logged trades have no levels to compare with.`}</Text>
       ) : (
         <>
-          <Touchable aria-label={`${phrase}, ${other.text}`} onPress={onPress} className="min-h-11 flex-row flex-wrap items-center gap-x-2.5">
+          <Touchable onPress={onPress} className="min-h-11 flex-row flex-wrap items-center gap-x-2.5">
             <OneLineText variant="display" tone={toneOf(sign)} testID={testID}>
               {text}
             </OneLineText>
@@ -72,7 +71,6 @@ function LapseTile({ view, lapse }: { view: DashboardView; lapse: Lapse }) {
   const other = readFigure(inOtherUnit(view), lapse.cost);
   return (
     <Touchable
-      aria-label={`${count.phrase}. ${cost.label}, ${cost.text}, ${other.text}`}
       onPress={cost.onPress}
       style={{ minWidth: useTextWidth()(132) }}
       className="grow basis-0 rounded-card bg-card p-3.5"

@@ -42,10 +42,10 @@ interface RingTileProps {
 }
 
 function RingTile({ view, figure, ring, slices }: RingTileProps) {
-  const { label, text, change, coverage, phrase, testID, onPress } = readFigure(view, figure);
+  const { label, text, change, coverage, testID, onPress } = readFigure(view, figure);
   return (
     <Touchable
-      aria-label={[phrase, ...slices.map((slice) => `${slice.text} ${slice.name}`)].join(', ')}
+      accessibilityHint={change?.phrase}
       onPress={onPress}
       style={{ minWidth: useTextWidth()(132) }}
       className="grow basis-0 gap-1.5 rounded-card bg-card p-3"
