@@ -8,7 +8,15 @@ import { test } from './support/test';
 const MONEY = /€\s?\d|\b(?:76,?543|765\.43|7\.77|3\.33|41\.41|1,?536|1\.54K|15\.54)/g;
 const RATE = '1';
 
-const fill = (id, kind, price, quantity, day) => ({ id, kind, price, quantity, fee: '7.77', rate: RATE, at: `2026-03-0${day}T15:00:00Z` });
+const fill = (id, kind, price, quantity, day) => ({
+  id,
+  kind,
+  price,
+  quantity,
+  fee: '7.77',
+  rate: RATE,
+  at: `2026-03-0${day}T15:00:00Z`,
+});
 const ENTRY = fill('x1', 'entry', '50', '382', 3);
 const CLOSE = fill('x2', 'close', '53.9536', '382', 5);
 const INCOME = [{ id: 'i1', amount: '41.41', at: '2026-03-04T15:00:00Z' }];
@@ -19,7 +27,14 @@ const plan = (id, changes) =>
     ...changes,
   });
 const closed = { state: 'closed', closeNote: 'Done', executions: [ENTRY, CLOSE], income: INCOME };
-const NO_PLAN = { entry: undefined, stop: undefined, riskPct: undefined, riskAmount: undefined, quantity: undefined, targets: undefined };
+const NO_PLAN = {
+  entry: undefined,
+  stop: undefined,
+  riskPct: undefined,
+  riskAmount: undefined,
+  quantity: undefined,
+  targets: undefined,
+};
 const journal = exampleBackup(
   [
     plan('planned'),
@@ -29,12 +44,18 @@ const journal = exampleBackup(
   ],
   {
     version: 2,
-    settings: { accountSize: '76543', currency: 'EUR', defaultRiskPct: '1', stockFee: { perFill: '3.33', perUnit: '0', pctOfValue: '0' } },
+    settings: {
+      accountSize: '76543',
+      currency: 'EUR',
+      defaultRiskPct: '1',
+      stockFee: { perFill: '3.33', perUnit: '0', pctOfValue: '0' },
+    },
   },
 );
 
 // These would end the sweep, or change the trade that the next buttons need.
-const LEFT_ALONE = /^(Show amounts|Back|Activate|Mark hit.*|Save.*|Delete.*|Export.*|Import.*|Share|Sign in.*|Select trades)$/;
+const LEFT_ALONE =
+  /^(Show amounts|Back|Activate|Mark hit.*|Save.*|Delete.*|Export.*|Import.*|Share|Sign in.*|Select trades)$/;
 
 /** All that is shown, spoken or held in a field. */
 async function moneyOn(page) {
@@ -47,7 +68,9 @@ async function moneyOn(page) {
 }
 
 const namesOf = (controls) =>
-  controls.evaluateAll((all) => all.map((each) => each.getAttribute('aria-label') ?? each.innerText.replace(/\s+/g, ' ')));
+  controls.evaluateAll((all) =>
+    all.map((each) => each.getAttribute('aria-label') ?? each.innerText.replace(/\s+/g, ' ')),
+  );
 
 /** Presses each button and menu item of a screen, and reads whatever that opens. */
 async function sweep(page, { path, ready, section }, note) {
@@ -71,7 +94,8 @@ async function sweep(page, { path, ready, section }, note) {
   const buttons = page.getByRole('button', { disabled: false });
   for (const name of new Set(await namesOf(buttons))) {
     const place = (await namesOf(buttons)).indexOf(name);
-    if (place >= 0 && name !== 'More actions') await look(name, () => buttons.nth(place).dispatchEvent('click'));
+    if (place >= 0 && name !== 'More actions')
+      await look(name, () => buttons.nth(place).dispatchEvent('click'));
   }
   if ((await button(page, 'More actions').count()) === 0) return;
   await button(page, 'More actions').click();
@@ -97,29 +121,33 @@ const SCREENS = [
     { path: '/settings', ready: 'labels-row' },
     { path: '/share/closed', ready: 'share-card' },
     { path: '/share-period', ready: 'share-card' },
-    { path: '/trade/correct/closed', ready: 'correct-trade-screen' },
+    { path: '/trade/correct/closed', ready: 'correction-screen' },
     { path: '/past-trade', ready: 'past-trade-screen' },
   ],
   ['planned', 'active', 'closed', 'imported'].map(detail),
   [{ path: '/editor?edit=planned', ready: 'readout-risk' }],
 ];
 
-test('with amounts hidden, no screen or sheet shows, speaks or holds one', { timeout: 300_000 }, async ({ openApp }) => {
-  const leaks = [];
-  let sheetsSeen = 0;
-  const note = (where, lines, sheets) => {
-    if (lines.length > 0) leaks.push(`${where}: ${lines.join(' | ')}`);
-    sheetsSeen += sheets;
-  };
-  await Promise.all(
-    SCREENS.map(async (screens) => {
-      const { page } = await openApp({ journal, path: '/history', reducedMotion: true });
-      await expectVisible(byId(page, 'trade-row'));
-      expect((await moneyOn(page)).join()).toContain('+€1,536.15');
-      await button(page, 'Hide amounts').click();
-      for (const screen of screens) await sweep(page, screen, note);
-    }),
-  );
-  expect(leaks).toEqual([]);
-  expect(sheetsSeen).toBeGreaterThan(50);
-});
+test(
+  'with amounts hidden, no screen or sheet shows, speaks or holds one',
+  { timeout: 300_000 },
+  async ({ openApp }) => {
+    const leaks = [];
+    let sheetsSeen = 0;
+    const note = (where, lines, sheets) => {
+      if (lines.length > 0) leaks.push(`${where}: ${lines.join(' | ')}`);
+      sheetsSeen += sheets;
+    };
+    await Promise.all(
+      SCREENS.map(async (screens) => {
+        const { page } = await openApp({ journal, path: '/history', reducedMotion: true });
+        await expectVisible(byId(page, 'trade-row'));
+        expect((await moneyOn(page)).join()).toContain('+€1,536.15');
+        await button(page, 'Hide amounts').click();
+        for (const screen of screens) await sweep(page, screen, note);
+      }),
+    );
+    expect(leaks).toEqual([]);
+    expect(sheetsSeen).toBeGreaterThan(50);
+  },
+);

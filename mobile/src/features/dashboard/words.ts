@@ -27,10 +27,12 @@ export function averageRText({ format }: DashboardView, totals: Totals): string 
 
 /** "12 trades · 58.3% won · +0.4R avg" */
 export function groupCaption(view: DashboardView, totals: Totals): string {
-  return [tradeCountText(totals.tradeCount), winRateText(view, totals), averageRText(view, totals)].join(' · ');
+  return [tradeCountText(totals.tradeCount), winRateText(view, totals), averageRText(view, totals)].join(
+    ' · ',
+  );
 }
 
-/** A day, bar or row as one phrase for a screen reader. */
+/** A bar as one phrase for a screen reader. */
 export function groupPhrase(view: DashboardView, name: string, totals: Totals): string {
   return `${name}, ${amountText(view, totalIn(view, totals))}, ${groupCaption(view, totals)}`;
 }

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, OverflowMenu, Text } from '@/components';
 import { exportCsv } from '@/domain/export/export-csv';
+import { logPastTrade } from '@/domain/trade/past-trade-button';
 import { useFormat } from '@/i18n/use-format';
 import { TaggingSheet } from './tagging-sheet';
 import type { Selection } from './use-selection';
@@ -25,10 +26,18 @@ export function HistoryActions({ shown, selection }: ActionsProps) {
       {hasRows && <IconButton icon="select" label={t`Select trades`} onPress={() => selection.set([])} />}
       <OverflowMenu
         items={[
-          { label: t`Log a past trade`, icon: 'add', onPress: () => router.navigate('/past-trade') },
+          { label: t`Log a past trade`, icon: 'add', onPress: logPastTrade },
           { label: t`Import trades`, icon: 'import', onPress: () => router.navigate('/import') },
-          hasRows && { label: t`Export these trades`, icon: 'table', onPress: () => exportCsv(idsOf(shown), 'trades') },
-          hasRows && { label: t`Export their fills`, icon: 'table', onPress: () => exportCsv(idsOf(shown), 'fills') },
+          hasRows && {
+            label: t`Export these trades`,
+            icon: 'table',
+            onPress: () => exportCsv(idsOf(shown), 'trades'),
+          },
+          hasRows && {
+            label: t`Export their fills`,
+            icon: 'table',
+            onPress: () => exportCsv(idsOf(shown), 'fills'),
+          },
           { label: t`Setups and tags`, icon: 'tag', onPress: () => router.navigate('/labels') },
         ]}
       />
@@ -37,9 +46,19 @@ export function HistoryActions({ shown, selection }: ActionsProps) {
 }
 
 /** The button that tags the selected trades, with its sheet. */
-export function TagSelected({ selected, selection }: { selected: readonly TradeSummary[]; selection: Selection }) {
+export function TagSelected({
+  selected,
+  selection,
+}: {
+  selected: readonly TradeSummary[];
+  selection: Selection;
+}) {
   const { t } = useLingui();
-  const [sheet, setSheet] = useState<{ trades: readonly TradeSummary[]; open: boolean; opening: number } | null>(null);
+  const [sheet, setSheet] = useState<{
+    trades: readonly TradeSummary[];
+    open: boolean;
+    opening: number;
+  } | null>(null);
   const count = useFormat().count(selected.length);
   const close = () => setSheet((shown) => shown && { ...shown, open: false });
   return (

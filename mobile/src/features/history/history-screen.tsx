@@ -1,7 +1,6 @@
 import type { TradeSummary } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, Loading, TabList } from '@/components';
@@ -9,12 +8,20 @@ import { useToday } from '@/domain/calendar/use-today';
 import { ImportButton } from '@/domain/import/import-button';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { EyeButton } from '@/domain/mask/eye-button';
+import { PastTradeButton } from '@/domain/trade/past-trade-button';
 import { TradeRow } from '@/domain/trade/trade-row';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useFinishedTrades, useJournalState } from '@/storage/journal-hooks';
 import { usePreference } from '@/storage/preferences';
 import { FilterBar } from './filter-bar';
-import { NO_FILTER, filterTrades, isWholeTicker, searchTrades, withMatchShown, wordPatterns } from './filter-trades';
+import {
+  NO_FILTER,
+  filterTrades,
+  isWholeTicker,
+  searchTrades,
+  withMatchShown,
+  wordPatterns,
+} from './filter-trades';
 import { HistoryActions, SelectionLine, TagSelected } from './history-actions';
 import { changeFilter, historyFilter } from './history-filter';
 import { SelectableRow } from './selectable-row';
@@ -35,7 +42,7 @@ function NoHistory() {
       />
       <View className="-mt-5 gap-1">
         <ImportButton />
-        <Button variant="plain" size="small" label={t`Log a past trade`} onPress={() => router.navigate('/past-trade')} />
+        <PastTradeButton />
       </View>
     </View>
   );
@@ -63,7 +70,11 @@ export function HistoryScreen() {
   const [search, setSearch] = useState('');
   const [widenedFor, setWidenedFor] = useState<string | null>(null);
   const filtered = filterTrades(all, usePreference(historyFilter), useToday());
-  const { trades: shown, mentions } = searchTrades(filtered, search, widenedFor !== search && isWholeTicker(all, search));
+  const { trades: shown, mentions } = searchTrades(
+    filtered,
+    search,
+    widenedFor !== search && isWholeTicker(all, search),
+  );
   const patterns = wordPatterns(search);
 
   const selection = useSelection();
@@ -85,15 +96,25 @@ export function HistoryScreen() {
       title={t`History`}
       testID="history-screen"
       leading={
-        ids ? <Button variant="secondary" size="small" label={t`Done`} onPress={() => selection.set(null)} /> : <EyeButton />
+        ids ? (
+          <Button variant="secondary" size="small" label={t`Done`} onPress={() => selection.set(null)} />
+        ) : (
+          <EyeButton />
+        )
       }
-      actions={ids ? <TagSelected {...{ selected, selection }} /> : <HistoryActions {...{ shown, selection }} />}
+      actions={
+        ids ? <TagSelected {...{ selected, selection }} /> : <HistoryActions {...{ shown, selection }} />
+      }
       header={
         <>
           <JournalNotices />
           {all.length > 0 && (
             <View className="gap-1.5">
-              <FilterBar value={search} onChange={setSearch} earliest={all[all.length - 1]?.endedAt ?? undefined} />
+              <FilterBar
+                value={search}
+                onChange={setSearch}
+                earliest={all[all.length - 1]?.endedAt ?? undefined}
+              />
               {mentions > 0 && (
                 <Button
                   variant="plain"
@@ -106,7 +127,11 @@ export function HistoryScreen() {
             </View>
           )}
           {shown.length > 0 &&
-            (ids ? <SelectionLine {...{ shown, selection }} count={selected.length} /> : <TotalsLine trades={shown} />)}
+            (ids ? (
+              <SelectionLine {...{ shown, selection }} count={selected.length} />
+            ) : (
+              <TotalsLine trades={shown} />
+            ))}
         </>
       }
       empty={<NoRows finished={finished} onClear={clear} />}

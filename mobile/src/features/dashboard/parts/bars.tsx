@@ -18,7 +18,7 @@ export interface Bar {
   onPress?: () => void;
 }
 
-/** A bar chart in which every bar carries its value, and is a button that says it. */
+/** A bar chart in which every bar carries its value, under a button that says it in full. */
 export function Bars({ bars }: { bars: readonly Bar[] }) {
   const colors = useColors();
   const highest = Math.max(0, ...bars.map((bar) => bar.value));
@@ -32,28 +32,30 @@ export function Bars({ bars }: { bars: readonly Bar[] }) {
         const isDown = value < 0;
         const above = isDown ? zero : zero - height;
         return (
-          <Touchable
-            key={key}
-            aria-label={phrase}
-            disabled={!onPress}
-            onPress={onPress}
-            className="min-w-0 flex-1 items-center opacity-100"
-          >
-            <View style={{ height: above }} />
-            <OneLineText variant="label" tone={tone} className="max-w-[94%] pb-1 tracking-normal">
-              {onPress ? text : NO_BREAK_SPACE}
-            </OneLineText>
-            <View
-              className={isDown ? 'w-3/5 max-w-10 rounded-b-chip' : 'w-3/5 max-w-10 rounded-t-chip'}
-              style={{ height, opacity: 0.85, backgroundColor: colors[tone === 'muted' ? 'track' : tone] }}
-            />
-            <View className="w-full grow justify-end">
-              <View className="absolute inset-x-0 h-px bg-line" style={{ top: isDown ? -height : 0 }} />
-              <OneLineText variant="caption" tone="muted" className="mx-0.5 pt-1.5 text-center">
-                {label}
+          <View key={key} className="min-w-0 flex-1">
+            <View aria-hidden className="grow items-center">
+              <View style={{ height: above }} />
+              <OneLineText variant="label" tone={tone} className="max-w-[94%] pb-1 tracking-normal">
+                {onPress ? text : NO_BREAK_SPACE}
               </OneLineText>
+              <View
+                className={isDown ? 'w-3/5 max-w-10 rounded-b-chip' : 'w-3/5 max-w-10 rounded-t-chip'}
+                style={{ height, opacity: 0.85, backgroundColor: colors[tone === 'muted' ? 'track' : tone] }}
+              />
+              <View className="w-full grow justify-end">
+                <View className="absolute inset-x-0 h-px bg-line" style={{ top: isDown ? -height : 0 }} />
+                <OneLineText variant="caption" tone="muted" className="mx-0.5 pt-1.5 text-center">
+                  {label}
+                </OneLineText>
+              </View>
             </View>
-          </Touchable>
+            <Touchable
+              aria-label={phrase}
+              disabled={!onPress}
+              onPress={onPress}
+              className="absolute inset-0 rounded-tile active:bg-fill"
+            />
+          </View>
         );
       })}
     </View>

@@ -20,7 +20,7 @@ import { periodText } from '@/domain/calendar/period-words';
 import { closedIn, groupTopic } from '../figures/group-topic';
 import { Pager } from '../parts/pager';
 import { type DashboardView, amountText, shortText, totalIn } from '../view';
-import { averageRText, groupCaption, groupPhrase, tradeCountText, winRateText } from '../words';
+import { averageRText, groupCaption, tradeCountText, winRateText } from '../words';
 import { MonthsCard } from './months-card';
 
 const WEEKDAYS = [0, 1, 2, 3, 4];
@@ -29,6 +29,10 @@ const CELL = 'min-h-13 min-w-0 flex-1 items-center overflow-hidden rounded-tile 
 const WEEK_CELL = 'ml-1 min-w-0 flex-[1.2] items-center justify-center rounded-tile';
 // The deepest tint on which the text still has a contrast of 4.5, and the faintest that can be told from none.
 const TINT = { least: 0.14, most: 0.42 };
+
+/** Says the amount as it is shown, so that voice control finds the cell by it. */
+const cellPhrase = (view: DashboardView, name: string, totals: DatedGroup<Day>): string =>
+  `${name}, ${shortText(view, totalIn(view, totals))}, ${groupCaption(view, totals)}`;
 
 interface DayCellProps {
   view: DashboardView;
@@ -45,7 +49,12 @@ function DayCell({ view, day, totals, isInMonth, largest }: DayCellProps) {
   const isToday = day === dayAt(Date.parse(view.options.now));
   const frame = cn(CELL, isToday && 'border-2 border-accent py-1');
   const number = (
-    <Text variant="label" tabular tone={totals ? 'foreground' : 'muted'} className="font-normal tracking-normal">
+    <Text
+      variant="label"
+      tabular
+      tone={totals ? 'foreground' : 'muted'}
+      className="font-normal tracking-normal"
+    >
       {Number(date.slice(8))}
     </Text>
   );
@@ -63,11 +72,19 @@ function DayCell({ view, day, totals, isInMonth, largest }: DayCellProps) {
   const opacity = TINT.least + (TINT.most - TINT.least) * (largest && Math.abs(Number(total)) / largest);
   return (
     <Touchable
-      aria-label={groupPhrase(view, title, totals)}
-      onPress={() => view.explain(groupTopic(title, t`The trades that closed on this day.`, closedIn(totals.span)))}
+      aria-label={cellPhrase(view, view.format.dayMonth(date), totals)}
+      onPress={() =>
+        view.explain(groupTopic(title, t`The trades that closed on this day.`, closedIn(totals.span)))
+      }
       className={cn(frame, 'gap-1')}
     >
-      <View className={cn('absolute inset-0', tone === 'gain' ? 'bg-gain' : tone === 'loss' ? 'bg-loss' : 'bg-track')} style={{ opacity }} />
+      <View
+        className={cn(
+          'absolute inset-0',
+          tone === 'gain' ? 'bg-gain' : tone === 'loss' ? 'bg-loss' : 'bg-track',
+        )}
+        style={{ opacity }}
+      />
       {number}
       <OneLineText variant="caption" className="max-w-[94%] font-semibold tracking-tight">
         {shortText(view, total)}
@@ -84,8 +101,12 @@ function WeekCell({ view, totals }: { view: DashboardView; totals: DatedGroup<Da
   const title = t`Week of ${dates}`;
   return (
     <Touchable
-      aria-label={`${title}, ${shortText(view, total)}, ${groupCaption(view, totals)}`}
-      onPress={() => view.explain(groupTopic(title, t`The period's trades that closed in this week.`, closedIn(totals.span)))}
+      aria-label={cellPhrase(view, title, totals)}
+      onPress={() =>
+        view.explain(
+          groupTopic(title, t`The period's trades that closed in this week.`, closedIn(totals.span)),
+        )
+      }
       className={cn(WEEK_CELL, 'bg-fill px-0.5')}
     >
       <OneLineText variant="caption" tone={toneOf(total)} className="font-bold tracking-tight">
@@ -113,11 +134,19 @@ function MonthGrid({ view, month }: { view: DashboardView; month: Month }) {
     <View className="-mx-2 -mb-2 gap-[3px]">
       <View aria-hidden className="flex-row gap-[3px] pb-1">
         {columns.map((offset) => (
-          <OneLineText key={offset} variant="label" className="flex-1 text-center normal-case tracking-normal">
+          <OneLineText
+            key={offset}
+            variant="label"
+            className="flex-1 text-center normal-case tracking-normal"
+          >
             {view.format.weekday(isoFromDay(first + offset))}
           </OneLineText>
         ))}
-        <OneLineText variant="label" tone="accent" className="ml-1 flex-[1.2] text-center normal-case tracking-normal">
+        <OneLineText
+          variant="label"
+          tone="accent"
+          className="ml-1 flex-[1.2] text-center normal-case tracking-normal"
+        >
           {t`Week`}
         </OneLineText>
       </View>
