@@ -14,7 +14,6 @@ import {
 import { test } from './support/test';
 import { activeTrade, chooseFromMenu, expectTexts, fillSheet, on, submitSheet } from './support/trade';
 
-
 test('the stop trails past the entry, but not past an open target, and R keeps its measure', async ({
   openApp,
 }) => {
@@ -26,7 +25,11 @@ test('the stop trails past the entry, but not past an open target, and R keeps i
   await byId(page, 'trade-stop').fill('51');
   await expectVisible(byText(page, 'Locked in $50.00 · 0.5R'));
   await button(page, 'Save changes').click();
-  await expectTexts(page, { 'trade-exposure': '$50.00', 'stop-moves': /→ \+0\.5R/, 'rung-target-0': /\+2\.0R/ });
+  await expectTexts(page, {
+    'trade-exposure': '$50.00',
+    'stop-moves': /→ \+0\.5R/,
+    'rung-target-0': /\+2\.0R/,
+  });
 
   await button(page, 'Undo').click();
   await expectValue(byId(page, 'trade-stop'), '48');
@@ -78,6 +81,12 @@ test("the browser's Back asks before it drops a half-written close note", async 
   await page.goBack();
   await button(page, 'Keep editing').click();
   await expectValue(byId(page, 'sheet-note'), 'Half a thought');
+  expect(page.url()).toMatch(/\/trade\/t1$/);
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expectVisible(byId(page, 'plans-screen'));
+  await expectGone(byId(page, 'trade-screen'));
 });
 
 test('a plan is re-sized on request, edited, cancelled, duplicated and deleted', async ({ openApp }) => {
@@ -132,7 +141,9 @@ test('the eye hides every amount, and leaves prices and R', async ({ openApp }) 
   expect([...new Set(shown.match(/\$[\d,.]*\d/g))].sort()).toEqual(prices);
 });
 
-test('with amounts hidden a sheet shows no fee, and an untouched one keeps its value', async ({ openApp }) => {
+test('with amounts hidden a sheet shows no fee, and an untouched one keeps its value', async ({
+  openApp,
+}) => {
   const fee = { perFill: '1.37', perUnit: '0', pctOfValue: '0' };
   const { page } = await openApp(on(activeTrade().run(markHit('g1', { fee: '7.77' })), { stockFee: fee }));
   await button(page, 'Hide amounts').click();

@@ -1,0 +1,31 @@
+interface Hold {
+  state: unknown;
+  href: string;
+  mayLeave: () => Promise<boolean>;
+}
+
+let hold: Hold | null = null;
+
+// Chromium calls a window's listeners in the order in which they were added, capturing or not, so the root
+// layout imports this before the router adds its own.
+addEventListener('popstate', async (event) => {
+  // A screen that opens on a kept draft is held before the router gives it its address. Its draft stays kept.
+  if (!hold || location.href === hold.href) return;
+  event.stopImmediatePropagation();
+  history.pushState(hold.state, '', hold.href);
+  if (!(await hold.mayLeave())) return;
+  hold = null;
+  history.back();
+});
+
+/**
+ * Keeps the browser on this page until `mayLeave` says yes, or the returned function is called. The router
+ * answers Back by resetting its root, which removes a nested screen, and its typing, without asking it.
+ */
+export function holdBrowserBack(mayLeave: () => Promise<boolean>): () => void {
+  const own = { state: history.state, href: location.href, mayLeave };
+  hold = own;
+  return () => {
+    if (hold === own) hold = null;
+  };
+}
