@@ -1,3 +1,4 @@
+import { DAY_MS } from '../figures/calendar-days';
 import { type Cell, TableError } from './table-error';
 
 /** `ymd` is only ever needed for two-digit years. */
@@ -13,7 +14,6 @@ export interface WrittenTime {
   offset: number | null;
 }
 
-const DAY_MS = 86_400_000;
 const MAX_DATE_LENGTH = 60;
 /** 1970-01-01 as a spreadsheet's day number. */
 const SPREADSHEET_EPOCH = 25_569;
@@ -115,7 +115,7 @@ function mayHaveYearFirst(dates: readonly NumericDate[], now: number): boolean {
 
 export interface DateOrderFinding {
   order: DateOrder;
-  /** A date that reads either way, where only `usual` decided. */
+  /** A date that reads either way, where `usual` or the user decided. */
   assumedFor: Cell | null;
 }
 
@@ -123,13 +123,14 @@ export interface DateOrderFinding {
  * Decides the order from all of a file's dates, and throws where they do not show it. `usual` is how the
  * file's source writes them, which is believed only while they keep that source's separator.
  */
-export function findDateOrder(cells: readonly Cell[], now: number, usual?: DateOrder): DateOrderFinding {
+export function findDateOrder(cells: readonly Cell[], now: number, usual?: DateOrder, chosen?: DateOrder): DateOrderFinding {
   const dates: NumericDate[] = [];
   for (const cell of cells) {
     const match = EITHER_ORDER.exec(cell.text);
     if (match) dates.push({ cell, parts: [Number(match[1]), Number(match[2]), Number(match[3])] });
   }
   if (dates.length === 0) return { order: 'mdy', assumedFor: null };
+  if (chosen) return { order: chosen, assumedFor: (dates.find(({ parts }) => parts[0] !== parts[1]) ?? dates[0]!).cell };
   const isAsWritten = (usual === 'ymd' ? /^\d\d-\d\d-\d\d\b/ : /^\d+\//).test(dates[0]!.cell.text);
   if (usual === 'ymd' && isAsWritten) return { order: usual, assumedFor: null };
   const believed = isAsWritten ? usual : undefined;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../figures/calendar-days';
 import type { ChartPoint } from '../wire';
 import { type DateOrder, findDateOrder, readWrittenTime } from './dates';
 import { type DecimalMark, decimalMarkOf, holdsNoValue, marksShownBy, numberReader } from './numbers';
@@ -24,7 +25,6 @@ interface PriceRow {
   cells: string[];
 }
 
-const DAY_MS = 86_400_000;
 // Most specific first: a file may have several of these.
 const DATE_NAMES = 'date tradedate day datetime timeopen opentime timestamp time unix snappedat'.split(' ');
 const CLOSE_NAMES = 'close closelast closeprice closingprice price last adjclose'.split(' ');
