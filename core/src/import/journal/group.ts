@@ -15,7 +15,7 @@ export interface Run {
 
 /** The user's word on one ticker. */
 export interface GroupingChoices {
-  /** A sale of more than is held opens a short. */
+  /** In the file being imported, a sale of more than is held opens a short. */
   sellsShort: boolean;
   /** Shares that came or went unexplained hold no trade back. */
   ignoresMoves: boolean;
@@ -76,8 +76,8 @@ class Grouper {
     if (!run.isOpen) this.run = null;
   }
 
-  private mayOpen({ side, effect }: FillMovement): boolean {
-    if (effect === 'unmarked') return side === 'buy' || this.choices.sellsShort;
+  private mayOpen({ side, effect, lines }: FillMovement): boolean {
+    if (effect === 'unmarked') return side === 'buy' || (this.choices.sellsShort && lines.length > 0);
     return effect === 'opens' || effect === 'either';
   }
 

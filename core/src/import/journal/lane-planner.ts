@@ -162,8 +162,11 @@ export class LanePlanner {
     for (const movement of movements) {
       for (const line of movement.lines) plan.leftOut.push({ line, reason, ticker: movement.ticker });
       const isOfLane = movement.tradeId === undefined || this.own.has(movement.tradeId);
-      if (!mayCountLater || !isOfLane || (movement.key === null && movement.kind !== 'split')) continue;
-      plan.waiting.push(movement);
+      if (!mayCountLater || !isOfLane) continue;
+      const lane = movements.find(({ key }) => key !== null)?.lane;
+      if (movement.key !== null) plan.waiting.push(movement);
+      // A trade keeps no key for a split, so one that goes back to waiting needs a new one.
+      else if (movement.kind === 'split' && lane) plan.waiting.push({ ...movement, lane, key: `${lane}.split.${movement.at}` });
     }
   }
 }

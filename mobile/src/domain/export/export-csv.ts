@@ -2,7 +2,7 @@ import { csvHeader, csvRows, foldTrade, isReadable, numberStyle, type CsvKind, t
 import { t } from '@lingui/core/macro';
 import { lightFormat } from 'date-fns/lightFormat';
 import { toast } from '@/components';
-import { currentFormat } from '@/i18n/use-format';
+import { useRegion } from '@/i18n/region';
 import { files } from '@/platform/files';
 import { letScreenDraw } from '@/platform/key-value';
 import { currentJournal } from '@/storage/current-journal';
@@ -14,7 +14,7 @@ const TRADES_AT_ONCE = 100;
 async function* csvOf(ids: readonly string[], kind: CsvKind, onProgress?: OnProgress): AsyncGenerator<string> {
   const journal = currentJournal();
   const style: CsvStyle = {
-    decimalMark: numberStyle(currentFormat().locale).decimalMark,
+    decimalMark: numberStyle(useRegion.getState().locale).decimalMark,
     clock: (instant) => lightFormat(new Date(instant), 'yyyy-MM-dd HH:mm:ss'),
   };
   yield csvHeader(kind, style);

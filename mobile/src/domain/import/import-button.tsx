@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { Button } from '@/components';
+import { startImport } from './start-import';
 
 /** For a screen that has no trades to show yet. */
 export function ImportButton() {
@@ -10,7 +10,7 @@ export function ImportButton() {
       variant="secondary"
       label={t`Import trades`}
       className="max-w-full self-center px-7"
-      onPress={() => router.push('/import')}
+      onPress={startImport}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { GroupRow } from '@/components';
+import { startImport } from './start-import';
 
 export function ImportRow() {
   const { t } = useLingui();
@@ -8,8 +9,13 @@ export function ImportRow() {
     <GroupRow
       icon="import"
       label={t`Import trades`}
-      description={t`A broker’s CSV, a spreadsheet or a JSON backup`}
-      onPress={() => router.push('/import')}
+      description={t`Import JSON from a backup, or CSV from a broker`}
+      onPress={startImport}
     />
   );
+}
+
+export function PastImportsRow() {
+  const { t } = useLingui();
+  return <GroupRow icon="clock" label={t`Past imports`} onPress={() => router.push('/import')} />;
 }

@@ -1,4 +1,4 @@
-import { BackupError, MAX_BACKUP_BYTES, type BackupProblem } from '@journal/core';
+import { MAX_BACKUP_BYTES, type BackupProblem } from '@journal/core';
 import { t } from '@lingui/core/macro';
 
 function wordInvalidField({ trade, field, reason }: Extract<BackupProblem, { code: 'invalid' }>): string {
@@ -10,15 +10,11 @@ function wordInvalidField({ trade, field, reason }: Extract<BackupProblem, { cod
     : t`In trade ${position}, “${field}” ${reason}.`;
 }
 
-/** Why a file was refused, and what to do about it. */
-export function wordImportProblem(error: unknown): string {
-  if (!(error instanceof BackupError))
-    return t`The file could not be read. Save a copy on this device and try that.`;
-  const { problem } = error;
+export function wordBackupProblem(problem: BackupProblem): string {
   switch (problem.code) {
     case 'tooLarge': {
-      const megabytes = MAX_BACKUP_BYTES / 1e6;
-      return t`The file is over ${megabytes} MB, the most that a backup can be.`;
+      const gigabytes = MAX_BACKUP_BYTES / 1e9;
+      return t`The file is over ${gigabytes} GB, the most that a backup can be.`;
     }
     case 'empty':
       return t`The file is empty. Choose one made by Export JSON.`;

@@ -1,0 +1,113 @@
+import { type ImportedChange, type Trade, sumOf, toDecimal } from '@journal/core';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
+import { Banner, Card, SignedFigure, Text, Tile, TileRow } from '@/components';
+import { DirectionChip, StateChip } from '@/domain/trade/trade-chips';
+import { useFormat } from '@/i18n/use-format';
+import type { ImportFlow } from '../use-import';
+import type { TablePreview } from '../work/table-file';
+import { Decisions } from './decisions';
+import { FileFacts } from './file-facts';
+import { FileLine, LeftOutRows } from './left-out-rows';
+import { wordFlag } from './row-words';
+import { ShortList } from './short-list';
+
+function TradeLine({ trade }: { trade: Trade }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { state, realizedPnl, currency } = trade;
+  const quantity = format.quantity(trade.enteredQuantity);
+  const price = format.price(trade.averageEntry, trade.priceCurrency);
+  const date = format.date(trade.closedAt ?? trade.activatedAt);
+  return (
+    <View accessible testID="import-trade" className="gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Text variant="strong" className="shrink">
+          {trade.ticker}
+        </Text>
+        <DirectionChip direction={trade.direction} />
+        <View className="ml-auto max-w-full">
+          {state === 'closed' ? (
+            <SignedFigure variant="strong" value={realizedPnl}>
+              {format.signedMoney(realizedPnl, currency)}
+            </SignedFigure>
+          ) : (
+            <StateChip state={state} />
+          )}
+        </View>
+      </View>
+      <Text variant="caption" tone="muted" tabular>{t`${quantity} at ${price} · ${date}`}</Text>
+    </View>
+  );
+}
+
+/** The closed trades' P&L. Currencies are never added together. */
+function Totals({ trades }: { trades: readonly Trade[] }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const closed = trades.filter(({ state }) => state === 'closed');
+  if (closed.length === 0) return null;
+  const count = closed.length;
+  return (
+    <Card className="items-center">
+      {[...new Set(closed.map(({ currency }) => currency))].map((currency) => {
+        const total = toDecimal(sumOf(closed.flatMap((trade) => (trade.currency === currency ? trade.realizedPnl! : []))));
+        return (
+          <SignedFigure key={currency} variant="display" value={total} testID={`import-pnl-${currency}`}>
+            {format.signedMoney(total, currency)}
+          </SignedFigure>
+        );
+      })}
+      <Text tone="muted" className="text-center">{t`P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}, after fees`}</Text>
+    </Card>
+  );
+}
+
+const latestFirst = (changes: readonly ImportedChange[]): Trade[] =>
+  changes
+    .map(({ trade }) => ({ trade, at: trade.closedAt ?? trade.activatedAt! }))
+    .sort((a, b) => (a.at < b.at ? 1 : a.at > b.at ? -1 : 0))
+    .map(({ trade }) => trade);
+
+/** All that importing a broker's file or a spreadsheet would do. */
+export function TablePreviewCards({ preview, flow }: { preview: TablePreview; flow: ImportFlow }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { file, plan } = preview;
+  const trades = latestFirst(plan.changes.filter(({ kind }) => kind !== 'removed'));
+  const addedCount = plan.changes.filter(({ kind }) => kind === 'added').length;
+  const unreadable = plan.leftOut.filter(({ reason }) => reason === 'unreadable').length;
+  return (
+    <>
+      <Totals trades={trades} />
+      <TileRow>
+        <Tile label={t`New trades`} value={format.count(addedCount)} testID="import-added" />
+        <Tile label={t`Updated`} value={format.count(trades.length - addedCount)} testID="import-updated" />
+        <Tile label={t`Unchanged`} value={format.count(plan.unchangedCount)} testID="import-unchanged" />
+      </TileRow>
+      {plan.changes.length === 0 && <Banner kind="neutral" icon="check" message={t`There is nothing new to add.`} />}
+      {unreadable > 0 && (
+        <Banner
+          kind="warning"
+          message={t`${plural(unreadable, { one: '# row', other: '# rows' })} could not be read. See why under Rows left out.`}
+        />
+      )}
+      <FileFacts preview={preview} flow={flow} />
+      <Decisions preview={preview} flow={flow} />
+      <ShortList title={t`Trades`} shown={5} items={trades} render={(trade) => <TradeLine trade={trade} />} />
+      <ShortList
+        title={t`Taken out of your journal`}
+        note={t`Earlier imports made these. This file shows that their fills belong to another trade, or to one that is left out.`}
+        items={latestFirst(plan.changes.filter(({ kind }) => kind === 'removed'))}
+        render={(trade) => <TradeLine trade={trade} />}
+      />
+      <ShortList
+        title={t`Rows to check`}
+        items={plan.flagged}
+        render={(row) => <FileLine file={file} line={row.line} ticker={row.ticker} remark={wordFlag(row)} />}
+      />
+      <LeftOutRows file={file} leftOut={plan.leftOut} />
+    </>
+  );
+}

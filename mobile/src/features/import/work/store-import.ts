@@ -1,0 +1,79 @@
+import { type ImportPlan, type JournalFacts, mergeLogs } from '@journal/core';
+import { type Journal, changedLocally, inPages } from '@/storage/journal';
+import * as ledger from './ledger';
+import type { Progress } from './task';
+import { TRADES_A_WRITE, undoImport } from './undo-import';
+
+/** Storing failed, and so did taking back what had been stored. The import is listed, and can be undone. */
+export class StoppedPartWay extends Error {}
+
+type Entry = Omit<ledger.PastImport, 'id' | 'at'>;
+
+/**
+ * Runs an import so that it can be undone. What undo needs is stored first, so that even one cut short by a
+ * crash can be taken back. If `store` fails or is cancelled, it is taken back at once.
+ */
+export async function undoably(journal: Journal, entry: Entry, trace: ledger.ImportTrace, store: () => Promise<void>): Promise<void> {
+  const id = journal.commandContext().newId();
+  const list = async () => {
+    const others = (await ledger.pastImports.read(journal)).filter((past) => past.id !== id);
+    await ledger.pastImports.write(journal, [{ ...entry, id, at: journal.commandContext().now }, ...others]);
+  };
+  await ledger.traceOf(id).write(journal, trace);
+  await list();
+  try {
+    await store();
+    const added = new Set(trace.added);
+    const withdrawn = (await ledger.withdrawn.read(journal)).filter((each) => !added.has(each));
+    await ledger.withdrawn.write(journal, [...withdrawn, ...trace.removed.map((log) => log.id)]);
+    await list();
+  } catch (error) {
+    await undoImport(journal, id).catch(() => Promise.reject(new StoppedPartWay()));
+    throw error;
+  }
+}
+
+function traceOfPlan({ changes, waiting }: ImportPlan, facts: JournalFacts): ledger.ImportTrace {
+  const trace: ledger.ImportTrace = { ...ledger.NO_TRACE, added: [], changed: {}, removed: [] };
+  for (const { kind, log, before } of changes) {
+    if (!before) trace.added.push(log.id);
+    else if (kind === 'removed') trace.removed.push(before.log);
+    else trace.changed[log.id] = log.records.slice(before.log.records.length).map(({ id }) => id);
+  }
+  const [was, is] = [facts.waiting, waiting].map((rows) => new Set(rows.map(({ key }) => key)));
+  trace.waitingAdded = waiting.flatMap(({ key }) => (was!.has(key) ? [] : key!));
+  trace.waitingRemoved = facts.waiting.filter(({ key }) => !is!.has(key));
+  return trace;
+}
+
+/** How many of the file's rows would be kept for the day that another file completes them. */
+export const newlyWaiting = (plan: ImportPlan, facts: JournalFacts): number =>
+  traceOfPlan({ ...plan, changes: [] }, facts).waitingAdded.length;
+
+export const importedCount = ({ changes }: ImportPlan): number => changes.filter(({ kind }) => kind !== 'removed').length;
+
+interface PlannedImport {
+  fileName: string;
+  source: string;
+  plan: ImportPlan;
+  facts: JournalFacts;
+  released: readonly string[];
+}
+
+/** Stores all of a plan, or rejects and leaves the journal as it was. */
+export async function storePlan(journal: Journal, { plan, facts, released, ...names }: PlannedImport, progress: Progress): Promise<void> {
+  const releasedBefore = await ledger.released.read(journal);
+  const trace = { ...traceOfPlan(plan, facts), released: released.filter((ticker) => !releasedBefore.includes(ticker)) };
+  const logs = new Map(plan.changes.map(({ log }) => [log.id, log]));
+  // Merged, since sync or another tab may have changed a trade while the preview was open.
+  const storePage = (ids: string[]) =>
+    journal.update(ids, (held, id) => ({
+      log: held ? mergeLogs(held.log, logs.get(id)!) : logs.get(id)!,
+      sync: changedLocally(held?.sync),
+    }));
+  await undoably(journal, { ...names, tradeCount: importedCount(plan) }, trace, async () => {
+    await inPages([...logs.keys()], storePage, progress, TRADES_A_WRITE);
+    await ledger.waiting.write(journal, plan.waiting);
+    await ledger.released.write(journal, [...released]);
+  });
+}
