@@ -5,7 +5,7 @@ import { instrumentFromSuffix } from './suffixes';
 import { normalizeTicker } from './ticker';
 
 /** What a new plan learns from a trade. Times are epoch milliseconds. */
-export interface PastTrade extends CurrencyPair {
+export interface EarlierTrade extends CurrencyPair {
   ticker: string;
   assetClass: AssetClass;
   /** False where nobody chose the price currency, which then teaches nothing. */
@@ -17,25 +17,25 @@ export interface PastTrade extends CurrencyPair {
 
 /** The latest trade of each kind. */
 export interface Habits {
-  byTicker: Map<string, PastTrade>;
-  byAssetClass: Map<AssetClass, PastTrade>;
-  byPair: Map<string, PastTrade>;
+  byTicker: Map<string, EarlierTrade>;
+  byAssetClass: Map<AssetClass, EarlierTrade>;
+  byPair: Map<string, EarlierTrade>;
 }
 
 const pairKey = (pair: CurrencyPair): string =>
   `${mainUnitOf(pair.priceCurrency)}/${mainUnitOf(pair.currency)}`;
 
 function keepLatest<Key>(
-  latest: Map<Key, PastTrade>,
+  latest: Map<Key, EarlierTrade>,
   key: Key,
-  trade: PastTrade,
+  trade: EarlierTrade,
   by: 'createdAt' | 'rateAt',
 ): void {
   const held = latest.get(key);
   if (!held || trade[by] > held[by]) latest.set(key, trade);
 }
 
-export function habitsFrom(trades: readonly PastTrade[]): Habits {
+export function habitsFrom(trades: readonly EarlierTrade[]): Habits {
   const habits: Habits = { byTicker: new Map(), byAssetClass: new Map(), byPair: new Map() };
   for (const trade of trades) {
     keepLatest(habits.byTicker, trade.ticker, trade, 'createdAt');
@@ -45,7 +45,7 @@ export function habitsFrom(trades: readonly PastTrade[]): Habits {
   return habits;
 }
 
-const chosenIn = (trade: PastTrade | undefined): string | undefined =>
+const chosenIn = (trade: EarlierTrade | undefined): string | undefined =>
   trade?.namesPriceCurrency ? trade.priceCurrency : undefined;
 
 /**

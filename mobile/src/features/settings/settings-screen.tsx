@@ -9,9 +9,8 @@ import { ImportRow } from '@/domain/import/import-row';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { KeepSafe, useLastExportWords } from '@/domain/journal/keep-safe';
 import { EyeButton } from '@/domain/mask/eye-button';
-import { AccountSizeRow, DefaultRiskRow, SettingRow } from '@/domain/settings/setting-rows';
+import { SizingSettings } from '@/domain/settings/sizing-settings';
 import { changeSettings, useSettings } from '@/storage/settings';
-import { CurrencySheet } from './currency-sheet';
 import { askToDeleteAll, type BeforeDelete } from './delete-all';
 import { THEME_NAMES } from './theme-names';
 
@@ -23,16 +22,12 @@ interface SettingsScreenProps {
 
 export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
   const { t } = useLingui();
-  const { currency, theme } = useSettings();
+  const { theme } = useSettings();
   const lastExport = useLastExportWords();
   return (
     <TabScreen title={t`Settings`} testID="settings-screen" leading={<EyeButton />}>
       <JournalNotices lasting />
-      <Group label={t`Sizing`} footnote={t`For new plans. Saved trades keep their size.`}>
-        <AccountSizeRow />
-        <SettingRow icon="currency" label={t`Currency`} value={currency} sheet={CurrencySheet} />
-        <DefaultRiskRow />
-      </Group>
+      <SizingSettings />
       <Group label={t`Theme`}>
         <SegmentedControl
           label={t`Theme`}
