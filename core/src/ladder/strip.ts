@@ -34,20 +34,34 @@ export interface StripGeometry {
   labels: (StripLevel & { left: number; width: number })[];
 }
 
-function labelsThatFit(byNeed: readonly StripLevel[], room: number, widthOf: (level: StripLevel) => number) {
-  let spare = room;
-  const kept = byNeed.flatMap((level) => {
-    const width = widthOf(level);
-    if (width > spare) return [];
-    spare -= width;
-    return { ...level, width };
-  });
-  kept.sort((a, b) => a.at - b.at);
+type Label = StripGeometry['labels'][number];
+
+/** Null if they are wider than the strip. */
+function placed(labels: readonly Omit<Label, 'left'>[], room: number): Label[] | null {
+  const spare = labels.reduce((left, { width }) => left - width, room);
+  if (spare < 0) return null;
+  const ordered = [...labels].sort((a, b) => a.at - b.at);
   const middles = spreadLabels(
-    kept.map(({ at, width }) => ({ y: at * room, labelHeight: width })),
+    ordered.map(({ at, width }) => ({ y: at * room, labelHeight: width })),
     spare,
   );
-  return kept.map((label, place) => ({ ...label, left: middles[place]! - label.width / 2 }));
+  return ordered.map((label, place) => ({ ...label, left: middles[place]! - label.width / 2 }));
+}
+
+/** Targets share a colour, so one pushed from under its own mark would be read as its neighbour's price. */
+function isUnderItsMark({ kind, at, left, width }: Label, room: number): boolean {
+  return kind !== 'target' || Math.abs(at * room - left - width / 2) <= width / 2 + 1;
+}
+
+function labelsThatFit(
+  byNeed: readonly StripLevel[],
+  room: number,
+  widthOf: (level: StripLevel) => number,
+): Label[] {
+  return byNeed.reduce<Label[]>((kept, level) => {
+    const more = placed([...kept, { ...level, width: widthOf(level) }], room);
+    return more?.every((label) => isUnderItsMark(label, room)) ? more : kept;
+  }, []);
 }
 
 /** The ladder on its side, scaled by price, in a strip that is `room` wide. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Decimal } from '../amounts';
 
 export const MAX_TARGETS = 5;
+export const WEIGHT_PLACES = 2;
 export const MAX_THESIS_LENGTH = 10_000;
 
 export const assetClassSchema = z.enum(['stock', 'crypto']);

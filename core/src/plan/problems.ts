@@ -1,6 +1,22 @@
-import { type Decimal, exact, fitsDigitLimits, sumOf, toDecimal } from '../amounts';
+import {
+  type Decimal,
+  compareDecimals,
+  decimalPlaces,
+  exact,
+  fitsDigitLimits,
+  signOf,
+  sumOf,
+  toDecimal,
+} from '../amounts';
 import { isBeyond } from './levels';
-import { type Direction, MAX_TARGETS, MAX_THESIS_LENGTH, type PlanDraft, type TargetDraft } from './plan';
+import {
+  type Direction,
+  MAX_TARGETS,
+  MAX_THESIS_LENGTH,
+  type PlanDraft,
+  type TargetDraft,
+  WEIGHT_PLACES,
+} from './plan';
 import { isRiskPctInRange } from './settings';
 import { riskPctForOneStep, sizePosition } from './sizing';
 import { type TickerCode, tickerProblem } from './ticker';
@@ -21,7 +37,7 @@ export type PlanProblem =
   | { field: 'targetWeight'; code: AmountCode | 'weightTooPrecise'; index: number };
 
 export function isPositive(value: Decimal | null): value is Decimal {
-  return value !== null && exact(value).gt(0);
+  return value !== null && signOf(value) > 0;
 }
 
 export function amountCode(value: Decimal | null): AmountCode {
@@ -46,12 +62,12 @@ export function targetProblems(
       problems.push({ field: 'targetPrice', code: 'targetWrongSide', index });
     }
     if (!isPositive(weightPct)) problems.push({ field: 'targetWeight', code: amountCode(weightPct), index });
-    else if (!exact(weightPct).times(100).isInteger()) {
+    else if (decimalPlaces(weightPct) > WEIGHT_PLACES) {
       problems.push({ field: 'targetWeight', code: 'weightTooPrecise', index });
     }
   });
-  const total = sumOf(targets.map((target) => target.weightPct ?? '0'));
-  if (!total.eq(100)) problems.push({ field: 'targets', code: 'weightsTotal', total: toDecimal(total) });
+  const total = toDecimal(sumOf(targets.map((target) => target.weightPct ?? '0')));
+  if (total !== '100') problems.push({ field: 'targets', code: 'weightsTotal', total });
   return problems;
 }
 
@@ -66,7 +82,10 @@ export function levelProblems({
   if (!isPositive(entry)) problems.push({ field: 'entry', code: amountCode(entry) });
   if (!isPositive(stop)) problems.push({ field: 'stop', code: amountCode(stop) });
   else if (isPositive(entry) && !isBeyond(direction, entry, stop)) {
-    problems.push({ field: 'stop', code: exact(stop).eq(entry) ? 'stopAtEntry' : 'stopWrongSide' });
+    problems.push({
+      field: 'stop',
+      code: compareDecimals(stop, entry) === 0 ? 'stopAtEntry' : 'stopWrongSide',
+    });
   }
   return [...problems, ...targetProblems(direction, entry, targets)];
 }

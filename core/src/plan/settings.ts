@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { currencySchema, exact, lenientAmount, positiveAmountSchema, type Decimal } from '../amounts';
+import {
+  compareDecimals,
+  currencySchema,
+  lenientAmount,
+  positiveAmountSchema,
+  type Decimal,
+} from '../amounts';
 import { type FeeRule, NO_FEE, feeRuleSchema } from './fees';
 import type { AssetClass } from './plan';
 
@@ -7,7 +13,7 @@ export const MIN_RISK_PCT = '0.1';
 export const MAX_RISK_PCT = '10';
 
 export function isRiskPctInRange(riskPct: Decimal): boolean {
-  return exact(riskPct).gte(MIN_RISK_PCT) && exact(riskPct).lte(MAX_RISK_PCT);
+  return compareDecimals(riskPct, MIN_RISK_PCT) >= 0 && compareDecimals(riskPct, MAX_RISK_PCT) <= 0;
 }
 
 export const riskPctSchema = positiveAmountSchema.pipe(

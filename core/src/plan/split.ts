@@ -1,11 +1,10 @@
 import { type Decimal, exact, toDecimal } from '../amounts';
-import type { AssetClass } from './plan';
+import { type AssetClass, WEIGHT_PLACES } from './plan';
 
 /** Decimals of the smallest size step: one share, or 0.0001 of a coin. */
 export const STEP_PLACES: Record<AssetClass, number> = { stock: 0, crypto: 4 };
 
 const FRACTION_PLACES = 4;
-const WEIGHT_PLACES = 2;
 
 export function stepPlacesOf(assetClass: AssetClass, isFractional: boolean): number {
   return isFractional ? FRACTION_PLACES : STEP_PLACES[assetClass];

@@ -1,12 +1,9 @@
-import { amountAsTyped, parseAmount } from '@journal/core';
 import { z } from 'zod';
 import { defineJournalPreference } from '@/storage/journal-preferences';
+import { type Retype, retyping } from './retype';
 
 /** Only drafts that the app was killed in pile up. */
 const MAX_KEPT_DRAFTS = 20;
-
-/** Rewrites the text of one amount for the device's present locale. */
-export type Retype = (text: string) => string;
 
 interface DraftKind<Values> {
   key: string;
@@ -32,13 +29,6 @@ const keptSchema = z.array(
 );
 
 const kinds: { tradeIds: () => string[]; forgetTrade: (id: string) => void }[] = [];
-
-function retyping(from: string, to: string): Retype {
-  return (text) => {
-    const amount = parseAmount(text, from);
-    return amount === null ? text : amountAsTyped(amount, to);
-  };
-}
 
 export function defineDrafts<Values>({ key, schema, tradeIdOf, retyped }: DraftKind<Values>): Drafts<Values> {
   const kept = defineJournalPreference(key, keptSchema, []);

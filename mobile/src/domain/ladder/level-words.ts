@@ -35,3 +35,9 @@ export function wordUnitMoney(amount: Money | null, currency: string, format: Fo
   const places = Math.max(2, decimalPlaces(exact(amount).precision(UNIT_MONEY_DIGITS).toFixed()));
   return format.price(roundTo(amount, places), currency);
 }
+
+/** The sign before a price in its field. Letters, as in "USDT", would crowd out the digits and are left out. */
+export function shortSymbol(currency: string, format: Format): string | null {
+  const symbol = format.currencySymbol(currency);
+  return /^[^A-Za-z]$/.test(symbol) ? symbol : null;
+}

@@ -1,9 +1,10 @@
 import type { RiskLevels } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { AmountField, FieldError, IconButton, Text, type TextFieldProps, useTextScale } from '@/components';
 import { useFormat } from '@/i18n/use-format';
+import { shortSymbol } from './level-words';
 import { type TargetWidths, shownTarget, targetWidths } from './target-widths';
 import type { TypedTarget } from './typed-target';
 
@@ -13,6 +14,9 @@ const CHARACTER_WIDTH = 9.5;
 /** A dense field's border, padding and the gap before its unit. */
 const FIELD_FRAME = 18;
 const GAP = 4;
+const CAPTION_CHARACTER_WIDTH = 7;
+const NAME_WIDTH = 68;
+const HEADING_MARGINS = 72;
 
 interface TargetFieldsProps {
   /** From 0. Names the fields, and gives the test ids `target-price-N`, `target-r-N` and `target-weight-N`. */
@@ -37,24 +41,36 @@ interface TargetFieldsProps {
   children?: ReactNode;
 }
 
-function TargetHeading({ index, caption, figure }: Pick<TargetFieldsProps, 'index' | 'caption' | 'figure'>) {
+type HeadingProps = Pick<TargetFieldsProps, 'index' | 'caption' | 'figure'> & { characters: number };
+
+function TargetHeading({ index, caption, figure, characters }: HeadingProps) {
   const { t } = useLingui();
   const place = index + 1;
-  const isLarge = useTextScale() > 1.3;
+  const room = (useWindowDimensions().width - HEADING_MARGINS) / useTextScale();
+  const isStacked = NAME_WIDTH + characters * CAPTION_CHARACTER_WIDTH > room;
+  const details = (
+    <Text variant="caption" tone="muted" tabular className="shrink" testID={`target-units-${index}`}>
+      {caption}
+    </Text>
+  );
   return (
-    <View accessible className={isLarge ? 'px-1' : 'flex-row gap-2 px-1'}>
-      <Text variant="caption" tone="muted" tabular className="shrink grow">
+    <View accessible className="px-1">
+      <View className="flex-row flex-wrap gap-x-2">
         <Text variant="caption" className="font-semibold">{t`Target ${place}`}</Text>
-        {'  '}
-        <Text variant="caption" tone="muted" tabular testID={`target-units-${index}`}>
-          {caption}
-        </Text>
-      </Text>
-      {figure ? (
-        <Text variant="caption" tone="gain" tabular className="font-semibold" testID={`target-pnl-${index}`}>
-          {figure}
-        </Text>
-      ) : null}
+        {!isStacked && details}
+        {figure ? (
+          <Text
+            variant="caption"
+            tone="gain"
+            tabular
+            className="ml-auto font-semibold"
+            testID={`target-pnl-${index}`}
+          >
+            {figure}
+          </Text>
+        ) : null}
+      </View>
+      {isStacked && caption ? details : null}
     </View>
   );
 }
@@ -82,16 +98,18 @@ export function TargetFields({
   const place = index + 1;
   const isInR = value.r !== null;
   const shown = shownTarget(value, levels, format, currency);
-  const symbol = format.currencySymbol(currency);
+
   const columns = widths ?? targetWidths([value], levels, format);
   const widthOf = (characters: number) => FIELD_FRAME + characters * CHARACTER_WIDTH * scale;
-  // A long symbol would crowd out the digits, and the currency is named beside the entry.
-  const prefix = symbol.length === 1 ? symbol : null;
+  const prefix = shortSymbol(currency, format);
   const [rWidth, weightWidth] = [widthOf(columns.r + 1.2), widthOf(columns.weight + 1.5)];
   const rProps = inputProps?.('r');
   return (
     <View className="gap-1">
-      <TargetHeading index={index} caption={caption} figure={figure} />
+      <TargetHeading
+        {...{ index, caption, figure }}
+        characters={columns.heading ?? `${caption ?? ''}${figure ?? ''}`.length}
+      />
       <View className="flex-row items-start">
         <View className="min-w-0 flex-1 flex-row flex-wrap gap-1">
           <View

@@ -7,6 +7,8 @@ export interface TargetWidths {
   price: number;
   r: number;
   weight: number;
+  /** The longest caption and figure together. */
+  heading?: number;
 }
 
 /** What a target's price and R fields show: what was typed in one, and what follows in the other. */

@@ -1,5 +1,5 @@
 import { type GivenTarget, type RiskLevels, type TargetDraft, parseAmount, priceFromR } from '@journal/core';
-import type { Retype } from '../drafts/draft-store';
+import type { Retype } from '../drafts/retype';
 
 /** A target as the text of its fields. */
 export interface TypedTarget {

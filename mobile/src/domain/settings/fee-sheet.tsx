@@ -9,7 +9,7 @@ import {
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useForm } from '@tanstack/react-form';
-import { AmountField, Button, Sheet, storeOrWarn } from '@/components';
+import { AmountField, Button, Sheet, Text, storeOrWarn } from '@/components';
 import { useFormat, type Format } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
 import { wordUnitMoney } from '../ladder/level-words';
@@ -97,9 +97,14 @@ export function FeeSheet({ assetClass, ...sheet }: SettingSheetProps & { assetCl
   return (
     <Sheet
       title={assetClass === 'stock' ? t`Usual fee for stocks` : t`Usual fee for crypto`}
-      subtitle={t`The parts are added together and filled in on every fill. They never change the quantity.`}
+
       {...sheet}
     >
+      <Text
+        variant="caption"
+        tone="muted"
+        className="-mt-1 px-1"
+      >{t`The parts are added together and filled in on every fill. They never change the quantity.`}</Text>
       <FeeForm assetClass={assetClass} onSaved={sheet.onClose} />
     </Sheet>
   );

@@ -22,7 +22,8 @@ import { readValues } from './form/read-values';
 import { suggestedFor } from './form/suggestions';
 import type { PublicSlot } from './public-slot';
 import { Footer } from './readout/footer';
-import { Readout, useIsReadoutPinned } from './readout/readout';
+import { Readout } from './readout/readout';
+import { useIsLargeText } from './use-is-large-text';
 
 function UndoButton({ controls }: { controls: FormControls }) {
   const { t } = useLingui();
@@ -88,7 +89,7 @@ export function PlanEditor({ opening, edited, publicSlot }: PlanEditorProps) {
   const settings = useSettings();
   const form = useEditorForm(opening.values);
   const [controls] = useState(() => new FormControls(form, opening.base));
-  const isReadoutPinned = useIsReadoutPinned();
+  const isLargeText = useIsLargeText();
   const read = useCallback(
     (typed: EditorValues) => readValues(typed, edited && !typed.resized ? edited : settings, locale),
     [edited, settings, locale],
@@ -133,7 +134,7 @@ export function PlanEditor({ opening, edited, publicSlot }: PlanEditorProps) {
             controls={controls}
             startsEmpty={opening.values.ticker === '' && opening.restoredFrom === null}
           />
-          {!isReadoutPinned && (
+          {isLargeText && (
             <Card>
               <Readout controls={controls} read={read} part="rest" />
             </Card>

@@ -1,8 +1,10 @@
-import { isPositive, needsRate, toMoney } from '@journal/core';
+import { isPositive, needsRate, startingRate, toMoney } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { ChipRow, FieldError, FilterChip, Text } from '@/components';
+import { Button, ChipRow, FieldError, FilterChip, Text } from '@/components';
 import { RateField } from '@/domain/currency/rate-field';
+import { wordRate } from '@/domain/currency/rate-words';
 import { wordUnitMoney } from '@/domain/ladder/level-words';
 import { messageAt } from '@/domain/plan/field-problems';
 import { useFormat } from '@/i18n/use-format';
@@ -48,9 +50,30 @@ export function PlanRate({ controls }: { controls: FormControls }) {
   const { form } = controls;
   const { priceCurrency, currency } = reading.pair;
   const pair = { priceCurrency, currency };
+  const [isParOpen, setParOpen] = useState(false);
   if (!needsRate(pair)) return null;
   const { entry, rate = null } = reading.draft;
   const error = messageAt(problems, 'rate');
+  // A stablecoin's rate is seldom changed, so it takes a line until it is.
+  if (rate !== null && rate === startingRate(pair) && !isParOpen) {
+    const open = () => {
+      controls.focus.focusOnceShown('rate');
+      setParOpen(true);
+    };
+    const quote = wordRate(rate, pair, format);
+    return (
+      <Button
+        variant="plain"
+        size="small"
+        icon="edit"
+        className="-my-2 max-w-full self-start px-1"
+        label={quote}
+        accessibilityLabel={t`Change the rate, now ${quote}`}
+        testID="change-rate"
+        onPress={open}
+      />
+    );
+  }
   // Seeing the entry converted is what shows up a rate that was typed the wrong way round.
   const hint =
     isPositive(entry) && rate !== null && !format.masked
@@ -64,7 +87,10 @@ export function PlanRate({ controls }: { controls: FormControls }) {
         <RateField
           pair={pair}
           value={rateIn(state.value, pair, format.locale)}
-          onChange={(typed) => controls.type('rate', typed.text, { rate: { ...typed, ...pair } })}
+          onChange={(typed) => {
+            setParOpen(true);
+            controls.type('rate', typed.text, { rate: { ...typed, ...pair } });
+          }}
           error={error}
           hint={hint}
           {...controls.input('rate')}

@@ -1,7 +1,15 @@
-import type { AssetClass } from '@journal/core';
+import { type AssetClass, MAX_TICKER_LENGTH } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { View } from 'react-native';
-import { FieldCell, FieldError, FieldRow, SegmentedControl, TextField, useTextWidth } from '@/components';
+import { View, useWindowDimensions } from 'react-native';
+import {
+  FieldCell,
+  FieldError,
+  FieldRow,
+  SegmentedControl,
+  TextField,
+  useTextScale,
+  useTextWidth,
+} from '@/components';
 import { PriceCurrencyButton } from '@/domain/currency/price-currency-button';
 import { messageAt } from '@/domain/plan/field-problems';
 import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/domain/trade/trade-chips';
@@ -11,15 +19,16 @@ import { choosingAssetClass, choosingPriceCurrency, suggestedFor } from '../form
 
 /** Bold capitals are wider than digits. */
 const CAPITAL_WIDTH = 1.3;
-/** Longer than this, a ticker needs smaller type to fit a small phone. */
-const LONG_TICKER = 14;
+/** At the standard text size: the type, a capital's share of it, and all that is beside a full-width field's text. */
+const TICKER_TYPE = { size: 17, capital: 0.7, margins: 92 };
 
 export function TickerRow({ controls, autoFocus }: { controls: FormControls; autoFocus: boolean }) {
   const { t } = useLingui();
   const { reading, problems } = useFollowing();
   const { form } = controls;
   const { length } = reading.values.ticker;
-  const isLong = length > LONG_TICKER;
+  const fittingSize = (useWindowDimensions().width - TICKER_TYPE.margins) / (length * TICKER_TYPE.capital);
+  const shrinks = fittingSize < TICKER_TYPE.size * useTextScale();
   const error = messageAt(problems, 'ticker');
   const type = (ticker: string) =>
     controls.type('ticker', ticker, { ticker, ...suggestedFor({ ...controls.values(), ticker }) });
@@ -27,7 +36,7 @@ export function TickerRow({ controls, autoFocus }: { controls: FormControls; aut
   return (
     <>
       <FieldRow className="items-end">
-        <FieldCell digits={Math.max(6, length * CAPITAL_WIDTH)}>
+        <FieldCell digits={Math.max(8, length * CAPITAL_WIDTH - 2)}>
           <form.Field name="ticker">
             {({ state }) => (
               <TextField
@@ -38,9 +47,12 @@ export function TickerRow({ controls, autoFocus }: { controls: FormControls; aut
                 autoCorrect={false}
                 spellCheck={false}
                 autoFocus={autoFocus}
-                inputClassName={
-                  isLong ? 'text-[16px] font-semibold web:uppercase' : 'font-semibold web:uppercase'
-                }
+                inputClassName="font-semibold web:uppercase"
+                {...(shrinks &&
+                  length <= MAX_TICKER_LENGTH && {
+                    allowFontScaling: false,
+                    style: { fontSize: fittingSize },
+                  })}
                 value={state.value}
                 onChangeText={type}
                 invalid={Boolean(error)}
@@ -50,7 +62,7 @@ export function TickerRow({ controls, autoFocus }: { controls: FormControls; aut
             )}
           </form.Field>
         </FieldCell>
-        <FieldCell digits={9}>
+        <FieldCell digits={7}>
           <form.Field name="assetClass">
             {({ state }) => (
               <SegmentedControl

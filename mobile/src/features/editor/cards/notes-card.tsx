@@ -21,9 +21,9 @@ export function NotesCard({ controls }: { controls: FormControls }) {
           <TextField
             multiline
             label={t`Thesis`}
-            placeholder={t`Optional. Why this trade, and what would prove it wrong?`}
+            placeholder={t`Optional: why this trade?`}
             testID="thesis"
-            inputClassName="max-h-60 min-h-17"
+            inputClassName="max-h-60 min-h-[4.25rem]"
             value={state.value}
             error={error}
             onChangeText={(thesis) => controls.type('thesis', thesis, { thesis })}

@@ -1,32 +1,34 @@
 import {
   type Money,
-  type PlanOutcomes,
+  type PlanResult,
   exact,
   feeRuleFor,
   openNow,
   planOutcomes,
   sumMoney,
 } from '@journal/core';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import {
   Card,
   Divider,
   OneLineText,
+  SectionLabel,
   SegmentedControl,
   Text,
   type Tone,
   toneOf,
   useTextScale,
-  useTextWidth,
 } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useOpenTrades } from '@/storage/journal-hooks';
 import { useSettings } from '@/storage/settings';
 import { useFollowing } from '../form/following';
-import type { Account } from '../form/read-values';
+
+/** Widths at the standard text size. */
+const WIDTHS = { label: 124, character: 8.8, aside: 48, heading: 84, stopSwitch: 212 };
+const CARD_MARGINS = 64;
 
 interface LineProps {
   label: string;
@@ -34,15 +36,14 @@ interface LineProps {
   tone?: Tone;
   /** The same in another unit, in a column of its own. */
   aside?: string;
+  isStacked: boolean;
   testID: string;
 }
 
-/** With large text every line stacks, rather than some. */
-const Line = memo(function Line({ label, value, tone, aside, testID }: LineProps) {
-  const isStacked = useTextScale() > 1.3;
-  const minWidth = useTextWidth()(48);
+const Line = memo(function Line({ label, value, tone, aside, isStacked, testID }: LineProps) {
+  const minWidth = useTextScale() * WIDTHS.aside;
   return (
-    <View accessible testID={testID} className={isStacked ? undefined : 'flex-row items-baseline gap-x-2'}>
+    <View accessible testID={testID} className={isStacked ? undefined : 'flex-row items-baseline gap-x-1'}>
       <Text variant="caption" tone="muted" className="shrink grow">
         {label}
       </Text>
@@ -58,67 +59,32 @@ const Line = memo(function Line({ label, value, tone, aside, testID }: LineProps
   );
 });
 
-type StopAfterTarget = 'stopUnmoved' | 'stopAtEntry';
-
-function Paths({
-  outcomes,
-  stop,
-  currency,
-}: {
-  outcomes: PlanOutcomes;
-  stop: StopAfterTarget;
+interface TotalAtRiskProps {
+  atRisk: Money;
+  accountSize: Money;
   currency: string;
-}) {
-  const { t } = useLingui();
-  const format = useFormat();
-  const { stoppedAtOnce, stoppedAfter, allHit } = outcomes;
-  const paths = [
-    { label: t`Stopped at once`, testID: 'outcome-stopped', ...stoppedAtOnce },
-    ...stoppedAfter.map((path) => {
-      const place = path.index + 1;
-      return {
-        label: t`Stopped after target ${place}`,
-        testID: `outcome-after-${path.index}`,
-        ...path[stop],
-      };
-    }),
-    { label: t`All targets hit`, testID: 'outcome-all-hit', ...allHit },
-  ];
-  return paths.map(({ label, testID, pnl, r }) => (
-    <Line
-      key={testID}
-      label={label}
-      testID={testID}
-      value={format.signedMoney(pnl, currency)}
-      tone={toneOf(pnl)}
-      aside={format.signedR(r)}
-    />
-  ));
+  isStacked: boolean;
 }
 
 /** What every active trade in the plan's currency loses at its stop, with this plan added. */
-function TotalAtRisk({
-  atRisk,
-  accountSize,
-  currency,
-}: { atRisk: Money } & Omit<Account, 'fractionalShares'>) {
+function TotalAtRisk({ atRisk, accountSize, currency, isStacked }: TotalAtRiskProps) {
   const { t } = useLingui();
   const format = useFormat();
   const open = useOpenTrades() ?? [];
   const active = openNow(open, currency);
-  const count = active.trades.length;
-  if (count === 0) return null;
+  if (active.trades.length === 0) return null;
   const total = sumMoney(
     currency,
     [active.atRisk ?? '0', atRisk].map((amount) => ({ amount, currency })),
   );
   const skipsSome = open.some((trade) => trade.state === 'active' && trade.currency !== currency);
-  const trades = plural(count, { one: '# active trade', other: '# active trades' });
+  const count = format.count(active.trades.length);
   return (
     <Line
-      label={skipsSome ? t`At risk with ${trades} in ${currency}` : t`At risk with ${trades}`}
+      label={skipsSome ? t`Risk with ${count} active in ${currency}` : t`Risk with ${count} active`}
       value={format.money(total, currency)}
       aside={format.percent(exact(total).times(100).div(accountSize).toNumber(), { places: 1 })}
+      isStacked={isStacked}
       testID="total-at-risk"
     />
   );
@@ -130,44 +96,62 @@ export function OutcomesCard() {
   const format = useFormat();
   const settings = useSettings();
   const { whole, account } = useFollowing().reading;
-  const [stop, setStop] = useState<StopAfterTarget>('stopUnmoved');
-  const switchWidth = useTextWidth()(204);
+  const [stop, setStop] = useState<'stopUnmoved' | 'stopAtEntry'>('stopUnmoved');
+  const scale = useTextScale();
+  const room = (useWindowDimensions().width - CARD_MARGINS) / scale;
   if (!whole) return null;
+
   const { currency, accountSize } = account;
   const outcomes = planOutcomes(whole.plan, whole.sized, feeRuleFor(settings, whole.plan.assetClass));
-  const { breakEvenWinRate, allHitFees } = outcomes;
-  const hasPaths = outcomes.stoppedAfter.length > 0;
+  const { stoppedAtOnce, stoppedAfter, allHit, breakEvenWinRate, allHitFees } = outcomes;
+  const lineOf = (label: string, testID: string, { pnl, r }: PlanResult) => ({
+    ...{ label, testID },
+    value: format.signedMoney(pnl, currency),
+    tone: toneOf(pnl),
+    aside: format.signedR(r),
+  });
+  const paths = [
+    lineOf(t`Stopped at once`, 'outcome-stopped', stoppedAtOnce),
+    ...stoppedAfter.map((path) => {
+      const place = path.index + 1;
+      return lineOf(t`Target ${place}, then stop`, `outcome-after-${path.index}`, path[stop]);
+    }),
+    lineOf(t`All targets hit`, 'outcome-all-hit', allHit),
+  ];
+  // Where one line has no room, every line stacks.
+  const longest = Math.max(...paths.map(({ value }) => value.length));
+  const isStacked = WIDTHS.label + longest * WIDTHS.character + WIDTHS.aside + 8 > room;
+  const isSwitchBeside = WIDTHS.heading + WIDTHS.stopSwitch <= room;
+  const stopSwitch = stoppedAfter.length > 0 && (
+    <View style={isSwitchBeside && { width: WIDTHS.stopSwitch * scale }}>
+      <SegmentedControl
+        size="small"
+        label={t`Where the stop is after a target`}
+        value={stop}
+        onChange={setStop}
+        options={[
+          { value: 'stopUnmoved', label: t`Stop unmoved` },
+          { value: 'stopAtEntry', label: t`Stop at entry` },
+        ]}
+      />
+    </View>
+  );
   const fees = format.money(allHitFees, currency);
   return (
-    <Card
-      label={t`Outcomes`}
-      testID="outcomes"
-      className={hasPaths ? 'gap-1.5 pb-3 pt-1' : 'gap-1.5 pb-3'}
-      action={
-        hasPaths && (
-          <View className="max-w-full" style={{ width: switchWidth }}>
-            <SegmentedControl
-              size="small"
-              label={t`Where the stop is after a target`}
-              value={stop}
-              onChange={setStop}
-              options={[
-                { value: 'stopUnmoved', label: t`Stop unmoved` },
-                { value: 'stopAtEntry', label: t`Stop at entry` },
-              ]}
-            />
-          </View>
-        )
-      }
-    >
-      <Paths outcomes={outcomes} stop={stop} currency={currency} />
-      <Divider className="my-0.5" />
+    <Card testID="outcomes" className={stopSwitch && isSwitchBeside ? 'gap-1 pb-3 pt-1' : 'gap-1 pb-3'}>
+      <SectionLabel action={isSwitchBeside && stopSwitch}>{t`Outcomes`}</SectionLabel>
+      {!isSwitchBeside && stopSwitch}
+      {paths.map((line) => (
+        <Line key={line.testID} isStacked={isStacked} {...line} />
+      ))}
+      <Divider className="my-1" />
       <Line
         label={t`Break-even win rate`}
         value={format.percent(breakEvenWinRate === null ? null : breakEvenWinRate * 100, { places: 1 })}
+        isStacked={isStacked}
         testID="break-even-win-rate"
       />
-      <TotalAtRisk atRisk={whole.sized.atRisk} accountSize={accountSize} currency={currency} />
+      <TotalAtRisk atRisk={whole.sized.atRisk} {...{ accountSize, currency, isStacked }} />
       <Text variant="caption" tone="muted" testID="outcomes-basis">
         {allHitFees === '0'
           ? t`At your planned prices, before fees.`

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@tanstack/react-form';
 import { AmountField, Card, FieldCell, FieldError, FieldRow } from '@/components';
+import { shortSymbol } from '@/domain/ladder/level-words';
 import { messageAt } from '@/domain/plan/field-problems';
+import { useFormat } from '@/i18n/use-format';
 import { flipPlace } from '../form/editor-problems';
 import { useFollowing } from '../form/following';
 import type { FormControls } from '../form/form-controls';
@@ -25,14 +27,17 @@ interface PriceFieldProps {
 function PriceField({ name, label, currency, error, controls }: PriceFieldProps) {
   const { form } = controls;
   const input = controls.input(name);
+  const format = useFormat();
   const isCurrencyKnown = useStore(form.store, ({ values }) => values.priceCurrency !== null);
+  const prefix = isCurrencyKnown ? shortSymbol(currency, format) : null;
   return (
     <form.Field name={name}>
       {({ state }) => (
         <AmountField
           label={label}
           testID={name}
-          currency={isCurrencyKnown ? currency : undefined}
+          currency={currency}
+          prefix={prefix}
           invalid={Boolean(error)}
           accessibilityHint={error}
           value={state.value}
@@ -49,8 +54,8 @@ function PriceRow({ controls }: { controls: FormControls }) {
   const { reading, problems } = useFollowing();
   const { entry, stop, direction } = reading.values;
   const { priceCurrency } = reading.pair;
-  const symbolRoom = priceCurrency === reading.pair.currency ? 0 : 1;
-  const digits = Math.max(SHORTEST_PRICE_FIELD, entry.length + symbolRoom, stop.length + symbolRoom);
+
+  const digits = Math.max(SHORTEST_PRICE_FIELD, entry.length, stop.length);
   const entryError = messageAt(problems, 'entry');
   const stopError = messageAt(problems, 'stop');
   return (

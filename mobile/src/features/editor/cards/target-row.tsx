@@ -21,6 +21,7 @@ interface TargetRowProps {
   priceWidth: number;
   rWidth: number;
   weightWidth: number;
+  headingWidth: number;
   priceError?: string;
   weightError?: string;
   /** Something that can be saved, but is seldom meant. */
@@ -41,6 +42,7 @@ export const TargetRow = memo(function TargetRow({
   priceWidth,
   rWidth,
   weightWidth,
+  headingWidth,
   warning,
   offersFlip,
   isLast,
@@ -62,7 +64,7 @@ export const TargetRow = memo(function TargetRow({
       index={index}
       value={target}
       levels={riskLevelsOf({ direction, assetClass, entry, stop })}
-      widths={{ price: priceWidth, r: rWidth, weight: weightWidth }}
+      widths={{ price: priceWidth, r: rWidth, weight: weightWidth, heading: headingWidth }}
       onChange={type}
       onRemove={isOnly ? undefined : remove}
       inputProps={(part) => ({

@@ -25,6 +25,7 @@ import { useFollowing } from '../form/following';
 import type { FormControls } from '../form/form-controls';
 import { TemplateChips } from '../templates/template-chips';
 import { TemplatesButton } from '../templates/templates-sheet';
+import { useIsLargeText } from '../use-is-large-text';
 import { TargetRow } from './target-row';
 
 /** `targets` are as typed now. What is worked out for them may be a keystroke behind. */
@@ -44,8 +45,13 @@ function TargetRows({ targets, controls }: { targets: readonly EditorTarget[]; c
       levels && price !== null && format.percent(movePct(levels.entry, price), { signed: true, places: 1 }),
       units && wordUnits(units, draft.assetClass, format),
     ];
-    return parts.filter(Boolean).join(' · ');
+    return parts.flatMap((part) => (part ? part.replace(/ /g, '\u00a0') : [])).join('\u00a0· ');
   };
+  const headings = draft.targets.map((_, index) => ({
+    caption: captionAt(index),
+    figure: pnls ? format.signedMoney(pnls[index]!, pair.currency) : '',
+  }));
+  const headingWidth = Math.max(...headings.map(({ caption, figure }) => caption.length + figure.length));
   const warningAt = (index: number) => {
     if (!isSizeSettled) return undefined;
     const price = draft.targets[index]?.price ?? null;
@@ -64,8 +70,8 @@ function TargetRows({ targets, controls }: { targets: readonly EditorTarget[]; c
       entry={draft.entry}
       stop={draft.stop}
       currency={pair.priceCurrency}
-      caption={captionAt(index)}
-      figure={pnls?.[index] && format.signedMoney(pnls[index], pair.currency)}
+      {...headings[index]}
+      headingWidth={headingWidth}
       priceWidth={widths.price}
       rWidth={widths.r}
       weightWidth={widths.weight}
@@ -108,6 +114,7 @@ export function TargetsCard({ controls }: { controls: FormControls }) {
   const { t } = useLingui();
   const format = useFormat();
   const { form } = controls;
+  const isLargeText = useIsLargeText();
   const count = useStore(form.store, ({ values }) => values.targets.length);
 
   const replace = (change: (before: EditorTarget[]) => EditorTarget[]) => {
@@ -129,7 +136,7 @@ export function TargetsCard({ controls }: { controls: FormControls }) {
   };
 
   return (
-    <Card className="gap-2.5 pb-1 pt-0">
+    <Card className={isLargeText ? 'gap-2.5 pb-1' : 'gap-2.5 pb-1 pt-0'}>
       <View className="-mb-1">
         <SectionLabel
           className="-mb-1.5"

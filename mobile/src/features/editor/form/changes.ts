@@ -53,13 +53,9 @@ export function changedParts(before: EditorValues, after: EditorValues, locale: 
   return ALL_PARTS.filter((part) => text(part, before) !== text(part, after));
 }
 
-export function hasUnsaved(values: EditorValues, base: EditorValues, locale: string): boolean {
-  return (
-    values.resized ||
-    values.isPublic !== null ||
-    values.fractionalShares !== null ||
-    changedParts(base, values, locale).length > 0
-  );
+/** Whether a saved plan would be sized from something else than it was. */
+export function isResized({ resized, fractionalShares }: EditorValues): boolean {
+  return resized || fractionalShares !== null;
 }
 
 export function valuesOfParts(parts: readonly Part[], values: EditorValues): Partial<EditorValues> {

@@ -14,7 +14,7 @@ import {
 } from '@journal/core';
 import { z } from 'zod';
 import { type TypedRate, typedRateOf, typedRateSchema } from '@/domain/currency/typed-rate';
-import type { Retype } from '@/domain/drafts/draft-store';
+import type { Retype } from '@/domain/drafts/retype';
 import type { PlanSeed } from '@/domain/drafts/plan-handover';
 import { retypedTarget } from '@/domain/ladder/typed-target';
 

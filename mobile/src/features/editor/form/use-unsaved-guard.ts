@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { confirm } from '@/components';
 import { useFormat } from '@/i18n/use-format';
-import { hasUnsaved } from './changes';
+import { changedParts, isResized } from './changes';
 import { useFollowing } from './following';
 import type { FormControls } from './form-controls';
 import { type Opening, planDrafts } from './plan-drafts';
@@ -21,7 +21,8 @@ export function useUnsavedGuard(
   const navigation = useNavigation();
   const { values } = useFollowing().reading;
   const base = useStore(controls.status, (status) => status.base);
-  const isUnsaved = !isSaved && hasUnsaved(values, base, locale);
+  const changesSaved = isEdit && (isResized(values) || values.isPublic !== null);
+  const isUnsaved = !isSaved && (changesSaved || changedParts(base, values, locale).length > 0);
   const isDiscarded = useRef(false);
 
   useEffect(() => {

@@ -8,8 +8,9 @@ import { useFollowing } from '../form/following';
 import type { Opening } from '../form/plan-drafts';
 import { type Saving, useSave } from '../form/use-save';
 import { useUnsavedGuard } from '../form/use-unsaved-guard';
+import { useIsLargeText } from '../use-is-large-text';
 import { LadderSheet } from './ladder-sheet';
-import { Readout, useIsReadoutPinned } from './readout';
+import { Readout } from './readout';
 
 /** As tall with nothing to draw, so that the footer does not jump as the stop is typed. */
 function LiveLadder() {
@@ -74,7 +75,7 @@ function UnsavedGuard({
 export function Footer(props: Saving & { opening: Opening }) {
   const { t } = useLingui();
   const { save, isSaved, failure } = useSave(props);
-  const isPinned = useIsReadoutPinned();
+  const isLargeText = useIsLargeText();
   return (
     <View className="-mb-1 -mt-2 gap-0.5">
       <UnsavedGuard {...props} isSaved={isSaved} />
@@ -84,7 +85,7 @@ export function Footer(props: Saving & { opening: Opening }) {
         </View>
       ) : null}
       <LiveLadder />
-      <Readout controls={props.controls} read={props.read} part={isPinned ? 'all' : 'quantity'}>
+      <Readout controls={props.controls} read={props.read} part={isLargeText ? 'quantity' : 'all'}>
         <Button label={t`Save`} size="small" className="min-w-22 px-5" testID="save-plan" onPress={save} />
       </Readout>
     </View>

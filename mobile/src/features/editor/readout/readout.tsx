@@ -2,19 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { useStore } from '@tanstack/react-form';
 import { type ReactNode, memo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Icon, OneLineText, Text, Touchable, useTextScale } from '@/components';
+import { Icon, OneLineText, Text, Touchable } from '@/components';
 import { wordUnitMoney } from '@/domain/ladder/level-words';
 import { useFormat } from '@/i18n/use-format';
 import type { Read } from '../form/following';
 import type { FormControls } from '../form/form-controls';
 import { type SizeInput, SizeSheet } from './size-sheet';
-
-const LARGEST_PINNED_SCALE = 1.3;
-
-/** With large text, the whole readout would leave no room for the form above the keyboard. */
-export function useIsReadoutPinned(): boolean {
-  return useTextScale() <= LARGEST_PINNED_SCALE;
-}
 
 interface FigureProps {
   label: string;
@@ -38,7 +31,7 @@ const Figure = memo(function Figure({ label, value, testID }: FigureProps) {
 interface ReadoutProps {
   controls: FormControls;
   read: Read;
-  /** All of it is pinned above the keyboard, or only the quantity, with the rest in the page. */
+  /** With large text, all of it would leave the form no room above the keyboard, so the rest goes in the page. */
   part: 'all' | 'quantity' | 'rest';
   /** The Save button. */
   children?: ReactNode;
@@ -103,7 +96,7 @@ export function Readout({ controls, read, part, children }: ReadoutProps) {
         <Text tabular variant="caption" tone={canChoose ? 'accent' : 'muted'} className="font-semibold">
           {value}
         </Text>
-        {share ? ` · ${share}` : ''}
+        {share ? ` (${share})` : ''}
       </Text>
       <Text tabular variant="caption" tone="muted" testID="readout-per-unit">
         {t`Risk per unit ${perUnit}`}

@@ -4,15 +4,17 @@ import { ChipRow, FilterChip } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
 import { savedTemplates } from '@/storage/saved-templates';
+import { useIsLargeText } from '../use-is-large-text';
 import { wordMultiples } from './shape-words';
 
 /** One tap fills the whole ladder. The user's own come first. */
 export function TemplateChips({ onApply }: { onApply: (shape: LadderShape) => void }) {
   const { t } = useLingui();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const saved = usePreference(savedTemplates);
   return (
-    <ChipRow scroll>
+    <ChipRow scroll={!isLargeText}>
       {saved.map(({ name, shape, isDefault }) => (
         <FilterChip
           key={name}

@@ -9,7 +9,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Sheet, TextField, storeOrWarn } from '@/components';
+import { Banner, Button, Sheet, Text, TextField, storeOrWarn } from '@/components';
 import { givenTarget } from '@/domain/ladder/typed-target';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
@@ -88,16 +88,16 @@ export function TemplatesButton({ onApply }: { onApply: (shape: LadderShape) => 
       <Button
         variant="plain"
         size="small"
-        className="-mr-3 px-3"
+        className="-mx-3 px-3"
         label={t`Templates`}
         onPress={() => setOpen(true)}
       />
-      <Sheet
-        open={isOpen}
-        onClose={() => setOpen(false)}
-        title={t`Your templates`}
-        subtitle={t`Targets in R and weight, which fit any entry and stop. New plans start from the starred one.`}
-      >
+      <Sheet open={isOpen} onClose={() => setOpen(false)} title={t`Your templates`}>
+        <Text
+          variant="caption"
+          tone="muted"
+          className="-mt-1 px-1"
+        >{t`Targets in R and weight, which fit any entry and stop. New plans start from the starred one.`}</Text>
         {saved.length > 0 && (
           <View>
             {saved.map((template) => (
