@@ -1,5 +1,5 @@
-import { activate, closeTrade, markHit } from '@journal/core';
-import { backupOf, plannedTrade } from '@journal/core/testing';
+import { activate, annotate, closeTrade, markHit } from '@journal/core';
+import { backupOf, plannedTrade, unplannedTrade } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { button, byId, eventually, expectAccessible, expectVisible } from './support';
 import { signIn } from './support/account';
@@ -8,7 +8,12 @@ import { test } from './support/test';
 const journal = backupOf(
   plannedTrade({}, { id: 'planned' }),
   plannedTrade({}, { id: 'active' }).run(activate(), markHit('g1')),
-  plannedTrade({}, { id: 'closed' }).run(activate(), closeTrade({ price: '47', note: 'Gapped down' })),
+  plannedTrade({}, { id: 'closed' }).run(
+    activate(),
+    closeTrade({ price: '47', note: 'Gapped down' }),
+    annotate({ setup: 'Breakout' }),
+  ),
+  unplannedTrade({ id: 'logged' }),
 );
 
 // Each route, with a test id that shows once it has loaded.
@@ -20,11 +25,20 @@ const LOCAL_SCREENS = {
   '/trade/planned': 'trade-state',
   '/trade/active': 'trade-state',
   '/trade/closed': 'trade-state',
+  '/trade/logged': 'trade-state',
+  '/trade/correct/closed': 'correction-screen',
+  '/past-trade': 'past-trade-screen',
+  '/import': 'import-screen',
+  '/labels': 'labels-screen',
   '/share/closed': 'share-card',
   '/share-period': 'share-card',
   '/sign-in': 'sign-in-email',
 };
-const SIGNED_IN_SCREENS = { '/settings': 'sync-status', '/trader/sample_stocks': 'setup-card' };
+const SIGNED_IN_SCREENS = {
+  '/settings': 'sync-status',
+  '/following': 'following-screen',
+  '/trader/sample_stocks': 'setup-card',
+};
 
 async function expectEachAccessible(page, screens) {
   for (const [path, testId] of Object.entries(screens)) {

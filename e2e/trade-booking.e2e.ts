@@ -1,9 +1,26 @@
 import { adjustTrade, markHit, scaleIn } from '@journal/core';
 import { plannedTrade } from '@journal/core/testing';
 import { expect } from 'vitest';
-import { button, byId, byText, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
+import {
+  button,
+  byId,
+  byText,
+  expectAccessible,
+  expectGone,
+  expectText,
+  expectValue,
+  expectVisible,
+} from './support';
 import { test } from './support/test';
-import { activeTrade, chooseFromMenu, expectTexts, fillSheet, on, recordFill, submitSheet } from './support/trade';
+import {
+  activeTrade,
+  chooseFromMenu,
+  expectTexts,
+  fillSheet,
+  on,
+  recordFill,
+  submitSheet,
+} from './support/trade';
 
 const targets = (...prices) =>
   prices.map((price, place) => ({ id: `g${place + 1}`, price, weightPct: String(100 / prices.length) }));
@@ -25,7 +42,9 @@ test('an add after an exit leaves 450 booked, a cost of 60.80 and 280 at risk', 
   await expectText(byId(page, 'preview-pnl'), '+$170.00');
 });
 
-test('10 shares of a plan 8 times the account lose 1R, once they are the whole position', async ({ openApp }) => {
+test('10 shares of a plan 8 times the account lose 1R, once they are the whole position', async ({
+  openApp,
+}) => {
   const plan = { accountSize: '6000', entry: '592.10', stop: '591.40', targets: targets('595') };
   const { page } = await openApp(on(plannedTrade(plan), { accountSize: '6000' }));
   await expectText(byId(page, 'trade-position-warning'), /larger than the account: \$50,328\.50, or 8\.39×/);
@@ -91,7 +110,9 @@ test('the usual fee is on every fill, and alone is no red loss', async ({ openAp
   await expectText(byId(page, 'fees'), '−$1.70');
 });
 
-test('each fill has its rate: 50 at 50 dollars (0.90), sold at 54 (0.92), is 234 euros', async ({ openApp }) => {
+test('each fill has its rate: 50 at 50 dollars (0.90), sold at 54 (0.92), is 234 euros', async ({
+  openApp,
+}) => {
   const plan = { currency: 'EUR', priceCurrency: 'USD', rate: '0.9', quantity: '50' };
   const { page } = await openApp(on(activeTrade(plan), { currency: 'EUR' }));
   await expectTexts(page, { 'trade-exposure': '€90.00', 'rung-target-0': /\$54\.00.*\+€108\.00/ });
@@ -103,7 +124,9 @@ test('each fill has its rate: 50 at 50 dollars (0.90), sold at 54 (0.92), is 234
 });
 
 test('a split restates the levels and no money, and income counts apart from fees', async ({ openApp }) => {
-  const { page } = await openApp(on(activeTrade({ entry: '890', stop: '840', targets: targets('990'), quantity: '1' })));
+  const { page } = await openApp(
+    on(activeTrade({ entry: '890', stop: '840', targets: targets('990'), quantity: '1' })),
+  );
   await chooseFromMenu(page, 'Split');
   await submitSheet(page, { newUnits: '3' });
   await expectTexts(page, { 'open-quantity': '3', 'trade-exposure': '$50.00', split: /3-for-1 split/ });
@@ -128,21 +151,39 @@ test('a write-off closes 100 at 2 for −200, unqueried', async ({ openApp }) =>
   await expectTexts(page, { 'trade-pnl': '−$200.00', 'close-note': 'Written off' });
 });
 
-test('1.5 shares split 0.75, 0.45 and 0.3, and a target moved below a hit one leaves its name', async ({ openApp }) => {
-  const ladder = ['50', '30', '20'].map((weightPct, place) => ({ id: `g${place + 1}`, price: `${660 + 20 * place}`, weightPct }));
-  const { page } = await openApp(on(activeTrade({ entry: '605', stop: '580', targets: ladder, quantity: '1.5', fractionalShares: true })));
-  await expectTexts(page, { 'rung-target-0': /0\.75 shares/, 'rung-target-1': /0\.45 shares/, 'rung-target-2': /0\.3 shares/ });
+test('1.5 shares split 0.75, 0.45 and 0.3, and a target moved below a hit one leaves its name', async ({
+  openApp,
+}) => {
+  const ladder = ['50', '30', '20'].map((weightPct, place) => ({
+    id: `g${place + 1}`,
+    price: `${660 + 20 * place}`,
+    weightPct,
+  }));
+  const { page } = await openApp(
+    on(activeTrade({ entry: '605', stop: '580', targets: ladder, quantity: '1.5', fractionalShares: true })),
+  );
+  await expectTexts(page, {
+    'rung-target-0': /0\.75 shares/,
+    'rung-target-1': /0\.45 shares/,
+    'rung-target-2': /0\.3 shares/,
+  });
   await byId(page, 'mark-hit-0').click();
   await button(page, 'Edit targets').click();
   await byId(page, 'target-price-1').fill('640');
   await button(page, 'Save changes').click();
-  await expectTexts(page, { 'rung-target-0': /^Target 1 \$660\.00.*Hit/, 'rung-target-1': /^Target 2 \$640\.00/ });
+  await expectTexts(page, {
+    'rung-target-0': /^Target 1 \$660\.00.*Hit/,
+    'rung-target-1': /^Target 2 \$640\.00/,
+  });
 });
 
 test('a fill past the stop locks nothing in, and an impossible quantity is refused', async ({ openApp }) => {
   const { page } = await openApp(on(plannedTrade()));
   await recordFill(page, 'Filled at another price', { price: '47' });
-  await expectTexts(page, { 'trade-exposure': '—', 'stop-exposure': 'The last fill is already past this stop' });
+  await expectTexts(page, {
+    'trade-exposure': '—',
+    'stop-exposure': 'The last fill is already past this stop',
+  });
   await expectGone(byText(page, /Locked in/));
 
   await button(page, 'Scale in').click();
@@ -150,7 +191,9 @@ test('a fill past the stop locks nothing in, and an impossible quantity is refus
   await expectText(byId(page, 'sheet-failure'), /too large/);
 });
 
-test('a hit cannot be removed while the stop is past it, and an undone Breakeven leaves no move', async ({ openApp }) => {
+test('a hit cannot be removed while the stop is past it, and an undone Breakeven leaves no move', async ({
+  openApp,
+}) => {
   const { page } = await openApp(on(activeTrade().run(markHit('g1'))));
   await button(page, 'Move stop to breakeven').click();
   await expectVisible(byId(page, 'stop-moves'));
@@ -169,15 +212,22 @@ test('a hit cannot be removed while the stop is past it, and an undone Breakeven
 test.for([
   ['long', { targets: targets('54', '56', '58', '60', '62') }, '55', '49'],
   ['short', { direction: 'short', stop: '52', targets: targets('46', '44', '42', '40', '38') }, '45', '51'],
-])('a %s with five targets shows its stop and next target, clear of a toast', async ([, plan, added, stop], { openApp }) => {
-  const script = activeTrade(plan).run(markHit('g1'), scaleIn({ price: added, quantity: '10' }), adjustTrade({ stop }));
-  const { page } = await openApp(on(script));
-  await byId(page, 'mark-hit-1').click();
-  await expectText(byId(page, 'toast'), /Target 2 hit/);
-  const fold = (await byId(page, 'toast').boundingBox()).y;
-  for (const control of [byId(page, 'mark-hit-2'), byId(page, 'trade-stop'), button(page, 'Stopped out')]) {
-    const { y, height } = await control.boundingBox();
-    expect(y + height).toBeLessThanOrEqual(fold);
-  }
-  expect((await byId(page, 'trade-state').boundingBox()).y).toBeGreaterThan(60);
-});
+])(
+  'a %s with five targets shows its stop and next target, clear of a toast',
+  async ([, plan, added, stop], { openApp }) => {
+    const script = activeTrade(plan).run(
+      markHit('g1'),
+      scaleIn({ price: added, quantity: '10' }),
+      adjustTrade({ stop }),
+    );
+    const { page } = await openApp(on(script));
+    await byId(page, 'mark-hit-1').click();
+    await expectText(byId(page, 'toast'), /Target 2 hit/);
+    const fold = (await byId(page, 'toast').boundingBox()).y;
+    for (const control of [byId(page, 'mark-hit-2'), byId(page, 'trade-stop'), button(page, 'Stopped out')]) {
+      const { y, height } = await control.boundingBox();
+      expect(y + height).toBeLessThanOrEqual(fold);
+    }
+    expect((await byId(page, 'trade-state').boundingBox()).y).toBeGreaterThan(60);
+  },
+);

@@ -23,7 +23,9 @@ async function type(page, fields) {
 test('Plans opens with what is at risk and invested, and what the plans would add', async ({ openApp }) => {
   const active = plannedTrade().run(activate(), markHit('g1'));
   const large = { ticker: 'MSFT', entry: '100', stop: '99.8', targets: [{ price: '101', weightPct: '100' }] };
-  const { page } = await openApp({ journal: backupOf(active, plannedTrade(large, { id: 't2' }), withNoPlan()) });
+  const { page } = await openApp({
+    journal: backupOf(active, plannedTrade(large, { id: 't2' }), withNoPlan()),
+  });
   await expectTexts(page, {
     'open-at-risk': '$40.00',
     'open-invested': '$2,200.00',
@@ -31,7 +33,10 @@ test('Plans opens with what is at risk and invested, and what the plans would ad
     'open-totals': /leaves out 1 trade with no stop/,
   });
   const row = (ticker) => byId(page, 'trade-row').filter({ hasText: ticker });
-  await expectText(row('AAPL'), /Long Active Entry \$50\.00 · Stop \$48\.00 Next \$58\.00 · 20 open · R:R 2\.8 .*\$40\.00 At risk/);
+  await expectText(
+    row('AAPL'),
+    /Long Active Entry \$50\.00 · Stop \$48\.00 Next \$58\.00 · 20 open · R:R 2\.8 .*\$40\.00 At risk/,
+  );
   await expectText(row('NVDA'), /Entry \$120\.00 · No stop 10 open .*\$1,200\.00 Invested/);
   expect(await byId(page, 'plans-screen').innerText()).toMatch(/active · 2.*AAPL.*planned · 1.*MSFT/is);
   await expectAccessible(page);
@@ -42,7 +47,9 @@ test('Plans opens with what is at risk and invested, and what the plans would ad
   await expectGone(byId(page, 'trade-position-warning'));
 });
 
-test('a past trade is logged from the empty Plans on one screen, and given its stop later', async ({ openApp }) => {
+test('a past trade is logged from the empty Plans on one screen, and given its stop later', async ({
+  openApp,
+}) => {
   const { page } = await openApp({ timeZone: 'Asia/Singapore' });
   await expectVisible(byText(page, 'No plans yet'));
   await expectVisible(button(page, 'Create a plan'));
@@ -77,11 +84,21 @@ test('a past trade is logged from the empty Plans on one screen, and given its s
 test('a position that is still open is logged with its rate and stop', async ({ openApp }) => {
   const { page } = await openApp({ path: '/past-trade' });
   await byId(page, 'past-open').click();
-  await type(page, { ticker: '0700.hk', quantity: '78', 'entry-price': '400', 'entry-date': '2026-03-02', stop: '390' });
+  await type(page, {
+    ticker: '0700.hk',
+    quantity: '78',
+    'entry-price': '400',
+    'entry-date': '2026-03-02',
+    stop: '390',
+  });
   await type(page, { 'entry-rate': '7.8' });
   await byId(page, 'turn-rate').click();
   await byId(page, 'save-past-trade').click();
-  await expectTexts(page, { 'trade-state': 'Active', 'trade-exposure': '$100.00', 'rung-entry': /HK\$400\.00/ });
+  await expectTexts(page, {
+    'trade-state': 'Active',
+    'trade-exposure': '$100.00',
+    'rung-entry': /HK\$400\.00/,
+  });
 });
 
 test('a trade with no plan is managed and corrected in money, with no R', async ({ openApp }) => {

@@ -1,6 +1,15 @@
 import { activate, adjustTrade, cancelPlan, closeTrade, editPlan, partialExit, scaleIn } from '@journal/core';
 import { plannedTrade } from '@journal/core/testing';
-import { button, byId, byText, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
+import {
+  button,
+  byId,
+  byText,
+  expectAccessible,
+  expectGone,
+  expectText,
+  expectValue,
+  expectVisible,
+} from './support';
 import { test } from './support/test';
 import { activeTrade, expectTexts, on, recordFill, submitSheet } from './support/trade';
 
@@ -76,7 +85,10 @@ test('a close that lost is marked in History, shown with its note, and can be ta
   phone.run(closeTrade({ price: '53', note: 'Near the target' })).merge(tablet);
   const { page } = await openApp({ ...on(phone), path: '/history' });
   await button(page, /AAPL.*Needs review/).click();
-  await expectTexts(page, { 'trade-pnl': '−$150.00', replaced: /50 @ \$53\.00.*Near the target.*\+\$150\.00/ });
+  await expectTexts(page, {
+    'trade-pnl': '−$150.00',
+    replaced: /50 @ \$53\.00.*Near the target.*\+\$150\.00/,
+  });
   await expectAccessible(page);
   await button(page, 'Use this instead').click();
   await expectTexts(page, { 'trade-pnl': '+$150.00', 'close-note': 'Near the target' });
@@ -87,17 +99,32 @@ test('an edit that missed Activate changes no level, and can be dismissed', asyn
   const phone = plannedTrade();
   const tablet = phone.fork('tablet', LATER).run(editPlan({ entry: '52', stop: '51' }));
   const { page } = await openApp(on(phone.run(activate()).merge(tablet)));
-  await expectTexts(page, { replaced: /Entry \$52\.00 Stop \$51\.00/, 'stop-exposure': 'At risk $100.00 · 1.0R' });
+  await expectTexts(page, {
+    replaced: /Entry \$52\.00 Stop \$51\.00/,
+    'stop-exposure': 'At risk $100.00 · 1.0R',
+  });
   await button(page, 'Dismiss').click();
   await expectGone(byId(page, 'replaced'));
   await expectValue(byId(page, 'trade-stop'), '48');
 });
 
-test('a stop that lost to another, and a Cancel that lost to Activate, can each be taken', async ({ openApp }) => {
+test('a stop that lost to another, and a Cancel that lost to Activate, can each be taken', async ({
+  openApp,
+}) => {
   const phone = plannedTrade();
   const laptop = phone.fork('laptop', LATER).run(cancelPlan());
-  const tablet = phone.run(activate()).fork('tablet', LATER).run(adjustTrade({ stop: '49.5' }));
-  const { page } = await openApp(on(phone.run(adjustTrade({ stop: '49' })).merge(tablet).merge(laptop)));
+  const tablet = phone
+    .run(activate())
+    .fork('tablet', LATER)
+    .run(adjustTrade({ stop: '49.5' }));
+  const { page } = await openApp(
+    on(
+      phone
+        .run(adjustTrade({ stop: '49' }))
+        .merge(tablet)
+        .merge(laptop),
+    ),
+  );
   await button(byId(page, 'replaced').filter({ hasText: '$49.00' }), 'Use this instead').click();
   await expectValue(byId(page, 'trade-stop'), '49');
   await button(byId(page, 'replaced').filter({ hasText: 'Cancelled on' }), 'Use this instead').click();

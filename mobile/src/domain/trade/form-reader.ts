@@ -49,7 +49,11 @@ interface TextFieldApi {
 }
 
 /** A `form.Field` as a text field's props. Its error waits until the user has left it, unless `isUrgent`. */
-export function textProps({ state, handleChange, handleBlur }: TextFieldApi, error?: string, isUrgent = false) {
+export function textProps(
+  { state, handleChange, handleBlur }: TextFieldApi,
+  error?: string,
+  isUrgent = false,
+) {
   const wasLeft = state.meta.isBlurred && state.meta.isDirty && state.value !== '';
   return {
     value: state.value ?? '',

@@ -1,9 +1,9 @@
 import type { TradeSummary } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { PixelRatio, Platform, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useFormat } from '@/i18n/use-format';
-import { Touchable, OneLineText, Text, Chip, cn } from '@/components';
+import { Touchable, OneLineText, Text, Chip, cn, useTextWidth } from '@/components';
 import { DirectionChip, StateChip } from './trade-chips';
 import { tradeRowText } from './trade-row-text';
 
@@ -12,6 +12,9 @@ export function openTrade(id: string): void {
 }
 
 const TAGS_SHOWN = 2;
+const DETAILS_WIDTH = 136;
+/** On a narrower screen the prices would wrap beside the result, so it takes a line of its own. */
+const TWO_COLUMNS_WIDTH = 360;
 
 function Labels({ setup, tags }: Pick<TradeSummary, 'setup' | 'tags'>) {
   const format = useFormat();
@@ -37,6 +40,8 @@ interface TradeRowProps {
 
 export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: TradeRowProps) {
   const { t } = useLingui();
+  const textWidth = useTextWidth();
+  const isNarrow = useWindowDimensions().width < textWidth(TWO_COLUMNS_WIDTH);
   const { prices, caption, date, result } = tradeRowText(trade, useFormat());
   return (
     <Touchable
@@ -47,10 +52,10 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
         surface === 'card' ? 'bg-card' : 'bg-fill',
       )}
     >
-      {/* The details keep a width that grows with the text; a result too wide for the rest drops beneath. */}
+      {/* A result too wide for the room that the details leave drops beneath them. */}
       <View
-        className="min-w-0 shrink grow gap-0.5 web:basis-[8.5rem]"
-        style={Platform.OS === 'web' ? undefined : { flexBasis: 136 * PixelRatio.getFontScale() }}
+        className="min-w-0 shrink grow gap-0.5"
+        style={{ flexBasis: isNarrow ? '100%' : textWidth(DETAILS_WIDTH) }}
       >
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 pb-0.5">
           <Text variant="title" className="mr-0.5 min-w-0 shrink">
@@ -69,12 +74,19 @@ export function TradeRow({ trade, onPress = openTrade, surface = 'card' }: Trade
           </Text>
         ) : null}
       </View>
-      <View className="ml-auto max-w-full items-end justify-between">
-        <Text variant="label" tabular className="pt-0.5 text-right font-normal normal-case tracking-normal">
+      <View
+        className={cn(
+          'max-w-full justify-between',
+          isNarrow ? 'w-full flex-row flex-wrap items-baseline gap-x-3' : 'ml-auto items-end',
+        )}
+      >
+        <Text variant="label" tabular className="pt-0.5 font-normal normal-case tracking-normal">
           {date}
         </Text>
         {result && (
-          <View className="max-w-full items-end">
+          <View
+            className={cn('max-w-full', isNarrow ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end')}
+          >
             <OneLineText variant="title" tone={result.tone}>
               {result.figure}
             </OneLineText>

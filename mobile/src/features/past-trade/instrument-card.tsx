@@ -6,7 +6,11 @@ import { textProps } from '@/domain/trade/form-reader';
 import { AssetClassControl, DirectionControl, TickerField } from '@/domain/trade/instrument-fields';
 import type { PastForm } from './use-past-form';
 
-export function InstrumentCard({ past: { form, values, instrument, errors, wasSubmitted } }: { past: PastForm }) {
+export function InstrumentCard({
+  past: { form, values, instrument, errors, wasSubmitted },
+}: {
+  past: PastForm;
+}) {
   const { t } = useLingui();
   const digits = Math.max(7, values.ticker.length * 1.3, values.quantity.length);
   return (
@@ -14,13 +18,23 @@ export function InstrumentCard({ past: { form, values, instrument, errors, wasSu
       <FieldRow>
         <FieldCell digits={digits}>
           <form.Field name="ticker">
-            {(field) => <TickerField autoFocus testID="past-ticker" {...textProps(field, errors.ticker, wasSubmitted)} />}
+            {(field) => (
+              <TickerField
+                autoFocus
+                testID="past-ticker"
+                {...textProps(field, errors.ticker, wasSubmitted)}
+              />
+            )}
           </form.Field>
         </FieldCell>
         <FieldCell digits={digits}>
           <form.Field name="quantity">
             {(field) => (
-              <AmountField label={t`Quantity`} testID="past-quantity" {...textProps(field, errors.quantity, wasSubmitted)} />
+              <AmountField
+                label={t`Quantity`}
+                testID="past-quantity"
+                {...textProps(field, errors.quantity, wasSubmitted)}
+              />
             )}
           </form.Field>
         </FieldCell>
@@ -31,13 +45,19 @@ export function InstrumentCard({ past: { form, values, instrument, errors, wasSu
       <FieldRow>
         <FieldCell digits={10} grow={100}>
           <form.Field name="assetClass">
-            {({ handleChange }) => <AssetClassControl value={instrument.assetClass} onChange={handleChange} />}
+            {({ handleChange }) => (
+              <AssetClassControl value={instrument.assetClass} onChange={handleChange} />
+            )}
           </form.Field>
         </FieldCell>
         <View className="grow">
           <form.Field name="priceCurrency">
             {({ handleChange }) => (
-              <PriceCurrencyButton value={instrument.priceCurrency} currency={instrument.currency} onChange={handleChange} />
+              <PriceCurrencyButton
+                value={instrument.priceCurrency}
+                currency={instrument.currency}
+                onChange={handleChange}
+              />
             )}
           </form.Field>
         </View>

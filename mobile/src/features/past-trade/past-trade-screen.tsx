@@ -31,7 +31,12 @@ function PastFooter({ past: { form, values, after, errors, wasSubmitted, failure
     <>
       {message ? <FieldError testID="past-failure">{message}</FieldError> : null}
       {!message && !values.isOpen && (
-        <ValueLine label={t`P&L`} value={wordResult(after, format)} tone={toneOf(after?.realizedPnl)} testID="past-result" />
+        <ValueLine
+          label={t`P&L`}
+          value={wordResult(after, format)}
+          tone={toneOf(after?.realizedPnl)}
+          testID="past-result"
+        />
       )}
       <Button label={t`Save trade`} testID="save-past-trade" onPress={() => form.handleSubmit()} />
     </>
@@ -52,7 +57,13 @@ export function PastTradeScreen() {
         {!values.isOpen && <LegFields past={past} leg="exit" />}
         <form.Field name="isOpen">
           {({ state, handleChange }) => (
-            <SwitchRow className="px-1" label={t`Still open`} testID="past-open" value={state.value} onChange={handleChange} />
+            <SwitchRow
+              className="px-1"
+              label={t`Still open`}
+              testID="past-open"
+              value={state.value}
+              onChange={handleChange}
+            />
           )}
         </form.Field>
       </Card>

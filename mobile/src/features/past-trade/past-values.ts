@@ -58,7 +58,8 @@ export const BLANK_VALUES: PastValues = {
 };
 
 export type Leg = 'entry' | 'exit';
-export type PastPlace = 'ticker' | 'priceCurrency' | 'quantity' | 'fees' | 'stop' | 'note' | `${Leg}.${keyof TypedLeg}`;
+export type PastPlace =
+  'ticker' | 'priceCurrency' | 'quantity' | 'fees' | 'stop' | 'note' | `${Leg}.${keyof TypedLeg}`;
 
 export interface Instrument {
   assetClass: AssetClass;
@@ -77,12 +78,19 @@ export function rateShown(values: PastValues, leg: Leg, starting: TypedRate): Ty
 }
 
 /** The trade that the form describes. It is of no use unless `read.isClean()`. */
-export function readPast(values: PastValues, instrument: Instrument, starting: TypedRate, now: string, format: Format) {
+export function readPast(
+  values: PastValues,
+  instrument: Instrument,
+  starting: TypedRate,
+  now: string,
+  format: Format,
+) {
   const read = formReader<PastPlace>(format);
   const { ticker, direction, isOpen, note } = values;
   const { assetClass } = instrument;
   const pair = pairOf(instrument);
-  for (const problem of tickerProblems(ticker)) read.fault('ticker', wordPlanProblem(problem, { direction, assetClass }, format));
+  for (const problem of tickerProblems(ticker))
+    read.fault('ticker', wordPlanProblem(problem, { direction, assetClass }, format));
   if (instrument.priceCurrency === null) read.fault('priceCurrency', t`Choose the currency of the prices`);
   const quantity = read.amount('quantity', values.quantity, t`Enter the quantity`);
   if (signOf(quantity) === 0) read.fault('quantity', t`The quantity must be above 0`);
@@ -90,7 +98,8 @@ export function readPast(values: PastValues, instrument: Instrument, starting: T
   /** Midday, so that the day stays the same in most other time zones. */
   function instantOf(place: PastPlace, day: string | null): string {
     if (day === null || day === INCOMPLETE_DATE) return read.fault(place, t`Enter the date`);
-    if (day < '1900') return read.fault(place, wordRefusal({ code: 'timeTooEarly' }, { direction, assetClass }, format));
+    if (day < '1900')
+      return read.fault(place, wordRefusal({ code: 'timeTooEarly' }, { direction, assetClass }, format));
     const start = dayStart(dayFromIso(day), format.timeZone);
     if (start > Date.parse(now)) return read.fault(place, t`The date can't be in the future`);
     return new Date(Math.min(start + DAY_MS / 2, Date.parse(now))).toISOString();

@@ -1,4 +1,11 @@
-import { type PastTrade, applyCommand, emptyLog, newlyDoubted, recordTrade, suggestInstrument } from '@journal/core';
+import {
+  type PastTrade,
+  applyCommand,
+  emptyLog,
+  newlyDoubted,
+  recordTrade,
+  suggestInstrument,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useForm, useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
@@ -28,8 +35,15 @@ export function usePastForm() {
   const [failure, setFailure] = useState<string | null>(null);
 
   function check(values: PastValues) {
-    const suggested = suggestInstrument(values.ticker, habits, { currency, assetClass: values.assetClass ?? undefined });
-    const instrument = { ...suggested, currency, priceCurrency: values.priceCurrency ?? suggested.priceCurrency };
+    const suggested = suggestInstrument(values.ticker, habits, {
+      currency,
+      assetClass: values.assetClass ?? undefined,
+    });
+    const instrument = {
+      ...suggested,
+      currency,
+      priceCurrency: values.priceCurrency ?? suggested.priceCurrency,
+    };
     const startingRate = typedRateOf(null, pairOf(instrument), format.locale);
     const context = journal.commandContext();
     const { past, read } = readPast(values, instrument, startingRate, context.now, format);

@@ -41,7 +41,9 @@ export const LowerCards = memo(function LowerCards({
       {hasStop(trade) && <StopMovesCard trade={trade} />}
       <NotesCard trade={trade} form={form} />
       {isOpen && <ReviewCard trade={trade} form={form} />}
-      {hasStop(trade) && <PlanCard trade={trade} onChangeStop={() => actions.openSheet({ kind: 'giveStop' })} />}
+      {hasStop(trade) && (
+        <PlanCard trade={trade} onChangeStop={() => actions.openSheet({ kind: 'giveStop' })} />
+      )}
       <Corrections trade={trade} log={log} />
       {PublicToggle && hasPlan(trade) && <PublicToggle trade={trade} />}
     </>

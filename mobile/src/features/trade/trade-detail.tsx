@@ -54,7 +54,9 @@ export function TradeDetail({ shown, onDeleted, ...slots }: TradeDetailProps) {
       <ReplacedCards trade={trade} log={log} actions={actions} />
       <StrandedEdits trade={trade} form={form} />
       <SummaryCard trade={trade} onShare={actions.share} />
-      {trade.state === 'planned' && hasPlan(trade) && <SizeNotices trade={trade} log={log} actions={actions} />}
+      {trade.state === 'planned' && hasPlan(trade) && (
+        <SizeNotices trade={trade} log={log} actions={actions} />
+      )}
       {isOpen ? <LevelsCard {...{ trade, log, form, actions }} /> : <EndingCard trade={trade} />}
       {lower && <LowerCards shown={lower} desk={desk} {...slots} />}
       <SheetHost sheets={desk.sheets} trade={trade} log={log} />

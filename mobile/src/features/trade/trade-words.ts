@@ -28,7 +28,10 @@ export function wordFill({ kind, targetId }: Execution, trade: Trade): string {
 }
 
 /** "3-for-1 split" */
-export function wordSplit(split: Pick<Trade['splits'][number], 'newUnits' | 'oldUnits'>, format: Format): string {
+export function wordSplit(
+  split: Pick<Trade['splits'][number], 'newUnits' | 'oldUnits'>,
+  format: Format,
+): string {
   const [after, before] = [format.quantity(split.newUnits), format.quantity(split.oldUnits)];
   return t`${after}-for-${before} split`;
 }

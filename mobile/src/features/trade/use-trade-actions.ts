@@ -51,7 +51,8 @@ export function useTradeActions(trade: Trade, { sheets, form, onDeleted }: Desk)
    */
   function whenSaved<Args extends unknown[]>(action: (...args: Args) => unknown, atOnce = false) {
     return (...args: Args): unknown => {
-      if (edits.isDirty()) return void edits.settle().then((isSettled) => isSettled && !atOnce && action(...args));
+      if (edits.isDirty())
+        return void edits.settle().then((isSettled) => isSettled && !atOnce && action(...args));
       if (fieldsIn(form.state.values).length > 0) edits.discard();
       return action(...args);
     };
@@ -79,7 +80,8 @@ export function useTradeActions(trade: Trade, { sheets, form, onDeleted }: Desk)
     const request = { kind: 'hit', target } as const;
     if (takesLastUnit(trade, target.quantity)) return openSheet(request);
     const doubt = target.quantity === '0' ? null : doubtAbout(trade, { ...target, kind: 'targetExit' });
-    if (doubt && !(await passesDoubt({ doubt, price: target.price }, trade, format))) return openSheet(request);
+    if (doubt && !(await passesDoubt({ doubt, price: target.price }, trade, format)))
+      return openSheet(request);
     const place = target.order + 1;
     const lot = wordOneTap(target);
     return record(markHit(target.id, { usualFee }), { message: t`Target ${place} hit: ${lot}`, undo });

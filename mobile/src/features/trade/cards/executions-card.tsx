@@ -28,7 +28,16 @@ interface LedgerRowProps {
   testID: string;
 }
 
-function LedgerRow({ title, value, caption, pnl = null, currency, warning, onPress, testID }: LedgerRowProps) {
+function LedgerRow({
+  title,
+  value,
+  caption,
+  pnl = null,
+  currency,
+  warning,
+  onPress,
+  testID,
+}: LedgerRowProps) {
   const format = useFormat();
   const row = { testID, className: 'min-h-11 flex-row items-center gap-1.5' };
   const text = (
@@ -144,14 +153,20 @@ export function ExecutionsCard({ trade, actions }: LedgerProps) {
             title={wordSplit(row, format)}
             caption={format.dateTime(row.at)}
             currency={currency}
-            onPress={trade.state === 'active' ? () => actions.openSheet({ kind: 'split', split: row }) : undefined}
+            onPress={
+              trade.state === 'active' ? () => actions.openSheet({ kind: 'split', split: row }) : undefined
+            }
           />
         ),
       )}
       {trade.fees !== '0' && (
         <>
           <Divider />
-          <ValueLine label={t`Fees`} value={format.signedMoney(negated(trade.fees), currency)} testID="fees" />
+          <ValueLine
+            label={t`Fees`}
+            value={format.signedMoney(negated(trade.fees), currency)}
+            testID="fees"
+          />
         </>
       )}
     </Card>

@@ -20,7 +20,8 @@ interface LevelsCardProps {
 export function LevelsCard({ trade, log, form, actions }: LevelsCardProps) {
   const { t } = useLingui();
   const format = useFormat();
-  if (!hasStop(trade)) return <NoStopCard trade={trade} onGiveStop={() => actions.openSheet({ kind: 'giveStop' })} />;
+  if (!hasStop(trade))
+    return <NoStopCard trade={trade} onGiveStop={() => actions.openSheet({ kind: 'giveStop' })} />;
   if (trade.state === 'active') return <LiveLadderCard {...{ trade, log, form, actions }} />;
   const otherFill = trade.state === 'planned' && (
     <CardAction label={t`Filled at another price`} onPress={() => actions.openSheet({ kind: 'activate' })} />

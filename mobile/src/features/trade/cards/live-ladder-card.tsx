@@ -13,27 +13,13 @@ import { StopField } from '../edits/stop-field';
 import { TargetsForm } from '../edits/targets-form';
 import type { TradeActions } from '../use-trade-actions';
 import { CardAction } from './card-action';
+import { type TargetLayout, targetLayout } from './target-layout';
 import { rungKeyOf, tradeRungs } from './trade-rungs';
-
-const NAME_WIDTH = 54;
-const DIGIT_WIDTH = 9;
-const CAPTION_DIGIT_WIDTH = 6.6;
-const BUTTON_WIDTH = 96;
-/** The page's and the card's insets, and the rail. */
-const SURROUND_WIDTH = 105;
-
-/** One for the whole ladder, so that every target wraps alike. */
-interface TargetLayout {
-  /** The least that a name and price need beside the button. */
-  nameWidth: number;
-  /** The units and amount are too long to fit there, and take the full width beneath. */
-  hasLongDetails: boolean;
-}
 
 interface OpenTargetProps {
   target: Target;
   rung: Rung;
-  details: string;
+  details: string[];
   isNext: boolean;
   layout: TargetLayout;
   actions: TradeActions;
@@ -42,11 +28,11 @@ interface OpenTargetProps {
 function OpenTarget({ target, rung, details, isNext, layout, actions }: OpenTargetProps) {
   const { t } = useLingui();
   const format = useFormat();
-  const detailsLine = (
-    <Text variant="caption" tone="muted" tabular>
-      {details}
-    </Text>
-  );
+  const detailLines = (layout.details === 'stacked' ? details : [joinPhrases(details)]).map((line) => (
+    <OneLineText key={line} variant="caption" tone="muted">
+      {line}
+    </OneLineText>
+  ));
   return (
     <View testID={rung.testID} className="py-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -68,7 +54,7 @@ function OpenTarget({ target, rung, details, isNext, layout, actions }: OpenTarg
               {format.signedR(rung.r)}
             </Text>
           </View>
-          {!layout.hasLongDetails && detailsLine}
+          {layout.details !== 'beneath' && detailLines}
         </Touchable>
         <Button
           size="small"
@@ -79,7 +65,7 @@ function OpenTarget({ target, rung, details, isNext, layout, actions }: OpenTarg
           onPress={() => actions.markHit(target)}
         />
       </View>
-      {layout.hasLongDetails && detailsLine}
+      {layout.details === 'beneath' && detailLines}
     </View>
   );
 }
@@ -137,19 +123,19 @@ export function LiveLadderCard(props: LiveLadderProps) {
   const levels = tradeRungs(trade, format);
   const open = trade.targets.flatMap((target) => {
     const rung = levels.find(({ key }) => key === rungKeyOf(target))!;
-    const details = joinPhrases([wordUnits(target.quantity, trade.assetClass, format), rung.figure]);
+    const details = [wordUnits(target.quantity, trade.assetClass, format), rung.figure ?? []].flat();
     return target.hitAt === null ? [{ target, rung, details }] : [];
   });
-  const nameWidth = textWidth(NAME_WIDTH + DIGIT_WIDTH * Math.max(0, ...open.map(({ rung }) => rung.price!.length)));
-  const detailsWidth = textWidth(CAPTION_DIGIT_WIDTH * Math.max(0, ...open.map(({ details }) => details.length)));
-  const room = width - SURROUND_WIDTH - textWidth(BUTTON_WIDTH);
-  const layout = { nameWidth, hasLongDetails: nameWidth <= room && detailsWidth > room };
+  const layout = targetLayout(open, width, textWidth);
 
   const rungs = levels.map((rung) => {
     if (rung.kind === 'stop') return { ...rung, content: <StopRung {...props} /> };
     const shown = open.find((each) => each.rung === rung);
     return shown
-      ? { ...rung, content: <OpenTarget {...shown} isNext={shown === open[0]} layout={layout} actions={actions} /> }
+      ? {
+          ...rung,
+          content: <OpenTarget {...shown} isNext={shown === open[0]} layout={layout} actions={actions} />,
+        }
       : rung;
   });
   return (

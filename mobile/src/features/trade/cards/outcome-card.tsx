@@ -70,7 +70,9 @@ export function OutcomeCard({ trade }: { trade: PlannedTrade }) {
       outcome: booked(fill),
     })),
     ...(trade.fees === '0' ? [] : [{ key: 'fees', name: t`Fees`, outcome: money(negated(trade.fees)) }]),
-    ...(trade.income.length === 0 ? [] : [{ key: 'income', name: t`Income`, outcome: money(trade.incomeTotal) }]),
+    ...(trade.income.length === 0
+      ? []
+      : [{ key: 'income', name: t`Income`, outcome: money(trade.incomeTotal) }]),
   ];
   const total: Row = {
     key: 'total',

@@ -1,4 +1,10 @@
-import { type PlannedTrade, type RiskedTrade, type StopOnlyTrade, needsRate, plannedSizeOf } from '@journal/core';
+import {
+  type PlannedTrade,
+  type RiskedTrade,
+  type StopOnlyTrade,
+  needsRate,
+  plannedSizeOf,
+} from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Card, ValueLine } from '@/components';
 import { wordRate } from '@/domain/currency/rate-words';
@@ -28,7 +34,10 @@ function PlannedSizing({ trade }: { trade: PlannedTrade }) {
       {trade.activatedAt && (
         <>
           <ValueLine label={t`Planned entry`} value={format.price(trade.entry, trade.priceCurrency)} />
-          <ValueLine label={t`Planned quantity`} value={wordUnits(trade.quantity, trade.assetClass, format)} />
+          <ValueLine
+            label={t`Planned quantity`}
+            value={wordUnits(trade.quantity, trade.assetClass, format)}
+          />
           <ValueLine label={t`Planned R:R`} value={format.ratio(trade.plannedRR)} />
         </>
       )}

@@ -70,7 +70,8 @@ function ActiveSummary({ trade }: { trade: Trade }) {
           {
             label: t`Open`,
             value: format.quantity(trade.openQuantity),
-            caption: trade.openQuantity === trade.enteredQuantity ? t`${invested} invested` : t`of ${entered}`,
+            caption:
+              trade.openQuantity === trade.enteredQuantity ? t`${invested} invested` : t`of ${entered}`,
             testID: 'open-quantity',
           },
           { ...exposureFigure(trade, format), testID: 'trade-exposure', captionTestID: 'trade-exposure-r' },

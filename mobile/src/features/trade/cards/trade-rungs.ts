@@ -93,7 +93,11 @@ export function tradeRungs(trade: RiskedTrade, format: Format): Rung[] {
   const close = trade.executions.find((fill) => fill.kind === 'close');
   if (close) {
     const exit = level('exit', wordFill(close, trade), close.price);
-    rungs.push({ ...exit, details: [format.signedR(exit.r), units(close.quantity)], ...books(booked.get(close.id)!) });
+    rungs.push({
+      ...exit,
+      details: [format.signedR(exit.r), units(close.quantity)],
+      ...books(booked.get(close.id)!),
+    });
   }
   rungs.push(...entryRungs(), stopRung());
   if (trade.stop !== trade.initialStop) rungs.push(level('initialStop', t`Initial stop`, trade.initialStop));

@@ -33,7 +33,12 @@ function CorrectionFooter({ correction }: { correction: Correction }) {
           testID="correct-result"
         />
       )}
-      <Button label={t`Save correction`} testID="save-correction" disabled={!isDirty} onPress={() => form.handleSubmit()} />
+      <Button
+        label={t`Save correction`}
+        testID="save-correction"
+        disabled={!isDirty}
+        onPress={() => form.handleSubmit()}
+      />
     </>
   );
 }
@@ -45,7 +50,11 @@ function CorrectionForm({ trade, log }: { trade: Trade; log: TradeLog }) {
   const { form, values, errors, wasSubmitted } = correction;
   const add = (adds: boolean) => form.pushFieldValue('fills', blankFill(newId(), adds, trade, format));
   return (
-    <Screen title={t`Correct a mistake`} testID="correction-screen" footer={<CorrectionFooter correction={correction} />}>
+    <Screen
+      title={t`Correct a mistake`}
+      testID="correction-screen"
+      footer={<CorrectionFooter correction={correction} />}
+    >
       <Text variant="caption" tone="muted" className="px-1">
         {trade.splits.length > 0
           ? t`The trade stays closed, and keeps what it held before. Each fill is as it was traded, before any later split.`
@@ -56,12 +65,28 @@ function CorrectionForm({ trade, log }: { trade: Trade; log: TradeLog }) {
         <FillCard key={`${index} ${key}`} correction={correction} index={index} />
       ))}
       <View className="flex-row flex-wrap gap-2">
-        <Button size="small" variant="tinted" icon="add" className="max-w-full grow px-3" label={t`Add entry`} onPress={() => add(true)} />
-        <Button size="small" variant="tinted" icon="add" className="max-w-full grow px-3" label={t`Add exit`} onPress={() => add(false)} />
+        <Button
+          size="small"
+          variant="tinted"
+          icon="add"
+          className="max-w-full grow px-3"
+          label={t`Add entry`}
+          onPress={() => add(true)}
+        />
+        <Button
+          size="small"
+          variant="tinted"
+          icon="add"
+          className="max-w-full grow px-3"
+          label={t`Add exit`}
+          onPress={() => add(false)}
+        />
       </View>
       <Card>
         <form.Field name="ticker">
-          {(field) => <TickerField testID="correct-ticker" {...textProps(field, errors.ticker, wasSubmitted)} />}
+          {(field) => (
+            <TickerField testID="correct-ticker" {...textProps(field, errors.ticker, wasSubmitted)} />
+          )}
         </form.Field>
         <form.Field name="closeNote">
           {(field) => (

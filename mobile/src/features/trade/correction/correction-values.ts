@@ -1,10 +1,4 @@
-import {
-  type Execution,
-  type FillEdit,
-  type Trade,
-  type TradeCorrection,
-  addsUnits,
-} from '@journal/core';
+import { type Execution, type FillEdit, type Trade, type TradeCorrection, addsUnits } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { type TypedRate, typedRateOf } from '@/domain/currency/typed-rate';
 import { formReader } from '@/domain/trade/form-reader';
@@ -65,7 +59,12 @@ const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.
  * Lays what the user changed since `start` over the trade as it now is, so that a correction made meanwhile
  * on another device survives. `isContested` says that both changed one value.
  */
-export function readCorrection(values: CorrectionValues, start: CorrectionValues, trade: Trade, format: Format) {
+export function readCorrection(
+  values: CorrectionValues,
+  start: CorrectionValues,
+  trade: Trade,
+  format: Format,
+) {
   const read = formReader<CorrectionPlace>(format);
   const current = valuesOf(trade, format);
   let isContested = false;

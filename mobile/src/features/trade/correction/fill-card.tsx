@@ -15,7 +15,10 @@ export function FillCard({ correction, index }: { correction: Correction; index:
   const held = trade.executions.find(({ id }) => id === fill.key);
   const name = held ? wordFill(held, trade) : fill.adds ? t`New entry` : t`New exit`;
   const isOnlyOfItsSide = values.fills.filter(({ adds }) => adds === fill.adds).length === 1;
-  const digits = Math.max(7, ...values.fills.flatMap(({ price, quantity }) => [price.length + 1, quantity.length]));
+  const digits = Math.max(
+    7,
+    ...values.fills.flatMap(({ price, quantity }) => [price.length + 1, quantity.length]),
+  );
   const remove = (
     <CardAction
       label={t`Remove`}

@@ -1,4 +1,11 @@
-import { type Refusal, type Trade, type TradeLog, applyCommand, correctTrade, newlyDoubted } from '@journal/core';
+import {
+  type Refusal,
+  type Trade,
+  type TradeLog,
+  applyCommand,
+  correctTrade,
+  newlyDoubted,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
@@ -38,7 +45,15 @@ export function useCorrection(trade: Trade, log: TradeLog) {
     const place = refusal && placeOf(refusal);
     if (place && message) read.fault(place, message);
     const after = result?.ok ? result.trade : null;
-    return { after, errors: read.errors, obstacle: place ? null : message, question, isContested, commandFor, tryOut };
+    return {
+      after,
+      errors: read.errors,
+      obstacle: place ? null : message,
+      question,
+      isContested,
+      commandFor,
+      tryOut,
+    };
   }
 
   async function submit(values: CorrectionValues): Promise<void> {
@@ -62,7 +77,9 @@ export function useCorrection(trade: Trade, log: TradeLog) {
   const values = useStore(form.store, (state) => state.values);
   const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
   const isDirty = JSON.stringify(values) !== JSON.stringify(start);
-  const leave = useLeaveWhenSaved(isDirty, () => goBack({ pathname: '/trade/[id]', params: { id: trade.id } }));
+  const leave = useLeaveWhenSaved(isDirty, () =>
+    goBack({ pathname: '/trade/[id]', params: { id: trade.id } }),
+  );
   const { after, errors, obstacle } = check(values);
   return { form, trade, values, after, errors, isDirty, wasSubmitted, failure: obstacle ?? failure };
 }

@@ -1,10 +1,4 @@
-import {
-  type AdjustmentDraft,
-  type Trade,
-  hasStop,
-  initialLevelsOf,
-  parseAmount,
-} from '@journal/core';
+import { type AdjustmentDraft, type Trade, hasStop, initialLevelsOf, parseAmount } from '@journal/core';
 import { z } from 'zod';
 import { defineDrafts } from '@/domain/drafts/draft-store';
 import { readTarget, retypedTarget } from '@/domain/ladder/typed-target';
@@ -57,7 +51,12 @@ export function fieldsIn(edited: Edited): EditedField[] {
 }
 
 export function seenIn({ stop, targets, thesis, review }: Trade): Required<Seen> {
-  return { stop, targets: targets.map(({ id, price, weightPct }) => ({ id, price, weightPct })), thesis, review };
+  return {
+    stop,
+    targets: targets.map(({ id, price, weightPct }) => ({ id, price, weightPct })),
+    thesis,
+    review,
+  };
 }
 
 /** The fields' text for these values of a trade's. */
@@ -82,10 +81,16 @@ export function changesIn(draft: EditDraft, trade: Trade, format: Format): Edite
   const unchanged = [current, { ...current, ...draft.seen }].map((values) => textOf(values, trade, format));
   const isChanged = (field: EditedField) =>
     unchanged.every((text) => JSON.stringify(text[field]) !== JSON.stringify(draft[field]));
-  return Object.fromEntries(fieldsIn(draft).flatMap((field) => (isChanged(field) ? [[field, draft[field]]] : [])));
+  return Object.fromEntries(
+    fieldsIn(draft).flatMap((field) => (isChanged(field) ? [[field, draft[field]]] : [])),
+  );
 }
 
-export function adjustmentIn({ stop, targets, thesis }: Edited, trade: Trade, locale: string): AdjustmentDraft {
+export function adjustmentIn(
+  { stop, targets, thesis }: Edited,
+  trade: Trade,
+  locale: string,
+): AdjustmentDraft {
   const levels = hasStop(trade) ? initialLevelsOf(trade) : null;
   return {
     stop: stop === undefined ? undefined : parseAmount(stop, locale),

@@ -47,7 +47,9 @@ export function StopField({ trade, log, form, beside, besideHint }: StopFieldPro
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <View
                 className="min-w-0 shrink grow-[100]"
-                style={{ flexBasis: textWidth(FRAME_WIDTH + (symbol.length + saved.length) * CHARACTER_WIDTH) }}
+                style={{
+                  flexBasis: textWidth(FRAME_WIDTH + (symbol.length + saved.length) * CHARACTER_WIDTH),
+                }}
               >
                 <AmountField
                   dense

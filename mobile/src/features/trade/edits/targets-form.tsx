@@ -43,7 +43,9 @@ export function TargetsForm({ trade, log, form }: TargetsFormProps) {
     const hit = hitOf(target);
     if (hit) {
       const value = `${format.price(hit.price, trade.priceCurrency)} · ${format.percent(hit.weightPct)}`;
-      return <ValueLine key={target.id} label={wordTarget(index)} value={value} caption={t`Hit, so it is fixed`} />;
+      return (
+        <ValueLine key={target.id} label={wordTarget(index)} value={value} caption={t`Hit, so it is fixed`} />
+      );
     }
     const units = resplit.find(({ id }) => id === target.id)?.quantity;
     const canRemove = targets.length - fixed.length > 1;

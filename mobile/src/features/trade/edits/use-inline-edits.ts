@@ -15,9 +15,12 @@ const QUOTED_LENGTH = 300;
 
 function wordCurrent(field: EditedField, trade: Trade, format: Format): string {
   const price = (value: string | null) => format.price(value, trade.priceCurrency);
-  const quoted = (text: string) => `“${text.length > QUOTED_LENGTH ? `…${text.slice(-QUOTED_LENGTH)}` : text}”`;
+  const quoted = (text: string) =>
+    `“${text.length > QUOTED_LENGTH ? `…${text.slice(-QUOTED_LENGTH)}` : text}”`;
   const stop = price(trade.stop);
-  const targets = trade.targets.map((target) => `${price(target.price)} (${format.percent(target.weightPct)})`).join(', ');
+  const targets = trade.targets
+    .map((target) => `${price(target.price)} (${format.percent(target.weightPct)})`)
+    .join(', ');
   const [thesis, review] = [quoted(trade.thesis), quoted(trade.review ?? '')];
   return {
     stop: t`The stop is now ${stop}.`,
@@ -70,21 +73,35 @@ export function useInlineEdits(trade: Trade, form: EditForm) {
   function announcementOf(changes: Edited, stop: string | undefined): Announcement {
     if (stop === undefined || fieldsIn(changes).length > 1) return { message: t`Changes saved` };
     const price = format.price(stop, trade.priceCurrency);
-    return { message: t`Stop moved to ${price}`, undo: ({ added }) => (added.length > 0 ? undoAdjustment(added) : null) };
+    return {
+      message: t`Stop moved to ${price}`,
+      undo: ({ added }) => (added.length > 0 ? undoAdjustment(added) : null),
+    };
   }
 
   async function save(overwrites: readonly EditedField[] = []): Promise<boolean> {
     const { changes, adjustment, problems, isReviewTooLong } = read();
     if (problems.length > 0 || isReviewTooLong) {
       const isIn = (place: 'stop' | 'thesis') => messageAt(problems, place) !== undefined;
-      const part = isIn('stop') ? t`the stop` : isIn('thesis') ? t`the notes` : isReviewTooLong ? t`the review` : t`the targets`;
+      const part = isIn('stop')
+        ? t`the stop`
+        : isIn('thesis')
+          ? t`the notes`
+          : isReviewTooLong
+            ? t`the review`
+            : t`the targets`;
       return fail(t`Not saved. Check ${part}.`);
     }
     const { review, ...seen }: Seen = Object.fromEntries(
-      fieldsIn(changes).map((field) => [field, overwrites.includes(field) ? undefined : form.state.values.seen?.[field]]),
+      fieldsIn(changes).map((field) => [
+        field,
+        overwrites.includes(field) ? undefined : form.state.values.seen?.[field],
+      ]),
     );
     const [first, ...rest] = [
-      ...(changes.review === undefined ? [] : [unlessChanged({ review }, annotate({ review: changes.review }))]),
+      ...(changes.review === undefined
+        ? []
+        : [unlessChanged({ review }, annotate({ review: changes.review }))]),
       ...(adjustment ? [unlessChanged(seen, adjustTrade(adjustment))] : []),
     ];
     if (!first) {
@@ -99,7 +116,9 @@ export function useInlineEdits(trade: Trade, form: EditForm) {
     if (result.refusal.code !== 'changedMeanwhile') return fail(wordRefusal(result.refusal, trade, format));
 
     const contested = result.refusal.fields as EditedField[];
-    const answer = await askWhichToKeep(contested.map((field) => wordCurrent(field, trade, format)).join('\n'));
+    const answer = await askWhichToKeep(
+      contested.map((field) => wordCurrent(field, trade, format)).join('\n'),
+    );
     if (answer === 'theirs') drop(contested);
     return answer !== null && save([...overwrites, ...contested]);
   }

@@ -18,7 +18,8 @@ export function FillNotices({ trade, actions }: { trade: Trade; actions: TradeAc
 
   function misdated(fill = trade.executions.reduce((first, each) => (each.at < first.at ? each : first))) {
     const day = format.date(fill.at);
-    const correct = trade.state === 'closed' ? actions.correct : () => actions.openSheet({ kind: 'correct', fill });
+    const correct =
+      trade.state === 'closed' ? actions.correct : () => actions.openSheet({ kind: 'correct', fill });
     return { title: t`A fill is dated ${day}`, action: { label: t`Correct the date`, onPress: correct } };
   }
   const keep = {

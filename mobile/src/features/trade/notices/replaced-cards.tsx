@@ -1,4 +1,11 @@
-import { type Replaced, type Trade, type TradeLog, applyCommand, dismissReplaced, takeReplaced } from '@journal/core';
+import {
+  type Replaced,
+  type Trade,
+  type TradeLog,
+  applyCommand,
+  dismissReplaced,
+  takeReplaced,
+} from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { Button, Card, Text, ValueLine } from '@/components';
@@ -31,8 +38,12 @@ function ReplacedCard({ trade, log, actions, replaced }: ReplacedCardsProps & { 
       </Text>
       {lines.map(([label, value]) => (value ? <ValueLine key={label} label={label} value={value} /> : null))}
       {text ? <Text selectable>{text}</Text> : null}
-      {pnl !== null && <ValueLine label={t`P&L with this instead`} value={format.signedMoney(pnl, trade.currency)} />}
-      {obstacle !== null && <Text variant="caption" tone="warning">{t`It can't be used now. ${obstacle}.`}</Text>}
+      {pnl !== null && (
+        <ValueLine label={t`P&L with this instead`} value={format.signedMoney(pnl, trade.currency)} />
+      )}
+      {obstacle !== null && (
+        <Text variant="caption" tone="warning">{t`It can't be used now. ${obstacle}.`}</Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           size="small"
@@ -57,5 +68,7 @@ function ReplacedCard({ trade, log, actions, replaced }: ReplacedCardsProps & { 
 
 /** Whatever lost to a change from another device, so that nothing typed vanishes unseen. */
 export function ReplacedCards(props: ReplacedCardsProps) {
-  return props.trade.replaced.map((replaced) => <ReplacedCard key={replaced.id} replaced={replaced} {...props} />);
+  return props.trade.replaced.map((replaced) => (
+    <ReplacedCard key={replaced.id} replaced={replaced} {...props} />
+  ));
 }

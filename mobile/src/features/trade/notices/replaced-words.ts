@@ -32,10 +32,17 @@ function planWords(changes: PlanChanges, trade: Trade, format: Format): Replaced
     [t`Quantity`, changes.quantity && format.quantity(changes.quantity)],
     [t`Entry`, price(changes.entry)],
     [t`Stop`, price(changes.stop)],
-    ...targets.map((target, order): Line => [wordTarget(order), `${price(target.price)} · ${format.percent(target.weightPct)}`]),
+    ...targets.map((target, order): Line => [
+      wordTarget(order),
+      `${price(target.price)} · ${format.percent(target.weightPct)}`,
+    ]),
     [t`Notes`, changes.thesis === '' && t`Cleared`],
   ];
-  return { title: changes.cancelledAt ? t`Replaced cancellation` : t`Replaced edit`, lines, text: changes.thesis };
+  return {
+    title: changes.cancelledAt ? t`Replaced cancellation` : t`Replaced edit`,
+    lines,
+    text: changes.thesis,
+  };
 }
 
 function fillWords(fill: ReplacedFill, trade: Trade, format: Format): ReplacedWords {
@@ -45,7 +52,12 @@ function fillWords(fill: ReplacedFill, trade: Trade, format: Format): ReplacedWo
     [t`Time`, format.dateTime(fill.at)],
     [t`Fee`, fill.fee !== '0' && format.money(fill.fee, trade.currency)],
     [t`Rate`, needsRate(trade) && wordRate(fill.rate, trade, format)],
-    [t`Initial stop`, initialStop !== null && initialStop !== trade.initialStop && format.price(initialStop, trade.priceCurrency)],
+    [
+      t`Initial stop`,
+      initialStop !== null &&
+        initialStop !== trade.initialStop &&
+        format.price(initialStop, trade.priceCurrency),
+    ],
   ];
   return { title: fill.note === null ? t`Replaced fill` : t`Replaced close`, lines, text: fill.note };
 }
@@ -64,7 +76,11 @@ function valueWords(replaced: Replaced, trade: Trade, format: Format): ReplacedW
     case 'split':
       return { title: t`Replaced split`, lines: [[format.date(replaced.at), wordSplit(replaced, format)]] };
     case 'annotation': {
-      const title = { setup: t`Replaced setup`, review: t`Replaced review`, cancelReason: t`Replaced reason` }[replaced.field];
+      const title = {
+        setup: t`Replaced setup`,
+        review: t`Replaced review`,
+        cancelReason: t`Replaced reason`,
+      }[replaced.field];
       return { title, lines: [], text: replaced.text ?? t`Cleared` };
     }
   }

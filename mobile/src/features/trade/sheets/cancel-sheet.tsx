@@ -30,7 +30,8 @@ export function CancelSheet(sheet: TradeSheetProps) {
       <form.Field
         name="reason"
         validators={{
-          onChange: ({ value }) => (value.trim().length > MAX_NOTE_LENGTH ? wordTooLong(MAX_NOTE_LENGTH, format) : undefined),
+          onChange: ({ value }) =>
+            value.trim().length > MAX_NOTE_LENGTH ? wordTooLong(MAX_NOTE_LENGTH, format) : undefined,
         }}
       >
         {(field) => (

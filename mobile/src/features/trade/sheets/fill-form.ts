@@ -58,8 +58,17 @@ function readFill(values: FillValues, { task, trade, usualFee }: FillSubject, fo
   const quantity = task.fixedQuantity ?? amount('quantity', t`Enter the quantity`);
   const rate = values.rate ? read.rate('rate', values.rate, trade) : (task.start.rate ?? trade.latestRate);
   const fee =
-    values.fee === null ? (task.start.fee ?? feeUnder(usualFee, { price, quantity, rate })) : read.fee('fee', values.fee);
-  const input: FillInput = { price, quantity, fee, rate, at: read.time('at', values.at || undefined), note: values.note };
+    values.fee === null
+      ? (task.start.fee ?? feeUnder(usualFee, { price, quantity, rate }))
+      : read.fee('fee', values.fee);
+  const input: FillInput = {
+    price,
+    quantity,
+    fee,
+    rate,
+    at: read.time('at', values.at || undefined),
+    note: values.note,
+  };
   return {
     input: read.isClean() ? input : null,
     errors: read.errors,

@@ -9,7 +9,12 @@ import type { FillForm } from './use-fill-form';
 function bookedFigures(label: string, before: Trade, after: Trade | null, format: Format): Figure[] {
   const pnl = after?.realizedPnl ?? null;
   const tone = toneOf(pnl);
-  const r = { label: t`R multiple`, value: format.signedR(after?.rMultiple ?? null), tone, testID: 'preview-r' };
+  const r = {
+    label: t`R multiple`,
+    value: format.signedR(after?.rMultiple ?? null),
+    tone,
+    testID: 'preview-r',
+  };
   return [
     { label, value: format.signedMoney(pnl, before.currency), tone, testID: 'preview-pnl' },
     ...(before.riskAmount === null ? [] : [r]),
@@ -50,7 +55,11 @@ function positionFigures({ trade, after, refusal }: FillForm, format: Format): F
       testID: 'preview-average',
     },
     // What 1R is depends on an answer that has not been given yet.
-    { ...exposure, ...(refusal?.code === 'sizeQuestion' && { caption: t`Not the planned size` }), testID: 'preview-risk' },
+    {
+      ...exposure,
+      ...(refusal?.code === 'sizeQuestion' && { caption: t`Not the planned size` }),
+      testID: 'preview-risk',
+    },
   ];
 }
 

@@ -183,7 +183,9 @@ export function FillSheet({ request, onOpenOther, ...sheet }: FillSheetProps) {
       )}
       {!isNoteOnly && takesQuantity && fee}
       {!isNoteOnly && (
-        <form.Field name="at">{(field) => <TimeField field={field} held={task.start.at} error={errors.at} />}</form.Field>
+        <form.Field name="at">
+          {(field) => <TimeField field={field} held={task.start.at} error={errors.at} />}
+        </form.Field>
       )}
     </SheetFrame>
   );

@@ -112,7 +112,11 @@ export function fillTask(request: FillRequest, trade: Trade, format: Format): Fi
     case 'stoppedOut':
       return { ...close, start: { price: trade.stop ?? undefined, note: t`Stopped out` } };
     case 'writeOff':
-      return { ...close, title: t`Write off ${ticker}`, start: { price: '0', fee: '0', note: t`Written off` } };
+      return {
+        ...close,
+        title: t`Write off ${ticker}`,
+        start: { price: '0', fee: '0', note: t`Written off` },
+      };
     case 'hit': {
       const target = trade.targets.find(({ id }) => id === request.target.id) ?? request.target;
       const place = target.order + 1;
@@ -131,7 +135,13 @@ export function fillTask(request: FillRequest, trade: Trade, format: Format): Fi
     case 'correct': {
       const { id, traded, quantity, recordedQuantity, fee, rate, at } = request.fill;
       const isRestated = traded.quantity !== quantity;
-      const start = { price: traded.price, quantity: isRestated ? traded.quantity : recordedQuantity, fee, rate, at };
+      const start = {
+        price: traded.price,
+        quantity: isRestated ? traded.quantity : recordedQuantity,
+        fee,
+        rate,
+        at,
+      };
       const fill = `${wordFill(request.fill, trade)} · ${format.dateTime(at)}`;
       return {
         title: t`Correct fill`,
@@ -141,7 +151,8 @@ export function fillTask(request: FillRequest, trade: Trade, format: Format): Fi
         start,
         submitLabel: t`Save fill`,
         doneMessage: t`Fill corrected`,
-        command: (input) => correctFill(id, { ...changedFrom(start, input), isWholePosition: input.isWholePosition }),
+        command: (input) =>
+          correctFill(id, { ...changedFrom(start, input), isWholePosition: input.isWholePosition }),
       };
     }
     case 'note':

@@ -19,11 +19,19 @@ export function GiveStopSheet(sheet: TradeSheetProps) {
   function check(stop: string) {
     const read = formReader<'stop'>(format);
     const command = giveStop(read.amount('stop', stop, t`Enter the stop price`));
-    return checkCommand(command, read, ({ code }) => (code === 'invalidPlan' ? 'stop' : undefined), save, format);
+    return checkCommand(
+      command,
+      read,
+      ({ code }) => (code === 'invalidPlan' ? 'stop' : undefined),
+      save,
+      format,
+    );
   }
 
   const form = useForm({
-    defaultValues: { stop: trade.initialStop === null ? '' : format.typed(trade.initialStop, trade.priceCurrency) },
+    defaultValues: {
+      stop: trade.initialStop === null ? '' : format.typed(trade.initialStop, trade.priceCurrency),
+    },
     onSubmit: async ({ value }) => {
       const { command } = check(value.stop);
       if (command) await save.store(command, { message: t`Stop saved` });
@@ -57,9 +65,20 @@ export function GiveStopSheet(sheet: TradeSheetProps) {
         )}
       </form.Field>
       <TileRow>
-        <Tile surface="fill" label={t`Risk amount (1R)`} value={format.money(after?.riskAmount ?? null, trade.currency)} testID="preview-risk" />
+        <Tile
+          surface="fill"
+          label={t`Risk amount (1R)`}
+          value={format.money(after?.riskAmount ?? null, trade.currency)}
+          testID="preview-risk"
+        />
         {trade.state === 'closed' && (
-          <Tile surface="fill" label={t`R multiple`} value={format.signedR(r)} tone={toneOf(r)} testID="preview-r" />
+          <Tile
+            surface="fill"
+            label={t`R multiple`}
+            value={format.signedR(r)}
+            tone={toneOf(r)}
+            testID="preview-r"
+          />
         )}
       </TileRow>
     </SheetFrame>

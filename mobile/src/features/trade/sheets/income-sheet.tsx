@@ -2,7 +2,15 @@ import { type Income, MAX_LABEL_LENGTH, negated, recordIncome, removeIncome, sig
 import { useLingui } from '@lingui/react/macro';
 import { useForm, useStore } from '@tanstack/react-form';
 import { View } from 'react-native';
-import { AmountField, ChipRow, FilterChip, SegmentedControl, TextField, ValueLine, toneOf } from '@/components';
+import {
+  AmountField,
+  ChipRow,
+  FilterChip,
+  SegmentedControl,
+  TextField,
+  ValueLine,
+  toneOf,
+} from '@/components';
 import { formReader, textProps } from '@/domain/trade/form-reader';
 import { useFormat } from '@/i18n/use-format';
 import { checkCommand, isAboutTime } from './check-command';
@@ -27,22 +35,36 @@ export function IncomeSheet({ income, ...sheet }: TradeSheetProps & { income?: I
   function check({ side, amount, label, at }: typeof defaultValues) {
     const read = formReader<'amount' | 'at'>(format);
     const size = read.amount('amount', amount, t`Enter the amount`);
-    const details = { amount: side === 'cost' ? negated(size) : size, label, at: read.time('at', at || undefined) };
+    const details = {
+      amount: side === 'cost' ? negated(size) : size,
+      label,
+      at: read.time('at', at || undefined),
+    };
     const command = recordIncome({ id: income?.id ?? sheet.openingId, ...details });
-    return checkCommand(command, read, (refusal) => (isAboutTime(refusal) ? 'at' : refusal.code === 'amountRequired' ? 'amount' : undefined), save, format);
+    return checkCommand(
+      command,
+      read,
+      (refusal) => (isAboutTime(refusal) ? 'at' : refusal.code === 'amountRequired' ? 'amount' : undefined),
+      save,
+      format,
+    );
   }
 
   const form = useForm({
     defaultValues,
     onSubmit: async ({ value }) => {
       const { command } = check(value);
-      if (command) await save.store(command, { message: value.side === 'cost' ? t`Cost saved` : t`Income saved` });
+      if (command)
+        await save.store(command, { message: value.side === 'cost' ? t`Cost saved` : t`Income saved` });
     },
   });
   const { values, isDefaultValue, submissionAttempts } = useStore(form.store, (state) => state);
   const { after, errors, obstacle } = check(values);
   const pnl = after?.realizedPnl ?? null;
-  const usualNames = { income: [t`Dividend`, t`Funding`, t`Rebate`], cost: [t`Borrow`, t`Funding`, t`Dividend`] };
+  const usualNames = {
+    income: [t`Dividend`, t`Funding`, t`Rebate`],
+    cost: [t`Borrow`, t`Funding`, t`Dividend`],
+  };
 
   const remove = ({ id, amount, at, label }: Income) =>
     save.store(removeIncome(id), {
@@ -88,16 +110,28 @@ export function IncomeSheet({ income, ...sheet }: TradeSheetProps & { income?: I
       <form.Field name="label">
         {(field) => (
           <View className="gap-1">
-            <TextField label={t`What for (optional)`} testID="sheet-label" maxLength={MAX_LABEL_LENGTH} {...textProps(field)} />
+            <TextField
+              label={t`What for (optional)`}
+              testID="sheet-label"
+              maxLength={MAX_LABEL_LENGTH}
+              {...textProps(field)}
+            />
             <ChipRow>
               {usualNames[values.side].map((name) => (
-                <FilterChip key={name} label={name} selected={values.label === name} onPress={() => field.handleChange(name)} />
+                <FilterChip
+                  key={name}
+                  label={name}
+                  selected={values.label === name}
+                  onPress={() => field.handleChange(name)}
+                />
               ))}
             </ChipRow>
           </View>
         )}
       </form.Field>
-      <form.Field name="at">{(field) => <TimeField field={field} held={income?.at} error={errors.at} />}</form.Field>
+      <form.Field name="at">
+        {(field) => <TimeField field={field} held={income?.at} error={errors.at} />}
+      </form.Field>
       <View className="px-1">
         <ValueLine
           label={save.trade.state === 'closed' ? t`Trade P&L` : t`Realized so far`}

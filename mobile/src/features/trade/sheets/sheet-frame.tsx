@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { type Action, Banner, Button, type ButtonProps, DateTimeField, Sheet, type SheetProps } from '@/components';
+import {
+  type Action,
+  Banner,
+  Button,
+  type ButtonProps,
+  DateTimeField,
+  Sheet,
+  type SheetProps,
+} from '@/components';
 import { useLingui } from '@lingui/react/macro';
 import { useLeaveGuard } from '@/domain/trade/use-leave-guard';
 import type { SheetSave } from './use-sheet-save';

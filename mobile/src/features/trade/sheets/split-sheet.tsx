@@ -12,8 +12,10 @@ import { type TradeSheetProps, useSheetSave } from './use-sheet-save';
 function Restated({ before, after }: { before: Trade; after: Trade | null }) {
   const { t } = useLingui();
   const format = useFormat();
-  const change = (write: (trade: Trade) => string) => (after ? `${write(before)} → ${write(after)}` : write(before));
-  const price = (field: 'averageCost' | 'stop') => change((trade) => format.price(trade[field], trade.priceCurrency));
+  const change = (write: (trade: Trade) => string) =>
+    after ? `${write(before)} → ${write(after)}` : write(before);
+  const price = (field: 'averageCost' | 'stop') =>
+    change((trade) => format.price(trade[field], trade.priceCurrency));
   return (
     <View className="gap-2 px-1" testID="split-preview">
       <ValueLine label={t`Open`} value={change(({ openQuantity }) => format.quantity(openQuantity))} />
@@ -41,7 +43,14 @@ export function SplitSheet({ split, ...sheet }: TradeSheetProps & { split?: Spli
       oldUnits: read.amount('oldUnits', values.oldUnits, t`Enter a number`),
       at: split?.at ?? read.time('at', values.at || undefined),
     });
-    return checkCommand(command, read, (refusal) => (isAboutTime(refusal) && !split ? 'at' : refusal.code === 'splitInvalid' ? 'newUnits' : undefined), save, format);
+    return checkCommand(
+      command,
+      read,
+      (refusal) =>
+        isAboutTime(refusal) && !split ? 'at' : refusal.code === 'splitInvalid' ? 'newUnits' : undefined,
+      save,
+      format,
+    );
   }
 
   const form = useForm({
@@ -85,7 +94,9 @@ export function SplitSheet({ split, ...sheet }: TradeSheetProps & { split?: Spli
         ))}
       </FieldRow>
       <Restated before={save.trade} after={after} />
-      {!split && <form.Field name="at">{(field) => <TimeField field={field} error={errors.at} />}</form.Field>}
+      {!split && (
+        <form.Field name="at">{(field) => <TimeField field={field} error={errors.at} />}</form.Field>
+      )}
     </SheetFrame>
   );
 }

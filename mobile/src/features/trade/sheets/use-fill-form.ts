@@ -20,7 +20,9 @@ export type FillForm = ReturnType<typeof useFillForm>;
 /** The fill as it now is, if another device changed a value that this correction changes too. */
 function contestedFill(seen: Execution, change: Partial<FillInput>, trade: Trade): Execution | undefined {
   const fields = Object.keys(change) as ('price' | 'quantity' | 'fee' | 'rate' | 'at')[];
-  return trade.executions.find((fill) => fill.id === seen.id && fields.some((field) => fill[field] !== seen[field]));
+  return trade.executions.find(
+    (fill) => fill.id === seen.id && fields.some((field) => fill[field] !== seen[field]),
+  );
 }
 
 export function useFillForm(request: FillRequest, sheet: TradeSheetProps) {
@@ -42,7 +44,8 @@ export function useFillForm(request: FillRequest, sheet: TradeSheetProps) {
   }
 
   async function winsOverOthers(input: FillInput): Promise<boolean> {
-    const current = request.kind === 'correct' && contestedFill(request.fill, changedFrom(task.start, input), trade);
+    const current =
+      request.kind === 'correct' && contestedFill(request.fill, changedFrom(task.start, input), trade);
     if (!current) return true;
     const [lot, when] = [wordLot(current, trade, format), format.dateTime(current.at)];
     const answer = await askWhichToKeep(t`This fill is now ${lot}, on ${when}.`);
@@ -52,7 +55,8 @@ export function useFillForm(request: FillRequest, sheet: TradeSheetProps) {
 
   /** The input with every question about it answered, or null if the user backs out. */
   async function answered({ input, after, refusal }: FillCheck): Promise<FillInput | null> {
-    if (!input || !after || !(await isPriceMeant(input, after)) || !(await winsOverOthers(input))) return null;
+    if (!input || !after || !(await isPriceMeant(input, after)) || !(await winsOverOthers(input)))
+      return null;
     if (refusal?.code !== 'sizeQuestion') return input;
     const isWholePosition = await askIfWholePosition(
       refusal.planned,
