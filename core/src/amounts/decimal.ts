@@ -50,6 +50,13 @@ export function decimalPlaces(value: Decimal): number {
   return point < 0 ? 0 : value.length - point - 1;
 }
 
+/** How many whole steps of 10^−places an amount holds. Without a JIT, sums of these are several times quicker. */
+export function wholeSteps(value: Decimal, places: number): bigint {
+  const point = value.indexOf('.');
+  if (point < 0) return BigInt(value.padEnd(value.length + places, '0'));
+  return BigInt(value.slice(0, point) + value.slice(point + 1, point + 1 + places).padEnd(places, '0'));
+}
+
 export function signOf(value: Decimal): -1 | 0 | 1 {
   if (!/[1-9]/.test(value)) return 0;
   return value.startsWith('-') ? -1 : 1;
@@ -62,6 +69,13 @@ export function trimZeros(value: string): Decimal {
   let end = fraction.length;
   while (fraction[end - 1] === '0') end--;
   return end ? `${digits}.${fraction.slice(0, end)}` : digits;
+}
+
+/** The amount that some steps of 10^−places, none of them negative, come to. */
+export function fromSteps(steps: bigint, places: number): Decimal {
+  const digits = String(steps).padStart(places, '0');
+  const point = digits.length - places;
+  return trimZeros(`${digits.slice(0, point)}.${digits.slice(point)}`);
 }
 
 export function fitsDigitLimits(value: Decimal): boolean {

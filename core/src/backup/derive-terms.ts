@@ -1,4 +1,4 @@
-import { type Decimal, compareDecimals, exact, roundUpTo } from '../amounts';
+import { type Decimal, compareDecimals, decimalPlaces, fromSteps, wholeSteps } from '../amounts';
 import { MAX_RISK_PCT, MIN_RISK_PCT, type PlanProblem, isRiskPctInRange, levelProblems } from '../plan';
 import type { PlannedTarget, TermFields } from '../trade';
 import { refuse } from './field-readers';
@@ -48,9 +48,14 @@ function required<Field extends keyof FileTrade>(
   return trade[field] ?? refuse(field, 'is missing');
 }
 
+const ACCOUNT_PLACES = 8;
+
 /** Rounded up, so that sizing it again does not come out a share short. */
 function accountSizeFor(riskAmount: Decimal, riskPct: Decimal): Decimal {
-  return roundUpTo(exact(riskAmount).times(exact('100')).div(exact(riskPct)), 8);
+  const places = Math.max(decimalPlaces(riskAmount), decimalPlaces(riskPct));
+  const percent = wholeSteps(riskPct, places);
+  const steps = (wholeSteps(riskAmount, places + 2 + ACCOUNT_PLACES) + percent - 1n) / percent;
+  return fromSteps(steps, ACCOUNT_PLACES);
 }
 
 /** The terms of a trade that a file gives by its fields. One with neither risk % nor quantity has no plan. */

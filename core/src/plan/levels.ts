@@ -1,4 +1,13 @@
-import { type Decimal, type Exact, compareDecimals, exact, ratioOf, sumOf, toDecimal } from '../amounts';
+import {
+  type Decimal,
+  type Exact,
+  compareDecimals,
+  decimalPlaces,
+  exact,
+  ratioOf,
+  toDecimal,
+  wholeSteps,
+} from '../amounts';
 import type { Direction, PlanLevels, WeightedTarget } from './plan';
 
 /** What one unit gains when the price goes from one level to another; negative for a loss. */
@@ -24,12 +33,18 @@ export function levelInR(plan: Omit<PlanLevels, 'targets'>, price: Decimal): num
   return ratioOf(toDecimal(gainPerUnit(plan.direction, plan.entry, price)), toDecimal(perUnitRisk(plan)));
 }
 
-export function plannedRR(plan: Omit<PlanLevels, 'direction'>): number {
-  const entry = exact(plan.entry);
-  const reward = sumOf(
-    plan.targets.map(({ price, weightPct }) => exact(price).minus(entry).abs().times(exact(weightPct))),
-  );
-  return ratioOf(toDecimal(reward), toDecimal(perUnitRisk(plan).times(exact('100'))));
+export function plannedRR({ entry, stop, targets }: Omit<PlanLevels, 'direction'>): number {
+  let places = Math.max(decimalPlaces(entry), decimalPlaces(stop));
+  for (const { price, weightPct } of targets)
+    places = Math.max(places, decimalPlaces(price), decimalPlaces(weightPct));
+  const from = wholeSteps(entry, places);
+  const distanceTo = (price: Decimal): bigint => {
+    const move = wholeSteps(price, places) - from;
+    return move < 0n ? -move : move;
+  };
+  let reward = 0n;
+  for (const { price, weightPct } of targets) reward += distanceTo(price) * wholeSteps(weightPct, places);
+  return ratioOf(String(reward), String(distanceTo(stop) * wholeSteps('100', places)));
 }
 
 export function nearestFirst<Target extends Pick<WeightedTarget, 'price'>>(

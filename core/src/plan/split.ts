@@ -1,4 +1,4 @@
-import { type Decimal, exact, toDecimal } from '../amounts';
+import { type Decimal, exact, fromSteps, toDecimal, wholeSteps } from '../amounts';
 import { type AssetClass, WEIGHT_PLACES } from './plan';
 
 /** Decimals of the smallest size step: one share, or 0.0001 of a coin. */
@@ -8,10 +8,6 @@ const FRACTION_PLACES = 4;
 
 export function stepPlacesOf(assetClass: AssetClass, isFractional: boolean): number {
   return isFractional ? FRACTION_PLACES : STEP_PLACES[assetClass];
-}
-
-function wholeSteps(value: Decimal, places: number): bigint {
-  return BigInt(exact(value).shiftedBy(places).idiv(1).toFixed());
 }
 
 /**
@@ -58,7 +54,7 @@ export function splitAcrossTargets(
   );
   let left = exact(quantity);
   return steps.map((held, index) => {
-    const slice = index === steps.length - 1 ? left : exact(String(held)).shiftedBy(-places);
+    const slice = index === steps.length - 1 ? left : exact(fromSteps(held, places));
     left = left.minus(slice);
     return toDecimal(slice);
   });

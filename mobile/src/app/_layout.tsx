@@ -1,5 +1,6 @@
 import '../global.css';
 import '@/domain/theme/follow-setting';
+import '@/platform/browser-back';
 import { Stack } from 'expo-router';
 import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';
