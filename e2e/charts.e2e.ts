@@ -115,7 +115,7 @@ test('each failure has its own message, and the trade stays usable', async ({ op
   await once(source, 'listening');
   onTestFinished(() => void source.close().closeAllConnections());
   const STOCK_PRICES_URL = `http://127.0.0.1:${source.address().port}/{ticker}`;
-  const server = await serve({ env: { RATE_LIMIT: '25', STOCK_PRICES_URL } });
+  const server = await serve({ env: { RATE_LIMIT: '15', STOCK_PRICES_URL } });
   const journal = backupOf(plannedTrade().run(activate()), plannedTrade({ ticker: 'NOPE' }, { id: 't2' }));
   const { page } = await openApp({ journal, path: '/trade/t1', server });
   const message = byId(page, 'chart-message');
@@ -125,15 +125,18 @@ test('each failure has its own message, and the trade stays usable', async ({ op
   await page.goto('/trade/t2');
   await expectText(message, /No prices found for NOPE/);
 
-  await eventually(
-    async () => (await fetch(`${server.url}/charts?ticker=A&assetClass=stock`)).status === 429,
-  );
   await page.goto('/trade/t1');
-  await expectText(message, /Too many chart requests\. Try again in \d+/);
+  await eventually(async () => {
+    await button(page, 'Try again').click();
+    expect(await message.innerText()).toMatch(/Too many chart requests\. Try again in \d+/);
+  });
 
   await page.route('**/charts?*', (route) => route.abort());
   await button(page, 'Try again').click();
   await expectText(message, /The server cannot be reached/);
+  await page.context().setOffline(true);
+  await button(page, 'Try again').click();
+  await expectText(message, 'Chart unavailable offline');
 
   await byId(page, 'trade-stop').fill('51');
   await button(page, 'Save changes').click();

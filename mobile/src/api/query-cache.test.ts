@@ -48,6 +48,7 @@ it('drops another version’s replies, and a damaged cache', async () => {
   await vi.runAllTimersAsync();
   const damaged = new Map([...store.entries].map(([key, text]) => [key, text.slice(0, -5)]));
   expect(await afterRestart(store, '3')).toEqual({});
+  for (const level of ['error', 'warn']) vi.spyOn(console, level).mockImplementationOnce(() => {});
   expect(await afterRestart(memoryStore(damaged))).toEqual({});
 });
 
