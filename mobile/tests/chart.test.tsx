@@ -23,7 +23,7 @@ test('acceptance 8: offline, a cached chart shows with its date, and editing wor
   await renderApp('/trade/t1', { journal: backupOf(plannedTrade().run(activate())) });
   await screen.findByText('Load prices from a file');
   await act(async () => chosenServer.set('https://journal.test'));
-  fireEvent(await screen.findByTestId('price-chart'), 'layout', { nativeEvent: { layout: { width: 320 } } });
+  fireEvent(await screen.findByTestId('price-chart'), 'layout', { nativeEvent: { layout: { width: 700 } } });
   await screen.findByText('T1 54.00');
 
   await act(async () => onlineManager.setOnline(false));

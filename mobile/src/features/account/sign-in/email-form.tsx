@@ -101,8 +101,6 @@ function CodeStep({ awaited, submitLabel, onProof, onChange }: CodeStepProps) {
         testID: 'sign-in-code',
         hint: whereToFindIt[awaited.delivery],
         inputMode: 'numeric',
-        // An iPhone's number pad has no return key; this gives it a Done button above.
-        enterKeyHint: 'done',
         autoComplete: 'one-time-code',
         autoFocus: true,
         inputClassName: 'tabular-nums tracking-widest',
