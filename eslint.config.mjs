@@ -41,6 +41,48 @@ const uiLibraries = {
   regex: '^(react|expo|@expo/|@react-native|@lingui/)',
   message: 'core has no user interface.',
 };
+
+// Jest and Chromium run on V8, so no test here would fail on these.
+const missingFromHermes = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { property: 'formatToParts' },
+].map((use) => ({ ...use, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
+const hermesTraps = [
+  {
+    selector:
+      "NewExpression[callee.property.name='DateTimeFormat']:not(:has(Property[key.name='timeZone'])), MemberExpression[property.name=/^toLocale(Date|Time)String$/]",
+    message: 'Hermes keeps the time zone that it started in. Name the zone, or use useFormat().',
+  },
+  {
+    selector: "NewExpression[callee.name='TextDecoder'][arguments.0.value!='utf-8'][arguments.length>0]",
+    message: "A phone's TextDecoder reads UTF-8 alone.",
+  },
+];
+
+const leftToTheKit = [
+  {
+    selector: ":matches(JSXIdentifier, Identifier)[name='adjustsFontSizeToFit']",
+    message: 'With a fixed line height, iOS can shrink such text to 4 points. Use OneLineText.',
+  },
+  {
+    selector: "JSXOpeningElement[name.name='TextInput']",
+    message: "Use TextField or AmountField, which give an iPhone's number pad its submit key.",
+  },
+  {
+    selector:
+      "ImportDeclaration[source.value='react-native'] ImportSpecifier[imported.name=/^(Pressable|Touchable\\w+|Button)$/]",
+    message: "Use the kit's Touchable or Button, which ignore the second half of a double tap.",
+  },
+  {
+    selector: "ImportDeclaration[source.value='react-native'] ImportSpecifier[imported.name='Alert']",
+    message: 'Alert does nothing in a browser. Use confirm() or choose().',
+  },
+];
+
 const tests = ['**/*.test.{ts,tsx}'];
 
 export default defineConfig(
@@ -69,6 +111,20 @@ export default defineConfig(
     files: ['mobile/src/**'],
     ignores: tests,
     rules: { 'no-restricted-imports': ['error', { patterns: [nodeModules] }] },
+  },
+  {
+    files: ['core/src/**', 'mobile/src/**'],
+    ignores: [...tests, '**/*.web.{ts,tsx}', 'core/src/testing/**'],
+    rules: {
+      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-syntax': ['error', ...hermesTraps],
+    },
+  },
+  {
+    files: ['app', 'domain', 'features'].map((folder) => app(`${folder}/**`)),
+    // The Share Card draws its own text, at a fixed size and with no line height.
+    ignores: [...tests, app('features/share-card/card/drawing.tsx')],
+    rules: { 'no-restricted-syntax': ['error', ...hermesTraps, ...leftToTheKit] },
   },
   {
     // Outside the app there is no React, so `use` names no hook, and no Metro to inline `process.env`.

@@ -17,6 +17,9 @@ const routes = readdirSync(fromRoot('mobile/src/app'), { recursive: true })
   .filter((file) => /\/[^_+/][^/]*\.tsx$/.test(file))
   .map((file) => file.replace(/\/\(\w+\)|(index)?\.tsx$/g, '').replace(/\[\w+\]/, 'aapl'));
 
+/** Where a route leads someone who is not signed in. */
+const REDIRECTS = { '/add-email': '/settings' };
+
 const untilInstalled = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
@@ -33,7 +36,7 @@ async function expectEveryRouteToLoad(page) {
     await page.goto(route);
     await expectVisible(page.getByRole('heading', { level: 1 }));
     expect(await byText(page, 'Not found').count(), route).toBe(0);
-    expect(new URL(page.url()).pathname).toBe(route);
+    expect(new URL(page.url()).pathname).toBe(REDIRECTS[route] ?? route);
   }
 }
 
@@ -163,4 +166,17 @@ test('a long list under a pushed screen draws only a screenful, and is out of re
   );
 
   expect(await page.getByTestId('trade-row').count()).toBeLessThan(50);
+});
+
+test('a first visit shows the logo before any script, and downloads under 0.9 MB', async ({ openApp }) => {
+  const blocked = await openApp({ prepare: (page) => page.route('**/entry-*.js', (route) => route.abort()) });
+  await expectText(blocked.page.getByRole('status'), 'Opening your journal…');
+
+  const { page } = await openApp();
+  await expectVisible(byId(page, 'new-plan').locator('svg'));
+  const bytes = await page.evaluate(() =>
+    performance.getEntries().reduce((sum, { transferSize = 0 }) => sum + transferSize, 0),
+  );
+  expect(bytes).toBeGreaterThan(100_000);
+  expect(bytes).toBeLessThan(900_000);
 });

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { activate, annotate, closeTrade, markHit, pngChunks } from '@journal/core';
 import { backupOf, plannedTrade, unplannedTrade } from '@journal/core/testing';
-import english from '@tesseract.js-data/eng';
 import { PNG } from 'pngjs';
-import { createWorker, PSM } from 'tesseract.js';
 import { expect } from 'vitest';
 import { button, byId, byText, eventually, expectAccessible, expectText, expectVisible } from './support';
+import { textIn } from './support/picture-text';
 import { test } from './support/test';
 
 /** No value is part of another: 137 shares, 243.86 at risk and a P&L of 509.64, on an account of 24,386. */
@@ -36,26 +35,6 @@ async function downloadOf(page, act = () => button(page, 'Save image').click()) 
 }
 
 const samePixels = (a, b) => PNG.sync.read(a.png).data.equals(PNG.sync.read(b.png).data);
-
-/** The dark style as black on white, which OCR reads best whatever colour the text had. */
-function asPrint(png) {
-  const image = PNG.sync.read(png);
-  for (let at = 0; at < image.data.length; at += 4) {
-    const brightness = Math.max(image.data[at], image.data[at + 1], image.data[at + 2]);
-    image.data.fill(brightness > 130 ? 0 : 255, at, at + 3);
-  }
-  return PNG.sync.write(image);
-}
-
-async function textIn(png) {
-  const worker = await createWorker('eng', undefined, { langPath: english.langPath, cacheMethod: 'none' });
-  try {
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' });
-    return (await worker.recognize(asPrint(png))).data.text.replace(/[, ]/g, '');
-  } finally {
-    await worker.terminate();
-  }
-}
 
 test('acceptance 10: the exported image holds a value only while its toggle is on', async ({ openApp }) => {
   const { page } = await openApp(CARD);

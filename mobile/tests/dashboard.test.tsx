@@ -1,6 +1,7 @@
 import { closedResults, dashboardFigures, formatMoney, readBackup } from '@journal/core';
 import { generateJournal } from '@journal/core/testing';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderApp } from './support/render-app';
 
 const now = '2026-06-15T12:00:00Z';
@@ -21,11 +22,16 @@ test('the Dashboard draws the journal, and explains a figure', async () => {
 
 test('every section draws, and a finger reads the curve', async () => {
   await renderApp('/dashboard', { journal });
-  const nativeEvent = { pageX: 900, locationX: 900 };
-  fireEvent(await screen.findByTestId('curve-touch'), 'responderGrant', { nativeEvent });
+  await screen.findByTestId('curve-touch');
+  act(() => fireGestureHandler(getByGestureTestId('curve-touch'), [{ x: 200 }]));
   expect(screen.getByTestId('curve-readout')).toBeOnTheScreen();
 
-  const cards = { setups: 'breakdown-tag', execution: 'execution-cost', calendar: 'calendar', details: 'r-histogram' };
+  const cards = {
+    setups: 'breakdown-tag',
+    execution: 'execution-cost',
+    calendar: 'calendar',
+    details: 'r-histogram',
+  };
   for (const [section, card] of Object.entries(cards)) {
     fireEvent.press(screen.getByTestId(`section-${section}`));
     expect(await screen.findByTestId(card)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findOnPath } from './programs.mjs';
 import { progress, run } from './shell.mjs';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
@@ -9,11 +9,7 @@ const APPLICATIONS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-function findChromium() {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
-  return [...onPath, ...APPLICATIONS].find((file) => existsSync(file));
-}
+const findChromium = () => findOnPath(...COMMANDS) ?? APPLICATIONS.find((file) => existsSync(file));
 
 /** The browser that tests and benchmarks drive: CHROMIUM_PATH, or else the Chromium or Chrome installed. */
 export function chromiumPath() {

@@ -14,7 +14,12 @@ export const fromRoot = (...parts) => path.join(ROOT, ...parts);
  */
 export const progress = (message) => console.error(`› ${message}`);
 
-/** @typedef {{ cwd?: string, env?: NodeJS.ProcessEnv, stdout?: 'inherit' | 'stderr' }} RunOptions */
+/**
+ * @typedef {object} RunOptions
+ * @property {string} [cwd]
+ * @property {NodeJS.ProcessEnv} [env]
+ * @property {(output: Buffer) => void} [onOutput] Takes what the program prints, which otherwise goes to stderr.
+ */
 
 /**
  * Runs a program to its end, and rejects if it fails.
@@ -22,12 +27,13 @@ export const progress = (message) => console.error(`› ${message}`);
  * @param {string[]} args
  * @param {RunOptions} [options]
  */
-export async function run(command, args, { cwd = ROOT, env, stdout = 'stderr' } = {}) {
+export async function run(command, args, { cwd = ROOT, env, onOutput } = {}) {
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: ['inherit', stdout === 'stderr' ? process.stderr : 'inherit', 'inherit'],
+    stdio: onOutput ? ['ignore', 'pipe', 'pipe'] : ['inherit', process.stderr, 'inherit'],
   });
+  if (onOutput) for (const stream of [child.stdout, child.stderr]) stream?.on('data', onOutput);
   const [code, signal] = await once(child, 'exit');
   if (code !== 0) {
     const words = [command, ...args].map((word) => path.basename(word)).join(' ');

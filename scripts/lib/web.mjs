@@ -42,7 +42,7 @@ export async function exportWeb(folder, settings) {
   await expoExport(['--platform', 'web', '--output-dir', folder], settings);
   registerServiceWorker(folder);
   await writeServiceWorker(folder);
-  compress(folder);
+  await compress(folder);
 }
 
 /** Builds dist/web, unless it was built from the same sources and settings. */

@@ -3,6 +3,7 @@ export * from './brand/logo';
 export * from './controls/button';
 export * from './controls/filter-chip';
 export * from './controls/icon-button';
+export * from './controls/scrub-area';
 export * from './controls/segmented-control';
 export * from './controls/switch';
 export * from './controls/touchable';
@@ -22,7 +23,6 @@ export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
 export * from './overlays/store-or-warn';
 export * from './overlays/sheet';
-export const shieldTaps = (): void => {};
 export { dismissToast, ScreenToastDock, toast } from './overlays/toast';
 
 export * from './screens/app-frame';

@@ -18,8 +18,10 @@ interface DateFieldProps<Value> extends FieldProps {
   testID?: string;
 }
 
+// A day stands at noon. After a flight, Hermes's dates keep the old time zone and the picker has the new one, so
+// midnight would show as the day before.
 const asDate = (text: string | null | undefined) =>
-  text && text !== INCOMPLETE_DATE ? parseISO(text) : undefined;
+  text && text !== INCOMPLETE_DATE ? parseISO(text.includes('T') ? text : `${text}T12:00`) : undefined;
 
 const asInput = (text: string | null): DateInputProps['value'] =>
   text === INCOMPLETE_DATE ? text : (asDate(text) ?? null);

@@ -25,7 +25,8 @@ export function DateInput({
   const scheme = useScheme();
   const [unfolded, setUnfolded] = useState(false);
   const value = given instanceof Date ? given : null;
-  const limits = { minimumDate: min, maximumDate: max };
+  // The picker throws on limits that cross, as they do once another device's clock has run ahead.
+  const limits = { minimumDate: min && max && min > max ? undefined : min, maximumDate: max };
   const shown = value ? (mode === 'date' ? format.date(value) : format.dateTime(value)) : placeholder;
 
   const pick = () => {

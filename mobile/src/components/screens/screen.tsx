@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard';
 import { IconButton } from '../controls/icon-button';
 import { ScreenToastDock } from '../overlays/toast';
-import { OneLineText } from '../text/one-line-text';
+import { Text } from '../text/text';
 import { HeaderBar } from './header-bar';
 
 /** Goes back, or to `fallback` where there is nothing behind, as after a reload or a deep link. */
@@ -53,11 +53,19 @@ export function Screen({
     <View testID={testID} className="flex-1 bg-page">
       <HeaderBar
         leading={<IconButton icon="back" label={t`Back`} onPress={onBack ?? (() => goBack())} />}
+        hasOneLeading
         actions={actions}
       >
-        <OneLineText variant="title" role="heading" aria-level={1}>
+        {/* The bar never scrolls away, so as on iOS its title grows less than other text. */}
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.25}
+          className="max-w-full text-center web:text-[length:min(1.0625rem,21px)] web:leading-[1.3]"
+        >
           {title}
-        </OneLineText>
+        </Text>
       </HeaderBar>
       {scroll ? (
         <KeyboardAwareScrollView

@@ -11,15 +11,11 @@ const ONE_LINE = baseClass('line', {
   textOverflow: 'ellipsis',
   whiteSpace: 'nowrap',
 });
-const OWN = ['numberOfLines', 'ref'];
+const OWN = ['numberOfLines'];
 
-export default function Text(props: TextProps & { ref?: Ref<HTMLDivElement> }) {
+export default function Text({ ref, ...props }: TextProps & { ref?: Ref<FullText & HTMLDivElement> }) {
   'use no memo';
   const { numberOfLines = 0 } = props;
   const attributes = numberOfLines < 2 && attributesOf(props, numberOfLines ? ONE_LINE : WRAPPING, OWN);
-  return attributes ? (
-    <div dir="auto" ref={props.ref} {...attributes} />
-  ) : (
-    <FullText {...(props as TextProps)} />
-  );
+  return attributes ? <div dir="auto" ref={ref} {...attributes} /> : <FullText ref={ref} {...props} />;
 }

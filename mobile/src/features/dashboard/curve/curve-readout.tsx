@@ -1,8 +1,8 @@
 import { type Plot, type Series, totalsOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useRef, useState } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
-import { OneLineText, cn, toneOf } from '@/components';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { OneLineText, ScrubArea, cn, toneOf } from '@/components';
 import { levelAt, tradesBetween } from '../figures/headline-figures';
 import { type DashboardView, amountText, totalIn } from '../view';
 import { tradeCountText } from '../words';
@@ -55,33 +55,22 @@ function Marker({ view, plot, series, width, place }: ReadoutProps & { place: nu
   );
 }
 
-/** A tap or a sideways drag reads the curve. An upward drag still scrolls the page, which takes the touch away. */
+/** Reads the curve under the finger, and for a moment after it lifts. */
 export function CurveReadout(props: ReadoutProps) {
   const [touch, setTouch] = useState<{ x: number; isLifted: boolean } | null>(null);
-  // Android measures `locationX` from whichever view is under a moving finger, so moves use the page's x.
-  const leftEdge = useRef(0);
   useEffect(() => {
     const timer = touch?.isLifted ? setTimeout(() => setTouch(null), LINGER_MS) : undefined;
     return () => clearTimeout(timer);
   }, [touch]);
 
-  const follow = ({ nativeEvent }: GestureResponderEvent) =>
-    setTouch({ x: nativeEvent.pageX - leftEdge.current, isLifted: false });
   return (
-    <View
+    <ScrubArea
       testID="curve-touch"
-      collapsable={false}
-      className="absolute inset-0 web:touch-pan-y web:select-none"
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={(event) => {
-        leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        follow(event);
-      }}
-      onResponderMove={follow}
-      onResponderRelease={() => setTouch((held) => held && { ...held, isLifted: true })}
-      onResponderTerminate={() => setTouch(null)}
+      onScrub={(x) => setTouch({ x, isLifted: false })}
+      onLift={(x) => setTouch({ x, isLifted: true })}
+      onCancel={() => setTouch(null)}
     >
       {touch && <Marker {...props} place={props.plot.placeAt(touch.x)} />}
-    </View>
+    </ScrubArea>
   );
 }
