@@ -103,12 +103,16 @@ function isOverLimit({ records }: TradeLog): boolean {
 }
 
 /** The edits that were in force before a command and are not after it. Its author saw them, so they were not lost. */
-function overriddenEdits(before: Folded, after: Folded): string[] {
+function overriddenEdits(before: Folded, after: Folded, added: readonly TradeRecord[]): string[] {
   if (after.trade.replaced.length === 0) return [];
-  const keysIn = ({ records, plan }: Folded): string[] =>
-    replacedPlanEdits(records, plan).map(({ key }) => key);
-  const alreadyReplaced = new Set(keysIn(before));
-  return keysIn(after).filter((key) => !alreadyReplaced.has(key));
+  const alreadyReplaced = new Set(replacedPlanEdits(before.records, before.plan).map(({ key }) => key));
+  // Undoing Activate can bring in another device's, of an older plan. It was not meant to undo edits of the plan.
+  const undoesActivate = added.some((record) => record.type === 'fill' && record.removed && record.terms);
+  return replacedPlanEdits(after.records, after.plan)
+    .filter(
+      ({ key, version }) => !alreadyReplaced.has(key) && !(undoesActivate && version.activation === null),
+    )
+    .map(({ key }) => key);
 }
 
 /** Runs a command without storing anything, so it also serves to preview one. `log` comes back itself if unchanged. */
@@ -129,7 +133,7 @@ export function applyCommand(log: TradeLog, command: Command, context: CommandCo
 
   let result = folding(next);
   if (!result) return refused({ code: 'tradeMissing' });
-  const overridden = folded ? overriddenEdits(folded, result) : [];
+  const overridden = folded ? overriddenEdits(folded, result, added) : [];
   if (overridden.length > 0) {
     const [first, ...rest] = added as [TradeRecord, ...TradeRecord[]];
     const settling = { ...first, settles: [...(first.settles ?? []), ...overridden] };

@@ -129,6 +129,19 @@ describe('what loses to another device is shown, and can be taken or dismissed',
     expect(script.trade).toMatchObject({ openQuantity: '40', replaced: [{ fill: { quantity: '50' } }] });
   });
 
+  it('an edit of the plan, once undoing its Activate leaves another device’s in force', () => {
+    const both = merged(
+      plannedTrade(),
+      [activate()],
+      [editPlan({ stop: '47' }), activate({ price: '50.1' })],
+    );
+    expect(both.run(removeFill(both.trade.executions[0].id)).trade).toMatchObject({
+      state: 'active',
+      stop: '48',
+      replaced: [{ kind: 'plan', changes: { stop: '47' } }],
+    });
+  });
+
   it('a Cancel', () => {
     const script = merged(plannedTrade(), [cancelPlan()], [editPlan({ thesis: 'Still good' })]);
     expect(script.trade).toMatchObject({
