@@ -100,6 +100,8 @@ test('with localStorage cleared, every journal is found, exported first and dele
   expect(exported).toEqual([expect.arrayContaining(['planned', 'closed']), ['apart']]);
 
   await button(page, 'Delete everything').click();
+  await expectVisible(byText(page, /^4 trades have not synced\. 1 setup stays public/));
+  await button(page, 'Delete anyway').click();
   await expectText(byId(page, 'toast'), /All local data deleted/);
   await expectGone(button(page, /^Open the trades kept apart/));
   const keysLeft = await page.evaluate(async () => {
@@ -136,7 +138,7 @@ test('a journal that is evicted under an open tab is not exported empty, and the
   expect(downloads).toEqual([]);
 
   await button(page, 'Reload').click();
-  await expectText(byId(page, 'journal-lost'), /^The browser erased this journalTo get your trades back/);
+  await expectText(byId(page, 'journal-lost'), /^The browser erased this journal To get your trades back/);
   await button(page, 'Dismiss').click();
   await page.reload();
   await expectVisible(button(page, 'Export JSON'));

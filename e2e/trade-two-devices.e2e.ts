@@ -1,5 +1,5 @@
 import { activate, adjustTrade, cancelPlan, closeTrade, editPlan, partialExit, scaleIn } from '@journal/core';
-import { plannedTrade } from '@journal/core/testing';
+import { backupOf, plannedTrade } from '@journal/core/testing';
 import {
   button,
   byId,
@@ -10,6 +10,7 @@ import {
   expectValue,
   expectVisible,
 } from './support';
+import { NO_RATE_LIMIT, signIn, syncNow } from './support/account';
 import { test } from './support/test';
 import { activeTrade, expectTexts, on, recordFill, submitSheet } from './support/trade';
 
@@ -52,6 +53,33 @@ test('Save writes only what was changed, and asks where that changed meanwhile',
   await byId(page, 'trade-notes').fill('Still typing');
   await recordFill(other, 'Close', { price: '54', note: 'Done' });
   await expectTexts(page, { 'trade-state': 'Closed', 'stranded-edits': /Still typing/ });
+});
+
+test('an edit that syncs in while the Editor is open outlasts its Save', async ({ serve, openApp }) => {
+  const server = await serve({ env: NO_RATE_LIMIT });
+  const { page, context } = await openApp({ server, journal: backupOf(plannedTrade()) });
+  await signIn(page, server, 'trader@example.com', 'Add to my account');
+  const other = (await openApp({ server })).page;
+  await signIn(other, server, 'trader@example.com');
+  await page.goto('/editor?edit=t1');
+  await byId(page, 'target-price-1').fill('60');
+  await context.setOffline(true);
+
+  await other.goto('/editor?edit=t1');
+  await byId(other, 'stop').fill('47');
+  await byId(other, 'thesis').fill('Theirs');
+  await byId(other, 'save-plan').click();
+  await expectText(byId(other, 'trade-state'), 'Planned');
+  await other.goto('/');
+  await syncNow(other);
+  await context.setOffline(false);
+  await expectValue(byId(page, 'stop'), '47');
+
+  await byId(page, 'save-plan').click();
+  await expectText(byId(page, 'trade-state'), 'Planned');
+  await page.goto('/editor?edit=t1');
+  for (const [testId, text] of Object.entries({ stop: '47', thesis: 'Theirs', 'target-price-1': '60' }))
+    await expectValue(byId(page, testId), text);
 });
 
 test('exits from two devices that overshoot are explained, and can be settled', async ({ openApp }) => {

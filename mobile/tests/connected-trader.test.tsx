@@ -1,5 +1,6 @@
 // The server here is a stand-in that gives fixed replies. The real one is driven by e2e/ and tests/sync.
 import { createHash } from 'node:crypto';
+import { PROTOCOL_VERSION } from '@journal/core';
 import { backupOf, plannedTrade } from '@journal/core/testing';
 import axios from 'axios';
 import * as Crypto from 'expo-crypto';
@@ -32,22 +33,26 @@ const setup = {
     { price: '54', weightPct: '60', hit: true },
     { price: '58.5', weightPct: '40', hit: false },
   ],
+  priceCurrency: 'USD',
+  plannedRR: 2.9,
   state: 'active',
   updatedAt: '2026-03-02T14:00:00.000Z',
 };
+const syncHead = { protocol: PROTOCOL_VERSION, epoch: 'e1', checkpoint: 'c1', rev: 0, values: [] };
 const replies = {
-  '/auth/methods': () => ({ email: 'mail', passkey: true }),
+  '/auth/methods': () => ({ email: 'mail', passkey: true, signUp: 'open' }),
   '/auth/email-code': () => ({ delivery: 'mail' }),
   '/auth/verify': () => ({ ...account, token: TOKEN }),
   '/auth/passkey': () => ({ ...account, token: TOKEN }),
   '/account': () => account,
-  '/sync/push': ({ trades }) => ({
-    epoch: 'e1',
+  '/sync/push': ({ trades, values = [] }) => ({
+    ...syncHead,
+    values,
     accepted: trades.map(({ id }) => ({ id, missing: [] })),
     refused: [],
     receipt: null,
   }),
-  '/sync/pull': () => ({ epoch: 'e1', trades: [], rev: 0, hasMore: false }),
+  '/sync/pull': () => ({ ...syncHead, trades: [], hasMore: false }),
   '/feed': () => ({ setups: [setup], next: null }),
 };
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { readOwner } from '@/api/account/journal-ownership';
 import { looseTradeIds } from '@/api/account/signed-out-trades';
-import { accounts } from '@/api/current-account';
+import { accountState, accounts } from '@/api/current-account';
 import { migrateFromRelease1 } from '@/features/launch/release-1';
 import { journalNamed } from '@/storage/device-journals';
-import { clearPreferences, preferenceStorage } from '@/storage/preferences';
+import { preferenceStorage } from '@/storage/preferences';
 import { templatesOf } from '@/storage/saved-templates';
 import { chosenSettingsOf, theme } from '@/storage/settings';
 import device from '../../fixtures/v1/device.json';
@@ -30,7 +30,8 @@ const stored = (key) => JSON.parse(device.preferences[key]);
 const [apart, own] = ['journal', 'journal-a1'].map(journalNamed);
 
 async function installRelease1(changed = {}) {
-  clearPreferences();
+  theme.reset();
+  accountState.reset();
   const changedTexts = Object.entries(changed).map(([key, value]) => [key, JSON.stringify(value)]);
   for (const [key, text] of [...Object.entries(device.preferences), ...changedTexts])
     preferenceStorage().set(key, text);

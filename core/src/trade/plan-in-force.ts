@@ -62,7 +62,7 @@ export function planInForce(records: Records, { fills }: CountedFills): PlanInFo
     fixed,
     adjustments,
     stop: adjusted?.stop ?? fixed.initialStop,
-    targets: adjusted ? (adjusted.targets ?? fixed.targets ?? []).map(asHit) : (fixed.targets ?? []),
+    targets: (adjusted?.targets ?? fixed.targets ?? []).map(asHit),
     thesis: thesisOf(newest, records),
   };
 }

@@ -176,6 +176,20 @@ describe('what loses to another device is shown, and can be taken or dismissed',
     });
   });
 
+  it('an edit of a target that the other device hit, though the edited plan’s Activate won', () => {
+    const targets = [
+      { id: 'g1', price: '54', weightPct: '60' },
+      { id: 'g2', price: '60', weightPct: '40' },
+    ];
+    const script = merged(
+      plannedTrade(),
+      [activate(), markHit('g2')],
+      [editPlan({ targets }), activate({ price: '50.1' })],
+    );
+    expect(script.trade.targets[1].price).toBe('58');
+    expect(script.trade.replaced).toContainEqual(expect.objectContaining({ changes: { targets } }));
+  });
+
   it('a review, even after the winner is edited again', () => {
     const script = merged(active(), [annotate({ review: 'One' })], [annotate({ review: 'Two' })]).run(
       annotate({ review: 'Three' }),

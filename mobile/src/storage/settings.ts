@@ -5,7 +5,13 @@ import { currentJournal } from './current-journal';
 import type { Journal } from './journal';
 import { watchJournalValue } from './journal-preferences';
 import { type Watchable, definePreference, usePreference } from './preferences';
-import { SETTING_KEYS, chosenSettingsOf, settingEntries, settingsIn } from './stored-settings';
+import {
+  SETTING_KEYS,
+  chosenSettingsOf,
+  replaceSettings,
+  settingEntries,
+  settingsIn,
+} from './stored-settings';
 
 export { chosenSettingsOf };
 
@@ -49,4 +55,10 @@ export async function changeSettings({ theme: chosenTheme, ...change }: Partial<
   await currentJournal().sharedValues.setAll(
     settingEntries({ ...stamp, ...change }, settings.get().currency),
   );
+}
+
+/** For a backup's settings, which may be old, or defaults that nobody chose. Rejects if it cannot store. */
+export async function restoreSettings({ theme: chosenTheme, ...restored }: Partial<Settings>): Promise<void> {
+  if (chosenTheme) theme.set(chosenTheme);
+  await replaceSettings(currentJournal(), restored, deviceCurrency());
 }

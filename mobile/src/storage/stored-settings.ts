@@ -17,8 +17,10 @@ const ASSUMED_CURRENCY = keyOf('assumedCurrency');
 
 export const SETTING_KEYS = [...FIELDS.map(keyOf), ASSUMED_CURRENCY];
 
+const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
 /** The fields of anything that hold a valid setting. One that does not is left out, and the rest stand. */
-export function validSettings(fieldOf: (field: string) => unknown): Partial<JournalSettings> {
+function validSettings(fieldOf: (field: string) => unknown): Partial<JournalSettings> {
   return Object.fromEntries(
     FIELDS.flatMap((field) => {
       const stored = fieldOf(field);
@@ -32,6 +34,45 @@ export function validSettings(fieldOf: (field: string) => unknown): Partial<Jour
 export function chosenSettingsOf({ sharedValues: values }: Journal): Partial<JournalSettings> {
   const assumed = settingsSchema.shape.currency.safeParse(values.get(ASSUMED_CURRENCY)).data;
   return { ...(assumed && { currency: assumed }), ...validSettings((field) => values.get(keyOf(field))) };
+}
+
+/**
+ * For settings that were written whole, as a backup's and release 1's are. One that equals its default is not
+ * known to be a choice, unless it is an account size with the time when it was set.
+ */
+function knownChoices(
+  whole: Record<string, unknown>,
+  localeCurrency: string | null,
+): Partial<JournalSettings> {
+  const defaults: Record<string, unknown> = defaultSettings(localeCurrency);
+  const isChoice = (field: string): boolean =>
+    !isSame(whole[field], defaults[field]) || (field === 'accountSize' && Boolean(whole.accountSizeSetAt));
+  return validSettings((field) => (isChoice(field) ? whole[field] : undefined));
+}
+
+/** Stores settings whose time is unknown, so that they lose to any choice that another device made. */
+export function adoptSettings(
+  journal: Journal,
+  whole: Record<string, unknown>,
+  localeCurrency: string | null,
+): Promise<void> {
+  const chosen = knownChoices(whole, localeCurrency);
+  return journal.sharedValues.adopt(settingEntries(chosen, defaultSettings(localeCurrency).currency));
+}
+
+/** Makes a journal's settings a backup's. Only where that overrides a choice does it count as a new one. */
+export async function replaceSettings(
+  journal: Journal,
+  restored: Partial<JournalSettings>,
+  localeCurrency: string | null,
+): Promise<void> {
+  await adoptSettings(journal, restored, localeCurrency);
+  const shown: Record<string, unknown> = settingsIn(journal, localeCurrency);
+  const wanted: Record<string, unknown> = restored;
+  const overrides = validSettings((field) =>
+    isSame(wanted[field], shown[field]) ? undefined : wanted[field],
+  );
+  await journal.sharedValues.setAll(settingEntries(overrides, restored.currency ?? String(shown.currency)));
 }
 
 export function settingsIn(journal: Journal | undefined, localeCurrency: string | null): Settings {

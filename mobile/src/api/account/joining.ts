@@ -124,13 +124,15 @@ export async function settleJournals(device: Device, account: Identity, joining:
     if (source === 'signedOut') {
       const target = answer === 'join' || ids.length === 0 ? own : named(create());
       if (target !== journal) await moveTrades(candidate, target);
-    } else if (journal !== own) {
+    } else {
+      // Also where it becomes the new account's, or its deleted trades would be uploaded with their notes.
       if (source === 'formerAccount') await releaseJournal(journal);
       // With no trades there was no question, so nothing of it may join an account that has a journal.
-      if (answer === 'join' && ids.length > 0) await mergeJournal(candidate, own);
+      if (journal !== own && answer === 'join' && ids.length > 0) await mergeJournal(candidate, own);
     }
-    await forgetSignedOut(journal);
   }
+  // Another's journal keeps its note, so a trade that was made there during the questions is asked about next time.
+  await forgetSignedOut(own);
   await writeOwner(own, account);
   return name;
 }

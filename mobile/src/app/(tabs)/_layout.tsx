@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, type Tab } from '@/components';
+import { perJournalLayout } from '@/features/launch/per-journal';
 
 export default function TabsLayout() {
   const { t } = useLingui();
@@ -13,6 +14,7 @@ export default function TabsLayout() {
   ];
   return (
     <Tabs
+      screenLayout={perJournalLayout}
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
         <TabBar

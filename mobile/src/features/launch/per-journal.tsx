@@ -1,14 +1,17 @@
 import { Fragment, type ReactNode } from 'react';
-import { useJournalName } from '@/storage/current-journal';
+import { useJournal, useJournalName } from '@/storage/current-journal';
+import { useJournalState } from '@/storage/journal-hooks';
 
-/** The tabs follow the open journal, and Sign-in is what changes it. */
-const OUTLIVES_JOURNAL = ['(tabs)', 'sign-in'];
+/** These two are where the journal is changed, and the tabs are each started afresh by themselves. */
+const OUTLIVES_JOURNAL = ['sign-in', 'settings', '(tabs)'];
 
 function PerJournal({ children }: { children: ReactNode }) {
-  return <Fragment key={useJournalName()}>{children}</Fragment>;
+  const journal = useJournal();
+  const wipes = useJournalState(() => journal.generation);
+  return <Fragment key={`${useJournalName()} ${wipes}`}>{children}</Fragment>;
 }
 
-/** Starts a pushed screen afresh when another journal opens, or one person's typing would be saved as the next's. */
+/** Starts a screen afresh when the journal is switched or wiped, or one person's typing would be left to the next. */
 export function perJournalLayout({ route, children }: { route: { name: string }; children: ReactNode }) {
   return OUTLIVES_JOURNAL.includes(route.name) ? <>{children}</> : <PerJournal>{children}</PerJournal>;
 }

@@ -1,4 +1,4 @@
-import { defaultSettings, ladderTemplateSchema, themeSchema } from '@journal/core';
+import { ladderTemplateSchema, themeSchema } from '@journal/core';
 import { createMMKV } from 'react-native-mmkv';
 import { z } from 'zod';
 import { accountKey, deviceAccountSchema } from '@/api/account/account-state';
@@ -12,7 +12,7 @@ import type { Journal } from '@/storage/journal';
 import { parseStored } from '@/storage/parse-stored';
 import { preferenceStorage } from '@/storage/preferences';
 import { theme } from '@/storage/settings';
-import { settingEntries, validSettings } from '@/storage/stored-settings';
+import { adoptSettings } from '@/storage/stored-settings';
 import { templateEntries } from '@/storage/stored-templates';
 
 /*
@@ -35,10 +35,7 @@ const moveLocalValue: Step = async (stored, { localValues }, key) => {
 
 const moveSettings: Step = async (stored, open) => {
   const fields = objectSchema.parse(stored);
-  // Changing one setting stored them all, so one that equals its default is not known to be a choice.
-  const defaults: Record<string, unknown> = defaultSettings(deviceCurrency());
-  const chosen = validSettings((field) => (fields[field] === defaults[field] ? undefined : fields[field]));
-  await open.sharedValues.adopt(settingEntries(chosen, chosen.currency ?? String(defaults.currency)));
+  await adoptSettings(open, fields, deviceCurrency());
   const chosenTheme = themeSchema.safeParse(fields.theme).data;
   if (chosenTheme) theme.set(chosenTheme);
 };

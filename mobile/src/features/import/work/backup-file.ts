@@ -1,8 +1,15 @@
 import { type BackupContents, type ImportedLog, templatesNewTo } from '@journal/core';
 import type { PickedFile } from '@/platform/file-types';
-import { type ImportPreview, type Journal, importTrades, isLive, previewImport, readBackupFile } from '@/storage/journal';
+import {
+  type ImportPreview,
+  type Journal,
+  importTrades,
+  isLive,
+  previewImport,
+  readBackupFile,
+} from '@/storage/journal';
 import { savedTemplates } from '@/storage/saved-templates';
-import { changeSettings } from '@/storage/settings';
+import { restoreSettings } from '@/storage/settings';
 import * as ledger from './ledger';
 import { undoably } from './store-import';
 import { type Progress, stretchOf } from './task';
@@ -13,8 +20,15 @@ export interface BackupOffer extends Pick<BackupContents, 'settings' | 'template
   restoresDeleted: boolean;
 }
 
-export async function readBackupOffer(journal: Journal, file: PickedFile, progress: Progress): Promise<BackupOffer> {
-  const { settings, templates, unreadableCount, logs } = await readBackupFile(file, stretchOf(progress, 0, 0.8));
+export async function readBackupOffer(
+  journal: Journal,
+  file: PickedFile,
+  progress: Progress,
+): Promise<BackupOffer> {
+  const { settings, templates, unreadableCount, logs } = await readBackupFile(
+    file,
+    stretchOf(progress, 0, 0.8),
+  );
   const preview = await previewImport(journal, logs, stretchOf(progress, 0.8, 1));
   const [withdrawnIds] = await Promise.all([ledger.withdrawn.read(journal), journal.loadEverything()]);
   const withdrawn = new Set(withdrawnIds);
@@ -36,17 +50,24 @@ export async function readBackupOffer(journal: Journal, file: PickedFile, progre
 const newTrades = ({ trades, restoresDeleted }: BackupOffer): ImportedLog[] =>
   restoresDeleted ? trades.added.concat(trades.deleted) : trades.added;
 
-export const backupTradeCount = (offer: BackupOffer): number => newTrades(offer).length + offer.trades.updated.length;
+export const backupTradeCount = (offer: BackupOffer): number =>
+  newTrades(offer).length + offer.trades.updated.length;
 
-export async function storeBackup(journal: Journal, fileName: string, offer: BackupOffer, progress: Progress): Promise<void> {
+export async function storeBackup(
+  journal: Journal,
+  fileName: string,
+  offer: BackupOffer,
+  progress: Progress,
+): Promise<void> {
   const added = newTrades(offer);
   // A merge into a held trade cannot be taken back, so those come last, when the import can no longer be cancelled.
   const store = async () => {
     await importTrades(journal, added, progress);
     await importTrades(journal, offer.trades.updated);
     const saved = savedTemplates.get();
-    if (offer.templates.length > 0) await savedTemplates.set([...saved, ...templatesNewTo(saved, offer.templates)]);
-    if (offer.replacesSettings) await changeSettings(offer.settings);
+    if (offer.templates.length > 0)
+      await savedTemplates.set([...saved, ...templatesNewTo(saved, offer.templates)]);
+    if (offer.replacesSettings) await restoreSettings(offer.settings);
   };
   if (added.length === 0) return store();
   const trace = { ...ledger.NO_TRACE, added: added.map(({ id }) => id) };
