@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   habitsFrom,
+  isQuotedInverse,
   lastQuote,
   planProblems,
   quoteOf,
@@ -54,6 +55,11 @@ describe('a rate', () => {
     ['GBX', 'USD', null],
   ])('from %s to %s starts as %s', (priceCurrency, currency, rate) => {
     expect(startingRate(pair(priceCurrency, currency))).toBe(rate);
+  });
+
+  it('is asked for the way round that people know it', () => {
+    const pairs = [pair('HKD', 'USD'), pair('JPY', 'GBP'), pair('USD', 'JPY'), pair('USD', 'EUR'), pair('BTC', 'USD')];
+    expect(pairs.map(isQuotedInverse)).toEqual([true, true, false, false, false]);
   });
 
   it('for pence is quoted in pounds', () => {

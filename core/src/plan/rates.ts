@@ -14,6 +14,7 @@ export interface Quote {
 }
 
 const DOLLARS = ['USD', 'USDT', 'USDC'];
+const MANY_TO_THE_DOLLAR = 'BRL CNY CZK DKK HKD HUF IDR ILS INR JPY KRW MXN MYR NOK PHP PLN SEK THB TRY TWD ZAR'.split(' ');
 /** No quote that a person types is longer. */
 const QUOTE_DIGITS = 10;
 
@@ -36,6 +37,11 @@ export function startingRate(pair: CurrencyPair): Decimal | null {
   const isAtPar =
     !needsRate(pair) || (DOLLARS.includes(pair.priceCurrency) && DOLLARS.includes(pair.currency));
   return isAtPar ? toDecimal(exact(1).shiftedBy(shiftOf(pair))) : null;
+}
+
+/** Whether people know this pair's rate the other way round: 7.8 HKD to the dollar, and not 0.128. */
+export function isQuotedInverse({ priceCurrency, currency }: CurrencyPair): boolean {
+  return MANY_TO_THE_DOLLAR.includes(priceCurrency) && !MANY_TO_THE_DOLLAR.includes(currency);
 }
 
 /** Rounded down, so that a size never falls a share short. Null where no rate that can be stored comes of it. */

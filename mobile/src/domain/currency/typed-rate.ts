@@ -3,6 +3,7 @@ import {
   type Decimal,
   type Quote,
   amountAsTyped,
+  isQuotedInverse,
   needsRate,
   parseAmount,
   quoteOf,
@@ -24,7 +25,7 @@ export function typedQuote({ amount, isInverse }: Quote, locale: string): TypedR
 /** With no rate, it is the pair's starting one: empty, but for a stablecoin against the dollar. */
 export function typedRateOf(rate: Decimal | null, pair: CurrencyPair, locale: string): TypedRate {
   const known = rate ?? startingRate(pair);
-  return known !== null && needsRate(pair) ? typedQuote(quoteOf(known, pair), locale) : EMPTY_RATE;
+  return known !== null && needsRate(pair) ? typedQuote(quoteOf(known, pair), locale) : { text: '', isInverse: isQuotedInverse(pair) };
 }
 
 /** The account's currency for 1 of the price currency. A pair that needs no rate has its fixed one. */

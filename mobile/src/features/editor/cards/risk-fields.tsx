@@ -13,7 +13,9 @@ import {
 } from '@/components';
 import { messageAt } from '@/domain/plan/field-problems';
 import { AccountSizeSheet } from '@/domain/settings/account-size-sheet';
+import { useIsAccountSizeChosen } from '@/domain/settings/use-is-account-size-chosen';
 import { useFormat } from '@/i18n/use-format';
+import { useSettings } from '@/storage/settings';
 import { useFollowing } from '../form/following';
 import type { FormControls } from '../form/form-controls';
 
@@ -29,10 +31,12 @@ function AccountField({
 }) {
   const { t } = useLingui();
   const [isOpen, setOpen] = useState(false);
+  const isChosen = useIsAccountSizeChosen();
+  const isDefault = useSettings().accountSize === size && !isChosen;
   const shown = useFormat().money(size, currency);
   return (
     <>
-      <FieldFrame label={t`Account size`}>
+      <FieldFrame label={isDefault ? t`Account size (default)` : t`Account size`}>
         <Touchable
           aria-label={t`Change account size, now ${shown}`}
           onPress={() => setOpen(true)}

@@ -9,8 +9,9 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { Banner } from '@/components';
 import { wordUnits } from '@/domain/ladder/level-words';
+import { useIsAccountSizeChosen } from '@/domain/settings/use-is-account-size-chosen';
 import { useFormat } from '@/i18n/use-format';
-import { isAccountSizeChosen, useSettings } from '@/storage/settings';
+import { useSettings } from '@/storage/settings';
 import { useFollowing } from '../form/following';
 import type { FormControls } from '../form/form-controls';
 import { setFractionalShares } from '../form/fractional-shares';
@@ -59,9 +60,10 @@ function OldAccountNote({ reading: { account }, controls }: NoteProps) {
   const { t } = useLingui();
   const format = useFormat();
   const settings = useSettings();
+  const isChosen = useIsAccountSizeChosen();
   const isOnOldAccount =
     account.accountSize !== settings.accountSize || account.currency !== settings.currency;
-  if (!isOnOldAccount || !isAccountSizeChosen()) return null;
+  if (!isOnOldAccount || !isChosen) return null;
   const current = format.money(settings.accountSize, settings.currency);
   return (
     <Banner

@@ -49,7 +49,7 @@ function TargetRows({ targets, controls }: { targets: readonly EditorTarget[]; c
   };
   const headings = draft.targets.map((_, index) => ({
     caption: captionAt(index),
-    figure: pnls ? format.signedMoney(pnls[index]!, pair.currency) : '',
+    figure: pnls && pnls[index] !== '0' ? format.signedMoney(pnls[index]!, pair.currency) : '',
   }));
   const headingWidth = Math.max(...headings.map(({ caption, figure }) => caption.length + figure.length));
   const warningAt = (index: number) => {
