@@ -92,7 +92,6 @@ test('a position that is still open is logged with its rate and stop', async ({ 
     stop: '390',
   });
   await type(page, { 'entry-rate': '7.8' });
-  await byId(page, 'turn-rate').click();
   await byId(page, 'save-past-trade').click();
   await expectTexts(page, {
     'trade-state': 'Active',

@@ -4,6 +4,7 @@ import '@/platform/browser-back';
 import { Stack } from 'expo-router';
 import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';
+import { DraftSweeper } from '@/domain/drafts/draft-sweeper';
 import { useResumeCodeStep } from '@/features/account/sign-in/awaited-code';
 import { useReturnToSignIn } from '@/features/account/use-return-to-sign-in';
 import { CrashedScreen } from '@/features/crash/crashed-screen';
@@ -19,6 +20,7 @@ export default function RootLayout() {
       <AppFrame>
         <AfterStart>
           <Screens />
+          <DraftSweeper />
         </AfterStart>
       </AppFrame>
     </QueryProvider>

@@ -16,8 +16,6 @@ import { z } from 'zod';
 export const typedRateSchema = z.object({ text: z.string(), isInverse: z.boolean() });
 export type TypedRate = z.infer<typeof typedRateSchema>;
 
-export const EMPTY_RATE: TypedRate = { text: '', isInverse: false };
-
 export function typedQuote({ amount, isInverse }: Quote, locale: string): TypedRate {
   return { text: amountAsTyped(amount, locale), isInverse };
 }
@@ -25,7 +23,9 @@ export function typedQuote({ amount, isInverse }: Quote, locale: string): TypedR
 /** With no rate, it is the pair's starting one: empty, but for a stablecoin against the dollar. */
 export function typedRateOf(rate: Decimal | null, pair: CurrencyPair, locale: string): TypedRate {
   const known = rate ?? startingRate(pair);
-  return known !== null && needsRate(pair) ? typedQuote(quoteOf(known, pair), locale) : { text: '', isInverse: isQuotedInverse(pair) };
+  return known !== null && needsRate(pair)
+    ? typedQuote(quoteOf(known, pair), locale)
+    : { text: '', isInverse: isQuotedInverse(pair) };
 }
 
 /** The account's currency for 1 of the price currency. A pair that needs no rate has its fixed one. */

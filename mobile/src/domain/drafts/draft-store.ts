@@ -1,15 +1,40 @@
 import { z } from 'zod';
-import { defineJournalPreference } from '@/storage/journal-preferences';
+import { type JournalPreference, defineJournalPreference } from '@/storage/journal-preferences';
 import { type Retype, retyping } from './retype';
 
 /** Only drafts that the app was killed in pile up. */
 const MAX_KEPT_DRAFTS = 20;
 
-interface DraftKind<Values> {
-  key: string;
-  schema: z.ZodType<Values>;
-  /** The trade that a draft would change, if any. The draft goes when that trade is deleted. */
+/** Before a trade's id, the source of the Editor's draft of changes to that plan. */
+export const EDIT_SOURCE = 'edit:';
+
+// The values are checked one draft at a time, so that one which cannot be read loses no other.
+const keptSchema = z.array(
+  z.object({ source: z.string(), locale: z.string().optional(), values: z.unknown() }),
+);
+type KeptDraft = z.infer<typeof keptSchema>[number];
+
+interface Shelf {
+  kept: JournalPreference<KeptDraft[]>;
+  /** The trade that a draft would change, if any. */
   tradeIdOf: (source: string) => string | null;
+}
+
+// Listed here and not by each form, whose code may not have been loaded by the time that a trade is deleted.
+const SHELVES = {
+  'editor-drafts': {
+    kept: defineJournalPreference('editor-drafts', keptSchema, []),
+    tradeIdOf: (source) => (source.startsWith(EDIT_SOURCE) ? source.slice(EDIT_SOURCE.length) : null),
+  },
+  'trade-drafts': {
+    kept: defineJournalPreference('trade-drafts', keptSchema, []),
+    tradeIdOf: (source) => source,
+  },
+} satisfies Record<string, Shelf>;
+
+interface DraftKind<Values> {
+  key: keyof typeof SHELVES;
+  schema: z.ZodType<Values>;
   /** "1.250" is another number in another locale, so amounts are retyped when the device's has changed. */
   retyped: (values: Values, retype: Retype) => Values;
 }
@@ -23,50 +48,42 @@ export interface Drafts<Values> {
   keep: (source: string, values: Values | null, locale: string) => void;
 }
 
-// The values are checked one draft at a time, so that one which cannot be read loses no other.
-const keptSchema = z.array(
-  z.object({ source: z.string(), locale: z.string().optional(), values: z.unknown() }),
-);
+function store({ kept }: Shelf, drafts: KeptDraft[]): void {
+  // A full device must not interrupt typing. The form still holds the text, and Save reports the failure.
+  kept.set(drafts).catch(() => undefined);
+}
 
-const kinds: { tradeIds: () => string[]; forgetTrade: (id: string) => void }[] = [];
+function forget(shelf: Shelf, isGone: (source: string) => boolean): void {
+  const others = shelf.kept.get().filter(({ source }) => !isGone(source));
+  if (others.length < shelf.kept.get().length) store(shelf, others);
+}
 
-export function defineDrafts<Values>({ key, schema, tradeIdOf, retyped }: DraftKind<Values>): Drafts<Values> {
-  const kept = defineJournalPreference(key, keptSchema, []);
-  const store = (drafts: z.infer<typeof keptSchema>): void => {
-    // A full device must not interrupt typing. The form still holds the text, and Save reports the failure.
-    kept.set(drafts).catch(() => undefined);
-  };
-  const forget = (isGone: (source: string) => boolean): void => {
-    const others = kept.get().filter(({ source }) => !isGone(source));
-    if (others.length < kept.get().length) store(others);
-  };
-  kinds.push({
-    tradeIds: () => kept.get().flatMap(({ source }) => tradeIdOf(source) ?? []),
-    forgetTrade: (id) => forget((source) => tradeIdOf(source) === id),
-  });
-
+export function defineDrafts<Values>({ key, schema, retyped }: DraftKind<Values>): Drafts<Values> {
+  const shelf = SHELVES[key];
+  const { kept } = shelf;
   return {
     sources: () => kept.get().map(({ source }) => source),
     get: (source, locale) => {
       const draft = kept.get().find((each) => each.source === source);
-      const read = schema.safeParse(draft?.values);
-      if (!draft || !read.success) return null;
-      return draft.locale && draft.locale !== locale
+      const read = draft && schema.safeParse(draft.values);
+      if (!read?.success) return null;
+      return draft?.locale && draft.locale !== locale
         ? retyped(read.data, retyping(draft.locale, locale))
         : read.data;
     },
     keep: (source, values, locale) => {
-      if (values === null) return forget((each) => each === source);
+      if (values === null) return forget(shelf, (each) => each === source);
       const others = kept.get().filter((each) => each.source !== source);
-      store([{ source, locale, values }, ...others].slice(0, MAX_KEPT_DRAFTS));
+      store(shelf, [{ source, locale, values }, ...others].slice(0, MAX_KEPT_DRAFTS));
     },
   };
 }
 
-export function tradesWithDrafts(): string[] {
-  return kinds.flatMap((kind) => kind.tradeIds());
-}
-
-export function forgetDraftsOf(tradeId: string): void {
-  for (const kind of kinds) kind.forgetTrade(tradeId);
+export function forgetDraftsOfDeleted(isInJournal: (tradeId: string) => boolean): void {
+  for (const shelf of Object.values(SHELVES)) {
+    forget(shelf, (source) => {
+      const id = shelf.tradeIdOf(source);
+      return id !== null && !isInJournal(id);
+    });
+  }
 }

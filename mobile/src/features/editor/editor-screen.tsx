@@ -2,6 +2,7 @@ import { type PlannedTrade, type Trade, hasPlan } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { EmptyState, Screen, goBack } from '@/components';
+import { EDIT_SOURCE } from '@/domain/drafts/draft-store';
 import { handedOverPlan } from '@/domain/drafts/plan-handover';
 import { useFormat } from '@/i18n/use-format';
 import { useTrade } from '@/storage/journal-hooks';
@@ -63,7 +64,7 @@ function openingFromTrade(
     return { opening: openingDuplicate(trade.id, valuesToDuplicate(trade, settings.get(), locale), locale) };
   if (trade.state !== 'planned' || !hasPlan(trade)) return null;
   return {
-    opening: openingAt(`edit:${trade.id}`, valuesToEdit(trade, settings.get(), locale), locale),
+    opening: openingAt(EDIT_SOURCE + trade.id, valuesToEdit(trade, settings.get(), locale), locale),
     edited: trade,
   };
 }

@@ -1,16 +1,13 @@
 import { normalizeTicker } from '@journal/core';
-import { defineDrafts } from '@/domain/drafts/draft-store';
+import { EDIT_SOURCE, defineDrafts } from '@/domain/drafts/draft-store';
 import { newId } from '@/platform/new-id';
 import { type EditorValues, editorValuesSchema, retyped } from './editor-values';
-
-const EDIT = 'edit:';
 
 /** A draft is kept by what it was started from: `new`, or `edit:`, `duplicate:`, `handover:` or `new:` and an id. */
 export const planDrafts = defineDrafts({
   key: 'editor-drafts',
   /** An edit keeps the plan as it was opened, which tells the user's changes from another device's. */
   schema: editorValuesSchema.extend({ base: editorValuesSchema.optional() }),
-  tradeIdOf: (source) => (source.startsWith(EDIT) ? source.slice(EDIT.length) : null),
   retyped: ({ base, ...values }, retype) => ({
     ...retyped(values, retype),
     base: base && retyped(base, retype),
@@ -32,7 +29,7 @@ export function openingAt(source: string, base: EditorValues, locale: string, fr
   const kept = planDrafts.get(source, locale);
   if (!kept) return { source, base, values: fresh, restoredFrom: null };
   const { base: keptBase, ...values } = kept;
-  const priceCurrency = values.priceCurrency ?? (source.startsWith(EDIT) ? base.priceCurrency : null);
+  const priceCurrency = values.priceCurrency ?? (source.startsWith(EDIT_SOURCE) ? base.priceCurrency : null);
   return { source, base: keptBase ?? base, values: { ...values, priceCurrency }, restoredFrom: source };
 }
 
@@ -40,7 +37,7 @@ export function openingAt(source: string, base: EditorValues, locale: string, fr
 export function openingNew(blank: EditorValues, locale: string): Opening {
   const newest = planDrafts
     .sources()
-    .find((source) => !source.startsWith(EDIT) && planDrafts.get(source, locale));
+    .find((source) => !source.startsWith(EDIT_SOURCE) && planDrafts.get(source, locale));
   return { ...openingAt(newest ?? 'new', blank, locale), source: `new:${newId()}` };
 }
 

@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { confirm } from '@/components';
+import { useLeaveGuard } from '@/domain/trade/use-leave-guard';
 import { useFormat } from '@/i18n/use-format';
 import { changedParts, isResized } from './changes';
 import { useFollowing } from './following';
@@ -18,7 +17,6 @@ export function useUnsavedGuard(
 ): void {
   const { t } = useLingui();
   const { locale } = useFormat();
-  const navigation = useNavigation();
   const { values } = useFollowing().reading;
   const base = useStore(controls.status, (status) => status.base);
   const changesSaved = isEdit && (isResized(values) || values.isPublic !== null);
@@ -34,7 +32,7 @@ export function useUnsavedGuard(
     if (restoredFrom && restoredFrom !== source) planDrafts.keep(restoredFrom, null, locale);
   }, [source, restoredFrom, locale]);
 
-  usePreventRemove(isUnsaved, async ({ data }) => {
+  useLeaveGuard(isUnsaved, async () => {
     isDiscarded.current = await confirm({
       title: isEdit ? t`Discard your changes?` : t`Discard this plan?`,
       message: t`What you typed has not been saved.`,
@@ -42,8 +40,7 @@ export function useUnsavedGuard(
       cancelLabel: t`Keep editing`,
       destructive: true,
     });
-    if (!isDiscarded.current) return;
-    planDrafts.keep(source, null, locale);
-    navigation.dispatch(data.action);
+    if (isDiscarded.current) planDrafts.keep(source, null, locale);
+    return isDiscarded.current;
   });
 }

@@ -47,7 +47,7 @@ function LiveLadder() {
   return (
     <>
       <Touchable
-        aria-label={t`Show the ladder`}
+        accessibilityHint={t`Shows the ladder in full`}
         testID="show-ladder"
         onPress={open}
         className="justify-center px-1"

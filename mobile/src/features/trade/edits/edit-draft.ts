@@ -38,7 +38,6 @@ export type EditDraft = z.infer<typeof editDraftSchema>;
 export const editDrafts = defineDrafts<EditDraft>({
   key: 'trade-drafts',
   schema: editDraftSchema,
-  tradeIdOf: (source) => source,
   retyped: (draft, retype) => ({
     ...draft,
     stop: draft.stop && retype(draft.stop),
