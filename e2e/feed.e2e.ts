@@ -93,7 +93,7 @@ test('acceptance 9: Clone opens a new Planned trade, sized by the user’s own s
   await openAllPublic(page);
   await expectText(
     byId(page, 'setup-card'),
-    /AAPL.*Long.*Planned R:R 2\.8 · Prices in USD.*Entry 50\.00 Stop 48\.00 T1 · 60% 54\.00 T2 · 40% 58.*@swing_author/,
+    /AAPL.*Long.*Stock · Prices in USD.*Entry 50\.00 Stop 48\.00 Planned R:R 2\.8 T1 · 60% 54\.00 T2 · 40% 58.*@swing_author/,
   );
   expect(await reply).not.toMatch(/777000|"3885"|thesis|quantity|risk|example\.com/i);
   await expectAccessible(page);

@@ -29,6 +29,7 @@ describe('settings', () => {
     ['SIGN_UP', 'open,example.com'],
     ['SIGN_UP', '*.example.com'],
     ['SMTP_URL', 'user:secret@localhost'],
+    ['MAIL_TIMEOUT_MS', '0'],
   ])('name %s when it is %s, without repeating it', (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name}: must(?!.*secret)`));
   });

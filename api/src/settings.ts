@@ -8,12 +8,12 @@ import { OperatorError } from './operator-error';
 
 export type Environment = Record<string, string | undefined>;
 
-const wholeNumber = (max: number) => {
-  const error = `must be a whole number from 0 to ${max}`;
-  return z.coerce.number({ error }).int({ error }).min(0, { error }).max(max, { error });
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
 };
 
-const commaList = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const commaList = z.string().transform((text) => text.split(',').flatMap((item) => item.trim() || []));
 
 const ORIGIN_HINT = 'must be an address with no path, such as https://journal.example.com';
 const origin = z
@@ -44,7 +44,7 @@ const URL_TEMPLATE_HINT = 'must be an http(s) address with {ticker} or {ticker_l
 const priceUrl = z.string().regex(/^https?:\/\/[^/?#{}]+[/?].*\{ticker(_lower)?\}/, URL_TEMPLATE_HINT);
 
 const environmentSchema = z.object({
-  PORT: wholeNumber(65_535).default(8080),
+  PORT: wholeNumber(0, 65_535).default(8080),
   HOST: z.string().default('localhost'),
   DATA_DIR: z.string().default(() => envPaths('trade-planning-journal', { suffix: '' }).data),
   DATABASE_URL: z
@@ -58,11 +58,11 @@ const environmentSchema = z.object({
   SIGN_UP: signUp.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().includes('@', { error: 'must be an e-mail address' }).optional(),
-  MAIL_TIMEOUT_MS: wholeNumber(60_000).default(10_000),
+  MAIL_TIMEOUT_MS: wholeNumber(1, 60_000).default(10_000),
   STOCK_PRICES_URL: priceUrl.optional(),
   CRYPTO_PRICES_URL: priceUrl.optional(),
-  PRICES_TIMEOUT_MS: wholeNumber(60_000).default(8000),
-  RATE_LIMIT: wholeNumber(1_000_000).default(600),
+  PRICES_TIMEOUT_MS: wholeNumber(1, 60_000).default(8000),
+  RATE_LIMIT: wholeNumber(0, 1_000_000).default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 

@@ -46,7 +46,7 @@ describe.each(engines)('SIGN_UP on %s', (engine) => {
   });
 
   it('admits the listed addresses and domains, and no lookalike', async () => {
-    const { verify } = await start(engine, { SIGN_UP: 'Ana@example.com, example.org,@example.net' });
+    const { verify } = await start(engine, { SIGN_UP: 'Ana@example.com, example.org,@example.net,' });
     const admitted = ['ana@example.com', 'b@example.org', 'C@Example.net'];
     const refused = [
       'diana@example.com',

@@ -13,7 +13,7 @@ import { TraderLink } from './trader-link';
 export function FollowingScreen({ onTurnOnSync }: NeedsSync) {
   const { t } = useLingui();
   return (
-    <ListScreen title={t`Traders you follow`} testID="following-screen" onTurnOnSync={onTurnOnSync}>
+    <ListScreen title={t`Following`} testID="following-screen" onTurnOnSync={onTurnOnSync}>
       {(account) => <Followed key={account.sessionId} account={account} />}
     </ListScreen>
   );

@@ -1,7 +1,7 @@
 import { type PublicSetup, formatPriceAmong } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Button, Card, Chip, Text, type Tone } from '@/components';
+import { Button, Card, Text } from '@/components';
 import { LadderStrip } from '@/domain/ladder/ladder-strip';
 import { ASSET_CLASS_NAMES, DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
@@ -16,7 +16,7 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
   const updated = format.date(setup.updatedAt);
   const prices = [entry, stop, ...targets.map((target) => target.price)];
   const price = (value: string) => formatPriceAmong(value, prices, format.locale);
-  const ratio = format.ratio(setup.plannedRR);
+  const assetClass = t(ASSET_CLASS_NAMES[setup.assetClass]);
   return (
     <Card testID="setup-card" className="pb-3">
       <View className="gap-1">
@@ -25,27 +25,27 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
             {setup.ticker}
           </Text>
           <DirectionChip direction={direction} />
-          <Chip label={t(ASSET_CLASS_NAMES[setup.assetClass])} />
-          <View className="grow items-end">
-            <StateChip state={setup.state} />
-          </View>
+          <StateChip state={setup.state} />
         </View>
-        <Text variant="caption" tone="muted" tabular>
-          {t`Planned R:R ${ratio} · Prices in ${priceCurrency}`}
+        <Text variant="caption" tone="muted">
+          {t`${assetClass} · Prices in ${priceCurrency}`}
         </Text>
       </View>
       <LadderStrip {...{ direction, entry, stop, targets }} />
-      <View className="flex-row flex-wrap gap-x-5 gap-y-2">
-        <Level label={t`Entry`} price={price(entry)} />
-        <Level label={t`Stop`} price={price(stop)} tone="loss" />
+      <View className="flex-row flex-wrap gap-y-2">
+        <Figure label={t`Entry`} value={price(entry)} />
+        <Figure label={t`Stop`} value={price(stop)} />
+        <Figure label={t`Planned R:R`} value={format.ratio(setup.plannedRR)} />
         {targets.map((target, index) => {
           const place = index + 1;
           const weight = format.percent(target.weightPct);
-          const label = target.hit ? t`T${place} · ${weight} · Hit` : t`T${place} · ${weight}`;
-          return <Level key={place} label={label} price={price(target.price)} tone="gain" />;
+          const value = price(target.price);
+          return (
+            <Figure key={place} label={t`T${place} · ${weight}`} value={target.hit ? t`${value}, hit` : value} />
+          );
         })}
       </View>
-      <View className="flex-row items-center justify-between gap-x-3 border-t border-line pt-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-line pt-3">
         {showsAuthor ? (
           <TraderLink trader={{ id: setup.authorId, handle: setup.authorHandle }} caption={updated} />
         ) : (
@@ -59,14 +59,15 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
   );
 }
 
-function Level({ label, price, tone }: { label: string; price: string; tone?: Tone }) {
+/** A third of a line, so that the figures stand in columns, or more where it needs more. */
+function Figure({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="max-w-full">
+    <View accessible className="min-w-[33%] max-w-full pr-1.5">
       <Text variant="caption" tone="muted" tabular>
         {label}
       </Text>
-      <Text variant="strong" tone={tone} tabular>
-        {price}
+      <Text variant="strong" tabular>
+        {value}
       </Text>
     </View>
   );

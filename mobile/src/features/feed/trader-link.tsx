@@ -10,7 +10,7 @@ export function TraderLink({ trader, caption }: { trader: Required<TraderName>; 
     <Touchable
       accessibilityHint={t`Opens this trader’s profile`}
       onPress={() => openTrader(trader)}
-      className="min-h-11 shrink grow flex-row items-center gap-2.5"
+      className="min-h-11 shrink grow basis-[8rem] flex-row items-center gap-2.5"
     >
       <Avatar handle={trader.handle} />
       <View className="shrink">
