@@ -1,3 +1,5 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { PASSKEY_PAGE_PATH } from '@journal/core';
 import { describe, expect, it } from 'vitest';
 import { createAccount } from '../account/accounts';
@@ -91,6 +93,13 @@ describe.each(engines)('SIGN_UP on %s', (engine) => {
     });
     expect((await call('POST', '/auth/passkey', { code, codeVerifier })).status).toBe(403);
   });
+});
+
+it('with no SIGN_UP, makes no account through a proxy that adds no header but speaks HTTP/1.0', async () => {
+  const { hostname, port } = new URL(await (await testServer('SQLite')).listen());
+  const proxy = connect(Number(port), hostname);
+  proxy.write(`GET /auth/methods HTTP/1.0\r\nHost: 127.0.0.1:${port}\r\n\r\n`);
+  expect(await text(proxy)).toContain('"signUp":"closed"');
 });
 
 it('a public server with no SIGN_UP says at start how to admit accounts', async () => {

@@ -1,6 +1,5 @@
 import {
   foldTrade,
-  harmlessTicker,
   hasPlan,
   isPublicIn,
   isReadable,
@@ -26,8 +25,7 @@ export function setupFields(log: TradeLog, epoch: string): SetupFields | null {
   if (!isPublicIn(log, epoch) || !isReadable(log)) return null;
   const trade = foldTrade(log);
   if (trade.deleted || !hasPlan(trade)) return null;
-  const { assetClass, direction, priceCurrency, entry, stop, targets, plannedRR, state } = trade;
-  const ticker = harmlessTicker(trade.ticker);
+  const { ticker, assetClass, direction, priceCurrency, entry, stop, targets, plannedRR, state } = trade;
   const shown = targets
     .slice(0, MOST_TARGETS_SHOWN)
     .map(({ price, weightPct, hitAt }) => ({ price, weightPct, hit: hitAt !== null }));

@@ -14,14 +14,15 @@ export function servesThisMachineAlone({ host, publicUrl, trustedProxies }: Sett
   return isLoopbackHost(host) && trustedProxies.length === 0 && (!publicUrl || isLoopbackUrl(publicUrl));
 }
 
-const hasProxyHeaders = ({ headers }: FastifyRequest): boolean =>
-  PROXY_HEADERS.some((name) => name in headers);
+/** A bare `proxy_pass` in nginx adds no header, but most releases of it speak HTTP/1.0, which no browser or phone does. */
+const cameThroughProxy = ({ headers, raw }: FastifyRequest): boolean =>
+  PROXY_HEADERS.some((name) => name in headers) || raw.httpVersion === '1.0';
 
 /** Whether a proxy passed this request on and the server still cannot tell who sent it. */
 export const hidesItsClient = (request: FastifyRequest): boolean =>
-  hasProxyHeaders(request) && (request.ips?.length ?? 0) < 2;
+  cameThroughProxy(request) && (request.ips?.length ?? 0) < 2;
 
 /** As `servesThisMachineAlone`, and the request shows no sign of a proxy or tunnel that the settings do not mention. */
 export function isLocalRequest(settings: Settings, request: FastifyRequest): boolean {
-  return servesThisMachineAlone(settings) && isLoopbackHost(request.hostname) && !hasProxyHeaders(request);
+  return servesThisMachineAlone(settings) && isLoopbackHost(request.hostname) && !cameThroughProxy(request);
 }

@@ -76,7 +76,7 @@ function clientNamer(context: ServerContext): (request: FastifyRequest) => Promi
 }
 
 const untrustedProxyWarning = (address: string): string =>
-  `A request from ${address} has a proxy's headers, but no client address that this server trusts, so everyone ` +
+  `A request from ${address} seems to come through a proxy, with no client address that this server trusts, so everyone ` +
   'behind it shares one rate limit for sign-in and charts. If that is your proxy, add its address to ' +
   'TRUST_PROXY and have it set X-Forwarded-For.';
 

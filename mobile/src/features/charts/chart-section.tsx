@@ -2,7 +2,6 @@ import {
   type ChartPoint,
   type Trade,
   exact,
-  harmlessTicker,
   lastDays,
   toDecimal,
   tradingDayOf,
@@ -61,7 +60,7 @@ function ServerChart({ trade, onLoadFile }: { trade: Trade; onLoadFile: () => un
   const isOnline = useOnline();
   const { chart, error, isLoading, retry } = useServerPrices(trade);
   const problem =
-    chart && hasCode(error, 'offline') ? null : chartProblem(error, harmlessTicker(trade.ticker));
+    chart && hasCode(error, 'offline') ? null : chartProblem(error, trade.ticker);
   const load = <TextButton label={t`Load prices from a file`} onPress={onLoadFile} />;
   const notice = problem && <Problem {...problem} onRetry={retry} />;
 

@@ -5,7 +5,6 @@ import {
   type Trade,
   addsUnits,
   formatPriceAmong,
-  harmlessTicker,
   ladderGeometry,
   plotSeries,
   tradingDayOf,
@@ -85,7 +84,7 @@ export function PriceChart({ trade, points }: { trade: Trade; points: readonly C
     height,
   ).levels.flatMap(({ level, y, labelY }) => (level ? [{ ...level, y, labelY }] : []));
 
-  const ticker = harmlessTicker(trade.ticker);
+  const { ticker } = trade;
   const [from, to] = [format.date(tradingDayOf(first)), format.date(tradingDayOf(last))];
   const marked = levels.map(inFull).join(', ');
   const closes = t`Daily closes of ${ticker} from ${from} to ${to}`;
