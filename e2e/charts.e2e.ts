@@ -94,8 +94,9 @@ test('with no prices the chart is one line, and a file fills it on the device, i
   await choose('Load prices from a file', 'Date,Close\n02/01/2026,50\n02/02/2026,soon');
   await page.getByRole('button', { name: 'The month' }).click();
   await expectText(byId(page, 'toast'), /Line 3: “soon” is not a price/);
-  await choose('Load prices from a file', 'Date,Close\n02/01/2026,50\n02/03/2026,52');
+  await choose('Load prices from a file', 'Date,Close\n02/01/2026,50\n02/02/2026,null\n02/03/2026,52');
   await button(page, 'The month').click();
+  await expectText(byId(page, 'toast'), /up to Feb 3, 2026\. 1 row has no close/);
   await expectText(byId(page, 'chart-as-of'), 'Last close 26, as of Feb 3, 2026');
   await expectText(byId(page, 'price-chart'), /Entry 25/);
   await expectAccessible(page);

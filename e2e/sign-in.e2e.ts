@@ -123,6 +123,9 @@ test('a passkey makes an account, which signs in on another device and adds an a
   await onPasskeyPage(page, button(page, 'Use a passkey'), 'Cancel', passkeys);
   await onPasskeyPage(page, button(page, 'Use a passkey'), 'Create a new account', passkeys);
   await button(dialog(page), 'Add to my account').click();
+  await button(byId(page, 'toast'), 'Add e-mail').click();
+  await expectVisible(byId(page, 'add-email-screen'));
+  await button(page, 'Back').click();
   await expectSynced(page);
 
   const other = (await openApp({ server })).page;

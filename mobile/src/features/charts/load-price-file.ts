@@ -6,7 +6,7 @@ import {
   readPriceFile,
   tradingDayOf,
 } from '@journal/core';
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { choose, storeOrWarn, toast } from '@/components';
 import { wordTableProblem } from '@/domain/import/table-words';
 import type { Format } from '@/i18n/use-format';
@@ -87,5 +87,10 @@ export async function loadPriceFile({ keep }: FilePrices, format: Format): Promi
   );
   if (!read || !(await storeOrWarn(() => keep(read.points)))) return;
   const day = format.date(tradingDayOf(read.points[read.points.length - 1]!));
-  toast(t`Prices loaded, up to ${day}`);
+  const { skipped } = read;
+  toast(
+    skipped === 0
+      ? t`Prices loaded, up to ${day}`
+      : t`Prices loaded, up to ${day}. ${plural(skipped, { one: '# row has', other: '# rows have' })} no close.`,
+  );
 }

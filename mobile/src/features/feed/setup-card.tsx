@@ -1,7 +1,7 @@
 import { type PublicSetup, formatPriceAmong } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Button, Card, Text } from '@/components';
+import { Button, Card, Icon, Text } from '@/components';
 import { LadderStrip } from '@/domain/ladder/ladder-strip';
 import { ASSET_CLASS_NAMES, DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
@@ -21,7 +21,7 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
     <Card testID="setup-card" className="pb-3">
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          <Text variant="title" className="mr-0.5 shrink">
+          <Text variant="title" className="mr-0.5 max-w-full">
             {setup.ticker}
           </Text>
           <DirectionChip direction={direction} />
@@ -39,9 +39,8 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
         {targets.map((target, index) => {
           const place = index + 1;
           const weight = format.percent(target.weightPct);
-          const value = price(target.price);
           return (
-            <Figure key={place} label={t`T${place} · ${weight}`} value={target.hit ? t`${value}, hit` : value} />
+            <Figure key={place} label={t`T${place} · ${weight}`} value={price(target.price)} isHit={target.hit} />
           );
         })}
       </View>
@@ -60,15 +59,23 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
 }
 
 /** A third of a line, so that the figures stand in columns, or more where it needs more. */
-function Figure({ label, value }: { label: string; value: string }) {
+function Figure({ label, value, isHit }: { label: string; value: string; isHit?: boolean }) {
+  const { t } = useLingui();
   return (
-    <View accessible className="min-w-[33%] max-w-full pr-1.5">
+    <View accessible className="min-w-[33%] max-w-full pr-[0.5rem]">
       <Text variant="caption" tone="muted" tabular>
         {label}
       </Text>
-      <Text variant="strong" tabular>
-        {value}
-      </Text>
+      <View className="flex-row items-center gap-0.5">
+        <Text variant="strong" tone={isHit ? 'gain' : undefined} tabular className="shrink">
+          {value}
+        </Text>
+        {isHit && (
+          <View role="img" aria-label={t`Hit`}>
+            <Icon name="check" tone="gain" size={14} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

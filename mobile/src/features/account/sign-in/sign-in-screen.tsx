@@ -82,31 +82,27 @@ interface MethodsProps {
 function Methods({ methods, serverUrl, knownEmail }: MethodsProps) {
   const { t } = useLingui();
   const [passkeyError, setPasskeyError] = useState<string | null>(null);
-  const call = createClient({ isOnline }, serverUrl);
   const whoMayJoin = {
     open: t`Your first sign-in makes your account.`,
     listed: t`Your first e-mail code makes your account, if this server’s operator has admitted your address.`,
     closed: t`This server takes no new accounts. Sign in if you have one.`,
   };
 
+  async function signIn(path: '/auth/verify' | '/auth/passkey', body: object) {
+    const call = createClient({ isOnline }, serverUrl);
+    await finishSignIn(serverUrl, await call({ method: 'POST', path, body, reply: sessionSchema }), methods);
+  }
+
   async function signInWithCode(proof: EmailProof) {
     const { account } = accounts;
     const recoveryKey = account?.serverUrl === serverUrl ? account.recoveryKey : undefined;
-    const body = { ...proof, recoveryKey };
-    await finishSignIn(
-      serverUrl,
-      await call({ method: 'POST', path: '/auth/verify', body, reply: sessionSchema }),
-    );
+    await signIn('/auth/verify', { ...proof, recoveryKey });
   }
 
   async function signInWithPasskey() {
     setPasskeyError(null);
     const body = await askForPasskey(serverUrl, { mode: 'sign-in' });
-    if (!body) return;
-    await finishSignIn(
-      serverUrl,
-      await call({ method: 'POST', path: '/auth/passkey', body, reply: sessionSchema }),
-    );
+    if (body) await signIn('/auth/passkey', body);
   }
 
   return (
