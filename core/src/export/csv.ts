@@ -15,7 +15,9 @@ type Value = string | null | { number: Decimal | null } | { time: string | null 
 
 const R_PLACES = 4;
 const AVERAGE_PLACES = 10;
-const number = (value: Decimal | null, places = MAX_DECIMALS): Value => ({ number: value && roundTo(value, places) });
+const number = (value: Decimal | null, places = MAX_DECIMALS): Value => ({
+  number: value && roundTo(value, places),
+});
 const time = (instant: string | null | undefined): Value => ({ time: instant ?? null });
 
 // The headings are those that Import trades knows, so they are not translated.
@@ -34,7 +36,9 @@ function totalsOf(fills: readonly Execution[]): Record<'quantity' | 'price' | 'r
   const values = fills.map(({ traded }) => exact(traded.price).times(traded.quantity));
   const value = sumOf(values);
   if (quantity.isZero()) return { quantity: null, price: null, rate: null };
-  const rate = value.isZero() ? exact(fills[0]!.rate) : sumOf(values.map((each, at) => each.times(fills[at]!.rate))).div(value);
+  const rate = value.isZero()
+    ? exact(fills[0]!.rate)
+    : sumOf(values.map((each, at) => each.times(fills[at]!.rate))).div(value);
   const mean = value.div(quantity);
   return {
     quantity: number(quantity.toFixed()),
@@ -43,7 +47,8 @@ function totalsOf(fills: readonly Execution[]): Record<'quantity' | 'price' | 'r
   };
 }
 
-const rOf = ({ rMultiple }: Trade): Value => number(rMultiple === null ? null : exact(rMultiple).toFixed(), R_PLACES);
+const rOf = ({ rMultiple }: Trade): Value =>
+  number(rMultiple === null ? null : exact(rMultiple).toFixed(), R_PLACES);
 
 function tradeRow(trade: Trade): Value[] {
   const exits = trade.executions.filter((fill) => !addsUnits(fill) && fill.quantity !== '0');
@@ -54,7 +59,14 @@ function tradeRow(trade: Trade): Value[] {
     ...[entered.quantity, entered.price, exited.quantity, exited.price, number(trade.initialStop)],
     ...[number(trade.fees), number(trade.incomeTotal), number(trade.realizedPnl), rOf(trade)],
     ...[trade.currency, trade.priceCurrency, entered.rate, exited.rate],
-    ...[trade.setup, trade.tags.join('; '), trade.thesis, trade.closeNote ?? trade.cancelReason, trade.review, trade.id],
+    ...[
+      trade.setup,
+      trade.tags.join('; '),
+      trade.thesis,
+      trade.closeNote ?? trade.cancelReason,
+      trade.review,
+      trade.id,
+    ],
   ];
 }
 
@@ -66,11 +78,19 @@ function fillRows(trade: Trade): Value[][] {
   const row = (at: string, action: string, amounts: (Decimal | null)[], rate: Decimal | null = null) => ({
     at,
     values: [
-      ...[time(at), trade.ticker, trade.assetClass, action, ...amounts.map((amount) => number(amount)), rOf(trade)],
+      ...[
+        time(at),
+        trade.ticker,
+        trade.assetClass,
+        action,
+        ...amounts.map((amount) => number(amount)),
+        rOf(trade),
+      ],
       ...[trade.currency, trade.priceCurrency, number(rate), trade.setup, trade.tags.join('; '), trade.id],
     ],
   });
-  const signed = (fill: Execution) => exact(fill.traded.quantity).times(addsUnits(fill) === (trade.direction === 'long') ? 1 : -1);
+  const signed = (fill: Execution) =>
+    exact(fill.traded.quantity).times(addsUnits(fill) === (trade.direction === 'long') ? 1 : -1);
   const fills = trade.executions.filter(({ traded }) => traded.quantity !== '0');
   let added = exact(0);
   const rows = [
@@ -111,5 +131,7 @@ export function csvHeader(kind: CsvKind, style: CsvStyle): string {
 
 export function csvRows(kind: CsvKind, trades: readonly Trade[], style: CsvStyle): string {
   const rows = kind === 'trades' ? trades.map(tradeRow) : trades.flatMap(fillRows);
-  return rows.map((row) => `${row.map((value) => cellOf(value, style)).join(separatorOf(style))}\r\n`).join('');
+  return rows
+    .map((row) => `${row.map((value) => cellOf(value, style)).join(separatorOf(style))}\r\n`)
+    .join('');
 }

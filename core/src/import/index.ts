@@ -1,5 +1,10 @@
 export { reachOf } from './journal/lanes';
-export type { ImportDecisions, ImportPlan, JournalFacts, TradeChange as ImportedChange } from './journal/plan';
+export type {
+  ImportDecisions,
+  ImportPlan,
+  JournalFacts,
+  TradeChange as ImportedChange,
+} from './journal/plan';
 export { planImport } from './journal/plan-import';
 export { laneOfTradeId } from './keys';
 export { FIELDS as TABLE_FIELDS, isRoundTrips, missingFields, withField } from './mapping/fields';

@@ -44,8 +44,6 @@ export function keyMaker(): (lane: string, content: string) => string {
 /** Seven digits, since a spreadsheet cuts long decimals when it saves a file again. */
 export const roughly = (amount: string): string => Number(amount).toPrecision(7);
 
-
-
 export const laneOfKey = (key: string): string => key.slice(0, key.indexOf('.'));
 
 /** A trade is named after its first fill, so that two devices give it one id. */

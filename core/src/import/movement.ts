@@ -126,8 +126,7 @@ export interface LeftOutRow {
 
 /** A row that is imported, and that the user should look at. */
 export type FlaggedRow = { line: number; ticker: string } & (
-  | { code: 'amountOff' | 'stopNotUsed' }
-  | { code: 'feeNotCounted'; currency: string }
+  { code: 'amountOff' | 'stopNotUsed' } | { code: 'feeNotCounted'; currency: string }
 );
 
 export const isFill = (movement: Movement): movement is FillMovement => movement.kind === 'fill';

@@ -4,6 +4,7 @@ export const MAX_TRADE_FILE_BYTES = 50_000_000;
 
 export type TradeFileProblem =
   | { code: 'tooLarge' | 'empty' | 'workbook' | 'notText' | 'noHeader' | 'noRows' }
+  | { code: 'noPrices'; source: string }
   | { code: 'columnsMissing'; fields: Field[] };
 
 function describe(problem: TradeFileProblem): string {
@@ -20,6 +21,8 @@ function describe(problem: TradeFileProblem): string {
       return 'The file is not a table: no line near its top names columns.';
     case 'noRows':
       return 'The file has a header but no rows.';
+    case 'noPrices':
+      return `This export of ${problem.source} has no prices. Export the trades instead.`;
     case 'columnsMissing':
       return `The file has no column for: ${problem.fields.join(', ')}.`;
   }

@@ -123,14 +123,23 @@ export interface DateOrderFinding {
  * Decides the order from all of a file's dates, and throws where they do not show it. `usual` is how the
  * file's source writes them, which is believed only while they keep that source's separator.
  */
-export function findDateOrder(cells: readonly Cell[], now: number, usual?: DateOrder, chosen?: DateOrder): DateOrderFinding {
+export function findDateOrder(
+  cells: readonly Cell[],
+  now: number,
+  usual?: DateOrder,
+  chosen?: DateOrder,
+): DateOrderFinding {
   const dates: NumericDate[] = [];
   for (const cell of cells) {
     const match = EITHER_ORDER.exec(cell.text);
     if (match) dates.push({ cell, parts: [Number(match[1]), Number(match[2]), Number(match[3])] });
   }
   if (dates.length === 0) return { order: 'mdy', assumedFor: null };
-  if (chosen) return { order: chosen, assumedFor: (dates.find(({ parts }) => parts[0] !== parts[1]) ?? dates[0]!).cell };
+  if (chosen)
+    return {
+      order: chosen,
+      assumedFor: (dates.find(({ parts }) => parts[0] !== parts[1]) ?? dates[0]!).cell,
+    };
   const isAsWritten = (usual === 'ymd' ? /^\d\d-\d\d-\d\d\b/ : /^\d+\//).test(dates[0]!.cell.text);
   if (usual === 'ymd' && isAsWritten) return { order: usual, assumedFor: null };
   const believed = isAsWritten ? usual : undefined;

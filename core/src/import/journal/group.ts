@@ -36,7 +36,10 @@ function isPlainRatio(before: number, after: number): boolean {
 /** The two parts of a fill that crosses zero, with its fee shared by quantity. */
 function partsOf(fill: FillMovement, closing: Exact): [FillMovement, FillMovement] {
   const fee = roundTo(closing.times(fill.fee).div(fill.quantity), FEE_PLACES);
-  const rest = { quantity: toDecimal(exact(fill.quantity).minus(closing)), fee: roundTo(exact(fill.fee).minus(fee), MAX_DECIMALS) };
+  const rest = {
+    quantity: toDecimal(exact(fill.quantity).minus(closing)),
+    fee: roundTo(exact(fill.fee).minus(fee), MAX_DECIMALS),
+  };
   return [
     { ...fill, isPart: true, quantity: toDecimal(closing), fee },
     { ...fill, isPart: true, ...rest },
@@ -69,6 +72,14 @@ class Grouper {
     return this.run;
   }
 
+  /** A row that is a whole trade gives its income no date of its own, so that income came just before its entry. */
+  private openWith({ lines: [line] }: FillMovement, direction: Direction): Run {
+    const last = this.runs[this.runs.length - 1]?.movements[0];
+    const isOwnIncome = line !== undefined && last?.kind === 'income' && last.lines[0] === line;
+    const income = isOwnIncome ? this.runs.pop()!.movements : [];
+    return Object.assign(this.open(direction), { movements: income });
+  }
+
   private move(run: Run, movement: Movement, units: Exact): void {
     run.movements.push(movement);
     run.isOpen = units.gt(ZERO);
@@ -89,7 +100,7 @@ class Grouper {
     if (!run || run.direction === direction) {
       const isPossible = run ? fill.effect !== 'closes' && fill.effect !== 'flips' : this.mayOpen(fill);
       if (!isPossible) return this.leaveOut(fill, before);
-      return this.move(run ?? this.open(direction), fill, this.units.plus(fill.quantity));
+      return this.move(run ?? this.openWith(fill, direction), fill, this.units.plus(fill.quantity));
     }
     const left = this.units.minus(fill.quantity);
     if (!left.isNegative()) return this.move(run, fill, left);
@@ -111,14 +122,16 @@ class Grouper {
     const isUnderstood = split.before
       ? before.eq(split.before)
       : split.tradeId !== undefined || isPlainRatio(before.toNumber(), after.toNumber());
-    if (after.gt(ZERO) && (isUnderstood || this.choices.ignoresMoves)) run.splits.set(split, { before, after });
+    if (after.gt(ZERO) && (isUnderstood || this.choices.ignoresMoves))
+      run.splits.set(split, { before, after });
     else run.fault ??= 'sharesMoved';
     this.move(run, split, after);
   }
 
   private addUnclear(movement: UnclearMovement): void {
     const isIgnored = movement.cause === 'sharesMoved' && this.choices.ignoresMoves;
-    if (isIgnored || (!this.run && !exact(movement.change).gt(ZERO))) return this.leaveOut(movement, movement.cause);
+    if (isIgnored || (!this.run && !exact(movement.change).gt(ZERO)))
+      return this.leaveOut(movement, movement.cause);
     const run = this.run ?? this.open('long');
     run.fault ??= movement.cause;
     this.move(run, movement, this.unitsAfter(run, movement.change));

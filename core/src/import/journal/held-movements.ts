@@ -36,17 +36,31 @@ function splitsOf(trade: Trade, fills: readonly FillMovement[]): SplitMovement[]
   const splits: SplitMovement[] = [];
   for (const { newUnits, oldUnits, at: instant } of trade.splits) {
     const at = Date.parse(instant);
-    const traded = fills.filter((fill) => fill.at < at).map(({ side, quantity }) => (side === 'buy' ? quantity : `-${quantity}`));
+    const traded = fills
+      .filter((fill) => fill.at < at)
+      .map(({ side, quantity }) => (side === 'buy' ? quantity : `-${quantity}`));
     const held = sumOf([...traded, ...splits.map(({ change }) => change)]);
     const change = roundTo(held.times(newUnits).div(oldUnits).minus(held), MAX_DECIMALS);
-    if (change !== '0') splits.push({ kind: 'split', key: null, lane: '', ticker: trade.ticker, at, lines: [], tradeId: trade.id, change });
+    if (change !== '0')
+      splits.push({
+        kind: 'split',
+        key: null,
+        lane: '',
+        ticker: trade.ticker,
+        at,
+        lines: [],
+        tradeId: trade.id,
+        change,
+      });
   }
   return splits;
 }
 
 /** A trade of the journal as the rows that would make it. Income that the user typed stays with the trade. */
 export function movementsOf(trade: Trade): Movement[] {
-  const fills = trade.executions.filter(({ traded }) => traded.quantity !== '0').map((each) => fillOf(trade, each));
+  const fills = trade.executions
+    .filter(({ traded }) => traded.quantity !== '0')
+    .map((each) => fillOf(trade, each));
   const { id: tradeId, ticker, currency } = trade;
   const income = trade.income.flatMap(({ ref: key, amount, at, label }): Movement[] => {
     if (key === null) return [];

@@ -64,7 +64,9 @@ export class LanePlanner {
     const { journal, plan, decisions } = this.planning;
     if (run.fault) return this.leaveOut(run.movements, run.fault);
     const fills = run.movements.filter(isFill);
-    const holders = [...new Set(fills.map(({ tradeId }) => tradeId))].flatMap((id) => journal.held.get(id ?? '')?.trade ?? []);
+    const holders = [...new Set(fills.map(({ tradeId }) => tradeId))].flatMap(
+      (id) => journal.held.get(id ?? '')?.trade ?? [],
+    );
     if (holders.length === 1 && this.isAsHeld(run, holders[0]!)) return this.keep(run, holders[0]!.id);
 
     // A trade that the user made keeps its id. An imported one is named after its first fill.
@@ -73,7 +75,8 @@ export class LanePlanner {
     const first = fills.find(({ key }) => key !== null);
     if (users.length > 1 || !first) return this.holdBack(run, holders, 'doesNotFit');
     const ownId = first.details?.id?.slice(0, 64) ?? tradeIdOf(first.key!);
-    const held = this.matching.matched.get(run) ?? users[0] ?? free.find(({ id }) => id.replace(/~+$/, '') === ownId);
+    const held =
+      this.matching.matched.get(run) ?? users[0] ?? free.find(({ id }) => id.replace(/~+$/, '') === ownId);
     if (!held && journal.has(ownId) && !this.own.has(ownId)) return this.keep(run, ownId);
     if (!held && journal.isDeleted(ownId)) {
       plan.deletedCount++;
@@ -81,9 +84,15 @@ export class LanePlanner {
     }
     const recorded = this.record(run, held?.id ?? ownId, holders);
     // A closed trade is never reopened, so one that was closed too soon gives way to a new one.
-    if (recorded !== 'doesNotFit' || !held || laneOfTradeId(held.id) === undefined || !this.own.has(held.id)) {
+    if (
+      recorded !== 'doesNotFit' ||
+      !held ||
+      laneOfTradeId(held.id) === undefined ||
+      !this.own.has(held.id)
+    ) {
       if (recorded !== 'recorded') this.holdBack(run, holders, held ? 'doesNotFit' : recorded);
-    } else if (this.record(run, `${held.id}~`, holders) !== 'recorded') this.holdBack(run, holders, 'doesNotFit');
+    } else if (this.record(run, `${held.id}~`, holders) !== 'recorded')
+      this.holdBack(run, holders, 'doesNotFit');
   }
 
   /** Removes the imported trades that no run stands for any more. */
@@ -102,7 +111,8 @@ export class LanePlanner {
     const fills = stored.filter(isFill);
     const executions = trade.executions.filter(({ traded }) => traded.quantity !== '0');
     return (
-      stored.length === executions.length + trade.splits.length + trade.income.filter(({ ref }) => ref !== null).length &&
+      stored.length ===
+        executions.length + trade.splits.length + trade.income.filter(({ ref }) => ref !== null).length &&
       fills.length === executions.length &&
       fills.every(({ quantity }, at) => quantity === executions[at]!.traded.quantity) &&
       movements.every(({ key }) => key === null || !this.fresh.has(key)) &&
@@ -124,7 +134,11 @@ export class LanePlanner {
     if (run.movements.some(({ lines }) => lines.length > 0)) this.planning.plan.unchangedCount++;
   }
 
-  private record(run: Run, id: string, holders: readonly Trade[]): 'recorded' | 'doesNotFit' | 'mixedCurrencies' {
+  private record(
+    run: Run,
+    id: string,
+    holders: readonly Trade[],
+  ): 'recorded' | 'doesNotFit' | 'mixedCurrencies' {
     const { journal, plan, context, source } = this.planning;
     const before = journal.held.get(id) ?? null;
     const asTrade = asPastTrade(run, source, before?.trade);
@@ -132,7 +146,13 @@ export class LanePlanner {
     const fills = run.movements.filter(isFill);
     const others = holders.filter((holder) => holder.id !== id && !this.staying.has(holder.id));
     const details = firstDetails([...others.map(detailsOf), ...fills.map((fill) => fill.details)]);
-    const result = recordRun(before?.log ?? journal.deletedLogs.get(id) ?? emptyLog(id), before?.trade, asTrade.past, details, context);
+    const result = recordRun(
+      before?.log ?? journal.deletedLogs.get(id) ?? emptyLog(id),
+      before?.trade,
+      asTrade.past,
+      details,
+      context,
+    );
     if (!result.ok) return 'doesNotFit';
 
     for (const holder of others) this.absorbed.add(holder.id);
@@ -146,7 +166,8 @@ export class LanePlanner {
     const kind = !before ? 'added' : this.own.has(id) ? 'continued' : 'matched';
     plan.changes.push({ kind, log: result.log, trade: result.trade, before });
     const line = fills.find((fill) => fill.details?.stop)?.lines[0];
-    if (line && !usableLevels(asTrade.past, details).stop) plan.flagged.push({ line, ticker: result.trade.ticker, code: 'stopNotUsed' });
+    if (line && !usableLevels(asTrade.past, details).stop)
+      plan.flagged.push({ line, ticker: result.trade.ticker, code: 'stopNotUsed' });
     return 'recorded';
   }
 
@@ -166,7 +187,8 @@ export class LanePlanner {
       const lane = movements.find(({ key }) => key !== null)?.lane;
       if (movement.key !== null) plan.waiting.push(movement);
       // A trade keeps no key for a split, so one that goes back to waiting needs a new one.
-      else if (movement.kind === 'split' && lane) plan.waiting.push({ ...movement, lane, key: `${lane}.split.${movement.at}` });
+      else if (movement.kind === 'split' && lane)
+        plan.waiting.push({ ...movement, lane, key: `${lane}.split.${movement.at}` });
     }
   }
 }

@@ -23,16 +23,24 @@ export interface Lane {
 
 /** Follows a movement through every later change of its symbol. */
 function laneFinder(movements: readonly Movement[]): (movement: Movement) => string {
-  const renames = movements.filter((each): each is RenameMovement => each.kind === 'rename').sort((a, b) => a.at - b.at);
+  const renames = movements
+    .filter((each): each is RenameMovement => each.kind === 'rename')
+    .sort((a, b) => a.at - b.at);
   return ({ lane, at }) =>
-    renames.reduce((current, rename) => (rename.from.lane === current && rename.at > at ? rename.lane : current), lane);
+    renames.reduce(
+      (current, rename) => (rename.from.lane === current && rename.at > at ? rename.lane : current),
+      lane,
+    );
 }
 
 const tickersOf = (movement: Movement): string[] =>
   movement.kind === 'rename' ? [movement.ticker, movement.from.ticker] : [movement.ticker];
 
 /** The tickers, as `tickerStem` gives them, and the lanes whose trades an import must see. */
-export function reachOf(rows: readonly Movement[], waiting: readonly Movement[]): { stems: Set<string>; lanes: Set<string> } {
+export function reachOf(
+  rows: readonly Movement[],
+  waiting: readonly Movement[],
+): { stems: Set<string>; lanes: Set<string> } {
   const all = [...rows, ...waiting.filter(({ kind }) => kind === 'rename')];
   return {
     stems: new Set([...new Set(all.flatMap(tickersOf))].map(tickerStem)),
@@ -59,7 +67,8 @@ export function* lanesOf(
     const movements = movementsOf(trade);
     const homeOf = (movement: Movement) => (movement.key === null ? undefined : lanes.get(laneOf(movement)));
     const home = movements.map(homeOf).findLast(Boolean);
-    const isKnown = (movement: Movement) => home !== undefined && (movement.kind === 'split' || homeOf(movement) === home);
+    const isKnown = (movement: Movement) =>
+      home !== undefined && (movement.kind === 'split' || homeOf(movement) === home);
     const others = movements.filter((movement) => !isKnown(movement));
     for (const movement of movements) if (isKnown(movement)) home!.known.push(movement);
     if (home) home.held.push({ trade, others, isOwn: true });

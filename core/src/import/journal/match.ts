@@ -29,10 +29,14 @@ export interface MatchingInput extends MergedRows, GroupingChoices {
 }
 
 function spanOf({ state, createdAt, activatedAt, closedAt }: Trade): TimeSpan {
-  return { from: Date.parse(activatedAt ?? createdAt), to: state === 'closed' ? Date.parse(closedAt!) : Infinity };
+  return {
+    from: Date.parse(activatedAt ?? createdAt),
+    to: state === 'closed' ? Date.parse(closedAt!) : Infinity,
+  };
 }
 
-const isWithin = (at: number, { from, to }: TimeSpan, slack: number): boolean => at >= from - slack && at <= to + slack;
+const isWithin = (at: number, { from, to }: TimeSpan, slack: number): boolean =>
+  at >= from - slack && at <= to + slack;
 
 const isTwin = (a: FillMovement, b: FillMovement): boolean =>
   a.side === b.side && a.quantity === b.quantity && Math.abs(a.at - b.at) <= SLACK_MS;
@@ -49,7 +53,11 @@ const isImported = ({ others }: HeldTrade): boolean => others.some(({ key }) => 
  * The ways to keep a trade's other fills beside the file's, the likeliest first. For the days that a file covers
  * it is the truth; before and after them the journal is.
  */
-function keptFills({ trade, others }: HeldTrade, fills: readonly FillMovement[], input: MatchingInput): Movement[][] {
+function keptFills(
+  { trade, others }: HeldTrade,
+  fills: readonly FillMovement[],
+  input: MatchingInput,
+): Movement[][] {
   const splits = input.movements.filter(({ kind }) => kind === 'split');
   const near = fills.filter(({ at }) => isWithin(at, spanOf(trade), SLACK_MS));
   const keeping = (isReplaced: (fill: FillMovement) => boolean) =>
@@ -96,14 +104,19 @@ function attempt(input: MatchingInput, kept: readonly Movement[]): Trial {
 }
 
 const runWithFillOf = (runs: readonly Run[], trade: Trade): Run | undefined =>
-  runs.find(({ movements }) => movements.some((movement) => movement.tradeId === trade.id && isFill(movement)));
+  runs.find(({ movements }) =>
+    movements.some((movement) => movement.tradeId === trade.id && isFill(movement)),
+  );
 
 /** Whether kept fills and the file's make one sound trade, with no other trade drawn in. */
 function continues({ runs }: Trial, trade: Trade, fresh: ReadonlySet<Movement>): boolean {
   const run = runWithFillOf(runs, trade);
   if (!run || run.fault || run.direction !== trade.direction) return false;
   const isOnlyOne = run.movements.every(({ tradeId = trade.id }) => tradeId === trade.id);
-  return isOnlyOne && run.movements.some((movement) => isFill(movement) && (fresh.has(movement) || movement.isPart));
+  return (
+    isOnlyOne &&
+    run.movements.some((movement) => isFill(movement) && (fresh.has(movement) || movement.isPart))
+  );
 }
 
 const startOf = (run: Run): number => run.movements[0]!.at;
@@ -136,7 +149,9 @@ export function matchLane(input: MatchingInput): Matching {
     if (held.isOwn || trade.state === 'cancelled' || taken.has(trade.id)) continue;
     const span = spanOf(trade);
     if (!fills.some(({ at }) => isWithin(at, span, SLACK_MS))) continue;
-    const isSameTrade = !isImported(held) || held.others.some((other) => isFill(other) && fills.some((fill) => isSameFill(fill, other)));
+    const isSameTrade =
+      !isImported(held) ||
+      held.others.some((other) => isFill(other) && fills.some((fill) => isSameFill(fill, other)));
     const trial = bestWith(held);
     const isBetter = trial.faults < best.faults || (trial.faults === best.faults && isSameTrade);
     if (!isBetter || !continues(trial, trade, fresh)) {
@@ -152,19 +167,24 @@ export function matchLane(input: MatchingInput): Matching {
   }
 
   // The closest pairs first, so that two trades in one ticker each find their own fills.
-  const free = unseeded.length === 0 ? [] : best.runs.filter((run) => !run.fault && run.movements.every(({ tradeId }) => !tradeId));
+  const free =
+    unseeded.length === 0
+      ? []
+      : best.runs.filter((run) => !run.fault && run.movements.every(({ tradeId }) => !tradeId));
   const pairs = unseeded.flatMap(({ trade }) =>
     free
       .filter((run) => run.direction === trade.direction && overlaps(run, trade))
       .map((run) => ({ trade, run, apart: Math.abs(startOf(run) - spanOf(trade).from) })),
   );
-  const rank = ({ trade, apart }: (typeof pairs)[number]) => apart + (trade.state === 'planned' ? LIKELY_WITHIN_MS : 0);
+  const rank = ({ trade, apart }: (typeof pairs)[number]) =>
+    apart + (trade.state === 'planned' ? LIKELY_WITHIN_MS : 0);
   const matched = new Map<Run, Trade>();
   const paired = new Set<Run | Trade>();
   for (const { trade, run, apart } of pairs.sort((a, b) => rank(a) - rank(b))) {
     if (paired.has(trade) || paired.has(run)) continue;
     paired.add(trade).add(run);
-    const isTaken = answers[trade.id] ?? apart <= (trade.state === 'planned' ? PLAN_LIKELY_WITHIN_MS : LIKELY_WITHIN_MS);
+    const isTaken =
+      answers[trade.id] ?? apart <= (trade.state === 'planned' ? PLAN_LIKELY_WITHIN_MS : LIKELY_WITHIN_MS);
     offered.push({ trade, isTaken });
     taken.add(trade.id);
     if (isTaken) matched.set(run, trade);

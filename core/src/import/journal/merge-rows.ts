@@ -6,17 +6,27 @@ import { pushTo } from '../steps';
 
 const ZONE_STEP_MS = 15 * 60_000;
 const SAME_SPLIT_WITHIN_MS = 5 * DAY_MS;
-// Within one second, what changes the shares comes before the fills, which trade the new ones.
 const KIND_ORDER: Record<Movement['kind'], number> = { rename: 0, split: 1, unclear: 2, income: 3, fill: 4 };
+
+/**
+ * Within one second, or one day of a file with no times, shares arrive before the fills that trade them. They
+ * leave after the fills that bought them, and so does a row that could not be read.
+ */
+const rankOf = (movement: Movement): number =>
+  movement.kind === 'unclear' && !(Number(movement.change) > 0)
+    ? KIND_ORDER.fill + 1
+    : KIND_ORDER[movement.kind];
 
 /** The milliseconds of an imported time only say which of that second's trades it belongs to. */
 export const secondOf = ({ at }: Pick<Movement, 'at'>): number => at - (at % 1000);
 
 export const bySecond = (a: Movement, b: Movement): number =>
-  secondOf(a) - secondOf(b) || KIND_ORDER[a.kind] - KIND_ORDER[b.kind];
+  secondOf(a) - secondOf(b) || rankOf(a) - rankOf(b);
 
 const sizeOf = (movement: Movement): string =>
-  isFill(movement) ? `${movement.side} ${roughly(movement.quantity)} ${roughly(movement.price)}` : movement.kind;
+  isFill(movement)
+    ? `${movement.side} ${roughly(movement.quantity)} ${roughly(movement.price)}`
+    : movement.kind;
 
 /** A known row that the file should hold and does not, and a new one like it: one row, with its time written otherwise. */
 function isRestated(known: Movement, row: Movement, span: TimeSpan): boolean {

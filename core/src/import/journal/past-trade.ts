@@ -13,14 +13,22 @@ const isAlike = (a: string, b: string): boolean => a === b || currencyFamily(a) 
 /** The fills' own, or where they were paid for in several currencies, that of their prices. */
 function currenciesOf(fills: readonly FillMovement[]): Currencies {
   const { currency, priceCurrency } = fills[0]!;
-  return { priceCurrency, currency: fills.every((fill) => isAlike(fill.currency, currency)) ? currency : priceCurrency };
+  return {
+    priceCurrency,
+    currency: fills.every((fill) => isAlike(fill.currency, currency)) ? currency : priceCurrency,
+  };
 }
 
 /** A fill's rate and fee in a trade's currencies; null where nothing leads there. */
-function converted(fill: FillMovement, to: Currencies, heldRate: string | undefined): { rate: string; fee: string } | null {
+function converted(
+  fill: FillMovement,
+  to: Currencies,
+  heldRate: string | undefined,
+): { rate: string; fee: string } | null {
   if (!isAlike(fill.priceCurrency, to.priceCurrency)) return null;
   if (isAlike(fill.currency, to.currency)) return fill;
-  if (to.currency === to.priceCurrency) return { rate: '1', fee: roundTo(exact(fill.fee).div(fill.rate), MAX_DECIMALS) };
+  if (to.currency === to.priceCurrency)
+    return { rate: '1', fee: roundTo(exact(fill.fee).div(fill.rate), MAX_DECIMALS) };
   if (heldRate === undefined || fill.currency !== fill.priceCurrency) return null;
   return { rate: heldRate, fee: roundTo(exact(fill.fee).times(heldRate), MAX_DECIMALS) };
 }
@@ -50,7 +58,11 @@ export function asPastTrade(run: Run, source: string, held?: Trade): RunAsTrade 
   for (const fill of fills) {
     const adds = (fill.side === 'buy') === (run.direction === 'long');
     // A file with no rates takes those that the user typed on this trade.
-    const money = converted(fill, { currency, priceCurrency }, adds ? (held?.executions[0]?.rate ?? held?.rate) : held?.latestRate);
+    const money = converted(
+      fill,
+      { currency, priceCurrency },
+      adds ? (held?.executions[0]?.rate ?? held?.rate) : held?.latestRate,
+    );
     if (!money) return null;
     const { price, quantity } = fill;
     edits.push({ ref: refOf(fill), adds, price, quantity, fee: money.fee, rate: money.rate, at: iso(fill) });
@@ -59,7 +71,10 @@ export function asPastTrade(run: Run, source: string, held?: Trade): RunAsTrade 
   const allIncome = run.movements.filter((movement) => movement.kind === 'income');
   // A dividend that the user typed is the same one.
   const isTyped = ({ amount, at }: (typeof allIncome)[number]) =>
-    held?.income.some((each) => each.ref === null && each.amount === amount && Math.abs(Date.parse(each.at) - at) < 7 * DAY_MS);
+    held?.income.some(
+      (each) =>
+        each.ref === null && each.amount === amount && Math.abs(Date.parse(each.at) - at) < 7 * DAY_MS,
+    );
   const income = allIncome.filter((each) => isAlike(each.currency, currency) && !isTyped(each));
   const renamed = run.movements.findLast((movement) => movement.kind === 'rename');
   const past: PastTrade = {
@@ -70,7 +85,10 @@ export function asPastTrade(run: Run, source: string, held?: Trade): RunAsTrade 
     priceCurrency,
     fills: edits,
     income: income.map((each) => ({ ref: each.key!, amount: each.amount, at: iso(each), label: each.label })),
-    splits: [...run.splits].map(([split, { before, after }]) => ({ ...inLowestTerms(after, before), at: iso(split) })),
+    splits: [...run.splits].map(([split, { before, after }]) => ({
+      ...inLowestTerms(after, before),
+      at: iso(split),
+    })),
     closeNote: `Imported from ${source}`,
   };
   return { past, unconverted: allIncome.filter((each) => !isAlike(each.currency, currency)) };

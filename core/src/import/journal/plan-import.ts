@@ -44,7 +44,14 @@ export function* planImport(
     flagged: [...reading.flagged],
     waiting: untouched,
   };
-  const planning: Planning = { source: reading.source, journal, decisions, context, plan, usedLines: new Set() };
+  const planning: Planning = {
+    source: reading.source,
+    journal,
+    decisions,
+    context,
+    plan,
+    usedLines: new Set(),
+  };
   const span = reading.span ?? { from: 0, to: 0 };
   const taken = new Set<string>();
   let done = 0;
@@ -56,7 +63,8 @@ export function* planImport(
       plan.unchangedCount++;
       continue;
     }
-    const isNamed = (tickers: readonly string[] = []) => tickers.length > 0 && lane.rows.some(({ ticker }) => tickers.includes(ticker));
+    const isNamed = (tickers: readonly string[] = []) =>
+      tickers.length > 0 && lane.rows.some(({ ticker }) => tickers.includes(ticker));
     const merged = mergeRows(reading.hasWholeTrades ? stillKnown(lane) : lane.known, lane.rows, span);
     const matching = matchLane({
       ...merged,

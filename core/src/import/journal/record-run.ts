@@ -36,7 +36,10 @@ export function firstDetails(all: readonly (TradeDetails | undefined)[]): TradeD
 }
 
 /** A stop at or past the entry was trailed there, and says nothing of the risk that was taken. */
-export function usableLevels({ direction, fills }: PastTrade, { stop, target }: TradeDetails): Pick<PastTrade, 'stop' | 'target'> {
+export function usableLevels(
+  { direction, fills }: PastTrade,
+  { stop, target }: TradeDetails,
+): Pick<PastTrade, 'stop' | 'target'> {
   const entry = fills[0]!.price;
   if (stop === undefined || !(Number(stop) > 0) || !isBeyond(direction, entry, stop)) return {};
   return target !== undefined && isBeyond(direction, target, entry) ? { stop, target } : { stop };

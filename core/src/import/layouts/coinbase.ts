@@ -15,12 +15,22 @@ function readConvert(row: Row, sale: FillReading): Reading[] | LeftOutReason {
   if (!units) throw new UnreadableRow({ code: 'missing', column: row.columns.heading('notes') });
   const ticker = coinOf(asset);
   // Years differ in which of the two includes the spread; the smaller is what was received.
-  const amounts = [row.number('subtotal'), row.number('total')].flatMap((amount) => (amount ? unsigned(amount) : []));
+  const amounts = [row.number('subtotal'), row.number('total')].flatMap((amount) =>
+    amount ? unsigned(amount) : [],
+  );
   const cash = amounts.sort((a, b) => Number(a) - Number(b))[0] ?? row.missing('total');
   const quantity = row.numberIn(units)!;
   const purchase: FillReading = { ...sale, side: 'buy', ticker, quantity, price: null, cash, fee: '0' };
   const fills = [{ ...sale, cash, fee: '0' }, purchase].filter((fill) => !isMoney(fill.ticker));
   return ticker === sale.ticker || fills.length === 0 ? 'currencyConversion' : fills;
+}
+
+/** "Bought 0.3 ETH for 0.01 BTC on ETH-BTC": paying with a coin sells it, for what the trade was worth. */
+function withOtherCoin(row: Row, fill: FillReading): Reading[] {
+  const [, units, ticker = ''] = / FOR (\S+) (\S+) ON \S+-\2\b/.exec(row.upper('notes')) ?? [];
+  if (!units || isMoney(ticker)) return [fill];
+  const side = fill.side === 'buy' ? 'sell' : 'buy';
+  return [fill, { ...fill, side, ticker, quantity: row.numberIn(units)!, price: null, fee: '0' }];
 }
 
 export const coinbase: Layout = {
@@ -54,7 +64,7 @@ export const coinbase: Layout = {
       cash: row.number('total'),
       fee: unsigned(row.number('feesandorspread', 'fees') ?? '0'),
     };
-    if (!isReward) return side === 'CONVERT' ? readConvert(row, fill) : fill;
+    if (!isReward) return side === 'CONVERT' ? readConvert(row, fill) : withOtherCoin(row, fill);
     // A reward is income that buys its own coins, so no cash moves.
     const amount = unsigned(row.required('subtotal', 'total'));
     return [

@@ -2,6 +2,7 @@ import { exact, toDecimal } from '../../amounts';
 import type { LeftOutReason } from '../movement';
 import type { Layout, Reading } from '../reading/layout';
 import { type Row, negated } from '../reading/row';
+import { readHistoryRow } from './ibkr-history';
 import { IBKR, categoryOf, effectOf, incomeLabel } from './interactive-brokers';
 
 function readTrade(row: Row, level: string): Reading | LeftOutReason {
@@ -58,14 +59,17 @@ function readRow(row: Row, level: string): Reading | LeftOutReason {
 export const ibkrActivity: Layout = {
   ...IBKR,
   recognizes: (columns) =>
-    columns.placeOf('header') === 1 && (columns.has('statement', 'fieldname') || columns.has('trades', 'tprice')),
+    columns.placeOf('header') === 1 &&
+    (columns.has('statement', 'fieldname') || columns.has('trades', 'tprice')),
   isSectionHeader: (cells) => cells[1]?.toLowerCase() === 'header',
   time: (row) => row.text('datetime', 'date', 'reportdate'),
   account: (row) => row.upper('account'),
-  reader: (rows) => {
+  reader: (rows, account) => {
     // Order, Trade and ClosedLot rows repeat the same fills.
     const levels = new Set(rows.map((row) => row.upper('datadiscriminator')));
     const level = ['ORDER', 'TRADE'].find((name) => levels.has(name)) ?? '';
-    return (row) => readRow(row, level);
+    const base = rows.find((row) => row.upper(2) === 'BASE CURRENCY')?.upper(3) ?? account.currency;
+    return (row) =>
+      row.upper(0) === 'TRANSACTION HISTORY' ? readHistoryRow(row, base) : readRow(row, level);
   },
 };

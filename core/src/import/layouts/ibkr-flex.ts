@@ -2,6 +2,7 @@ import { MAX_DECIMALS, exact, roundTo } from '../../amounts';
 import type { LeftOutReason } from '../movement';
 import { type FillReading, type Layout, type Reading, holdsNoDigit } from '../reading/layout';
 import { type Columns, type Row, negated } from '../reading/row';
+import { isOptionSymbol } from '../symbols';
 import { IBKR, categoryOf, effectOf, incomeLabel } from './interactive-brokers';
 
 const isTrades = (columns: Columns): boolean =>
@@ -28,14 +29,17 @@ function isBase(currency: string, rows: readonly Row[]): boolean {
 function readTrade(row: Row, base: string | null): Reading | LeftOutReason {
   const ticker = row.upper('symbol', 'isin');
   // A conversion looks like a trade, and has a pair for a symbol or no ISIN.
-  if (/^([A-Z]{3}\.[A-Z]{3})?$/.test(ticker) && row.columns.hasAny('symbol', 'isin')) return 'currencyConversion';
+  if (/^([A-Z]{3}\.[A-Z]{3})?$/.test(ticker) && row.columns.hasAny('symbol', 'isin'))
+    return 'currencyConversion';
+  if (!isOptionSymbol(ticker) && (row.number('multiplier') ?? '1') !== '1') return 'otherInstrument';
   const [side, quantity] = [row.upper('buysell'), row.required('quantity')];
   if (side.includes('(CA.)')) return { kind: 'shares', ticker, change: quantity, cause: 'other' };
 
   const priceCurrency = currencyOf(row);
   const rate = (base && priceCurrency !== base && row.number('fxratetobase')) || '1';
   const currency = rate === '1' ? priceCurrency : base!;
-  const converted = (amount: string) => (rate === '1' ? amount : roundTo(exact(amount).times(rate), MAX_DECIMALS));
+  const converted = (amount: string) =>
+    rate === '1' ? amount : roundTo(exact(amount).times(rate), MAX_DECIMALS);
   const fill: FillReading = {
     kind: 'fill',
     ticker,
@@ -60,7 +64,13 @@ function readCashTransaction(row: Row, base: string | null): Reading | LeftOutRe
   if (!ticker || !/dividend|withholding/i.test(type)) return 'cash';
   const rate = base && row.number('fxratetobase');
   const amount = roundTo(exact(row.required('amount')).times(rate ?? 1), MAX_DECIMALS);
-  return { kind: 'income', ticker, amount, currency: rate ? base : currencyOf(row), label: incomeLabel(type) };
+  return {
+    kind: 'income',
+    ticker,
+    amount,
+    currency: rate ? base : currencyOf(row),
+    label: incomeLabel(type),
+  };
 }
 
 export const ibkrFlex: Layout = {

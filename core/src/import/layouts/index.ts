@@ -25,3 +25,9 @@ export const LAYOUTS: readonly Layout[] = [
   kraken,
   binance,
 ];
+
+/** Exports that list each change of a balance, and so have no prices. Their sources have another that does. */
+export const BALANCE_LISTS = [
+  { source: kraken.source, columns: ['txid', 'refid', 'asset', 'amount'] },
+  { source: binance.source, columns: ['operation', 'coin', 'change'] },
+];

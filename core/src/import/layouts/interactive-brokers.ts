@@ -4,7 +4,11 @@ import { firstFit } from '../reading/layout';
 
 // What the Activity statement and a Flex query share.
 
-export const IBKR = { source: 'Interactive Brokers', timeZone: 'America/New_York', dateOrder: 'mdy' } as const;
+export const IBKR = {
+  source: 'Interactive Brokers',
+  timeZone: 'America/New_York',
+  dateOrder: 'mdy',
+} as const;
 
 const CATEGORIES: [RegExp, AssetClass | LeftOutReason][] = [
   [/^(STK|STOCK|ETF|FUND|MUTUAL|$)/, 'stock'],
@@ -25,4 +29,5 @@ export function effectOf(codes: string): Effect {
   return opens && closes ? 'flips' : opens ? 'opens' : closes ? 'closes' : 'unmarked';
 }
 
-export const incomeLabel = (text: string): string => (/withholding/i.test(text) ? 'Tax withheld' : 'Dividend');
+export const incomeLabel = (text: string): string =>
+  /withholding/i.test(text) ? 'Tax withheld' : 'Dividend';

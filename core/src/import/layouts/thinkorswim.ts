@@ -1,7 +1,8 @@
-import type { Effect, LeftOutReason } from '../movement';
+import { type Exact, exact, roundTo, toDecimal } from '../../amounts';
+import type { Effect, LeftOutReason, Side } from '../movement';
 import { type FillReading, type Layout, type Reading, firstFit, holdsNoDigit } from '../reading/layout';
 import { type Columns, type Row, negated, unsigned } from '../reading/row';
-import { exact, sumOf, roundTo } from '../../amounts';
+import { pushTo } from '../steps';
 
 const EFFECTS: [RegExp, Effect][] = [
   [/OPEN/, 'opens'],
@@ -9,55 +10,100 @@ const EFFECTS: [RegExp, Effect][] = [
   [/AUTO/, 'either'],
 ];
 // "BOT +100 GALE @25.00", at times with a word before it.
-const STOCK_TRADE = /\b(BOT|SOLD) [-+]?([\d.,]+) (\S+) @/;
+const STOCK_TRADE = /\b(BOT|SOLD) [-+]?([\d.,]+) (\S+) @([\d.,]+)/;
 const FEE_PLACES = 8;
 
 const isCashBalance = (columns: Columns): boolean =>
-  columns.has('date', 'time', 'type', 'ref', 'description', 'amount', 'balance') && columns.placeOf('date') === 0;
+  columns.has('date', 'time', 'type', 'ref', 'description', 'amount', 'balance') &&
+  columns.placeOf('date') === 0;
 const isTradeHistory = (columns: Columns): boolean => columns.has('exectime', 'side', 'qty', 'poseffect');
 
 const time = (row: Row): string => row.text('exectime') || `${row.text('date')} ${row.text('time')}`.trim();
 
 /** By day, since the two sections cut an order into fills differently and their times differ by seconds. */
-const feeKey = (row: Row, side: string, ticker: string): string => `${time(row).split(/[ T]/)[0]} ${side} ${ticker}`;
+const feeKey = (when: string, side: string, ticker: string): string =>
+  `${when.split(/[ T]/)[0]} ${side} ${ticker}`;
+
+function stockTradeIn(row: Row): { side: Side; units: string; ticker: string; price: string } | null {
+  const [, verb, units = '', ticker = '', price = ''] = STOCK_TRADE.exec(row.upper('description')) ?? [];
+  return verb ? { side: verb === 'BOT' ? 'buy' : 'sell', units, ticker, price } : null;
+}
+
+const feeIn = (row: Row): string => negated(row.sum('miscfees', 'commissionsfees'));
 
 /** Fees are only in Cash Balance. Each fill takes them from the rows of its day in turn, by quantity. */
-function feeFinder(rows: readonly Row[]): (row: Row, fill: FillReading) => string {
-  const owed = new Map<string, { units: string; fee: string }[]>();
+function feeFinder(rows: readonly Row[]): (fill: FillReading) => string {
+  const owed = new Map<string, { row: Row; units: string; taken: Exact }[]>();
   for (const row of rows) {
-    const [, verb, units = '', ticker = ''] = (isCashBalance(row.columns) && STOCK_TRADE.exec(row.upper('description'))) || [];
-    if (!verb) continue;
-    const key = feeKey(row, verb === 'BOT' ? 'buy' : 'sell', ticker);
-    const fee = negated(row.sum('miscfees', 'commissionsfees'));
-    if (!owed.has(key)) owed.set(key, []);
-    owed.get(key)!.push({ units: row.numberIn(units) ?? '0', fee });
+    const trade = isCashBalance(row.columns) && stockTradeIn(row);
+    if (trade)
+      pushTo(owed, feeKey(time(row), trade.side, trade.ticker), { row, units: trade.units, taken: exact(0) });
   }
-  return (row, { side, ticker, quantity }) => {
-    const lots = owed.get(feeKey(row, side, ticker)) ?? [];
-    const shares: string[] = [];
+  return ({ time: when = '', side, ticker, quantity }) => {
+    const lots = owed.get(feeKey(when, side, ticker)) ?? [];
+    let fee = exact(0);
     // Cash Balance runs oldest first and Trade History newest first.
-    for (let left = exact(unsigned(quantity)); left.gt(0) && lots.length > 0; ) {
-      const { units, fee } = lots.pop()!;
-      const share = left.gte(units) ? fee : roundTo(left.times(fee).div(units), FEE_PLACES);
-      if (left.lt(units))
-        lots.push({ units: exact(units).minus(left).toFixed(), fee: exact(fee).minus(share).toFixed() });
-      shares.push(share);
-      left = left.minus(units);
+    for (let left = exact(unsigned(quantity)); left.gt(0) && lots.length > 0;) {
+      const lot = lots[lots.length - 1]!;
+      const units = exact(lot.row.numberIn(lot.units) ?? 0);
+      const shareOf = (taken: Exact) =>
+        units.isZero() ? 0 : roundTo(taken.times(feeIn(lot.row)).div(units), FEE_PLACES);
+      const taken = lot.taken.plus(left).lt(units) ? lot.taken.plus(left) : units;
+      fee = fee.plus(shareOf(taken)).minus(shareOf(lot.taken));
+      left = left.minus(taken.minus(lot.taken));
+      lot.taken = taken;
+      if (taken.eq(units)) lots.pop();
     }
-    return roundTo(sumOf(shares), FEE_PLACES);
+    return toDecimal(fee);
   };
 }
 
-function readCash(row: Row): Reading | LeftOutReason {
+/** For a statement with no Trade History. It does not say which sales are shorts. */
+function readCashTrade(row: Row): Reading | LeftOutReason {
+  const trade = stockTradeIn(row);
+  if (!trade || trade.ticker.includes('/'))
+    return /CALL|PUT/.test(row.upper('description')) ? 'option' : 'otherInstrument';
+  const { side, ticker } = trade;
+  const [quantity, price] = [row.numberIn(trade.units) ?? '0', row.numberIn(trade.price)];
+  return { kind: 'fill', ticker, side, quantity, price, currency: 'USD', fee: feeIn(row) };
+}
+
+function readCash(row: Row, hasTradeHistory: boolean): Reading | LeftOutReason {
   const [type, description] = [row.upper('type'), row.upper('description')];
-  if (type === 'TRD') return 'repeated';
+  if (type === 'TRD') return hasTradeHistory ? 'repeated' : readCashTrade(row);
   const paidBy = /DIVIDEND.*~(\S+)$/.exec(description)?.[1];
-  if (paidBy) return { kind: 'income', ticker: paidBy, amount: row.required('amount'), currency: 'USD', label: 'Dividend' };
+  if (paidBy)
+    return {
+      kind: 'income',
+      ticker: paidBy,
+      amount: row.required('amount'),
+      currency: 'USD',
+      label: 'Dividend',
+    };
   // Receive and deliver: "STOCK SPLIT 30.0 GALE".
   const [, change, ticker] = (type === 'RAD' && / (-?\d[\d.,]*) ([A-Z.]+)$/.exec(description)) || [];
   if (!change || !ticker) return description === 'TOTAL' ? 'total' : 'cash';
   const cause = /REVERSE/.test(description) ? 'exchange' : /SPLIT/.test(description) ? 'split' : 'other';
   return { kind: 'shares', ticker, change: row.numberIn(change)!, cause };
+}
+
+function readTrade(row: Row, when: string): FillReading | LeftOutReason {
+  const type = row.upper('type');
+  if (/CALL|PUT/.test(type)) return 'option';
+  if (type === 'FOREX') return 'currencyConversion';
+  if (!/^(STOCK|ETF|FUND|)$/.test(type) || row.text('symbol').startsWith('/')) return 'otherInstrument';
+  const side = row.text('side').toLowerCase();
+  if (side !== 'buy' && side !== 'sell') return 'unknownAction';
+  return {
+    kind: 'fill',
+    time: when,
+    ticker: row.upper('symbol'),
+    side,
+    effect: firstFit(row.upper('poseffect'), EFFECTS),
+    quantity: row.required('qty'),
+    price: row.required('price'),
+    currency: 'USD',
+  };
 }
 
 export const thinkorswim: Layout = {
@@ -71,23 +117,15 @@ export const thinkorswim: Layout = {
   time,
   reader: (rows) => {
     const feeOf = feeFinder(rows);
+    const hasTradeHistory = rows.some(({ columns }) => isTradeHistory(columns));
+    let when = '';
     return (row) => {
-      if (isCashBalance(row.columns)) return readCash(row);
+      if (isCashBalance(row.columns)) return readCash(row, hasTradeHistory);
       if (!isTradeHistory(row.columns)) return 'otherSection';
-      const type = row.upper('type');
-      if (/CALL|PUT/.test(type)) return 'option';
-      if (type === 'FOREX') return 'currencyConversion';
-      if (!/^(STOCK|ETF|FUND|)$/.test(type) || row.text('symbol').startsWith('/')) return 'otherInstrument';
-      const fill: FillReading = {
-        kind: 'fill',
-        ticker: row.upper('symbol'),
-        side: row.upper('side').startsWith('B') ? 'buy' : 'sell',
-        effect: firstFit(row.upper('poseffect'), EFFECTS),
-        quantity: row.required('qty'),
-        price: row.required('price'),
-        currency: 'USD',
-      };
-      return { ...fill, fee: feeOf(row, fill) };
+      // Only the first leg of an order, such as a covered call, has a time.
+      when = time(row) || when;
+      const fill = readTrade(row, when);
+      return typeof fill === 'string' ? fill : { ...fill, fee: feeOf(fill) };
     };
   },
 };

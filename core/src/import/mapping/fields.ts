@@ -3,18 +3,22 @@ import { actionOf } from './words';
 
 // For each thing that a column may hold, the names that it goes by, the likeliest first.
 const NAMES = {
-  ticker: 'ticker symbol tickersymbol stock instrument pair market asset coin security product isin wertpapier symbole símbolo titre',
+  ticker:
+    'ticker symbol tickersymbol stock instrument pair market asset coin security product isin wertpapier symbole símbolo titre',
   side: 'side action buysell direction longshort bs transactiontype type activity transaction position richtung typ sens tipo',
-  date: 'entrydate dateopened opendate opened datein buydate dateacquired datetime tradedate date transactiondate executiontime timestamp datum fecha data',
+  date: 'entrydate dateopened opendate opened datein buydate dateacquired datetime tradedate date transactiondate executiontime filledtime timestamp datum fecha data',
   time: 'entrytime opentime timein time tradetime uhrzeit zeit heure hora',
-  quantity: 'quantity qty shares units size noofshares numberofshares filled filledqty positionsize volume anzahl stück menge quantité cantidad',
-  price: 'entryprice entry avgentry averageentry openprice buyprice pricein fillprice avgprice averageprice tradeprice pricepershare price unitprice einstieg kurs preis prix cours precio',
+  quantity:
+    'filledqty filledquantity executedqty quantity qty shares units size noofshares numberofshares filled positionsize volume anzahl stück menge quantité cantidad',
+  price:
+    'entryprice entry avgentry averageentry openprice buyprice pricein fillprice filledavgprice avgfillprice avgprice averageprice tradeprice pricepershare price unitprice einstieg kurs preis prix cours precio',
   exitDate: 'exitdate dateclosed closedate closed dateout selldate datesold',
   exitTime: 'exittime closetime timeout',
   exitPrice: 'exitprice exit avgexit averageexit closeprice sellprice priceout ausstieg',
   fee: 'fees fee commission commissions comm feescomm commissionsfees charges costs gebühren frais comisión',
   amount: 'netamount netcash totalamount total amount value betrag montant importe',
   pnl: 'netpl netpnl pl pnl realizedpl realizedpnl profitloss gainloss profit',
+  status: 'status orderstatus',
   currency: 'currency ccy währung devise moneda',
   account: 'account accountnumber accountid portfolio konto',
   stop: 'stop stoploss initialstop stopprice sl',
@@ -28,7 +32,7 @@ const NAMES = {
   priceCurrency: 'pricecurrency',
   rate: 'entryrate ratetoaccount',
   exitRate: 'exitrate',
-  assetClass: 'assetclass assettype',
+  assetClass: 'assetclass assettype instrumenttype securitytype',
   journalId: 'journalid',
 };
 
@@ -44,7 +48,8 @@ export function guessMapping(headings: readonly string[], sample: readonly (read
   const names = headings.map((heading) => (heading.includes('%') ? '' : bareName(heading)));
   const mapping: Mapping = names.map(() => null);
   // "Type" may as well be the order's type or the account's.
-  const holdsSides = (at: number) => sample.length === 0 || sample.some((cells) => actionOf(cells[at] ?? '') !== undefined);
+  const holdsSides = (at: number) =>
+    sample.length === 0 || sample.some((cells) => actionOf(cells[at] ?? '') !== undefined);
   for (const field of FIELDS) {
     const places = NAMES[field]
       .split(' ')

@@ -1,9 +1,10 @@
 import type { Decimal } from '../../amounts';
 import type { AssetClass } from '../../plan';
-import type { TradeDetails } from '../movement';
+import type { LeftOutReason, TradeDetails } from '../movement';
 import { type Row, unsigned } from '../reading/row';
 import { currencyFamily, writtenPair } from '../symbols';
 import type { Field, Mapping } from './fields';
+import { isUnfilledStatus, otherInstrumentOf } from './words';
 
 const SIGNS: Record<string, string> = { '€': 'EUR', '£': 'GBP', '₹': 'INR' };
 const HAS_OWN_DOLLAR = /^(?:USD|CAD|AUD|NZD|SGD|HKD|MXN|TWD|ARS|CLP|COP|BRL)$/;
@@ -21,7 +22,7 @@ export class MappedRow {
 
   text(field: Field): string {
     // An export puts an apostrophe before text that a spreadsheet would run as a formula.
-    return this.row.text(this.place(field)).replace(/^'(?=[-=+@'])/, '');
+    return this.row.text(this.place(field)).replace(/^'(?=[-=+@＝＋－＠'])/, '');
   }
 
   number(field: Field): Decimal | null {
@@ -43,6 +44,13 @@ export class MappedRow {
   get fee(): Decimal {
     const fee = this.row.sum(...this.mapping.flatMap((field, at) => (field === 'fee' ? at : [])));
     return this.text('journalId') ? fee : unsigned(fee);
+  }
+
+  /** A cancelled order may be partly filled, which only a column of what was filled can show. */
+  get leftOut(): LeftOutReason | undefined {
+    const showsFilled = /fill|exec/i.test(this.row.columns.heading(this.place('quantity')));
+    const isUnfilled = isUnfilledStatus(this.text('status')) && !(showsFilled && this.number('quantity'));
+    return isUnfilled ? 'notFilled' : otherInstrumentOf(this.text('assetClass'));
   }
 
   get ticker(): string {

@@ -18,7 +18,14 @@ function termsOf(row: MappedRow, accountCurrency: string) {
   const rate = priceCurrency === currency ? undefined : (row.number('rate') ?? undefined);
   const isConverted = rate !== undefined || (row.place('exitPrice') < 0 && row.text('amount') !== '');
   const { ticker, assetClass, details } = row;
-  return { ticker, assetClass, details, priceCurrency, rate, currency: isConverted ? currency : priceCurrency };
+  return {
+    ticker,
+    assetClass,
+    details,
+    priceCurrency,
+    rate,
+    currency: isConverted ? currency : priceCurrency,
+  };
 }
 
 /** An amount that equals price × quantity has not had the fee taken yet. */
@@ -65,10 +72,14 @@ function isShort(row: MappedRow, entry: Decimal, exit: Decimal | null): boolean 
 function cashFromPnl(row: MappedRow, entry: FillReading, exit: FillReading): Decimal | null {
   const pnl = row.number('pnl');
   if (pnl === null) return null;
-  const cost = exact(exit.quantity).times(entry.price!).times(entry.rate ?? 1);
+  const cost = exact(exit.quantity)
+    .times(entry.price!)
+    .times(entry.rate ?? 1);
   const traded = exact(pnl).minus(row.number('income') ?? 0);
   const cash = entry.side === 'buy' ? cost.plus(traded) : cost.minus(traded);
-  const value = exact(exit.quantity).times(exit.price!).times(exit.rate ?? 1);
+  const value = exact(exit.quantity)
+    .times(exit.price!)
+    .times(exit.rate ?? 1);
   return !row.text('journalId') && cash.minus(value).abs().lt(CENT) ? null : roundTo(cash, MAX_DECIMALS);
 }
 
@@ -80,10 +91,18 @@ function readRoundTrip(row: MappedRow, accountCurrency: string): Reading[] | Lef
   if (short === undefined) return 'unknownAction';
 
   const terms = termsOf(row, accountCurrency);
-  const entry: FillReading = { kind: 'fill', ...terms, side: short ? 'sell' : 'buy', effect: 'opens', quantity, price };
+  const entry: FillReading = {
+    kind: 'fill',
+    ...terms,
+    side: short ? 'sell' : 'buy',
+    effect: 'opens',
+    quantity,
+    price,
+  };
   const amount = row.number('income') ?? '0';
   const { ticker, currency } = terms;
-  const income: Reading[] = amount === '0' ? [] : [{ kind: 'income', ticker, currency, amount, label: 'Income' }];
+  const income: Reading[] =
+    amount === '0' ? [] : [{ kind: 'income', ticker, currency, amount, label: 'Income' }];
   const hasExitDate = row.place('exitDate') >= 0;
   // A formula leaves 0 in the exit of a trade that is still open.
   if (exitPrice === null || (exitPrice === '0' && !row.text('exitDate'))) {
@@ -114,9 +133,11 @@ export function tableLayout(mapping: Mapping): Layout {
     recognizes: () => false,
     time: (row) => new MappedRow(row, mapping).when('date', 'time'),
     account: (row) => row.text(mapping.indexOf('journalId')) || row.upper(mapping.indexOf('account')),
-    reader: (_, { currency }) => (plain) => {
-      const row = new MappedRow(plain, mapping);
-      return hasWholeTrades ? readRoundTrip(row, currency) : readFill(row, currency);
-    },
+    reader:
+      (_, { currency }) =>
+      (plain) => {
+        const row = new MappedRow(plain, mapping);
+        return row.leftOut ?? (hasWholeTrades ? readRoundTrip : readFill)(row, currency);
+      },
   };
 }

@@ -37,7 +37,10 @@ function remembered(offsetAt: OffsetAt): OffsetAt {
 }
 
 /** Turns written times into instants, in whole seconds. Undefined is the device's own zone. */
-export function instantReader(fileZone: string | undefined, traderZone: string | undefined): (time: WrittenTime) => number {
+export function instantReader(
+  fileZone: string | undefined,
+  traderZone: string | undefined,
+): (time: WrittenTime) => number {
   const inFile = remembered(offsetReader(fileZone));
   const ofTrader = remembered(offsetReader(traderZone));
   return ({ day, clock, offset }) => {
@@ -53,5 +56,3 @@ export function instantReader(fileZone: string | undefined, traderZone: string |
 }
 
 export const isDateOnly = (at: number): boolean => Math.abs((at % DAY_MS) - DATE_ONLY_CLOCK) < 1000;
-
-

@@ -88,7 +88,10 @@ export interface Layout {
 }
 
 /** The value for the first pattern that fits a text, such as a broker's word for what happened. */
-export function firstFit<Value>(text: string, table: readonly (readonly [RegExp, Value])[]): Value | undefined {
+export function firstFit<Value>(
+  text: string,
+  table: readonly (readonly [RegExp, Value])[],
+): Value | undefined {
   return table.find(([pattern]) => pattern.test(text))?.[1];
 }
 

@@ -8,7 +8,8 @@ import { settle } from './settle';
 import { type Leg, type ShareChange, shareChanges } from './share-changes';
 
 /** To the minute and as written, so that neither the chosen zone nor a copy that lost its seconds changes a key. */
-const minuteOf = ({ written }: Moment): string => `${written.day} ${Math.floor((written.clock ?? -1) / 60_000)}`;
+const minuteOf = ({ written }: Moment): string =>
+  `${written.day} ${Math.floor((written.clock ?? -1) / 60_000)}`;
 
 const contentOf = (fill: FillReading, moment: Moment): string =>
   `${fill.side} ${minuteOf(moment)} ${roughly(unsigned(fill.quantity))} ${roughly(fill.price ?? '0')}`;
@@ -54,12 +55,24 @@ export class MovementMaker {
       const owner = reading.account ?? account;
       const lane = this.laneOf(owner, ticker);
       if (reading.kind === 'fill') this.addFill(reading, item, lane, line);
-      else if (reading.kind === 'shares') this.legs.push({ ...reading, account: owner, day: written.day, at, line });
+      else if (reading.kind === 'shares')
+        this.legs.push({ ...reading, account: owner, day: written.day, at, line });
       else {
         const { amount, currency, label } = reading;
         const key = this.keyOf(lane, `income ${written.day} ${roughly(amount)}`);
         if (amount === '0') this.leftOut.push({ line, reason: 'cash', ticker });
-        else this.movements.push({ kind: 'income', key, lane, ticker, at, lines: [line], amount, currency, label });
+        else
+          this.movements.push({
+            kind: 'income',
+            key,
+            lane,
+            ticker,
+            at,
+            lines: [line],
+            amount,
+            currency,
+            label,
+          });
       }
     }
   }
@@ -84,13 +97,17 @@ export class MovementMaker {
       return;
     }
     if (isOff) this.flagged.push({ line, ticker, code: 'amountOff' });
-    if (fill.unvaluedFee) this.flagged.push({ line, ticker, code: 'feeNotCounted', currency: fill.unvaluedFee });
+    if (fill.unvaluedFee)
+      this.flagged.push({ line, ticker, code: 'feeNotCounted', currency: fill.unvaluedFee });
     if (fill.name) this.namesOfTraded.set(ticker, fill.name);
     // In a table of whole trades, a row that was edited in any number is a new row.
     const edit = this.layout.hasWholeTrades ? ` ${roughly(fee)}` : '';
     this.movements.push({
       kind: 'fill',
-      key: this.keyOf(lane, order === undefined ? contentOf(fill, moment) + edit : `${side} ${order.replace(/\D/g, '')}`),
+      key: this.keyOf(
+        lane,
+        order === undefined ? contentOf(fill, moment) + edit : `${side} ${order.replace(/\D/g, '')}`,
+      ),
       lane,
       ticker,
       at: moment.at,
@@ -120,7 +137,11 @@ export class MovementMaker {
     const key = this.keyOf(lane, `${change.kind === 'rename' ? 'rename' : 'shares'} ${change.day}`);
     const place = { key, lane, ticker, at, lines };
     if (change.kind === 'rename')
-      this.movements.push({ kind: 'rename', ...place, from: { lane: this.laneOf(account, change.from), ticker: change.from } });
+      this.movements.push({
+        kind: 'rename',
+        ...place,
+        from: { lane: this.laneOf(account, change.from), ticker: change.from },
+      });
     else if (change.kind === 'split')
       this.movements.push({ kind: 'split', ...place, change: change.change, before: change.before });
     else this.movements.push({ kind: 'unclear', ...place, change: change.change, cause: 'sharesMoved' });

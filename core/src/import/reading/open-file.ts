@@ -1,6 +1,6 @@
 import { type HeaderCandidate, type TableRow, headerCandidates, rowsFrom, widthOf } from '../../table/rows';
 import { fingerprint } from '../keys';
-import { LAYOUTS } from '../layouts';
+import { BALANCE_LISTS, LAYOUTS } from '../layouts';
 import { type Mapping, guessMapping } from '../mapping/fields';
 import { ROWS_A_STEP, type Steps } from '../steps';
 import { MAX_TRADE_FILE_BYTES, TradeFileError } from '../trade-file-error';
@@ -43,6 +43,8 @@ function findHeader(text: string): { header: HeaderCandidate; layout: Layout | n
     const columns = new Columns(header.cells);
     const layout = LAYOUTS.find(({ recognizes }) => recognizes(columns));
     if (layout) return { header, layout };
+    const source = BALANCE_LISTS.find((list) => columns.has(...list.columns))?.source;
+    if (source) throw new TradeFileError({ code: 'noPrices', source });
     const words = header.names.filter((name, at) => name !== '' && !/^\W*\d/.test(header.cells[at]!)).length;
     if (words < MIN_COLUMNS || words * 2 <= columns.width) continue;
     const score = guessMapping(header.cells, []).filter(Boolean).length * 100 + words;

@@ -47,6 +47,7 @@ function place(row: ReadRow, calendar: Calendar): PlacedRow {
     // An hour back is the clocks changing. An exit with no time may be earlier in the day than its entry.
     if (moment.written.day < first.written.day || (isTimed && moment.at < first.at - DAY_MS / 24))
       return unreadable({ code: 'exitBeforeEntry' });
+    result.moment ??= moment;
     result.placed.push({ reading, written: moment.written, at: Math.max(moment.at, first.at) });
   }
   return result;
@@ -72,7 +73,11 @@ function runsNewestFirst(rows: readonly PlacedRow[], usually: boolean): boolean 
 const fractionOf = ({ moment }: PlacedRow): number => (moment?.written.clock ?? 0) % 1000;
 
 /** Gives rows their times, oldest first. Rows of one time keep the file's order, reversed where it runs newest first. */
-export function* placeRows(rows: readonly ReadRow[], calendar: Calendar, isNewestFirst: boolean): Steps<PlacedRow[]> {
+export function* placeRows(
+  rows: readonly ReadRow[],
+  calendar: Calendar,
+  isNewestFirst: boolean,
+): Steps<PlacedRow[]> {
   const placed: PlacedRow[] = [];
   for (const row of rows) {
     if (placed.push(place(row, calendar)) % ROWS_A_STEP === 0) yield placed.length / rows.length;

@@ -72,7 +72,10 @@ export function* readOpenedFile(
   const calendar = { order: dates.order, now, instantOf: instantReader(timeZone, account.timeZone) };
   const placed = yield* asPart(placeRows(rows, calendar, layout.isNewestFirst ?? false), 0.4, 0.6);
 
-  const maker = new MovementMaker(layout, layout.source + (layout.hasWholeTrades ? '' : (file.table?.key ?? '')));
+  const maker = new MovementMaker(
+    layout,
+    layout.source + (layout.hasWholeTrades ? '' : (file.table?.key ?? '')),
+  );
   const span = { from: Infinity, to: -Infinity };
   let usesTimeZone = false;
   for (const [count, row] of placed.entries()) {

@@ -17,6 +17,7 @@ export interface ReadRow {
 }
 
 const NUMBER_LIKE = /^[^\d\n]{0,5}\d[\d.,' \u00a0\u202f]*[^\d\n]{0,6}$/;
+const MONEY_FUND = /^[A-Z]{3}XX$/;
 const BOND_WORDS = /%|\b(?:TREAS\w*|DUE|BILLS?|NOTES?|BONDS?|CD|CPN)\b/;
 
 function decimalMarkIn({ rows, delimiter }: OpenedFile): DecimalMark | undefined {
@@ -46,20 +47,27 @@ function otherThanShares(reading: Reading): LeftOutReason | undefined {
   const { ticker, name = '' } = reading;
   if (isOptionSymbol(ticker)) return 'option';
   if (isCusip(ticker) && (reading.kind === 'shares' ? /TREAS|MATURED/ : BOND_WORDS).test(name)) return 'bond';
+  if (MONEY_FUND.test(ticker) && (reading.kind !== 'fill' || reading.price === '1')) return 'cash';
   if (reading.kind !== 'fill') return undefined;
   if (reading.quantity === '0') return 'notFilled';
-  if (reading.price === '1' && (/^[A-Z]{3}XX$/.test(ticker) || isCusip(ticker))) return 'cash';
+  if (reading.price === '1' && isCusip(ticker)) return 'cash';
   // A bond's price is for 100 of its face value.
-  const share = Math.abs(Number(reading.cash ?? NaN) / Number(reading.price ?? NaN) / Number(reading.quantity));
+  const share = Math.abs(
+    Number(reading.cash ?? NaN) / Number(reading.price ?? NaN) / Number(reading.quantity),
+  );
   return isCusip(ticker) && share < 0.02 ? 'bond' : undefined;
 }
 
 function faultIn(reading: Reading, row: Row): RowFault | undefined {
   const { ticker } = reading;
   if (ticker === '') return { code: 'missing', column: row.columns.heading('symbol') || 'Ticker' };
-  if (ticker.length > MAX_TICKER_LENGTH || /[\0-\u001f\u007f\ufffd]/.test(ticker)) return { code: 'notATicker', text: ticker };
+  if (ticker.length > MAX_TICKER_LENGTH || /[\0-\u001f\u007f\ufffd]/.test(ticker))
+    return { code: 'notATicker', text: ticker };
   if (reading.kind === 'shares') return undefined;
-  const currencies = [reading.currency, (reading.kind === 'fill' && reading.priceCurrency) || reading.currency];
+  const currencies = [
+    reading.currency,
+    (reading.kind === 'fill' && reading.priceCurrency) || reading.currency,
+  ];
   const odd = currencies.find((code) => !/^[A-Z]{3,5}$/.test(code));
   if (odd !== undefined) return { code: 'notACurrency', text: odd };
   if (reading.kind === 'fill' && reading.price === null && reading.cash == null)
@@ -75,7 +83,10 @@ function readRow(row: Row, read: RowReader, isCutOff: boolean): Pick<ReadRow, 'r
   const first = row.cells.findIndex(Boolean);
   const width = widthOf(row.cells);
   if (isSummaryLabel(row.cells[first]!)) return leftOut('total');
-  if (width === first + 1 || (row.cells.length * 2 <= row.columns.width && /^\D/.test(row.cells[first]!) && width < 4))
+  if (
+    width === first + 1 ||
+    (row.cells.length * 2 <= row.columns.width && /^\D/.test(row.cells[first]!) && width < 4)
+  )
     return leftOut('note');
 
   let ticker: string | undefined;

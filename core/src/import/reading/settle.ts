@@ -1,4 +1,12 @@
-import { type Decimal, type Exact, MAX_DECIMALS, decimalPlaces, exact, roundTo, toDecimal } from '../../amounts';
+import {
+  type Decimal,
+  type Exact,
+  MAX_DECIMALS,
+  decimalPlaces,
+  exact,
+  roundTo,
+  toDecimal,
+} from '../../amounts';
 import type { FillReading } from './layout';
 import { unsigned } from './row';
 
@@ -45,7 +53,8 @@ function reconciled(fill: FillReading, quantity: Decimal): Omit<Settled, 'quanti
   const cash = cashOf(fill);
   const value = fill.side === 'buy' ? exact(cash).minus(statedFee) : exact(cash).plus(statedFee);
   const needsRate = fill.rate === undefined && (fill.priceCurrency ?? fill.currency) !== fill.currency;
-  if (needsRate && Number(price) > 0) rate = toDecimal(value.div(price!).div(quantity).precision(RATE_DIGITS));
+  if (needsRate && Number(price) > 0)
+    rate = toDecimal(value.div(price!).div(quantity).precision(RATE_DIGITS));
   const units = rate === '1' ? exact(quantity) : exact(quantity).times(rate);
   const gap = price === null ? value : value.minus(units.times(price));
   if (price !== null && gap.isZero()) return { price, rate, fee: statedFee, isOff: false };

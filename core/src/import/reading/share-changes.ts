@@ -51,7 +51,8 @@ function changesOfDay(legs: readonly Leg[]): ShareChange[] {
   for (const out of outs) {
     // A lone split of a short position also has a minus, so it pairs only within its own ticker.
     const arrivals = [...unpaired].filter(
-      (leg) => leg.cause === out.cause && !isOut(leg) && (leg.cause === 'exchange' || leg.ticker === out.ticker),
+      (leg) =>
+        leg.cause === out.cause && !isOut(leg) && (leg.cause === 'exchange' || leg.ticker === out.ticker),
     );
     const arrival = partnerOf(out, arrivals, outs.length === 1);
     if (!arrival) continue;

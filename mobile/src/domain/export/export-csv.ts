@@ -1,4 +1,12 @@
-import { csvHeader, csvRows, foldTrade, isReadable, numberStyle, type CsvKind, type CsvStyle } from '@journal/core';
+import {
+  csvHeader,
+  csvRows,
+  foldTrade,
+  isReadable,
+  numberStyle,
+  type CsvKind,
+  type CsvStyle,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { lightFormat } from 'date-fns/lightFormat';
 import { toast } from '@/components';
@@ -11,7 +19,11 @@ type OnProgress = (share: number) => void;
 
 const TRADES_AT_ONCE = 100;
 
-async function* csvOf(ids: readonly string[], kind: CsvKind, onProgress?: OnProgress): AsyncGenerator<string> {
+async function* csvOf(
+  ids: readonly string[],
+  kind: CsvKind,
+  onProgress?: OnProgress,
+): AsyncGenerator<string> {
   const journal = currentJournal();
   const style: CsvStyle = {
     decimalMark: numberStyle(useRegion.getState().locale).decimalMark,
@@ -28,7 +40,11 @@ async function* csvOf(ids: readonly string[], kind: CsvKind, onProgress?: OnProg
 }
 
 /** Saves these trades, or their fills, as a spreadsheet file, with a toast for how it went. */
-export async function exportCsv(ids: readonly string[], kind: CsvKind, onProgress?: OnProgress): Promise<void> {
+export async function exportCsv(
+  ids: readonly string[],
+  kind: CsvKind,
+  onProgress?: OnProgress,
+): Promise<void> {
   try {
     const name = `${kind}-${lightFormat(new Date(), 'yyyy-MM-dd')}.csv`;
     const outcome = await files.save({ name, type: 'csv', chunks: csvOf(ids, kind, onProgress) });

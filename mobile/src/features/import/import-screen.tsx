@@ -44,14 +44,17 @@ function useOutcome(offer: Offer | null): { label: string; done: string } | null
   if (offer?.kind === 'backup') {
     const { backup } = offer;
     if (backupTradeCount(backup) > 0) return imported(backupTradeCount(backup));
-    if (backup.replacesSettings && changesSettings(backup, settings)) return { label: t`Import`, done: t`Settings replaced` };
+    if (backup.replacesSettings && changesSettings(backup, settings))
+      return { label: t`Import`, done: t`Settings replaced` };
     return backup.templates.length > 0 ? { label: t`Import`, done: t`Templates added` } : null;
   }
   if (!offer || offer.table.question) return null;
   const { plan, facts } = offer.table;
   if (importedCount(plan) > 0) return imported(importedCount(plan));
   const keepsRows = plan.changes.length > 0 || newlyWaiting(plan, facts) > 0;
-  return keepsRows ? { label: t`Keep the rows for later`, done: t`Kept. They count once the rest is imported.` } : null;
+  return keepsRows
+    ? { label: t`Keep the rows for later`, done: t`Kept. They count once the rest is imported.` }
+    : null;
 }
 
 export function ImportScreen() {
@@ -70,14 +73,24 @@ export function ImportScreen() {
   const footer = work ? (
     <>
       <ProgressBar label={labels[work]} percent={flow.percent} />
-      <Button variant="secondary" label={t`Cancel`} disabled={work === 'takingBack'} onPress={() => flow.cancel()} />
+      <Button
+        variant="secondary"
+        label={t`Cancel`}
+        disabled={work === 'takingBack'}
+        onPress={() => flow.cancel()}
+      />
     </>
   ) : outcome ? (
     <Button label={outcome.label} testID="import-submit" onPress={store} />
   ) : offer && !isAsking ? (
     <Button variant="secondary" label={t`Done`} onPress={() => goBack()} />
   ) : offer ? null : (
-    <Button icon="file" label={problem ? t`Choose another file` : t`Choose a file`} testID="import-pick" onPress={pick} />
+    <Button
+      icon="file"
+      label={problem ? t`Choose another file` : t`Choose a file`}
+      testID="import-pick"
+      onPress={pick}
+    />
   );
 
   const showsOffer = work === null || work === 'reading';
@@ -90,9 +103,13 @@ export function ImportScreen() {
       )}
       {problem && <Problem problem={problem} />}
       {!offer && !work && <ImportStart />}
-      {showsOffer && offer?.kind === 'backup' && <BackupPreview backup={offer.backup} hasNews={outcome !== null} flow={flow} />}
+      {showsOffer && offer?.kind === 'backup' && (
+        <BackupPreview backup={offer.backup} hasNews={outcome !== null} flow={flow} />
+      )}
       {showsOffer && offer?.kind === 'table' && <FileQuestion table={offer.table} flow={flow} />}
-      {showsOffer && offer?.kind === 'table' && !offer.table.question && <TablePreviewCards preview={offer.table} flow={flow} />}
+      {showsOffer && offer?.kind === 'table' && !offer.table.question && (
+        <TablePreviewCards preview={offer.table} flow={flow} />
+      )}
       {showsOffer && offer && <Button variant="plain" label={t`Choose another file`} onPress={pick} />}
     </Screen>
   );

@@ -4,7 +4,10 @@ import { Banner, Group, GroupRow } from '@/components';
 import { PastImports } from './past-imports';
 
 const SOURCES = [
-  ['Interactive Brokers', msg`Performance & Reports › Statements › Activity, or a Flex query of trades, as CSV`],
+  [
+    'Interactive Brokers',
+    msg`Performance & Reports › Statements › Activity, or a Flex query of trades, as CSV`,
+  ],
   ['Schwab', msg`Accounts › Transaction History › Export`],
   ['thinkorswim', msg`Monitor › Account Statement › Export to file`],
   ['Fidelity', msg`Activity & Orders › Download`],
@@ -26,7 +29,10 @@ export function ImportStart() {
         message={t`Choose a broker’s CSV, your own spreadsheet or a backup. It is read on this device, and you see its trades before anything is stored.`}
       />
       <PastImports />
-      <Group label={t`Where to find the file`} footnote={t`Any other table works too, with one row for each fill or for each trade.`}>
+      <Group
+        label={t`Where to find the file`}
+        footnote={t`Any other table works too, with one row for each fill or for each trade.`}
+      >
         {SOURCES.map(([name, path]) => (
           <GroupRow key={name} label={name} description={t(path)} />
         ))}

@@ -19,9 +19,12 @@ async function undoIfConfirmed(journal: Journal, past: PastImport): Promise<void
       edited > 0 &&
         plural(edited, {
           one: '# of its trades has been changed since, by you or by a later import. That change may be lost.',
-          other: '# of its trades have been changed since, by you or by a later import. Those changes may be lost.',
+          other:
+            '# of its trades have been changed since, by you or by a later import. Those changes may be lost.',
         }),
-      changed > 0 ? t`This deletes ${removed} that it added, and takes its fills out of ${reverted}.` : t`This deletes ${removed} that it added.`,
+      changed > 0
+        ? t`This deletes ${removed} that it added, and takes its fills out of ${reverted}.`
+        : t`This deletes ${removed} that it added.`,
       past.source === null && t`Settings, and trades that the backup only updated, stay as they are.`,
     ];
     const isConfirmed = await confirm({
@@ -61,7 +64,15 @@ export function PastImports() {
             testID="past-import"
             label={`${wordSource(past.source)} · ${tradesOf(past.tradeCount)}`}
             description={`${format.dateTime(past.at)}\n${fileName}`}
-            trailing={<Button size="small" variant="tinted" label={t`Undo`} accessibilityLabel={t`Undo the import of ${fileName}`} onPress={() => undo(past)} />}
+            trailing={
+              <Button
+                size="small"
+                variant="tinted"
+                label={t`Undo`}
+                accessibilityLabel={t`Undo the import of ${fileName}`}
+                onPress={() => undo(past)}
+              />
+            }
           />
         );
       })}

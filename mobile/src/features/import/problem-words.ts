@@ -1,11 +1,18 @@
-import { BackupError, MAX_TRADE_FILE_BYTES, TABLE_SOURCE, TableError, TradeFileError, type TradeFileProblem } from '@journal/core';
+import {
+  BackupError,
+  MAX_TRADE_FILE_BYTES,
+  TABLE_SOURCE,
+  TableError,
+  TradeFileError,
+  type TradeFileProblem,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { wordTableProblem } from '@/domain/import/table-words';
 import { wordBackupProblem } from './backup-words';
 
-function wordFileProblem({ code }: TradeFileProblem): string {
+function wordFileProblem(problem: TradeFileProblem): string {
   const megabytes = MAX_TRADE_FILE_BYTES / 1e6;
-  switch (code) {
+  switch (problem.code) {
     case 'tooLarge':
       return t`The file is over ${megabytes} MB. Export a shorter period at a time.`;
     case 'empty':
@@ -17,6 +24,10 @@ function wordFileProblem({ code }: TradeFileProblem): string {
     case 'noHeader':
     case 'columnsMissing':
       return t`That is not a table of trades or a backup. A CSV file needs a row that names its columns.`;
+    case 'noPrices': {
+      const { source } = problem;
+      return t`That is ${source}’s list of balance changes, which has no prices. Export your trades instead, as shown below.`;
+    }
     case 'noRows':
       return t`The file names its columns but has no rows. Check the dates that you exported.`;
   }

@@ -32,7 +32,9 @@ export class ImportFlow {
   private turn = 0;
 
   async read(picking: Promise<PickedFile | null>): Promise<void> {
-    const file = await picking.catch((error: unknown) => this.state.setState({ ...IDLE, problem: { kind: 'refused', error } }));
+    const file = await picking.catch((error: unknown) =>
+      this.state.setState({ ...IDLE, problem: { kind: 'refused', error } }),
+    );
     if (!file) return;
     this.journal = currentJournal();
     this.state.setState({ ...IDLE, fileName: file.name });
@@ -45,7 +47,10 @@ export class ImportFlow {
     if (offer?.kind !== 'table') return;
     const table = { ...offer.table, choices: { ...offer.table.choices, ...change } };
     this.state.setState({ offer: { kind: 'table', table } });
-    void this.prepare(async (progress) => ({ kind: 'table', table: await reread(this.journal, table, progress) }));
+    void this.prepare(async (progress) => ({
+      kind: 'table',
+      table: await reread(this.journal, table, progress),
+    }));
   }
 
   decide(change: ImportDecisions): void {
@@ -55,12 +60,16 @@ export class ImportFlow {
     this.state.setState({ offer: { kind: 'table', table } });
     // A reading that this interrupts may have been for a choice, which must not be lost.
     const redo = work === 'reading' ? reread : replan;
-    void this.prepare(async (progress) => ({ kind: 'table', table: await redo(this.journal, table, progress) }));
+    void this.prepare(async (progress) => ({
+      kind: 'table',
+      table: await redo(this.journal, table, progress),
+    }));
   }
 
   answer(change: Partial<Pick<BackupOffer, 'replacesSettings' | 'restoresDeleted'>>): void {
     const { offer } = this.state.getState();
-    if (offer?.kind === 'backup') this.state.setState({ offer: { kind: 'backup', backup: { ...offer.backup, ...change } } });
+    if (offer?.kind === 'backup')
+      this.state.setState({ offer: { kind: 'backup', backup: { ...offer.backup, ...change } } });
   }
 
   /** Resolves to whether all of it was stored. */
@@ -73,7 +82,8 @@ export class ImportFlow {
       else if (!offer.table.question) await storeTable(this.journal, fileName, offer.table, progress);
       return true;
     } catch (error) {
-      if (error instanceof StoppedPartWay) this.state.setState({ ...IDLE, problem: { kind: 'stoppedPartWay' } });
+      if (error instanceof StoppedPartWay)
+        this.state.setState({ ...IDLE, problem: { kind: 'stoppedPartWay' } });
       else if (error instanceof Cancelled) this.state.setState(IDLE);
       else this.state.setState({ work: null, problem: { kind: 'notStored' } });
       return false;

@@ -11,7 +11,9 @@ import { RestoreSwitch } from './restore-switch';
 export function changesSettings({ settings }: BackupOffer, current: Settings): boolean {
   return Object.entries(settings).some(
     ([name, value]) =>
-      name !== 'accountSizeSetAt' && value !== undefined && JSON.stringify(value) !== JSON.stringify(current[name as keyof Settings]),
+      name !== 'accountSizeSetAt' &&
+      value !== undefined &&
+      JSON.stringify(value) !== JSON.stringify(current[name as keyof Settings]),
   );
 }
 
@@ -49,12 +51,20 @@ export function BackupPreview({ backup, hasNews, flow }: BackupPreviewProps) {
             />
           )}
           {deletedCount > 0 && (
-            <RestoreSwitch count={deletedCount} value={backup.restoresDeleted} onChange={(restoresDeleted) => flow.answer({ restoresDeleted })} />
+            <RestoreSwitch
+              count={deletedCount}
+              value={backup.restoresDeleted}
+              onChange={(restoresDeleted) => flow.answer({ restoresDeleted })}
+            />
           )}
         </Card>
       )}
       {templateCount > 0 && (
-        <Banner kind="neutral" icon="bookmark" message={t`Also adds ${plural(templateCount, { one: '# ladder template', other: '# ladder templates' })}.`} />
+        <Banner
+          kind="neutral"
+          icon="bookmark"
+          message={t`Also adds ${plural(templateCount, { one: '# ladder template', other: '# ladder templates' })}.`}
+        />
       )}
       {unreadableCount > 0 && (
         <Banner
@@ -65,7 +75,9 @@ export function BackupPreview({ backup, hasNews, flow }: BackupPreviewProps) {
       <Banner
         kind="neutral"
         icon={hasNews ? 'lock' : 'check'}
-        message={hasNews ? t`Importing removes nothing, and makes no trade public.` : t`There is nothing new to add.`}
+        message={
+          hasNews ? t`Importing removes nothing, and makes no trade public.` : t`There is nothing new to add.`
+        }
       />
     </>
   );

@@ -20,11 +20,20 @@ export function ChoiceRow<Value>({ options, value, onChange, ...row }: ChoiceRow
   };
   return (
     <>
-      <GroupRow {...row} value={options.find((option) => option.value === value)?.label} onPress={() => setOpen(true)} />
+      <GroupRow
+        {...row}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setOpen(true)}
+      />
       <Sheet open={open} onClose={() => setOpen(false)} title={row.label} subtitle={row.description}>
         <View className="flex-row flex-wrap gap-x-2">
           {options.map((option) => (
-            <FilterChip key={option.label} label={option.label} selected={option.value === value} onPress={() => pick(option.value)} />
+            <FilterChip
+              key={option.label}
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => pick(option.value)}
+            />
           ))}
         </View>
       </Sheet>

@@ -1,4 +1,11 @@
-import { type ColumnMapping, TABLE_FIELDS, type TableField, type UnknownTable, isRoundTrips, withField } from '@journal/core';
+import {
+  type ColumnMapping,
+  TABLE_FIELDS,
+  type TableField,
+  type UnknownTable,
+  isRoundTrips,
+  withField,
+} from '@journal/core';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
@@ -18,6 +25,7 @@ export const FIELD_NAMES: Record<TableField, MessageDescriptor> = {
   fee: msg`Fees`,
   amount: msg`Cash amount`,
   pnl: msg`P&L`,
+  status: msg`Order status`,
   currency: msg`Currency`,
   account: msg`Account`,
   stop: msg`Stop`,
@@ -46,7 +54,10 @@ interface ColumnRowsProps {
 /** Each of a table's columns, with its first value and what it is taken to hold. */
 export function ColumnRows({ table, mapping, onChange }: ColumnRowsProps) {
   const { t } = useLingui();
-  const options = [{ value: null, label: t`Not used` }, ...TABLE_FIELDS.map((value) => ({ value, label: t(FIELD_NAMES[value]) }))];
+  const options = [
+    { value: null, label: t`Not used` },
+    ...TABLE_FIELDS.map((value) => ({ value, label: t(FIELD_NAMES[value]) })),
+  ];
   return (
     <Group
       label={t`Columns`}

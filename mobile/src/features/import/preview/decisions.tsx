@@ -8,7 +8,11 @@ import { RestoreSwitch } from './restore-switch';
 import { ShortList } from './short-list';
 
 /** The file's tickers with rows left out for this reason, and those that a switch has already let in. */
-function tickersWith({ plan, reading }: TablePreview, reason: LeftOutReason, chosen: readonly string[]): string[] {
+function tickersWith(
+  { plan, reading }: TablePreview,
+  reason: LeftOutReason,
+  chosen: readonly string[],
+): string[] {
   const traded = new Set(reading.movements.flatMap(({ kind, ticker }) => (kind === 'fill' ? ticker : [])));
   const leftOut = plan.leftOut.flatMap((row) => (row.reason === reason ? row.ticker! : []));
   return [...new Set([...leftOut, ...chosen])].filter((ticker) => traded.has(ticker)).sort();
@@ -24,7 +28,14 @@ export function Decisions({ preview, flow }: { preview: TablePreview; flow: Impo
   const { plan, decisions } = preview;
   const { shorts = [], released = [], matches = {}, restoresDeleted = false } = decisions;
 
-  const describe = ({ state, createdAt, activatedAt, enteredQuantity, averageEntry, priceCurrency }: Trade) => {
+  const describe = ({
+    state,
+    createdAt,
+    activatedAt,
+    enteredQuantity,
+    averageEntry,
+    priceCurrency,
+  }: Trade) => {
     const date = format.date(activatedAt ?? createdAt);
     const [quantity, price] = [format.quantity(enteredQuantity), format.price(averageEntry, priceCurrency)];
     return state === 'planned' ? t`Planned on ${date}` : t`${quantity} at ${price}, from ${date}`;
@@ -52,7 +63,11 @@ export function Decisions({ preview, flow }: { preview: TablePreview; flow: Impo
         note={t`Left out until you import the earlier period, unless they were shorts.`}
         items={tickersWith(preview, 'boughtBeforeFile', shorts)}
         render={(ticker) => (
-          <SwitchRow label={t`${ticker} was a short`} value={shorts.includes(ticker)} onChange={(isOn) => flow.decide({ shorts: toggled(shorts, ticker, isOn) })} />
+          <SwitchRow
+            label={t`${ticker} was a short`}
+            value={shorts.includes(ticker)}
+            onChange={(isOn) => flow.decide({ shorts: toggled(shorts, ticker, isOn) })}
+          />
         )}
       />
       <ShortList
@@ -69,7 +84,11 @@ export function Decisions({ preview, flow }: { preview: TablePreview; flow: Impo
       />
       {plan.deletedCount > 0 && (
         <Card>
-          <RestoreSwitch count={plan.deletedCount} value={restoresDeleted} onChange={(isOn) => flow.decide({ restoresDeleted: isOn })} />
+          <RestoreSwitch
+            count={plan.deletedCount}
+            value={restoresDeleted}
+            onChange={(isOn) => flow.decide({ restoresDeleted: isOn })}
+          />
         </Card>
       )}
     </>

@@ -17,7 +17,13 @@ const ZONES = (
 const cityOf = (zone: string): string => zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 
 /** Where the file is from and how it was read, with what can be changed of that. */
-export function FileFacts({ preview: { reading, choices }, flow }: { preview: TablePreview; flow: ImportFlow }) {
+export function FileFacts({
+  preview: { reading, choices },
+  flow,
+}: {
+  preview: TablePreview;
+  flow: ImportFlow;
+}) {
   const { t } = useLingui();
   const format = useFormat();
   const { span, unclearDate, timeZone = format.timeZone } = reading;
@@ -30,12 +36,21 @@ export function FileFacts({ preview: { reading, choices }, flow }: { preview: Ta
   return (
     <Group>
       <GroupRow label={t`Source`} value={wordSource(reading.source)} testID="import-source" />
-      {span && <GroupRow label={t`Dates`} value={`${format.date(span.from)} – ${format.date(span.to)}`} testID="import-dates" />}
+      {span && (
+        <GroupRow
+          label={t`Dates`}
+          value={`${format.date(span.from)} – ${format.date(span.to)}`}
+          testID="import-dates"
+        />
+      )}
       {reading.usesTimeZone && (
         <ChoiceRow
           label={t`Time zone`}
           testID="import-zone"
-          options={[...new Set([timeZone, format.timeZone, ...ZONES])].map((value) => ({ value, label: cityOf(value) }))}
+          options={[...new Set([timeZone, format.timeZone, ...ZONES])].map((value) => ({
+            value,
+            label: cityOf(value),
+          }))}
           value={choices.timeZone ?? timeZone}
           onChange={(zone) => flow.choose({ timeZone: zone })}
         />
@@ -50,7 +65,12 @@ export function FileFacts({ preview: { reading, choices }, flow }: { preview: Ta
         />
       )}
       {choices.decimalMark && (
-        <ChoiceRow label={t`Decimal mark`} options={marks} value={choices.decimalMark} onChange={(decimalMark) => flow.choose({ decimalMark })} />
+        <ChoiceRow
+          label={t`Decimal mark`}
+          options={marks}
+          value={choices.decimalMark}
+          onChange={(decimalMark) => flow.choose({ decimalMark })}
+        />
       )}
     </Group>
   );

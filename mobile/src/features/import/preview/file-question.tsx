@@ -8,7 +8,13 @@ import type { Question, TableOffer } from '../work/table-file';
 import { ColumnRows, FIELD_NAMES } from './column-rows';
 import { DATE_ORDER_NAMES } from './row-words';
 
-function Ask({ question, flow }: { question: Exclude<Question, { code: 'columnsMissing' }>; flow: ImportFlow }) {
+function Ask({
+  question,
+  flow,
+}: {
+  question: Exclude<Question, { code: 'columnsMissing' }>;
+  flow: ImportFlow;
+}) {
   const { t } = useLingui();
   const format = useFormat();
   const { text } = question;
@@ -17,7 +23,10 @@ function Ask({ question, flow }: { question: Exclude<Question, { code: 'columnsM
   const answers =
     question.code === 'decimalMarkUnknown'
       ? [
-          { label: t`About ${format.count(Math.round(Number(question.asDecimal)))}, with decimals`, choice: { decimalMark: mark } },
+          {
+            label: t`About ${format.count(Math.round(Number(question.asDecimal)))}, with decimals`,
+            choice: { decimalMark: mark },
+          },
           { label: t`Exactly ${question.asThousands}`, choice: { decimalMark: other } },
         ]
       : orders.map((dateOrder) => ({ label: t(DATE_ORDER_NAMES[dateOrder]), choice: { dateOrder } }));
@@ -33,7 +42,13 @@ function Ask({ question, flow }: { question: Exclude<Question, { code: 'columnsM
 }
 
 /** What the file does not say by itself: a date order, a decimal mark, or what its columns hold. */
-export function FileQuestion({ table: { file, choices, question }, flow }: { table: TableOffer; flow: ImportFlow }) {
+export function FileQuestion({
+  table: { file, choices, question },
+  flow,
+}: {
+  table: TableOffer;
+  flow: ImportFlow;
+}) {
   const { t } = useLingui();
   const [isOpened, setOpened] = useState(false);
   const { mapping = [] } = choices;
@@ -47,7 +62,11 @@ export function FileQuestion({ table: { file, choices, question }, flow }: { tab
     <>
       {question && !lacksColumns && <Ask question={question} flow={flow} />}
       {lacksColumns && missing !== '' && (
-        <Banner testID="import-question" title={t`Say what the columns hold`} message={t`Still needed: ${missing}.`} />
+        <Banner
+          testID="import-question"
+          title={t`Say what the columns hold`}
+          message={t`Still needed: ${missing}.`}
+        />
       )}
       {file.table &&
         (lacksColumns || isOpened ? (
@@ -61,7 +80,12 @@ export function FileQuestion({ table: { file, choices, question }, flow }: { tab
           />
         ) : (
           <Group>
-            <GroupRow icon="table" label={t`Columns`} value={t`${used} of ${all} used`} onPress={() => setOpened(true)} />
+            <GroupRow
+              icon="table"
+              label={t`Columns`}
+              value={t`${used} of ${all} used`}
+              onPress={() => setOpened(true)}
+            />
           </Group>
         ))}
     </>

@@ -39,14 +39,21 @@ function ReasonRow({ file, reason, rows }: { file: OpenedFile; reason: LeftOutRe
   const { name, note } = REASONS[reason];
   return (
     <>
-      <GroupRow testID={`left-out-${reason}`} label={t(name)} value={format.count(rows.length)} onPress={() => setOpen(true)} />
+      <GroupRow
+        testID={`left-out-${reason}`}
+        label={t(name)}
+        value={format.count(rows.length)}
+        onPress={() => setOpen(true)}
+      />
       <ListSheet
         open={open}
         onClose={() => setOpen(false)}
         title={t(name)}
         note={note && t(note)}
         items={rows}
-        render={({ line, ticker, fault }) => <FileLine file={file} line={line} ticker={ticker} remark={fault && wordFault(fault)} />}
+        render={({ line, ticker, fault }) => (
+          <FileLine file={file} line={line} ticker={ticker} remark={fault && wordFault(fault)} />
+        )}
       />
     </>
   );

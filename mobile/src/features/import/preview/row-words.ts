@@ -11,12 +11,18 @@ export const DATE_ORDER_NAMES: Record<DateOrder, MessageDescriptor> = {
 /** Those that may hide a trade come first. */
 export const REASONS: Record<LeftOutReason, { name: MessageDescriptor; note?: MessageDescriptor }> = {
   unreadable: { name: msg`Could not be read`, note: msg`Mend these rows and import the file again.` },
-  besideUnreadable: { name: msg`Part of a trade with an unreadable row`, note: msg`Without that row the result would be wrong.` },
+  besideUnreadable: {
+    name: msg`Part of a trade with an unreadable row`,
+    note: msg`Without that row the result would be wrong.`,
+  },
   boughtBeforeFile: {
     name: msg`Bought before this file`,
     note: msg`More was sold than the file shows being bought. These rows are kept, and count once you import the earlier period.`,
   },
-  shortedBeforeFile: { name: msg`Shorted before this file`, note: msg`These rows are kept, and count once you import the earlier period.` },
+  shortedBeforeFile: {
+    name: msg`Shorted before this file`,
+    note: msg`These rows are kept, and count once you import the earlier period.`,
+  },
   sharesMoved: {
     name: msg`Held back for review`,
     note: msg`Shares came or went with no price, as in a transfer or a merger, so the result is not known.`,
@@ -25,7 +31,10 @@ export const REASONS: Record<LeftOutReason, { name: MessageDescriptor; note?: Me
     name: msg`Do not fit the trade in your journal`,
     note: msg`They would reopen a closed trade, change its currency, or buy at a price of 0.`,
   },
-  mixedCurrencies: { name: msg`In another currency than their trade`, note: msg`The file gives no rate between the two.` },
+  mixedCurrencies: {
+    name: msg`In another currency than their trade`,
+    note: msg`The file gives no rate between the two.`,
+  },
   unknownAction: { name: msg`Neither a buy nor a sale` },
   deleted: { name: msg`In trades that you deleted` },
   noPosition: { name: msg`Dividends and splits with no open position` },

@@ -13,7 +13,13 @@ interface ListProps<Item> {
 }
 
 /** A list of any length. */
-export function ListSheet<Item>({ title, note, items, render, ...sheet }: ListProps<Item> & { open: boolean; onClose: () => void }) {
+export function ListSheet<Item>({
+  title,
+  note,
+  items,
+  render,
+  ...sheet
+}: ListProps<Item> & { open: boolean; onClose: () => void }) {
   return (
     <Sheet title={title} scroll={false} {...sheet}>
       <FlashList
@@ -35,7 +41,11 @@ export function ListSheet<Item>({ title, note, items, render, ...sheet }: ListPr
 }
 
 /** A card with a list's first few items, and a way to the rest. */
-export function ShortList<Item>({ shown = 3, testID, ...list }: ListProps<Item> & { shown?: number; testID?: string }) {
+export function ShortList<Item>({
+  shown = 3,
+  testID,
+  ...list
+}: ListProps<Item> & { shown?: number; testID?: string }) {
   const { t } = useLingui();
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -52,7 +62,9 @@ export function ShortList<Item>({ shown = 3, testID, ...list }: ListProps<Item> 
       {items.slice(0, shown).map((item, at) => (
         <Fragment key={at}>{render(item)}</Fragment>
       ))}
-      {items.length > shown && <Button size="small" variant="plain" label={t`Show all ${count}`} onPress={() => setOpen(true)} />}
+      {items.length > shown && (
+        <Button size="small" variant="plain" label={t`Show all ${count}`} onPress={() => setOpen(true)} />
+      )}
       <ListSheet {...list} open={open} onClose={() => setOpen(false)} />
     </Card>
   );

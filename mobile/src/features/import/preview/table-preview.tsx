@@ -52,14 +52,19 @@ function Totals({ trades }: { trades: readonly Trade[] }) {
   return (
     <Card className="items-center">
       {[...new Set(closed.map(({ currency }) => currency))].map((currency) => {
-        const total = toDecimal(sumOf(closed.flatMap((trade) => (trade.currency === currency ? trade.realizedPnl! : []))));
+        const total = toDecimal(
+          sumOf(closed.flatMap((trade) => (trade.currency === currency ? trade.realizedPnl! : []))),
+        );
         return (
           <SignedFigure key={currency} variant="display" value={total} testID={`import-pnl-${currency}`}>
             {format.signedMoney(total, currency)}
           </SignedFigure>
         );
       })}
-      <Text tone="muted" className="text-center">{t`P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}, after fees`}</Text>
+      <Text
+        tone="muted"
+        className="text-center"
+      >{t`P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}, after fees`}</Text>
     </Card>
   );
 }
@@ -86,7 +91,9 @@ export function TablePreviewCards({ preview, flow }: { preview: TablePreview; fl
         <Tile label={t`Updated`} value={format.count(trades.length - addedCount)} testID="import-updated" />
         <Tile label={t`Unchanged`} value={format.count(plan.unchangedCount)} testID="import-unchanged" />
       </TileRow>
-      {plan.changes.length === 0 && <Banner kind="neutral" icon="check" message={t`There is nothing new to add.`} />}
+      {plan.changes.length === 0 && (
+        <Banner kind="neutral" icon="check" message={t`There is nothing new to add.`} />
+      )}
       {unreadable > 0 && (
         <Banner
           kind="warning"

@@ -21,7 +21,11 @@ const TRADES_AT_ONCE = 100;
 const MARGIN_MS = 7 * DAY_MS;
 
 /** Reads what a file's rows could touch, and no other trade. */
-export async function readJournalFacts(journal: Journal, reading: FileReading, progress: Progress): Promise<JournalFacts> {
+export async function readJournalFacts(
+  journal: Journal,
+  reading: FileReading,
+  progress: Progress,
+): Promise<JournalFacts> {
   const deleted = new Set<string>();
   const [waiting, withdrawn] = await Promise.all([
     ledger.waiting.read(journal),
@@ -53,5 +57,11 @@ export async function readJournalFacts(journal: Journal, reading: FileReading, p
     }
   };
   await inPages(ids, readPage, progress, TRADES_AT_ONCE);
-  return { held, deletedLogs, waiting, has: (id) => live.has(id), isDeleted: (id) => deleted.has(id) && !live.has(id) };
+  return {
+    held,
+    deletedLogs,
+    waiting,
+    has: (id) => live.has(id),
+    isDeleted: (id) => deleted.has(id) && !live.has(id),
+  };
 }

@@ -9,7 +9,8 @@ function stored<Value>(name: string, schema: z.ZodType<Value>, initial: Value) {
       const text = await journal.readMeta(name);
       return text === undefined ? initial : schema.catch(initial).parse(JSON.parse(text));
     },
-    write: (journal: Journal, value: Value | null) => journal.writeMeta(name, value === null ? null : JSON.stringify(value)),
+    write: (journal: Journal, value: Value | null) =>
+      journal.writeMeta(name, value === null ? null : JSON.stringify(value)),
   };
 }
 
@@ -39,7 +40,14 @@ const traceSchema = z.object({
 /** All that undoing an import needs. */
 export type ImportTrace = z.infer<typeof traceSchema>;
 
-export const NO_TRACE: ImportTrace = { added: [], changed: {}, removed: [], waitingAdded: [], waitingRemoved: [], released: [] };
+export const NO_TRACE: ImportTrace = {
+  added: [],
+  changed: {},
+  removed: [],
+  waitingAdded: [],
+  waitingRemoved: [],
+  released: [],
+};
 
 /** Newest first. */
 export const pastImports = stored('imports', z.array(pastImportSchema), []);
@@ -56,4 +64,8 @@ export const withdrawn = stored('import-withdrawn', ids, []);
 export const released = stored('import-released', ids, []);
 
 /** The columns that the user assigned, by the table's header. */
-export const mappings = stored('import-mappings', z.record(z.string(), z.custom<ColumnMapping>(Array.isArray)), {});
+export const mappings = stored(
+  'import-mappings',
+  z.record(z.string(), z.custom<ColumnMapping>(Array.isArray)),
+  {},
+);

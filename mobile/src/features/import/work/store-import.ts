@@ -13,7 +13,12 @@ type Entry = Omit<ledger.PastImport, 'id' | 'at'>;
  * Runs an import so that it can be undone. What undo needs is stored first, so that even one cut short by a
  * crash can be taken back. If `store` fails or is cancelled, it is taken back at once.
  */
-export async function undoably(journal: Journal, entry: Entry, trace: ledger.ImportTrace, store: () => Promise<void>): Promise<void> {
+export async function undoably(
+  journal: Journal,
+  entry: Entry,
+  trace: ledger.ImportTrace,
+  store: () => Promise<void>,
+): Promise<void> {
   const id = journal.commandContext().newId();
   const list = async () => {
     const others = (await ledger.pastImports.read(journal)).filter((past) => past.id !== id);
@@ -50,7 +55,8 @@ function traceOfPlan({ changes, waiting }: ImportPlan, facts: JournalFacts): led
 export const newlyWaiting = (plan: ImportPlan, facts: JournalFacts): number =>
   traceOfPlan({ ...plan, changes: [] }, facts).waitingAdded.length;
 
-export const importedCount = ({ changes }: ImportPlan): number => changes.filter(({ kind }) => kind !== 'removed').length;
+export const importedCount = ({ changes }: ImportPlan): number =>
+  changes.filter(({ kind }) => kind !== 'removed').length;
 
 interface PlannedImport {
   fileName: string;
@@ -61,9 +67,16 @@ interface PlannedImport {
 }
 
 /** Stores all of a plan, or rejects and leaves the journal as it was. */
-export async function storePlan(journal: Journal, { plan, facts, released, ...names }: PlannedImport, progress: Progress): Promise<void> {
+export async function storePlan(
+  journal: Journal,
+  { plan, facts, released, ...names }: PlannedImport,
+  progress: Progress,
+): Promise<void> {
   const releasedBefore = await ledger.released.read(journal);
-  const trace = { ...traceOfPlan(plan, facts), released: released.filter((ticker) => !releasedBefore.includes(ticker)) };
+  const trace = {
+    ...traceOfPlan(plan, facts),
+    released: released.filter((ticker) => !releasedBefore.includes(ticker)),
+  };
   const logs = new Map(plan.changes.map(({ log }) => [log.id, log]));
   // Merged, since sync or another tab may have changed a trade while the preview was open.
   const storePage = (ids: string[]) =>

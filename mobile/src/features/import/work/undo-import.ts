@@ -1,4 +1,13 @@
-import { type Command, type TradeLog, applyCommand, deleteTrade, isErased, mergeLogs, retract, undeleteTrade } from '@journal/core';
+import {
+  type Command,
+  type TradeLog,
+  applyCommand,
+  deleteTrade,
+  isErased,
+  mergeLogs,
+  retract,
+  undeleteTrade,
+} from '@journal/core';
 import { type Journal, type TradeChange, changedLocally, inPages, isLive } from '@/storage/journal';
 import * as ledger from './ledger';
 import type { Progress } from './task';
@@ -11,9 +20,14 @@ const isInJournal = (journal: Journal, id: string): boolean => {
 };
 
 /** How many of an import's trades are still there, and how many of those have changed since. */
-export async function reviewImport(journal: Journal, past: ledger.PastImport): Promise<{ added: number; changed: number; edited: number }> {
+export async function reviewImport(
+  journal: Journal,
+  past: ledger.PastImport,
+): Promise<{ added: number; changed: number; edited: number }> {
   const [trace] = await Promise.all([ledger.traceOf(past.id).read(journal), journal.loadEverything()]);
-  const [added, changed] = [trace.added, Object.keys(trace.changed)].map((ids) => ids.filter((id) => isInJournal(journal, id)));
+  const [added, changed] = [trace.added, Object.keys(trace.changed)].map((ids) =>
+    ids.filter((id) => isInJournal(journal, id)),
+  );
   let edited = 0;
   await inPages([...added!, ...changed!], async (page) => {
     for (const stored of await journal.read(page)) {
@@ -31,10 +45,14 @@ function undoing(journal: Journal, trace: ledger.ImportTrace): TradeChange {
     const log: TradeLog | undefined = current && copy ? mergeLogs(current, copy) : (current ?? copy);
     if (!log) return undefined;
     // An import that stopped part-way has not written all that its trace lists.
-    const written = trace.changed[id]?.filter((recordId) => log.records.some((record) => record.id === recordId));
+    const written = trace.changed[id]?.filter((recordId) =>
+      log.records.some((record) => record.id === recordId),
+    );
     const command: Command = copy ? undeleteTrade() : written ? retract(written) : deleteTrade();
     const result = applyCommand(log, command, journal.commandContext());
-    return result.ok && result.log !== held?.log ? { log: result.log, sync: changedLocally(held?.sync) } : undefined;
+    return result.ok && result.log !== held?.log
+      ? { log: result.log, sync: changedLocally(held?.sync) }
+      : undefined;
   };
 }
 
@@ -52,9 +70,17 @@ export async function undoImport(journal: Journal, importId: string, progress?: 
   const waiting = (await ledger.waiting.read(journal)).filter(({ key }) => !gone.has(key!) && !back.has(key));
   await ledger.waiting.write(journal, [...waiting, ...trace.waitingRemoved]);
   const restored = new Set(trace.removed.map(({ id }) => id));
-  const withdrawn = [...(await ledger.withdrawn.read(journal)), ...trace.added].filter((id) => !restored.has(id));
+  const withdrawn = [...(await ledger.withdrawn.read(journal)), ...trace.added].filter(
+    (id) => !restored.has(id),
+  );
   await ledger.withdrawn.write(journal, [...new Set(withdrawn)]);
-  await ledger.released.write(journal, (await ledger.released.read(journal)).filter((ticker) => !trace.released.includes(ticker)));
-  await ledger.pastImports.write(journal, (await ledger.pastImports.read(journal)).filter(({ id }) => id !== importId));
+  await ledger.released.write(
+    journal,
+    (await ledger.released.read(journal)).filter((ticker) => !trace.released.includes(ticker)),
+  );
+  await ledger.pastImports.write(
+    journal,
+    (await ledger.pastImports.read(journal)).filter(({ id }) => id !== importId),
+  );
   await stored.write(journal, null);
 }
