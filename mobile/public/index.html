@@ -53,6 +53,12 @@
           0.9375rem system-ui,
           sans-serif;
       }
+      /* On a phone, text that may shrink breaks a long word. The layer lets any other width override this. */
+      @layer phone {
+        .shrink {
+          min-width: 0;
+        }
+      }
       /* The browser's twins of the kit's Icon, Appear and Glide. */
       .icon {
         flex: none;

@@ -3,6 +3,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '../theme/cn';
 
+/** The bar never scrolls away, so as on iOS its title grows less than other text. */
+export const HEADER_TITLE = {
+  variant: 'title',
+  maxFontSizeMultiplier: 1.25,
+  className: 'max-w-full text-center web:text-[length:min(1.0625rem,21px)] web:leading-[1.3]',
+} as const;
+
 interface HeaderBarProps {
   leading?: ReactNode;
   /** `leading` is one round button, so a long title may have the room of a second. */

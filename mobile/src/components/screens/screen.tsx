@@ -8,7 +8,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard
 import { IconButton } from '../controls/icon-button';
 import { ScreenToastDock } from '../overlays/toast';
 import { Text } from '../text/text';
-import { HeaderBar } from './header-bar';
+import { HEADER_TITLE, HeaderBar } from './header-bar';
 
 /** Goes back, or to `fallback` where there is nothing behind, as after a reload or a deep link. */
 export function goBack(fallback: Href = '/'): void {
@@ -56,14 +56,7 @@ export function Screen({
         hasOneLeading
         actions={actions}
       >
-        {/* The bar never scrolls away, so as on iOS its title grows less than other text. */}
-        <Text
-          variant="title"
-          role="heading"
-          aria-level={1}
-          maxFontSizeMultiplier={1.25}
-          className="max-w-full text-center web:text-[length:min(1.0625rem,21px)] web:leading-[1.3]"
-        >
+        <Text role="heading" aria-level={1} {...HEADER_TITLE}>
           {title}
         </Text>
       </HeaderBar>

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   View,
@@ -10,7 +11,7 @@ import {
 import { OneLineText } from '../text/one-line-text';
 import { ScreenToastDock } from '../overlays/toast';
 import { Appear } from '../theme/motion';
-import { HeaderBar } from './header-bar';
+import { HEADER_TITLE, HeaderBar } from './header-bar';
 import { ListCell } from './list-cell';
 import { useTabBarTop } from './tab-bar';
 
@@ -46,7 +47,7 @@ function TabRoot({
       <HeaderBar leading={leading} actions={actions}>
         {titleGone && (
           <Appear>
-            <OneLineText aria-hidden variant="title">
+            <OneLineText aria-hidden {...HEADER_TITLE}>
               {title}
             </OneLineText>
           </Appear>
@@ -100,15 +101,14 @@ export function RowGap() {
 }
 
 /** A tab's root for a long list, with its rows 12 apart. Other props go to FlashList. */
-export function TabList<Item>({
-  title,
-  leading,
-  actions,
-  testID,
-  header,
-  empty,
-  ...list
-}: TabListProps<Item>) {
+export function TabList<Item>(props: TabListProps<Item>) {
+  // A list measures every row as it renders. Under another screen that waits, or it would delay each tap there.
+  const deferred = useDeferredValue(props);
+  const shown = useIsFocused() ? props : deferred;
+  return <TitledList {...shown} />;
+}
+
+function TitledList<Item>({ title, leading, actions, testID, header, empty, ...list }: TabListProps<Item>) {
   return (
     <TabRoot {...{ title, leading, actions, testID }}>
       {(scrolling) => (

@@ -15,7 +15,8 @@ export function OneLineText({ className, children, ...props }: OneLineTextProps)
       ref={text}
       tabular
       numberOfLines={1}
-      className={cn('max-w-full min-w-0 shrink', className)}
+      // Widths are measured in whole pixels, and an ellipsis would take two digits for a fraction of one.
+      className={cn('max-w-full min-w-0 shrink text-clip', className)}
       {...props}
     >
       {children}
