@@ -2,7 +2,7 @@ import type { Decimal } from '../amounts';
 import type { PlanProblem } from '../plan';
 import { MAX_RECORDS_PER_TRADE, TRADE_LIMITS, type TradeLog, nextUpdatedAt } from './envelope';
 import { type Folded, foldRecords } from './fold';
-import { replacedPlanEdits } from './plan-edits';
+import { type PlanEdit, replacedPlanEdits } from './plan-edits';
 import { isUnderstood, readRecords } from './read-records';
 import type { NewRecord, TradeRecord } from './records';
 import type { Trade, TradeState } from './trade';
@@ -102,16 +102,27 @@ function isOverLimit({ records }: TradeLog): boolean {
   return records.length > MAX_RECORDS_PER_TRADE || JSON.stringify(records).length > TRADE_LIMITS.editBytes;
 }
 
+/**
+ * Activate or an Undo can bring in another device's entry or hit, and with it other levels, which its author
+ * never meant. Only undoing Activate is meant to take edits back: those that were made since.
+ */
+function isMeantToOverride(
+  { version, field }: PlanEdit,
+  before: Trade,
+  added: readonly TradeRecord[],
+): boolean {
+  const fill = added.find((record) => record.type === 'fill');
+  if (!fill) return true;
+  if (fill.removed) return fill.kind === 'entry' && version.activation !== null;
+  return before.state !== 'planned' || field !== 'targets';
+}
+
 /** The edits that were in force before a command and are not after it. Its author saw them, so they were not lost. */
 function overriddenEdits(before: Folded, after: Folded, added: readonly TradeRecord[]): string[] {
   if (after.trade.replaced.length === 0) return [];
   const alreadyReplaced = new Set(replacedPlanEdits(before.records, before.plan).map(({ key }) => key));
-  // Undoing Activate can bring in another device's, of an older plan. It was not meant to undo edits of the plan.
-  const undoesActivate = added.some((record) => record.type === 'fill' && record.removed && record.terms);
   return replacedPlanEdits(after.records, after.plan)
-    .filter(
-      ({ key, version }) => !alreadyReplaced.has(key) && !(undoesActivate && version.activation === null),
-    )
+    .filter((edit) => !alreadyReplaced.has(edit.key) && isMeantToOverride(edit, before.trade, added))
     .map(({ key }) => key);
 }
 

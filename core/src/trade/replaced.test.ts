@@ -190,6 +190,18 @@ describe('what loses to another device is shown, and can be taken or dismissed',
     expect(script.trade.replaced).toContainEqual(expect.objectContaining({ changes: { targets } }));
   });
 
+  it('an edit of a target that lost, once its hit is undone', () => {
+    const targets = [
+      { id: 'g1', price: '54', weightPct: '60' },
+      { id: 'g2', price: '60', weightPct: '40' },
+    ];
+    const script = merged(active(), [adjustTrade({ targets }), markHit('g2')], [adjustTrade({ stop: '49' })]);
+    expect(script.run(removeFill(script.trade.executions[1].id)).trade).toMatchObject({
+      targets: [{}, { price: '58' }],
+      replaced: [{ changes: { targets } }],
+    });
+  });
+
   it('a review, even after the winner is edited again', () => {
     const script = merged(active(), [annotate({ review: 'One' })], [annotate({ review: 'Two' })]).run(
       annotate({ review: 'Three' }),
