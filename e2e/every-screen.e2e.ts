@@ -21,7 +21,7 @@ const LOCAL_SCREENS = {
   '/': 'trade-row',
   '/history': 'trade-row',
   '/dashboard': 'figure-winRate',
-  '/editor?edit=planned': 'ladder',
+  '/editor?edit=planned': 'readout-rr',
   '/trade/planned': 'trade-state',
   '/trade/active': 'trade-state',
   '/trade/closed': 'trade-state',

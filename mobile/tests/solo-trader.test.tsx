@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { Uniwind } from 'uniwind';
 import { currentJournal } from '@/storage/current-journal';
 import { preferenceStorage } from '@/storage/preferences';
+import { changeSettings } from '@/storage/settings';
 import { renderApp } from './support/render-app';
 
 jest.mock('expo-haptics', () => ({
@@ -117,6 +118,15 @@ test('a trade goes from the Editor through both targets to its planned R:R', asy
   await expectText('trade-pnl', '+$280.00');
   await expectText('trade-r', '+2.8R');
   await expectText('close-note', 'Target 2 hit');
+});
+
+test('Re-size is offered only for an account size that somebody chose', async () => {
+  await openTrade(plannedTrade({ accountSize: '25000' }));
+  await act(() => currentJournal().sharedValues.set('setting:accountSize', undefined));
+  await expectText('trade-quantity', '125 shares');
+  expect(screen.queryByText(/your account is now/)).toBeNull();
+  await act(() => changeSettings({ accountSize: '10000' }));
+  expect(await screen.findByText('Sized on $25,000.00; your account is now $10,000.00')).toBeOnTheScreen();
 });
 
 test("a fill takes its time from the platform's picker", async () => {

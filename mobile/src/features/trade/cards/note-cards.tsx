@@ -47,17 +47,20 @@ function NoteField({ trade, form, name, ...look }: NoteFieldProps) {
   const { limit, testID } = NOTES[name];
   return (
     <form.Field name={name}>
-      {({ state: { value = trade[name] ?? '' } }) => (
-        <TextField
-          multiline
-          testID={testID}
-          inputClassName="web:field-sizing-content"
-          value={value}
-          onChangeText={(text) => edits.type(name, text)}
-          error={value.trim().length > limit ? wordTooLong(limit, format) : undefined}
-          {...look}
-        />
-      )}
+      {({ state }) => {
+        const value = state.value ?? trade[name] ?? '';
+        return (
+          <TextField
+            multiline
+            testID={testID}
+            inputClassName="web:field-sizing-content"
+            value={value}
+            onChangeText={(text) => edits.type(name, text)}
+            error={value.trim().length > limit ? wordTooLong(limit, format) : undefined}
+            {...look}
+          />
+        );
+      }}
     </form.Field>
   );
 }

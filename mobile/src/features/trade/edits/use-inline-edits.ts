@@ -79,7 +79,8 @@ export function useInlineEdits(trade: Trade, form: EditForm) {
     };
   }
 
-  async function save(overwrites: readonly EditedField[] = []): Promise<boolean> {
+  /** Whether it was saved, or else the fields that another device changed meanwhile. */
+  async function attemptSave(overwrites: readonly EditedField[]): Promise<boolean | EditedField[]> {
     const { changes, adjustment, problems, isReviewTooLong } = read();
     if (problems.length > 0 || isReviewTooLong) {
       const isIn = (place: 'stop' | 'thesis') => messageAt(problems, place) !== undefined;
@@ -113,14 +114,25 @@ export function useInlineEdits(trade: Trade, form: EditForm) {
       discard();
       return true;
     }
-    if (result.refusal.code !== 'changedMeanwhile') return fail(wordRefusal(result.refusal, trade, format));
+    const { refusal } = result;
+    return refusal.code === 'changedMeanwhile'
+      ? (refusal.fields as EditedField[])
+      : fail(wordRefusal(refusal, trade, format));
+  }
 
-    const contested = result.refusal.fields as EditedField[];
-    const answer = await askWhichToKeep(
-      contested.map((field) => wordCurrent(field, trade, format)).join('\n'),
-    );
-    if (answer === 'theirs') drop(contested);
-    return answer !== null && save([...overwrites, ...contested]);
+  async function save(): Promise<boolean> {
+    const overwrites: EditedField[] = [];
+    let outcome = await attemptSave(overwrites);
+    while (Array.isArray(outcome)) {
+      const answer = await askWhichToKeep(
+        outcome.map((field) => wordCurrent(field, trade, format)).join('\n'),
+      );
+      if (answer === null) return false;
+      if (answer === 'theirs') drop(outcome);
+      overwrites.push(...outcome);
+      outcome = await attemptSave(overwrites);
+    }
+    return outcome;
   }
 
   /** Asks what to do with the typing. False if it is still there. */
@@ -144,7 +156,7 @@ export function useInlineEdits(trade: Trade, form: EditForm) {
     drop,
     discard,
     settle,
-    save: () => save(),
+    save,
     editTargets: () => type('targets', textOf(seenIn(trade), trade, format).targets),
     askToDiscard: async () => {
       if (!read().isDirty || (await confirmDiscard())) discard();

@@ -1,4 +1,4 @@
-import { type MergeFlag, type Trade, isInFuture, keepMergedQuantities } from '@journal/core';
+import { type Execution, type MergeFlag, type Trade, isInFuture, keepMergedQuantities } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Banner, type BannerProps } from '@/components';
 import { useFormat } from '@/i18n/use-format';
@@ -11,12 +11,13 @@ type Notice = MergeFlag | 'futureDate';
 export function FillNotices({ trade, actions }: { trade: Trade; actions: TradeActions }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { now } = useJournal().commandContext();
-  const future = trade.executions.find(({ at }) => isInFuture(at, now));
+  const journal = useJournal();
+  const future = trade.executions.find(({ at }) => isInFuture(at, journal.commandContext().now));
   const shown: Notice[] = future ? [...trade.flags, 'futureDate'] : trade.flags;
   if (shown.length === 0) return null;
 
-  function misdated(fill = trade.executions.reduce((first, each) => (each.at < first.at ? each : first))) {
+  const earliest = trade.executions.reduce((first, each) => (each.at < first.at ? each : first));
+  function misdated(fill: Execution) {
     const day = format.date(fill.at);
     const correct =
       trade.state === 'closed' ? actions.correct : () => actions.openSheet({ kind: 'correct', fill });
@@ -42,8 +43,11 @@ export function FillNotices({ trade, actions }: { trade: Trade; actions: TradeAc
       message: t`Exits from two devices added up to the whole position.`,
       action: { label: t`Add the note`, onPress: () => actions.openSheet({ kind: 'note' }) },
     },
-    oddDate: { ...misdated(), message: t`Its year looks mistyped.` },
-    futureDate: { ...misdated(future), message: t`That is in the future, so a clock was wrong, or is now.` },
+    oddDate: { ...misdated(earliest), message: t`Its year looks mistyped.` },
+    futureDate: {
+      ...misdated(future ?? earliest),
+      message: t`That is in the future, so a clock was wrong, or is now.`,
+    },
   };
   return shown.map((notice) => (
     <Banner key={notice} kind="warning" testID={`flag-${notice}`} {...notices[notice]} />

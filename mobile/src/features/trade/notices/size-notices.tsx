@@ -12,6 +12,7 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import { Banner } from '@/components';
 import { wordUnits } from '@/domain/ladder/level-words';
+import { useIsAccountSizeChosen } from '@/domain/settings/use-is-account-size-chosen';
 import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { useJournal } from '@/storage/current-journal';
@@ -30,7 +31,8 @@ function ResizeNotice({ trade, log, actions }: SizeNoticeProps) {
   const format = useFormat();
   const journal = useJournal();
   const { accountSize, currency, fractionalShares } = useSettings();
-  if (currency === trade.currency && exact(accountSize).eq(trade.accountSize)) return null;
+  const isChosen = useIsAccountSizeChosen();
+  if (!isChosen || (currency === trade.currency && exact(accountSize).eq(trade.accountSize))) return null;
 
   const before = format.money(trade.accountSize, trade.currency);
   const now = format.money(accountSize, currency);
