@@ -3,26 +3,17 @@ import { PASSKEY_PAGE_PATH } from '@journal/core';
 import { expect } from 'vitest';
 import { caller, traderAt } from '../api/src/testing/client';
 import { button, eventually, expectAccessible, expectText } from './support';
+import { addAuthenticator } from './support/authenticator';
 import { test } from './support/test';
 
 /** A device with a platform authenticator. The test plays the app's part: PKCE, and redeeming the code. */
 async function openDevice(openApp, server, options = {}) {
-  const { page, context } = await openApp({
+  const { page } = await openApp({
     ...options,
     path: '/healthz',
     prepare: (page) => page.route('**/sign-in?*', (route) => route.fulfill({ body: 'Back in the app' })),
   });
-  const cdp = await context.newCDPSession(page);
-  await cdp.send('WebAuthn.enable');
-  const { authenticatorId } = await cdp.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  const { devtools, authenticatorId } = await addAuthenticator(page);
 
   async function press(name, query = {}) {
     const codeVerifier = randomBytes(32).toString('base64url');
@@ -48,7 +39,7 @@ async function openDevice(openApp, server, options = {}) {
   }
 
   const authenticator = (method, params = {}) =>
-    cdp.send(`WebAuthn.${method}`, { authenticatorId, ...params });
+    devtools.send(`WebAuthn.${method}`, { authenticatorId, ...params });
   return { page, press, grantFrom, authenticator };
 }
 

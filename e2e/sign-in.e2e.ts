@@ -21,6 +21,7 @@ import {
   signIn,
   syncNow,
 } from './support/account';
+import { addAuthenticator } from './support/authenticator';
 import { test } from './support/test';
 
 const journal = backupOf(plannedTrade());
@@ -45,17 +46,7 @@ async function signOut(page) {
 async function onPasskeyPage(page, opener, choice, passkeys) {
   const [popup] = await Promise.all([page.waitForEvent('popup'), opener.click()]);
   await button(popup, choice).waitFor();
-  const devtools = await page.context().newCDPSession(popup);
-  await devtools.send('WebAuthn.enable');
-  const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  const { devtools, authenticatorId } = await addAuthenticator(popup);
   for (const credential of passkeys)
     await devtools.send('WebAuthn.addCredential', { authenticatorId, credential });
   devtools.on('WebAuthn.credentialAdded', ({ credential }) => passkeys.push(credential));

@@ -1,9 +1,8 @@
 import type { ServerContext } from '../context';
 import type { Tables } from '../db/tables';
 import { HOUR, MINUTE } from '../durations';
-import { PriceFileError } from './price-file-error';
 import { type SeriesKey, storeCloses } from './price-store';
-import { readPrices } from './read-prices';
+import { PriceFileError, readPrices } from './read-prices';
 
 type SourceAnswer = Tables['price_checks']['answer'];
 

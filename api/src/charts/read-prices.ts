@@ -5,9 +5,9 @@ import {
   type TableProblem,
   readPriceFile,
 } from '@journal/core';
-import { PriceFileError } from './price-file-error';
+import { OperatorError } from '../operator-error';
 
-export type ReadOptions = PriceFileOptions;
+export class PriceFileError extends OperatorError {}
 
 const FIXES: Partial<Record<TableProblem['code'], string>> = {
   dateOrderUnknown: ' Pass --date-order dmy or --date-order mdy.',
@@ -15,7 +15,7 @@ const FIXES: Partial<Record<TableProblem['code'], string>> = {
 };
 
 /** `readPriceFile` for the operator: a fault names the flag that settles it. */
-export function readPrices(text: string, options: ReadOptions): PriceFile {
+export function readPrices(text: string, options: PriceFileOptions): PriceFile {
   try {
     return readPriceFile(text, options);
   } catch (error) {

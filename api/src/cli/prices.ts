@@ -1,10 +1,10 @@
 import { readFile, readdir, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { assetClassSchema, chartQuerySchema, exact, toDecimal, tradingDayOf } from '@journal/core';
+import { type PriceFileOptions, assetClassSchema, chartQuerySchema, exact, toDecimal, tradingDayOf } from '@journal/core';
 import { z } from 'zod';
 import { type SeriesKey, storeCloses, storedCloses } from '../charts/price-store';
-import { type ReadOptions, readPrices } from '../charts/read-prices';
+import { readPrices } from '../charts/read-prices';
 import { type Database, openDatabase } from '../db/database';
 import { OperatorError } from '../operator-error';
 import { readSettings } from '../settings';
@@ -31,7 +31,7 @@ const flagsSchema = z.object({
 });
 type Flags = z.infer<typeof flagsSchema>;
 
-async function importFile(db: Database, path: string, key: SeriesKey, options: ReadOptions): Promise<string> {
+async function importFile(db: Database, path: string, key: SeriesKey, options: PriceFileOptions): Promise<string> {
   if ((await stat(path)).size > MAX_FILE_BYTES)
     throw new OperatorError(`The file is over ${MAX_FILE_BYTES / 1e6} MB.`);
   const { points, skipped } = readPrices(await readFile(path, 'utf8'), options);

@@ -1,3 +1,0 @@
-import { OperatorError } from '../operator-error';
-
-export class PriceFileError extends OperatorError {}
