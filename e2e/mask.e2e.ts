@@ -53,9 +53,9 @@ const journal = exampleBackup(
   },
 );
 
-// These would end the sweep, or change the trade that the next buttons need.
+// These would end the sweep, or change or hide the trade that the next buttons need.
 const LEFT_ALONE =
-  /^(Show amounts|Back|Activate|Mark hit.*|Save.*|Delete.*|Export.*|Import.*|Share|Sign in.*|Select trades)$/;
+  /^(Show amounts|Back|Activate|Mark hit.*|Save.*|Delete.*|Export.*|Import.*|Share|Sign in.*|Select trades|Loss|Breakeven)$/;
 
 /** All that is shown, spoken or held in a field. */
 async function moneyOn(page) {

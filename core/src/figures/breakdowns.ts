@@ -1,7 +1,7 @@
 import type { AssetClass, Direction } from '../plan';
-import { groupIdLimit } from './group-ids';
 import type { ClosedResult } from './result';
-import { type Tally, type Totals, addTally, emptyTally, totalsFrom } from './totals';
+import type { Keyed, PeriodSums } from './sums';
+import { type Tally, type Totals, totalsFrom } from './totals';
 
 export type Group<Key> = Totals & { key: Key };
 
@@ -16,61 +16,10 @@ export interface Breakdowns {
   byTag: Group<string>[];
 }
 
-type Keyed<Key> = { key: Key; tally: Tally };
-
-/** One kind of group: its tallies by id, and in the order in which they were opened. */
-function ledger<Key>() {
-  const byId = Array<Tally | null>(groupIdLimit()).fill(null);
-  const opened: Keyed<Key>[] = [];
-  const open = (id: number, key: Key): Tally => {
-    const tally = (byId[id] = emptyTally());
-    opened.push({ key, tally });
-    return tally;
-  };
-  return [byId, open, opened] as const;
-}
-
-/** The sum is written out three times, because without a JIT a call costs as much as the sum itself. */
-function talliesOf(results: readonly ClosedResult[]) {
-  const [marketsById, openMarket, markets] = ledger<ClosedResult>();
-  const [setupsById, openSetup, setups] = ledger<string | null>();
-  const [tagsById, openTag, tags] = ledger<string>();
-  for (let index = 0, { length } = results; index < length; index++) {
-    const result = results[index]!;
-    const { pnl, r, tagIds } = result;
-    const won = result.sign > 0;
-    const market = marketsById[result.marketId] ?? openMarket(result.marketId, result);
-    const setup = setupsById[result.setupId] ?? openSetup(result.setupId, result.setup);
-    market.count++;
-    setup.count++;
-    market.pnl += pnl;
-    setup.pnl += pnl;
-    if (won) {
-      market.wins++;
-      setup.wins++;
-    }
-    if (r === null) {
-      market.withoutR++;
-      setup.withoutR++;
-    } else {
-      market.r += r;
-      setup.r += r;
-    }
-    for (let place = tagIds.length; place-- > 0;) {
-      const tag = tagsById[tagIds[place]!] ?? openTag(tagIds[place]!, result.tags[place]!);
-      tag.count++;
-      tag.pnl += pnl;
-      if (won) tag.wins++;
-      if (r === null) tag.withoutR++;
-      else tag.r += r;
-    }
-  }
-  return { markets, setups, tags };
-}
-
+/** P&L is a tally's highest lane, so it decides the order. */
 function ranked<Key>(groups: Keyed<Key>[]): Group<Key>[] {
   return groups
-    .sort(({ tally: a }, { tally: b }) => (a.pnl > b.pnl ? -1 : a.pnl < b.pnl ? 1 : 0))
+    .sort((a, b) => (a.tally > b.tally ? -1 : a.tally < b.tally ? 1 : 0))
     .map(({ key, tally }) => Object.assign(totalsFrom(tally), { key }));
 }
 
@@ -78,22 +27,17 @@ function marketsBy<Field extends 'ticker' | 'assetClass' | 'direction'>(
   markets: readonly Keyed<ClosedResult>[],
   field: Field,
 ): Group<ClosedResult[Field]>[] {
-  const groups = new Map<ClosedResult[Field], Keyed<ClosedResult[Field]>>();
-  for (const { key: example, tally } of markets) {
-    const key = example[field];
-    if (!groups.has(key)) groups.set(key, { key, tally: emptyTally() });
-    addTally(groups.get(key)!.tally, tally);
-  }
-  return ranked([...groups.values()]);
+  const tallies = new Map<ClosedResult[Field], Tally>();
+  for (const { key: example, tally } of markets) tallies.set(example[field], (tallies.get(example[field]) ?? 0n) + tally);
+  return ranked(Array.from(tallies, ([key, tally]) => ({ key, tally })));
 }
 
-export function breakdownsOf(results: readonly ClosedResult[]): Breakdowns {
-  const { markets, setups, tags } = talliesOf(results);
+export function breakdownsOf({ byMarket, bySetup, byTag }: PeriodSums): Breakdowns {
   return {
-    byDirection: marketsBy(markets, 'direction'),
-    byAssetClass: marketsBy(markets, 'assetClass'),
-    byTicker: marketsBy(markets, 'ticker'),
-    bySetup: ranked(setups),
-    byTag: ranked(tags),
+    byDirection: marketsBy(byMarket, 'direction'),
+    byAssetClass: marketsBy(byMarket, 'assetClass'),
+    byTicker: marketsBy(byMarket, 'ticker'),
+    bySetup: ranked(bySetup),
+    byTag: ranked(byTag),
   };
 }

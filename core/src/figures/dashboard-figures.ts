@@ -1,17 +1,15 @@
 import type { Decimal } from '../amounts';
 import { type Breakdowns, breakdownsOf } from './breakdowns';
 import { type Day, type Month, type TimeSpan, type TimeZone, dayAt, spanOfDays } from './calendar-days';
-import { type Curve, walkMoney, walkR } from './curve';
-import { type Habits, habitsOf } from './habits';
 import { type OutcomeFigures, outcomeFigures } from './outcomes';
 import { type Period, daysBeforePeriod, periodSchema, periodSpan } from './period';
 import { type PlanFigures, planFigures } from './plan-figures';
 import { type ClosedResult, selectResults } from './result';
-import { joinSides, sidesOf, tallyOfSides } from './sides';
 import { type DatedGroup, stretchesOf, totalsOverTime } from './stretches';
-import { totalsFrom } from './totals';
+import { sumsOf } from './sums';
+import { totalsFrom, withoutDust } from './totals';
 import { type TradeFilter, applyFilter } from './trade-filter';
-import { fromUnits } from './units';
+import { type Course, type Streaks, walkThrough } from './walk';
 
 export interface FigureOptions {
   period: Period;
@@ -25,19 +23,14 @@ export interface FigureOptions {
 /** Under this many trades, SQN is marked as a small sample. */
 export const SQN_SAMPLE = 30;
 
-export interface Course<Amount> {
-  curve: Curve;
-  /** A positive amount. */
-  maxDrawdown: Amount | null;
-}
-
-/** The figures that are also worked out for the period before. */
-export type ComparedFigures = OutcomeFigures & Pick<PlanFigures, 'avgPlannedRR'>;
-
-export interface DashboardFigures
-  extends OutcomeFigures, Omit<PlanFigures, 'inR'>, Course<Decimal>, Breakdowns, Habits {
+export interface DashboardFigures extends OutcomeFigures, Omit<PlanFigures, 'inR'>, Course<Decimal>, Breakdowns {
   /** The same amounts over the trades that have an R multiple, with that in place of P&L. */
   inR: OutcomeFigures['inR'] & PlanFigures['inR'] & Course<number>;
+  streaks: Streaks;
+  /** One count for each of `R_BINS`. */
+  rHistogram: number[];
+  /** The sample standard deviation of R. Null under two trades that have one. */
+  rDeviation: number | null;
   sqn: number | null;
   isSmallSample: boolean;
   /** The months in which trades closed, oldest first. */
@@ -45,7 +38,7 @@ export interface DashboardFigures
   /** The days of the last of those months, on which the calendar opens. `totalsOverTime` gives any other. */
   calendar: DatedGroup<Day>[];
   /** Null for a period with an open end, or if no trade closed in the one before. */
-  previous: ComparedFigures | null;
+  previous: OutcomeFigures | null;
 }
 
 function todayOf({ now, timeZone }: FigureOptions): Day {
@@ -76,12 +69,10 @@ export function periodResults(
   return resultsIn(results, spanOfPeriod(options), options);
 }
 
-function previousFigures(results: readonly ClosedResult[], options: FigureOptions): ComparedFigures | null {
+function previousFigures(results: readonly ClosedResult[], options: FigureOptions): OutcomeFigures | null {
   const days = daysBeforePeriod(options.period, todayOf(options));
   const before = days ? resultsIn(results, spanOfDays(days.first, days.last, options.timeZone), options) : [];
-  if (before.length === 0) return null;
-  const outcomes = outcomeFigures(sidesOf(before));
-  return { ...outcomes, avgPlannedRR: planFigures(before, outcomes.inR.tradeCount).avgPlannedRR };
+  return before.length > 0 ? outcomeFigures(sumsOf([before])) : null;
 }
 
 /** Every figure of one period, currency and filter, from results in any order. */
@@ -89,36 +80,26 @@ export function dashboardFigures(results: readonly ClosedResult[], options: Figu
   const span = spanOfPeriod(options);
   const ordered = resultsIn(results, span, options);
   const months = stretchesOf(ordered, 'month', options.timeZone);
-  const monthSides = months.map((month) => sidesOf(month.results));
-  const outcomes = outcomeFigures(joinSides(monthSides));
+  const sums = sumsOf(months.map((month) => month.results));
+  const outcomes = outcomeFigures(sums);
+  const plans = planFigures(sums);
   const tradesWithR = outcomes.inR.tradeCount;
   const meanR = outcomes.avgRealizedR ?? 0;
-  const habits = habitsOf(ordered, meanR);
-  const plans = planFigures(ordered, tradesWithR);
-
-  const startsAt = Number.isFinite(span.from) ? span.from : null;
-  const money = walkMoney(ordered, startsAt);
-  const inR = walkR(tradesWithR < ordered.length ? ordered.filter(({ r }) => r !== null) : ordered, startsAt);
+  const { money, inR, streaks, squares } = walkThrough(ordered, Number.isFinite(span.from) ? span.from : null, meanR);
+  // The rounded mean of equal values can miss them by a hair, which would pass for a tiny deviation.
+  const rDeviation = tradesWithR < 2 ? null : withoutDust(Math.sqrt(squares / (tradesWithR - 1)));
   return {
     ...outcomes,
-    ...habits,
     ...plans,
-    ...breakdownsOf(ordered),
-    curve: money.curve,
-    maxDrawdown: ordered.length > 0 ? fromUnits(money.drawdown) : null,
-    inR: {
-      ...outcomes.inR,
-      ...plans.inR,
-      curve: inR.curve,
-      maxDrawdown: tradesWithR > 0 ? inR.drawdown : null,
-    },
-    sqn: habits.rDeviation ? (Math.sqrt(tradesWithR) * meanR) / habits.rDeviation : null,
+    ...money,
+    ...breakdownsOf(sums),
+    inR: { ...outcomes.inR, ...plans.inR, ...inR },
+    streaks,
+    rHistogram: sums.rHistogram,
+    rDeviation,
+    sqn: rDeviation ? (Math.sqrt(tradesWithR) * meanR) / rDeviation : null,
     isSmallSample: tradesWithR < SQN_SAMPLE,
-    months: months.map(({ key, span: monthSpan }, place) => ({
-      key,
-      span: monthSpan,
-      ...totalsFrom(tallyOfSides(monthSides[place]!)),
-    })),
+    months: months.map((month, place) => Object.assign(totalsFrom(sums.byStretch[place]!), { key: month.key, span: month.span })),
     calendar: totalsOverTime(months[months.length - 1]?.results ?? [], 'day', options.timeZone),
     previous: previousFigures(results, options),
   };

@@ -1,15 +1,13 @@
 import { type Decimal, exact, toDecimal } from '../amounts';
-import { type Side, type Sides, tallyOfSides } from './sides';
-import { ratio, withoutDust } from './totals';
-import { fromUnits } from './units';
+import type { Sums } from './addends';
+import type { PeriodSums } from './sums';
+import { ratio } from './totals';
 
 /** Figures that exist both in money, as decimals, and in R, as numbers. Losses are negative. */
 export interface Amounts<Amount> {
   realizedPnl: Amount | null;
   grossWins: Amount | null;
   grossLosses: Amount | null;
-  largestWin: Amount | null;
-  largestLoss: Amount | null;
   averageWin: Amount | null;
   averageLoss: Amount | null;
   expectancy: Amount | null;
@@ -28,6 +26,10 @@ export interface OutcomeFigures extends Amounts<Decimal>, OutcomeCounts {
   breakevens: number;
   winRate: number | null;
   avgRealizedR: number | null;
+  /** The trades with a planned R:R, which an import can also give, and its sum. */
+  plannedRRCount: number;
+  plannedTotal: number;
+  avgPlannedRR: number | null;
   /** Means, in milliseconds. */
   winnersHeldMs: number | null;
   losersHeldMs: number | null;
@@ -35,67 +37,65 @@ export interface OutcomeFigures extends Amounts<Decimal>, OutcomeCounts {
   inR: Amounts<number> & OutcomeCounts;
 }
 
+interface Side<Amount> {
+  count: number;
+  total: Amount;
+}
+
 function amountsOf<Amount>(
-  count: number,
-  wins: { count: number; total: Amount; furthest: Amount },
-  losses: { count: number; total: Amount; furthest: Amount },
-  net: Amount,
+  all: Side<Amount>,
+  wins: Side<Amount>,
+  losses: Side<Amount>,
   divide: (amount: Amount, by: number) => Amount,
   profitFactor: number | null,
 ): Amounts<Amount> & OutcomeCounts {
+  const meanOf = ({ count, total }: Side<Amount>): Amount | null => (count ? divide(total, count) : null);
   return {
-    tradeCount: count,
+    tradeCount: all.count,
     wins: wins.count,
     losses: losses.count,
-    realizedPnl: count ? net : null,
-    grossWins: count ? wins.total : null,
-    grossLosses: count ? losses.total : null,
-    largestWin: wins.count ? wins.furthest : null,
-    largestLoss: losses.count ? losses.furthest : null,
-    averageWin: wins.count ? divide(wins.total, wins.count) : null,
-    averageLoss: losses.count ? divide(losses.total, losses.count) : null,
-    expectancy: count ? divide(net, count) : null,
+    realizedPnl: all.count ? all.total : null,
+    grossWins: all.count ? wins.total : null,
+    grossLosses: all.count ? losses.total : null,
+    averageWin: meanOf(wins),
+    averageLoss: meanOf(losses),
+    expectancy: meanOf(all),
     profitFactor,
     payoff: profitFactor !== null && wins.count ? (profitFactor * losses.count) / wins.count : null,
   };
 }
 
-export function outcomeFigures(sides: Sides): OutcomeFigures {
-  const { won, lost, even } = sides;
-  const all = tallyOfSides(sides);
-  const inMoney = (side: Side) => ({
-    count: side.count,
-    total: fromUnits(side.pnl),
-    furthest: fromUnits(side.furthest),
-  });
+export function outcomeFigures(sums: PeriodSums): OutcomeFigures {
+  const { all } = sums;
+  const won = sums.over(({ sign }) => sign > 0);
+  const lost = sums.over(({ sign }) => sign < 0);
+  const inMoney = (side: Sums) => ({ count: side.tradeCount, total: side.realizedPnl });
   const money = amountsOf(
-    all.count,
+    inMoney(all),
     inMoney(won),
     inMoney(lost),
-    fromUnits(all.pnl),
     (amount, by) => toDecimal(exact(amount).div(by)),
-    lost.count ? exact(fromUnits(won.pnl)).div(fromUnits(-lost.pnl)).toNumber() : null,
+    lost.tradeCount ? exact(won.realizedPnl).div(exact(lost.realizedPnl).abs()).toNumber() : null,
   );
-  const inMultiples = (side: Side) => ({
-    count: side.count - side.withoutR,
-    total: side.r,
-    furthest: side.furthestR,
-  });
+  const inMultiples = (side: Sums) => ({ count: side.tradesWithR, total: side.totalR ?? 0 });
   const inR = amountsOf(
-    all.count - all.withoutR,
+    inMultiples(all),
     inMultiples(won),
     inMultiples(lost),
-    withoutDust(all.r),
     (amount, by) => amount / by,
-    ratio(won.r, Math.abs(lost.r)),
+    ratio(won.totalR ?? 0, Math.abs(lost.totalR ?? 0)),
   );
+  const withPlannedRR = sums.over(({ hasPlannedRR }) => hasPlannedRR);
   return {
     ...money,
-    breakevens: even.count,
-    winRate: ratio(won.count, all.count),
-    avgRealizedR: inR.expectancy,
-    winnersHeldMs: ratio(won.heldMs, won.count),
-    losersHeldMs: ratio(lost.heldMs, lost.count),
+    breakevens: all.tradeCount - won.tradeCount - lost.tradeCount,
+    winRate: all.winRate,
+    avgRealizedR: all.avgRealizedR,
+    plannedRRCount: withPlannedRR.tradeCount,
+    plannedTotal: withPlannedRR.plannedRR,
+    avgPlannedRR: ratio(withPlannedRR.plannedRR, withPlannedRR.tradeCount),
+    winnersHeldMs: ratio(won.heldMs, won.tradeCount),
+    losersHeldMs: ratio(lost.heldMs, lost.tradeCount),
     inR,
   };
 }

@@ -1,9 +1,12 @@
 import type { Decimal } from '../amounts';
 import { type AssetClass, type Direction, MAX_TARGETS } from '../plan';
 import { type Trade, type TradeSummary, summarizeTrade } from '../trade';
+import { type Addends, addendsOf } from './addends';
 import type { TimeSpan } from './calendar-days';
 import { type GroupIds, groupIdsOf } from './group-ids';
 import { rBinOf } from './r-bins';
+import { kindOf } from './sums';
+import { type Tally, tallyOfTrade } from './totals';
 import { type Units, fromUnits, toUnits } from './units';
 
 /** An amount of one trade, as money and as a multiple of what that trade set out to risk. */
@@ -48,10 +51,15 @@ export interface ClosedResult extends GroupIds {
   /** Null where it paid none. */
   fees: Units | null;
   feesInR: number | null;
-  /** A bit for each target, set if it was hit, with the nearest lowest, and then a 1 that marks the end. */
+  /** A bit for each planned target, set if it was hit, with the nearest lowest, and then a 1 that marks the end. */
   ladder: number;
   /** Null where the trade kept to its levels, as most do. */
   slips: Slips | null;
+  /** What it adds to each of its groups. */
+  tally: Tally;
+  /** What it adds to a period's sums, and the kind of trade that it is added up with. */
+  addends: Addends;
+  kind: number;
 }
 
 export const wasPlanned = (result: ClosedResult): boolean => result.accountShare !== null;
@@ -86,32 +94,40 @@ export function closedResult(trade: TradeSummary): ClosedResult | null {
   const fees = toUnits(trade.fees);
   const roughPnl = Number(trade.realizedPnl);
   const { marketId, setupId, tagIds } = groupIdsOf(trade);
-  return {
-    id: trade.id,
-    ticker: trade.ticker,
-    assetClass: trade.assetClass,
-    direction: trade.direction,
-    currency: trade.currency,
-    setup: trade.setup,
-    tags: trade.tags,
-    marketId,
-    setupId,
-    tagIds,
+  // Merging two devices' hits can leave more targets than a plan may have.
+  const hits = accountSize === null ? [] : trade.targetHits.slice(0, MAX_TARGETS);
+  // The fields that every period reads come first, so that they are fetched from memory together.
+  const result: ClosedResult = {
     closedAt: trade.endedAt!,
-    heldMs: trade.endedAt! - trade.activatedAt!,
+    currency: trade.currency,
     sign: pnl > 0n ? 1 : pnl < 0n ? -1 : 0,
     pnl,
     roughPnl,
     r,
+    tally: tallyOfTrade(pnl, r),
+    addends: 0n,
+    kind: 0,
+    marketId,
+    setupId,
+    tagIds,
     rBin: r === null ? null : rBinOf(r),
+    ladder: hits.reduceRight((bits, hit) => bits * 2 + Number(hit), 1),
+    id: trade.id,
+    ticker: trade.ticker,
+    assetClass: trade.assetClass,
+    direction: trade.direction,
+    setup: trade.setup,
+    tags: trade.tags,
+    heldMs: trade.endedAt! - trade.activatedAt!,
     plannedRR: trade.plannedRR,
     accountShare: accountSize === null ? null : roughPnl / Number(accountSize),
     fees: fees === 0n ? null : fees,
     feesInR: riskAmount === null ? null : Number(trade.fees) / Number(riskAmount),
-    // Merging two devices' hits can leave more targets than a plan may have.
-    ladder: trade.targetHits.slice(0, MAX_TARGETS).reduceRight((bits, hit) => bits * 2 + Number(hit), 1),
     slips: slipsOf(trade, pnl + fees),
   };
+  result.kind = kindOf(result);
+  result.addends = addendsOf(result);
+  return result;
 }
 
 /** Oldest close first. Ties go to the trade opened first and then by id, so that any input has one order. */
@@ -121,12 +137,13 @@ export function byClose(a: ClosedResult, b: ClosedResult): number {
 
 /** One result for each closed trade, oldest close first. */
 export function closedResults(trades: readonly Trade[]): ClosedResult[] {
-  const results: ClosedResult[] = [];
-  for (const trade of trades) {
-    const result = trade.deleted ? null : closedResult(summarizeTrade(trade));
-    if (result) results.push(result);
-  }
-  return results.sort(byClose);
+  // Results that are made in the order in which they will be read lie together in memory, and are read faster.
+  return trades
+    .filter((trade) => trade.state === 'closed' && !trade.deleted)
+    .map((trade) => summarizeTrade(trade))
+    .sort((a, b) => a.endedAt! - b.endedAt!)
+    .map((summary) => closedResult(summary)!)
+    .sort(byClose);
 }
 
 /** The results of one currency and span, oldest close first. It sorts only if they are out of order. */

@@ -1,4 +1,5 @@
 import type { Decimal } from '../amounts';
+import { LANES, fromFixedPoint, packing, toFixedPoint } from './packing';
 import type { ClosedResult } from './result';
 import { type Units, fromUnits } from './units';
 
@@ -14,37 +15,34 @@ export interface Totals {
   avgRealizedR: number | null;
 }
 
-/** Totals while they are being added. */
-export interface Tally {
-  count: number;
-  wins: number;
-  withoutR: number;
-  pnl: Units;
-  r: number;
-}
+/** Totals while they are being added, packed so that the sum of two tallies is the tally of both. */
+export type Tally = bigint;
 
-export const emptyTally = (): Tally => ({ count: 0, wins: 0, withoutR: 0, pnl: 0n, r: 0 });
+export const TALLY = packing({
+  count: LANES.count,
+  wins: LANES.count,
+  withR: LANES.count,
+  r: LANES.ratio,
+  pnl: LANES.money,
+});
 
-export function addTally(sum: Tally, more: Tally): void {
-  sum.count += more.count;
-  sum.wins += more.wins;
-  sum.withoutR += more.withoutR;
-  sum.pnl += more.pnl;
-  sum.r += more.r;
+export function tallyOfTrade(pnl: Units, r: number | null): Tally {
+  return TALLY.pack({ count: 1n, wins: pnl > 0n ? 1n : 0n, withR: r === null ? 0n : 1n, r: toFixedPoint(r), pnl });
 }
 
 export const ratio = (part: number, whole: number): number | null => (whole === 0 ? null : part / whole);
 
-/** R multiples are floats, so 0.1 + 0.2 − 0.3 leaves dust that would show as a gain. */
+/** R multiples are rounded, so ⅓ + ⅓ − ⅔ leaves dust that would show as a gain. */
 export const withoutDust = (r: number): number => (Math.abs(r) < 1e-10 ? 0 : r);
 
-export function totalsFrom({ count, wins, withoutR, pnl, r }: Tally): Totals {
-  const tradesWithR = count - withoutR;
-  const totalR = withoutDust(r);
+export function totalsFrom(tally: Tally): Totals {
+  const { count, wins, withR, r, pnl } = TALLY.unpack(tally);
+  const tradesWithR = Number(withR);
+  const totalR = withoutDust(fromFixedPoint(r));
   return {
-    tradeCount: count,
-    wins,
-    winRate: ratio(wins, count),
+    tradeCount: Number(count),
+    wins: Number(wins),
+    winRate: ratio(Number(wins), Number(count)),
     realizedPnl: fromUnits(pnl),
     tradesWithR,
     totalR: tradesWithR > 0 ? totalR : null,
@@ -54,14 +52,8 @@ export function totalsFrom({ count, wins, withoutR, pnl, r }: Tally): Totals {
 
 /** The results must share a currency. */
 export function totalsOf(results: readonly ClosedResult[]): Totals {
-  const tally = emptyTally();
-  for (const { sign, pnl, r } of results) {
-    tally.count++;
-    if (sign > 0) tally.wins++;
-    tally.pnl += pnl;
-    if (r === null) tally.withoutR++;
-    else tally.r += r;
-  }
+  let tally = 0n;
+  for (let index = 0, { length } = results; index < length; index++) tally += results[index]!.tally;
   return totalsFrom(tally);
 }
 

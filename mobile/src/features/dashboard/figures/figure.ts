@@ -1,5 +1,5 @@
 import {
-  type ComparedFigures,
+  type OutcomeFigures,
   NO_VALUE,
   dayAt,
   daysOfPeriod,
@@ -62,7 +62,7 @@ export const coveredInUnit = (view: DashboardView): number => amountsOf(view).tr
 
 /** For a figure that shows its change against the period before. */
 export function compared(
-  read: (figures: ComparedFigures, unit: Unit) => Value,
+  read: (figures: OutcomeFigures, unit: Unit) => Value,
 ): Pick<Figure, 'value' | 'before'> {
   return {
     value: ({ figures, unit }) => read(figures, unit),
