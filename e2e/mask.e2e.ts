@@ -118,7 +118,7 @@ const SCREENS = [
   [
     { path: '/', ready: 'trade-row' },
     { path: '/history', ready: 'trade-row' },
-    { path: '/settings', ready: 'labels-row' },
+    { path: '/settings', ready: 'settings-screen' },
     { path: '/share/closed', ready: 'share-card' },
     { path: '/share-period', ready: 'share-card' },
     { path: '/trade/correct/closed', ready: 'correction-screen' },

@@ -66,8 +66,9 @@ export function currenciesOf(trades: readonly { currency: string }[]): string[] 
 
 /** One total for each currency, the most used first: currencies are never added together. */
 export function totalsByCurrency(results: readonly ClosedResult[]): (Totals & { currency: string })[] {
-  return currenciesOf(results).map((currency) => ({
+  const currencies = currenciesOf(results);
+  return currencies.map((currency) => ({
     currency,
-    ...totalsOf(results.filter((result) => result.currency === currency)),
+    ...totalsOf(currencies.length > 1 ? results.filter((result) => result.currency === currency) : results),
   }));
 }

@@ -1,8 +1,10 @@
 import { closedSummary } from '@journal/core/testing';
 import { expect, test, vi } from 'vitest';
-import { resultsOf } from './closed-results';
+import { prepareResults, resultsOf } from './closed-results';
 
 vi.mock('@/storage/journal-hooks', () => ({}));
+vi.mock('@/storage/current-journal', () => ({}));
+vi.mock('@/storage/journal/work-slices', () => ({ workSlices: () => () => undefined }));
 
 test('closing one trade computes only that trade’s result', () => {
   const earlier = closedSummary('200', '2026-06-10T15:00:00Z');
@@ -11,4 +13,23 @@ test('closing one trade computes only that trade’s result', () => {
   const results = resultsOf([closedSummary('-100', '2026-06-12T15:00:00Z'), cancelled, earlier]);
   expect(results.map((result) => result.r)).toEqual([-1, 2]);
   expect(results[1]).toBe(kept);
+});
+
+test.each([
+  [true, 250],
+  [false, 100],
+])('results are prepared ahead only while they are wanted (%s)', async (isWanted, prepared) => {
+  const read = new Set();
+  const finished = Array.from({ length: 250 }, (_, place) => ({
+    ...closedSummary('1', '2026-06-10T15:00:00Z'),
+    get state() {
+      read.add(place);
+      return 'closed';
+    },
+  }));
+  await prepareResults(finished, () => isWanted);
+  expect(read.size).toBe(prepared);
+  read.clear();
+  expect(resultsOf(finished)).toHaveLength(250);
+  expect(read.size).toBe(250 - prepared);
 });

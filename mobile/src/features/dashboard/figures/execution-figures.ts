@@ -13,29 +13,27 @@ import { msg, t } from '@lingui/core/macro';
 import { type DashboardView, type Listing, type Term, amountText, amountsOf, totalIn } from '../view';
 import { tradeCountText } from '../words';
 import type { Figure } from './figure';
-import { gainOrLoss, latestWhere, listOf, measuredIn } from './listings';
+import { gainOrLoss, listOf, measuredIn } from './listings';
 import { counted, minus, plus, unsigned } from './terms';
 
 type CostOf = (trade: ClosedResult) => Measured | null;
 
 const coveredByPlans = ({ figures }: DashboardView): number => figures.plannedCount;
 
-/** The trades that pass a test, each with its cost, the dearest first. */
-function listByCost(view: DashboardView, heading: string, costOf: CostOf, keep?: (trade: ClosedResult) => boolean): Listing {
-  const ranked = latestWhere(view.trades, keep ?? ((trade) => costOf(trade) !== null))
-    .map((trade) => {
-      const cost = costOf(trade) ?? sumMeasured([]);
-      return { trade, rank: view.unit === 'r' ? cost.r : Number(cost.money) };
-    })
-    .sort((a, b) => a.rank - b.rank);
-  return listOf(
-    view,
-    ranked.map(({ trade }) => trade),
-    {
-      heading: () => heading,
-      read: (_, trade) => gainOrLoss(view, measuredIn(view, costOf(trade) ?? sumMeasured([]))),
-    },
-  );
+const NO_COST: Measured = { money: 0n, r: 0 };
+
+/** The trades that have a cost, the dearest first. */
+function listByCost(view: DashboardView, heading: string, costOf: CostOf): Listing {
+  const ranked: { trade: ClosedResult; rank: number }[] = [];
+  for (const trade of view.trades) {
+    const cost = costOf(trade);
+    if (cost) ranked.push({ trade, rank: view.unit === 'r' ? cost.r : Number(cost.money) });
+  }
+  const trades = ranked.sort((a, b) => a.rank - b.rank || b.trade.closedAt - a.trade.closedAt).map(({ trade }) => trade);
+  return listOf(view, trades, {
+    heading: () => heading,
+    read: (_, trade) => gainOrLoss(view, measuredIn(view, costOf(trade)!)),
+  });
 }
 
 function betterAndWorse(view: DashboardView, costOf: CostOf): Term[] {
@@ -83,6 +81,7 @@ export function executionPart(part: ExecutionPart): Figure {
 }
 
 function wholeCostOf(trade: ClosedResult): Measured | null {
+  if (trade.slips === null) return executionPartOf(trade, 'fees');
   const parts = EXECUTION_PARTS.map((part) => executionPartOf(trade, part)).filter((cost) => cost !== null);
   return parts.length > 0 ? sumMeasured(parts) : null;
 }
@@ -140,9 +139,11 @@ export const lossesPastRisk: Lapse = {
 };
 
 const wasWidened = (trade: ClosedResult): boolean => wasPlanned(trade) && Boolean(trade.slips?.stopWidened);
+const widenedCostOf: CostOf = (trade) =>
+  wasWidened(trade) ? (executionPartOf(trade, 'pastStop') ?? NO_COST) : null;
 const WIDENED = {
   covers: coveredByPlans,
-  listing: (view) => listByCost(view, t`Past the first stop`, (trade) => executionPartOf(trade, 'pastStop'), wasWidened),
+  listing: (view) => listByCost(view, t`Past the first stop`, widenedCostOf),
 } satisfies Partial<Figure>;
 
 export const stopsWidened: Lapse = {
