@@ -45,15 +45,15 @@ export function Button({
   className,
   ...props
 }: ButtonProps) {
-  const { run, pending } = useSingleFlight(busy ? undefined : onPress);
+  const { run, pending, isSlow } = useSingleFlight(busy ? undefined : onPress);
   const { surface, tone } = VARIANTS[variant];
   const spinnerColor = useColors()[tone];
-  const waiting = busy || pending;
+  const waiting = busy || isSlow;
   const small = size === 'small';
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      aria-busy={waiting}
+      aria-busy={busy || pending}
       onPress={run}
       className={cn(
         'justify-center rounded-full py-2',

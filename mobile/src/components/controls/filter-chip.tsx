@@ -34,7 +34,7 @@ export function FilterChip({
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      className="min-h-11 min-w-11 max-w-full justify-center rounded-full"
+      className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1"
       {...state}
       {...props}
     >

@@ -24,21 +24,26 @@ export function Touchable({ className, disabled, onPress, repeats, ...props }: T
   );
 }
 
+/** Most saves end sooner. A spinner for those would only flicker, and drawing it would delay their result. */
+const SPINNER_AFTER_MS = 200;
+
 /** Runs an action one at a time: while the promise that it returned is pending, further taps are ignored. */
-export function useSingleFlight(action: (() => unknown) | undefined): { run: () => void; pending: boolean } {
+export function useSingleFlight(action: (() => unknown) | undefined) {
   // State alone would let a second tap in before the next render.
   const inFlight = useRef(false);
-  const [pending, setPending] = useState(false);
-  const run = () => {
+  const [wait, setWait] = useState<'none' | 'short' | 'long'>('none');
+  const run = (): void => {
     if (inFlight.current) return;
     const result = action?.();
     if (!(result instanceof Promise)) return;
     inFlight.current = true;
-    setPending(true);
+    setWait('short');
+    const spinner = setTimeout(() => setWait('long'), SPINNER_AFTER_MS);
     void result.finally(() => {
+      clearTimeout(spinner);
       inFlight.current = false;
-      setPending(false);
+      setWait('none');
     });
   };
-  return { run, pending };
+  return { run, pending: wait !== 'none', isSlow: wait === 'long' };
 }

@@ -58,6 +58,20 @@ export async function confirm({
   return (await choose({ ...prompt, choices: [yes] })) !== null;
 }
 
+let focusedBefore: HTMLElement | null = null;
+
+// The library moves a browser's focus only to and from buttons of its own. Without these, the keyboard would go on
+// working the screen behind the dialog.
+function takeFocus(event: Event): void {
+  focusedBefore = document.activeElement as HTMLElement | null;
+  (event.target as HTMLElement).focus();
+}
+
+function returnFocus(): void {
+  // The answer may have given the focus to something else.
+  if (document.activeElement === document.body) focusedBefore?.focus({ preventScroll: true });
+}
+
 /** Mounted by the app's frame and by each sheet. Only the topmost draws, so nothing opens behind a sheet. */
 export function DialogHost({ sheetId }: { sheetId?: string }) {
   const { t } = useLingui();
@@ -72,6 +86,9 @@ export function DialogHost({ sheetId }: { sheetId?: string }) {
         className="absolute inset-0 items-center justify-center bg-scrim px-6 py-14"
       >
         <AlertDialog.Content
+          onOpenAutoFocus={takeFocus}
+          onCloseAutoFocus={returnFocus}
+          tabIndex={-1}
           // Over a sheet, Escape reaches the sheet as well, which cancels the dialog itself.
           onEscapeKeyDown={(event) => overSheet && event.preventDefault()}
           className="max-h-full w-full max-w-88 overflow-hidden rounded-3xl bg-card web:outline-none"

@@ -61,7 +61,7 @@ export function GroupRow({
   trailing,
   testID,
 }: GroupRowProps) {
-  const { run, pending } = useSingleFlight(onPress);
+  const { run, pending, isSlow } = useSingleFlight(onPress);
   const { muted } = useColors();
   const box = 'min-h-13 flex-row items-center gap-3 px-4 py-2.5';
   const chevron = onPress && !destructive && <Icon name="chevronRight" size={18} tone="muted" />;
@@ -81,7 +81,7 @@ export function GroupRow({
           </Text>
         ) : null}
       </View>
-      {pending ? <ActivityIndicator aria-hidden color={muted} /> : (trailing ?? chevron)}
+      {isSlow ? <ActivityIndicator aria-hidden color={muted} /> : (trailing ?? chevron)}
     </>
   );
   return onPress ? (

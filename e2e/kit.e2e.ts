@@ -1,8 +1,9 @@
+// What the kit does for every screen: double taps, toasts and the keyboard.
 import { exampleBackup, examplePlanEntry, generateJournal } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { DOUBLE_TAP_MS } from '@/platform/double-tap-limits';
 import { button, byId, expectGone, expectText, expectValue, expectVisible, tab } from './support';
-import { signIn } from './support/account';
+import { dialog, signIn } from './support/account';
 import { test } from './support/test';
 import { activeTrade, on } from './support/trade';
 
@@ -90,6 +91,14 @@ test('a double tap on Export saves one file', async ({ openApp }) => {
   expect(downloads).toHaveLength(1);
 });
 
+test('a double tap on Delete in the menu does not also answer the dialog', async ({ openApp }) => {
+  const { page } = await openApp(on(activeTrade()));
+  await button(page, 'More actions').click();
+  await doubleTap(page.getByRole('menuitem', { name: 'Delete' }), () => expectVisible(dialog(page)));
+  await button(dialog(page), 'Cancel').click();
+  await expectText(byId(page, 'trade-state'), 'Active');
+});
+
 /** The controls and texts that the toast lies over: those that are drawn in its box and not scrolled out of sight. */
 const underToast = (page) =>
   byId(page, 'toast').evaluate((toast) => {
@@ -129,4 +138,23 @@ test.for([
   await byId(page, 'new-plan').click();
   await expectVisible(byId(page, 'readout-quantity'));
   expect(await underToast(page)).toEqual([]);
+});
+
+test('a keyboard works the menu and the dialog that it opens, and not the screen behind', async ({
+  openApp,
+}) => {
+  const { page } = await openApp(on(activeTrade()));
+  const expectFocused = (locator) =>
+    expect.poll(() => locator.evaluate((element) => element === document.activeElement)).toBe(true);
+  await button(page, 'More actions').press('Enter');
+  await page.getByRole('menuitem', { name: 'Delete' }).press('Enter');
+  await expectFocused(dialog(page));
+  for (const name of ['Delete', 'Cancel', 'Delete']) {
+    await page.keyboard.press('Tab');
+    await expectFocused(button(dialog(page), name));
+  }
+  await page.keyboard.press('Escape');
+  await expectGone(dialog(page));
+  await expectFocused(button(page, 'More actions'));
+  await expectText(byId(page, 'trade-state'), 'Active');
 });
