@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import type { FileChooser, Locator, Page } from 'playwright-core';
 import { button, byId, expectGone } from './support';
 
-type PickedFile = Parameters<FileChooser['setFiles']>[0];
+type IncomingFile = Parameters<FileChooser['setFiles']>[0];
 
-export const textFile = (name: string, text: string): PickedFile => ({
+export const textFile = (name: string, text: string): IncomingFile => ({
   name,
   mimeType: 'text/plain',
   buffer: Buffer.from(text),
@@ -13,7 +13,7 @@ export const textFile = (name: string, text: string): PickedFile => ({
 /** Taps what opens the file picker, and chooses a file. */
 export async function pickFile(
   page: Page,
-  file: PickedFile,
+  file: IncomingFile,
   opener: Locator = button(page, /^Import trades/),
 ): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);

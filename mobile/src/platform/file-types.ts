@@ -1,4 +1,4 @@
-export interface PickedFile {
+export interface IncomingFile {
   name: string;
   /** In bytes. Known before anything is read, so that a file past a limit is refused at once. */
   size: number;
@@ -32,5 +32,5 @@ export interface Files {
   /** Writes UTF-8. If `chunks` throws, nothing is saved. */
   save: (file: TextFile) => Promise<SaveOutcome>;
   /** Null if the user cancels. Nothing is read yet. */
-  pick: () => Promise<PickedFile | null>;
+  pick: () => Promise<IncomingFile | null>;
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import type { PickedFile } from '@/platform/file-types';
+import type { IncomingFile } from '@/platform/file-types';
 import { files } from '@/platform/files';
 
-let picking: Promise<PickedFile | null> | null = null;
+let picking: Promise<IncomingFile | null> | null = null;
 
 /** Opens the file picker over the Import screen. A browser opens one only from a tap, so it cannot wait for the screen. */
 export function startImport(): void {
@@ -13,7 +13,7 @@ export function startImport(): void {
 }
 
 /** The pick that `startImport` began, once. */
-export function takePick(): Promise<PickedFile | null> | null {
+export function takePick(): Promise<IncomingFile | null> | null {
   const taken = picking;
   picking = null;
   return taken;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { takePick } from '@/domain/import/start-import';
 import { useRegion } from '@/i18n/region';
-import type { PickedFile } from '@/platform/file-types';
+import type { IncomingFile } from '@/platform/file-types';
 import { currentJournal } from '@/storage/current-journal';
 import { settings } from '@/storage/settings';
 import { type BackupOffer, storeBackup } from './work/backup-file';
@@ -31,7 +31,7 @@ export class ImportFlow {
   private journal = currentJournal();
   private turn = 0;
 
-  async read(picking: Promise<PickedFile | null>): Promise<void> {
+  async read(picking: Promise<IncomingFile | null>): Promise<void> {
     const file = await picking.catch((error: unknown) =>
       this.state.setState({ ...IDLE, problem: { kind: 'refused', error } }),
     );

@@ -8,7 +8,7 @@ import {
   isErased,
   mergeImported,
 } from '@journal/core';
-import type { PickedFile } from '@/platform/file-types';
+import type { IncomingFile } from '@/platform/file-types';
 import type { Journal } from './journal';
 import { ERASED_PREFIX } from './keys';
 import { inPages } from './pages';
@@ -22,7 +22,7 @@ const STEP_BYTES = 32 * 1024;
 
 /** Reads a backup without freezing the screen. Rejects with a `BackupError`. */
 export async function readBackupFile(
-  file: Pick<PickedFile, 'size' | 'chunks'>,
+  file: Pick<IncomingFile, 'size' | 'chunks'>,
   onProgress?: OnProgress,
 ): Promise<BackupContents> {
   if (file.size > MAX_BACKUP_BYTES) throw new BackupError({ code: 'tooLarge' });

@@ -1,5 +1,5 @@
 import { type BackupContents, type ImportedLog, templatesNewTo } from '@journal/core';
-import type { PickedFile } from '@/platform/file-types';
+import type { IncomingFile } from '@/platform/file-types';
 import {
   type ImportPreview,
   type Journal,
@@ -22,7 +22,7 @@ export interface BackupOffer extends Pick<BackupContents, 'settings' | 'template
 
 export async function readBackupOffer(
   journal: Journal,
-  file: PickedFile,
+  file: IncomingFile,
   progress: Progress,
 ): Promise<BackupOffer> {
   const { settings, templates, unreadableCount, logs } = await readBackupFile(

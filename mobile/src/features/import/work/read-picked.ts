@@ -1,5 +1,5 @@
 import { type ImportAccount, MAX_TRADE_FILE_BYTES, TradeFileError } from '@journal/core';
-import type { PickedFile } from '@/platform/file-types';
+import type { IncomingFile } from '@/platform/file-types';
 import type { Journal } from '@/storage/journal';
 import { type BackupOffer, readBackupOffer } from './backup-file';
 import { type TableOffer, readTable } from './table-file';
@@ -7,7 +7,7 @@ import type { Progress } from './task';
 
 export type Offer = { kind: 'backup'; backup: BackupOffer } | { kind: 'table'; table: TableOffer };
 
-async function isBackup(file: PickedFile): Promise<boolean> {
+async function isBackup(file: IncomingFile): Promise<boolean> {
   for await (const chunk of file.chunks())
     return /^\s*\{/.test(new TextDecoder().decode(chunk.subarray(0, 1000)));
   return false;
@@ -16,7 +16,7 @@ async function isBackup(file: PickedFile): Promise<boolean> {
 /** What importing a file would do. Its first character says whether it is a backup, whose size limit is far higher. */
 export async function readPicked(
   journal: Journal,
-  file: PickedFile,
+  file: IncomingFile,
   account: ImportAccount,
   progress: Progress,
 ): Promise<Offer> {
