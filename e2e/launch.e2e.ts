@@ -128,6 +128,7 @@ test('a journal that is evicted under an open tab is not exported empty, and the
 }) => {
   const { page } = await openApp({ journal: backupOf(plannedTrade()), path: '/settings' });
   await expectVisible(button(page, 'Export JSON'));
+  await page.waitForFunction(() => localStorage.getItem('preferences\\filled-journal'));
   const downloads = [];
   page.on('download', (file) => downloads.push(file));
   await evict(page, 'local_storage,indexeddb');

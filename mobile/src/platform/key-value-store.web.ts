@@ -5,6 +5,8 @@ import { askToPersist } from './storage-safety.web';
 const ENTRIES = 'entries';
 /** Written as a database is made, so that an erased one that was made again is not taken for an empty journal. */
 const STAMP = 'stamp';
+/** A connection that is asked for while the browser is still erasing is aborted, and would not reveal the loss. */
+const RECONNECT_MS = 1000;
 
 type Database = IDBPDatabase<{ [ENTRIES]: { key: string; value: string } }>;
 
@@ -20,7 +22,7 @@ export function openKeyValueStore(name: string, onLost?: () => void): KeyValueSt
   // Safari closes the connection of a tab that was long in the background, and so does an eviction.
   function reconnect(): void {
     connection = null;
-    connect().catch(() => undefined);
+    setTimeout(() => connect().catch(() => undefined), RECONNECT_MS);
   }
 
   async function open(): Promise<Database> {

@@ -48,7 +48,7 @@ export function KeepSafe({ lasting = false }: { lasting?: boolean }) {
             icon="shield"
             testID="keep-safe"
             label={isInstalled ? t`Kept only on this device` : t`Kept only in this browser`}
-            description={isInstalled ? lastExport : hasTrades && !lasting ? `${hint} · ${lastExport}` : hint}
+            description={isInstalled ? lastExport : hasTrades && !lasting ? `${hint}\n${lastExport}` : hint}
             onPress={() => setOpen(true)}
           />
         </Group>

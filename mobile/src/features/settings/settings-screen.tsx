@@ -8,6 +8,7 @@ import { exportJournal } from '@/domain/backup/export-journal';
 import { ImportRow } from '@/domain/import/import-row';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { KeepSafe, useLastExportWords } from '@/domain/journal/keep-safe';
+import { LabelsRow } from '@/domain/labels/labels-row';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { SizingSettings } from '@/domain/settings/sizing-settings';
 import { changeSettings, useSettings } from '@/storage/settings';
@@ -28,6 +29,16 @@ export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
     <TabScreen title={t`Settings`} testID="settings-screen" leading={<EyeButton />}>
       <JournalNotices lasting />
       <SizingSettings />
+      {account}
+      <KeepSafe lasting />
+      <Group
+        label={t`Your data`}
+        footnote={t`${lastExport}. An export holds every trade and note, unencrypted.`}
+      >
+        <LabelsRow />
+        <GroupRow icon="save" label={t`Export JSON`} onPress={() => exportJournal()} />
+        <ImportRow />
+      </Group>
       <Group label={t`Theme`}>
         <SegmentedControl
           label={t`Theme`}
@@ -36,15 +47,6 @@ export function SettingsScreen({ account, beforeDelete }: SettingsScreenProps) {
           onChange={(chosen) => storeOrWarn(() => changeSettings({ theme: chosen }))}
           options={themeSchema.options.map((value) => ({ value, label: t(THEME_NAMES[value]) }))}
         />
-      </Group>
-      {account}
-      <KeepSafe lasting />
-      <Group
-        label={t`Your data`}
-        footnote={t`${lastExport}. An export holds every trade and note, unencrypted.`}
-      >
-        <GroupRow icon="save" label={t`Export JSON`} onPress={() => exportJournal()} />
-        <ImportRow />
       </Group>
       <Group>
         <GroupRow

@@ -56,7 +56,7 @@ function askToDeleteUndownloaded(failure: unknown): Promise<boolean> {
 export async function askToDeleteAccount(): Promise<void> {
   const agrees = await confirm({
     title: t`Delete your account?`,
-    message: t`The server erases your synced trades, public setups, follows, handle and passkeys. This cannot be undone. The trades on this device stay here.`,
+    message: t`Your trades are downloaded first, and stay on this device. The server then erases them, with your public setups, follows, handle and passkeys. This cannot be undone.`,
     confirmLabel: t`Delete account`,
     destructive: true,
   });

@@ -39,7 +39,7 @@ export function StatusRow() {
       label={t`Sync now`}
       testID="sync-status"
       value={value}
-      description={sentences.filter(Boolean).join(' ')}
+      description={sentences.filter(Boolean).join('\n')}
       trailing={<Icon name="refresh" size={18} tone="muted" />}
       onPress={() => accounts.syncNow({ thorough: true })}
     />
