@@ -78,6 +78,9 @@ test('a release 1 device opens whole, even after a first start that the disk cut
   await page.waitForFunction(() =>
     [...document.querySelectorAll('input')].some(({ value }) => value === '52.'),
   );
+  await page.goto('/settings');
+  await button(page, 'Delete all local data').click();
+  await expectVisible(byText(page, /an unsaved draft, which an export holds only once you save it/));
 });
 
 test('with localStorage cleared, every journal is found, exported first and deleted', async ({ openApp }) => {

@@ -22,6 +22,13 @@ export async function createAccount(
     handle = randomHandle(),
   }: { id?: string; email?: string; handle?: string },
 ): Promise<string> {
+  const created_at = now();
+  // First, since an account without it would be taken for one that a rollback lost.
+  await db
+    .insertInto('sign_ups')
+    .values({ created_at })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   await db
     .insertInto('users')
     .values({
@@ -31,7 +38,7 @@ export async function createAccount(
       epoch: newEpoch(),
       rev: 0,
       stored_bytes: 0,
-      created_at: now(),
+      created_at,
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();

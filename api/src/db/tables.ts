@@ -44,6 +44,8 @@ export interface Tables {
   shared_values: { owner_id: string; rev: number; entries: string };
   /** One for each write to an account. A device that saw one which is not here saw data that was rolled back. */
   checkpoints: { owner_id: string; id: string };
+  /** When each account was made. It outlasts the account, which tells a deleted one from one that a rollback lost. */
+  sign_ups: { created_at: number };
   setups: {
     author_id: string;
     trade_id: string;

@@ -9,22 +9,33 @@ const NOTICED =
   'A device has seen later data than this database holds, so it was rolled back. ' +
   'Every setup is now private, and devices will upload what is missing.';
 
-/** Whether the database lacks a write or a restore that it had when it gave this checkpoint. */
-async function wasLost(db: Database, { userId, epoch, restoredAt, id }: Checkpoint): Promise<boolean> {
-  const { restored_at, lacksWrite } = await db
+/** Whether the database lacks a restore, an account or a write that it had when it gave this checkpoint. */
+async function wasLost(
+  db: Database,
+  { userId, createdAt, epoch, restoredAt, id }: Checkpoint,
+): Promise<boolean> {
+  const { restored_at, signUp, user, write } = await db
     .selectFrom('installation')
+    .leftJoin('sign_ups', (join) => join.on('sign_ups.created_at', '=', createdAt))
     .leftJoin('users', (join) => join.on('users.id', '=', userId).on('users.epoch', '=', epoch))
-    .leftJoin('checkpoints', (join) => join.on('checkpoints.owner_id', '=', userId).on('checkpoints.id', '=', id))
-    .select(['restored_at', (eb) => eb('users.id', 'is not', null).and('checkpoints.id', 'is', null).as('lacksWrite')])
+    .leftJoin('checkpoints', (join) =>
+      join.on('checkpoints.owner_id', '=', userId).on('checkpoints.id', '=', id),
+    )
+    .select(['restored_at', 'sign_ups.created_at as signUp', 'users.id as user', 'checkpoints.id as write'])
     .executeTakeFirstOrThrow();
-  return restoredAt > restored_at || (id !== '' && Boolean(lacksWrite));
+  // One from before the last restore tells of nothing that the restore has not dealt with.
+  if (restoredAt !== restored_at) return restoredAt > restored_at;
+  return signUp === null || (user !== null && id !== '' && write === null);
 }
 
 /** For every account: the rollback also undid the withdrawals of those who will never call again. */
 function treatAsRestored({ db, now }: ServerContext, lost: Checkpoint): Promise<boolean> {
   return db.transaction().execute(async (transaction) => {
     // The row lock queues the devices that notice at once, so that only the first starts an epoch.
-    await transaction.updateTable('installation').set((eb) => ({ restored_at: eb.ref('restored_at') })).execute();
+    await transaction
+      .updateTable('installation')
+      .set((eb) => ({ restored_at: eb.ref('restored_at') }))
+      .execute();
     if (!(await wasLost(transaction, lost))) return false;
     await startNewEpoch(transaction, Math.max(now(), lost.restoredAt + 1));
     return true;

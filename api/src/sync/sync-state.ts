@@ -6,6 +6,7 @@ import { sealCheckpoint } from './checkpoint';
 /** Where an account's history stands. */
 export interface SyncState {
   id: string;
+  created_at: number;
   epoch: string;
   rev: number;
   stored_bytes: number;
@@ -17,13 +18,13 @@ export interface SyncState {
 export function readSyncState(db: Database, userId: string): Promise<SyncState> {
   return db
     .selectFrom(['users', 'installation'])
-    .select(['id', 'epoch', 'rev', 'stored_bytes', 'checkpoint_id', 'restored_at', 'id_secret'])
+    .select(['id', 'created_at', 'epoch', 'rev', 'stored_bytes', 'checkpoint_id', 'restored_at', 'id_secret'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(signedOut);
 }
 
 export function replyHead(state: SyncState): Omit<SyncReply, 'values'> {
-  const { id: userId, epoch, rev, restored_at: restoredAt, checkpoint_id: id } = state;
-  const checkpoint = sealCheckpoint(state.id_secret, { userId, epoch, restoredAt, id });
+  const { id: userId, created_at: createdAt, epoch, rev, restored_at: restoredAt, checkpoint_id: id } = state;
+  const checkpoint = sealCheckpoint(state.id_secret, { userId, createdAt, epoch, restoredAt, id });
   return { protocol: PROTOCOL_VERSION, epoch, checkpoint, rev };
 }

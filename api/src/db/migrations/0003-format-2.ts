@@ -4,9 +4,13 @@ const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const zero = (column: ColumnDefinitionBuilder) => column.notNull().defaultTo(0);
 const user = (column: ColumnDefinitionBuilder) => column.notNull().references('users.id').onDelete('cascade');
 
-export async function up(
-  db: Kysely<{ trades: { records: string; maybe_deleted_at: number | null } }>,
-): Promise<void> {
+interface Tables {
+  trades: { records: string; maybe_deleted_at: number | null };
+  users: { created_at: number };
+  sign_ups: { created_at: number };
+}
+
+export async function up(db: Kysely<Tables>): Promise<void> {
   const { schema } = db;
   const text = db.getExecutor().adapter instanceof PostgresAdapter ? sql`text collate "C"` : 'text';
   const statements = [
@@ -19,6 +23,12 @@ export async function up(
       .addColumn('owner_id', text, user)
       .addColumn('id', text, required)
       .addPrimaryKeyConstraint('checkpoints_key', ['owner_id', 'id']),
+
+    schema.createTable('sign_ups').addColumn('created_at', 'bigint', (column) => column.primaryKey()),
+    db
+      .insertInto('sign_ups')
+      .columns(['created_at'])
+      .expression(db.selectFrom('users').select('created_at').distinct()),
 
     schema
       .createTable('shared_values')

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Journal } from '@/storage/journal';
 import { type JournalPreference, defineJournalPreference } from '@/storage/journal-preferences';
 import { type Retype, retyping } from './retype';
 
@@ -86,4 +87,9 @@ export function forgetDraftsOfDeleted(isInJournal: (tradeId: string) => boolean)
       return id !== null && !isInJournal(id);
     });
   }
+}
+
+/** The journal's values must have been read. */
+export function holdsDrafts({ localValues }: Journal): boolean {
+  return Object.keys(SHELVES).some((key) => keptSchema.catch([]).parse(localValues.get(key)).length > 0);
 }

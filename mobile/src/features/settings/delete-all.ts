@@ -3,6 +3,7 @@ import { type HeldJournal, heldJournals, liveTradeIds } from '@/api/account/jour
 import { accounts } from '@/api/current-account';
 import { choose, confirm, toast } from '@/components';
 import { exportJournal } from '@/domain/backup/export-journal';
+import { holdsDrafts } from '@/domain/drafts/draft-store';
 import { ownerName } from '@/domain/journal/owner-name';
 import { currentJournalName, deleteAllLocalData } from '@/storage/current-journal';
 
@@ -48,15 +49,23 @@ async function exportEveryJournal(): Promise<boolean> {
   return true;
 }
 
-async function deleteOnceAgreed(beforeDelete: BeforeDelete): Promise<void> {
+async function wordWhatIsErased(): Promise<string> {
   // A journal that cannot be read can still be erased.
-  const others = (await journalsToErase().catch(() => [])).length - 1;
+  const journals = await journalsToErase().catch(() => []);
+  const others = journals.length - 1;
+  const erased =
+    others > 0
+      ? t`Every trade, note and setting on this device will be erased, with ${plural(others, { one: 'the other journal that it holds', other: 'the # other journals that it holds' })}. This cannot be undone.`
+      : t`Every trade, note and setting on this device will be erased. This cannot be undone.`;
+  return journals.some(({ journal }) => holdsDrafts(journal))
+    ? t`${erased} There is also an unsaved draft, which an export holds only once you save it.`
+    : erased;
+}
+
+async function deleteOnceAgreed(beforeDelete: BeforeDelete): Promise<void> {
   const answer = await choose({
     title: t`Delete all local data?`,
-    message:
-      others > 0
-        ? t`Every trade, note and setting on this device will be erased, with ${plural(others, { one: 'the other journal that it holds', other: 'the # other journals that it holds' })}. This cannot be undone.`
-        : t`Every trade, note and setting on this device will be erased. This cannot be undone.`,
+    message: await wordWhatIsErased(),
     choices: [
       { value: 'export', label: t`Export first`, variant: 'tinted' },
       { value: 'delete', label: t`Delete everything`, variant: 'danger' },
