@@ -186,6 +186,34 @@ test('a day, a week, a bar and a row each open their own trades', async ({ openA
   await expectVisible(button(byId(page, 'calendar'), /^May 5, \+300,/));
 });
 
+test('west of Greenwich, the calendar keeps its month and sets the days of the month before apart', async ({ openApp }) => {
+  const trades = [trade('APRIL', '56', '2026-05-01T03:00:00Z'), trade('MAY', '48', '2026-05-01T18:00:00Z')];
+  const { page } = await openApp({ ...dashboard(...trades), timeZone: 'America/Los_Angeles' });
+  await tab(page, 'Calendar').click();
+  const calendar = byId(page, 'calendar');
+  await expectText(calendar.getByRole('heading'), 'May 2026');
+  await expectVisible(byText(calendar, '−$100.00'));
+  await expectText(button(calendar, /^Apr 30,/), 'Apr 30 +300 1W');
+  await expectText(button(calendar, /^May 1,/), '1 −100 1L');
+  await expectText(button(calendar, /^Week of Apr 27/), '+200 1W 1L');
+  await expectAccessible(page);
+
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await button(calendar, 'May 1 1 trade −$100.00').click();
+  await expectText(byId(page, 'explain-value'), '−$100.00');
+});
+
+test('a loss too small to show in R reads the same on the Dashboard, in History and on a card', async ({ openApp }) => {
+  const { page } = await openApp(dashboard(trade('TINY', '49.994', '2026-06-10T15:00:00Z')));
+  await expectFigures(page, { realizedPnl: '−$0.30', losses: '1', avgRealizedR: '0.0R' });
+  await byId(page, 'unit-r').click();
+  await expectFigures(page, { realizedPnl: '0.0R', largestLoss: '0.0R' });
+  await tab(page, 'History').click();
+  await expectVisible(button(page, /^TINY .* −\$0\.30 0\.0R/));
+  await page.goto('/share/TINY');
+  await eventually(async () => expect(await byId(page, 'share-card').textContent()).toMatch(/Result0\.0R/i));
+});
+
 test('the curve is described, and read by touch', async ({ openApp }) => {
   const { page } = await openApp(dashboard(WIN, LOSS));
   await expectVisible(byId(page, 'drawdown-mark'));

@@ -24,17 +24,17 @@ export const periodSchema = z.union([
 export type Period = z.infer<typeof periodSchema>;
 
 /** Both days count. Null is an open end. */
-export interface DayRange {
+export interface DaySpan {
   first: Day | null;
   last: Day | null;
 }
 
-const monthsFrom = (month: number, count: number): DayRange => ({
+const monthsFrom = (month: number, count: number): DaySpan => ({
   first: firstDayOfMonth(month),
   last: firstDayOfMonth(month + count) - 1,
 });
 
-export function daysOfPeriod(period: Period, today: Day): DayRange {
+export function daysOfPeriod(period: Period, today: Day): DaySpan {
   if (period === 'all') return { first: null, last: null };
   if (period === 'week') return { first: mondayOf(today), last: mondayOf(today) + 6 };
   if (period === 'month') return monthsFrom(monthOfDay(today), 1);
@@ -45,7 +45,7 @@ export function daysOfPeriod(period: Period, today: Day): DayRange {
 }
 
 /** What a period is compared with: the month or year before it, or else as many days. Null if it has an open end. */
-export function daysBeforePeriod(period: Period, today: Day): DayRange | null {
+export function daysBeforePeriod(period: Period, today: Day): DaySpan | null {
   const { first, last } = daysOfPeriod(period, today);
   if (first === null || last === null) return null;
   if (period === 'month') return monthsFrom(monthOfDay(first) - 1, 1);

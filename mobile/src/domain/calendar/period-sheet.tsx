@@ -1,6 +1,6 @@
 import {
   type Day,
-  type DayRange,
+  type DaySpan,
   type Period,
   dayAt,
   daysBeforePeriod,
@@ -33,7 +33,10 @@ interface PeriodChoiceProps {
 
 const yearOf = (day: Day): number => Math.floor(monthOfDay(day) / 12);
 
-function rangeOf({ first, last }: DayRange): { from: string | null; to: string | null } {
+/** False while either date is missing or half typed. */
+const isBefore = (date: string | null, other: string | null): boolean => Date.parse(date ?? '') < Date.parse(other ?? '');
+
+function rangeOf({ first, last }: DaySpan): { from: string | null; to: string | null } {
   return { from: first === null ? null : isoFromDay(first), to: last === null ? null : isoFromDay(last) };
 }
 
@@ -44,7 +47,9 @@ function RangeForm({ value, onChange, name }: PeriodChoiceProps) {
     defaultValues: rangeOf(daysOfPeriod(value, today)),
     onSubmit: ({ value: range }) => {
       // A half-typed date fails here, and its field says so itself.
-      if (periodSchema.safeParse(range).success) onChange((range.from ?? range.to) ? range : 'all');
+      if (!periodSchema.safeParse(range).success) return;
+      const isOpenEnded = range.from === null && range.to === null;
+      onChange(isOpenEnded ? 'all' : range);
     },
   });
   return (
@@ -65,9 +70,7 @@ function RangeForm({ value, onChange, name }: PeriodChoiceProps) {
         validators={{
           onChangeListenTo: ['from'],
           onChange: ({ value: to }) =>
-            Date.parse(to ?? '') < Date.parse(form.getFieldValue('from') ?? '')
-              ? t`This is before the From date`
-              : undefined,
+            isBefore(to, form.getFieldValue('from')) ? t`This is before the From date` : undefined,
         }}
       >
         {(field) => (

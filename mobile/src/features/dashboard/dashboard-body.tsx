@@ -14,12 +14,12 @@ import type { SectionName } from './section-tabs';
 import { CalendarSection } from './sections/calendar';
 import { DetailsSection } from './sections/details';
 import { ExecutionSection } from './sections/execution';
-import { OverviewSection } from './sections/overview';
+import { HeadlineSection } from './sections/headline';
 import { SetupsSection } from './sections/setups';
 import { type DashboardView, type Topic, dashboardUnit } from './view';
 
 const SECTIONS: Record<SectionName, ComponentType<{ view: DashboardView }>> = {
-  overview: OverviewSection,
+  overview: HeadlineSection,
   setups: SetupsSection,
   execution: ExecutionSection,
   calendar: CalendarSection,

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type RefObject, useRef } from 'react';
 import { View } from 'react-native';
-import { Button, Divider, ListCell, OneLineText, SectionLabel, Sheet, Text, Touchable, storeOrWarn, toneOf } from '@/components';
+import { Button, Divider, ListCell, OneLineText, SectionLabel, Sheet, Text, Touchable, storeOrWarn } from '@/components';
 import { periodText } from '@/domain/calendar/period-words';
 import { filterParts } from '@/domain/figures/filter-words';
 import { figuresFilter } from '@/domain/figures/period-figures';
@@ -33,7 +33,7 @@ function SumLine({ operator, label, children }: { operator?: string; label: stri
 
 function Working({ explanation, onClose }: { explanation: Explanation; onClose: () => void }) {
   const { t } = useLingui();
-  const { label, definition, value, sign, terms, note, listing, filter } = explanation;
+  const { label, definition, value, tone, terms, note, listing, filter } = explanation;
   const narrow = () => {
     onClose();
     return storeOrWarn(() => figuresFilter.set({ ...figuresFilter.get(), ...filter }));
@@ -49,7 +49,7 @@ function Working({ explanation, onClose }: { explanation: Explanation; onClose: 
         ))}
         {terms.length > 0 && <Divider />}
         <SumLine operator={terms.some((term) => term.operator) ? '=' : undefined} label={label}>
-          <OneLineText variant="figure" tone={toneOf(sign)} testID="explain-value">
+          <OneLineText variant="figure" tone={tone} testID="explain-value">
             {value}
           </OneLineText>
         </SumLine>
@@ -81,7 +81,7 @@ function Line({ id, line }: { id: string; line: TradeLine }) {
           {line.ticker}
         </Text>
         <DirectionChip direction={line.direction} />
-        <Text variant="strong" tabular tone={toneOf(line.sign)} testID="trade-value" className="shrink grow text-right">
+        <Text variant="strong" tabular tone={line.tone} testID="trade-value" className="shrink grow text-right">
           {line.value}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { ScrollView, View } from 'react-native';
-import { Text, Touchable, cn } from '@/components';
+import { Text, Touchable, cn, useTextScale } from '@/components';
 
 const SECTION_NAMES = {
   overview: msg`Overview`,
@@ -20,6 +20,7 @@ interface SectionTabsProps {
 /** They share the width, and scroll where large text needs more. */
 export function SectionTabs({ value, onChange }: SectionTabsProps) {
   const { t } = useLingui();
+  const padding = useTextScale() > 1 ? 'px-2.5' : 'px-0.5';
   return (
     <View className="border-b border-line">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow px-2.5">
@@ -31,7 +32,7 @@ export function SectionTabs({ value, onChange }: SectionTabsProps) {
               aria-selected={name === value}
               testID={`section-${name}`}
               onPress={() => onChange(name)}
-              className="min-h-11 grow items-center justify-center px-0.5"
+              className={cn('min-h-11 grow items-center justify-center', padding)}
             >
               <Text variant="caption" tone={name === value ? 'accent' : 'muted'} className="font-semibold tracking-tight">
                 {t(SECTION_NAMES[name])}

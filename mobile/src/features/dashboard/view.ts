@@ -9,8 +9,10 @@ import {
   type Decimal,
   type OpenNow,
   type Totals,
+  roundRatio,
 } from '@journal/core';
 import { z } from 'zod';
+import { type Tone, toneOf } from '@/components';
 import type { Format } from '@/i18n/use-format';
 import type { PeriodFigures } from '@/domain/figures/period-figures';
 import { defineJournalPreference } from '@/storage/journal-preferences';
@@ -47,8 +49,7 @@ export interface TradeLine {
   direction: Direction;
   caption: string;
   value: string;
-  /** Gives the value its colour. */
-  sign?: Amount | null;
+  tone?: Tone;
 }
 
 export interface Listing {
@@ -65,8 +66,7 @@ export interface Explanation {
   /** Names the sum's last line. */
   label: string;
   value: string;
-  /** Gives the value its colour. */
-  sign?: Amount | null;
+  tone?: Tone;
   terms: Term[];
   /** True of active trades, which belong to no period. */
   isAboutNow?: boolean;
@@ -100,6 +100,11 @@ export function totalIn({ unit }: DashboardView, totals: Totals): Amount | null 
 
 export function amountText({ format, options }: DashboardView, amount: Amount | null): string {
   return typeof amount === 'number' ? format.signedR(amount) : format.signedMoney(amount, options.currency);
+}
+
+/** An R that is too small to show reads "0.0R", as on a card. With no sign, it has no colour either. */
+export function amountTone(amount: Amount | null | undefined): Tone {
+  return toneOf(typeof amount === 'number' ? roundRatio(amount) : amount);
 }
 
 /** For what is neither a gain nor a loss, such as fees. */

@@ -71,7 +71,7 @@ export function TaggingSheet({ trades, onApplied, ...sheet }: TaggingSheetProps)
           {({ state: { value }, handleChange }) => (
             <View className="gap-0.5">
               <Text variant="caption" tone="muted" className="px-1 font-medium">
-                {t`Take off the trades that have it`}
+                {t`Tags to take off`}
               </Text>
               <ChipRow>
                 {onSome.map(({ key, name }) => (

@@ -10,7 +10,7 @@ import { CurveChart } from './curve-chart';
 
 function Headline({ view }: { view: DashboardView }) {
   const { t } = useLingui();
-  const { label, text, change, coverage, sign, testID, onPress } = readFigure(view, realizedPnl);
+  const { label, text, change, coverage, tone, testID, onPress } = readFigure(view, realizedPnl);
   const { period } = view.options;
   const { tradeCount, curve } = amountsOf(view);
   const start = view.format.date(curve.times[0]!);
@@ -19,7 +19,7 @@ function Headline({ view }: { view: DashboardView }) {
   return (
     <Touchable accessibilityHint={change?.phrase} onPress={onPress}>
       <Text variant="label">{label}</Text>
-      <OneLineText variant="display" tone={toneOf(sign)} testID={testID}>
+      <OneLineText variant="display" tone={tone} testID={testID}>
         {text}
       </OneLineText>
       <View testID="headline-change" className="min-h-5 flex-row flex-wrap items-center gap-x-1.5">

@@ -2,9 +2,9 @@ import { type Plot, type Series, totalsOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { OneLineText, ScrubArea, cn, toneOf } from '@/components';
+import { OneLineText, ScrubArea, cn } from '@/components';
 import { levelAt, tradesBetween } from '../figures/headline-figures';
-import { type DashboardView, amountText, totalIn } from '../view';
+import { type DashboardView, amountTone, amountText, totalIn } from '../view';
 import { tradeCountText } from '../words';
 
 const LINGER_MS = 2500;
@@ -43,7 +43,7 @@ function Marker({ view, plot, series, width, place }: ReadoutProps & { place: nu
           <OneLineText variant="caption" tone="muted">
             {view.format.date(time)}
           </OneLineText>
-          <OneLineText variant="title" tone={toneOf(level)}>
+          <OneLineText variant="title" tone={amountTone(level)}>
             {amountText(view, level)}
           </OneLineText>
           <OneLineText variant="caption" tone="muted">

@@ -8,6 +8,7 @@ import {
 } from '@journal/core';
 import type { MessageDescriptor } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import type { Tone } from '@/components';
 import { periodBeforeText } from '@/domain/calendar/period-words';
 import {
   type Amount,
@@ -17,6 +18,7 @@ import {
   type Topic,
   type Unit,
   amountText,
+  amountTone,
   shareText,
   sizeText,
   amountsOf,
@@ -74,6 +76,11 @@ export function written(view: DashboardView, kind: Kind, value: Value): string {
   return value === null ? NO_VALUE : WRITERS[kind](view, value);
 }
 
+function toneFor(kind: Kind, value: Value): Tone {
+  if (kind === 'change') return amountTone(Number(value) * 100);
+  return kind === 'amount' ? amountTone(value) : 'foreground';
+}
+
 export interface Change {
   /** "↑ 0.32" */
   text: string;
@@ -124,7 +131,7 @@ export function readFigure(view: DashboardView, figure: Figure) {
     caption,
     change,
     coverage,
-    sign: figure.kind === 'amount' || figure.kind === 'change' ? value : null,
+    tone: toneFor(figure.kind, value),
     phrase: [label, text, caption, coverage, change?.phrase].filter(Boolean).join(', '),
     testID: `figure-${figure.id}`,
     onPress: () => view.explain(figureTopic(figure)),
@@ -133,7 +140,7 @@ export function readFigure(view: DashboardView, figure: Figure) {
 
 function figureTopic(figure: Figure): Topic {
   return (view) => {
-    const { label, text, sign, change, coverage } = readFigure(view, figure);
+    const { label, text, tone, change, coverage } = readFigure(view, figure);
     const earlier = written(view, figure.kind, figure.before?.(view) ?? null);
     const movement = change?.phrase ?? '';
     return {
@@ -142,7 +149,7 @@ function figureTopic(figure: Figure): Topic {
       definition: t(figure.definition),
       isAboutNow: figure.isAboutNow,
       value: text,
-      sign,
+      tone,
       terms: figure.terms(view),
       note: [coverage && t`It is ${coverage}: the others have no stop or no plan.`, change && t`${movement}, when it was ${earlier}.`].filter(Boolean).join(' '),
       listing: figure.listing(view),

@@ -1,6 +1,6 @@
 import { type ClosedResult, type TimeSpan, type TradeFilter, closedWithin, totalsOf } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { type Topic, amountText, totalIn } from '../view';
+import { type Topic, amountText, amountTone, totalIn } from '../view';
 import { groupCaption } from '../words';
 import { latestWhere, listOf } from './listings';
 import { minus, unsigned } from './terms';
@@ -25,7 +25,7 @@ export function groupTopic(title: string, definition: string, pick: PickTrades, 
       definition,
       label: t`Total`,
       value: amountText(view, total),
-      sign: total,
+      tone: amountTone(total),
       terms: [
         { label: t`Wins (${wins})`, value: won },
         minus(unsigned({ label: t`Losses (${losses})`, value: lost })),

@@ -6,6 +6,7 @@ import {
   type Listing,
   type TradeLine,
   amountText,
+  amountTone,
   inOtherUnit,
   sizeText,
   tradesInUnit,
@@ -14,7 +15,7 @@ import {
 /** What a list shows of each trade: the value that its figure adds up. */
 export interface Column {
   heading: (view: DashboardView) => string;
-  read: (view: DashboardView, trade: ClosedResult) => Pick<TradeLine, 'value' | 'sign'>;
+  read: (view: DashboardView, trade: ClosedResult) => Pick<TradeLine, 'value' | 'tone'>;
 }
 
 export const measuredIn = ({ unit }: DashboardView, { money, r }: Measured): Amount =>
@@ -25,7 +26,7 @@ const resultIn = ({ unit }: DashboardView, { pnl, r }: ClosedResult): Amount | n
 
 export const gainOrLoss = (view: DashboardView, amount: Amount | null): ReturnType<Column['read']> => ({
   value: amountText(view, amount),
-  sign: amount,
+  tone: amountTone(amount),
 });
 
 export const COLUMNS = {
@@ -49,7 +50,7 @@ export const COLUMNS = {
     heading: () => t`Share of account`,
     read: ({ format }, { accountShare }) => ({
       value: format.percent(accountShare! * 100, { signed: true }),
-      sign: accountShare,
+      tone: amountTone(accountShare! * 100),
     }),
   },
   fees: {

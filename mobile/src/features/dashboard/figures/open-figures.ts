@@ -1,7 +1,8 @@
 import { type OpenAmounts, openNow } from '@journal/core';
 import { msg, t } from '@lingui/core/macro';
-import { type Amount, type DashboardView, type Listing, amountText, sizeText } from '../view';
+import { type Amount, type DashboardView, type Listing, sizeText } from '../view';
 import type { Figure } from './figure';
+import { gainOrLoss } from './listings';
 
 const openAmounts = ({ open, unit }: DashboardView): OpenAmounts<Amount> => (unit === 'r' ? open.inR : open);
 
@@ -19,7 +20,7 @@ function listBy(view: DashboardView, field: keyof OpenAmounts<Amount>): Listing 
         ticker: trade.ticker,
         direction: trade.direction,
         caption: t`Open since ${since}`,
-        ...(field === 'atRisk' ? { value: sizeText(view, amount) } : { value: amountText(view, amount), sign: amount }),
+        ...(field === 'atRisk' ? { value: sizeText(view, amount) } : gainOrLoss(view, amount)),
       };
     },
   };

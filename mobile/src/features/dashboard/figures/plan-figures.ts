@@ -44,7 +44,7 @@ export function targetHitRate(place: number): Figure {
       const had = latestWhere(view.trades, (trade) => wasPlanned(trade) && hadTarget(trade.ladder, place));
       return listOf(view, [...had.filter(didHit), ...had.filter((trade) => !didHit(trade))], {
         heading: () => t`Target ${number}`,
-        read: (_, trade) => (didHit(trade) ? { value: t`Hit`, sign: 1 } : { value: t`Not hit` }),
+        read: (_, trade) => (didHit(trade) ? { value: t`Hit`, tone: 'gain' } : { value: t`Not hit` }),
       });
     },
   };

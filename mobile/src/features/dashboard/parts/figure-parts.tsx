@@ -1,5 +1,5 @@
 import { View, useWindowDimensions } from 'react-native';
-import { OneLineText, Text, Touchable, toneOf, useTextWidth } from '@/components';
+import { OneLineText, Text, Touchable, useTextWidth } from '@/components';
 import { type Figure, readFigure } from '../figures/figure';
 import type { DashboardView } from '../view';
 
@@ -29,7 +29,7 @@ export function StatGrid({ view, figures }: FiguresProps) {
   return (
     <View className="-mr-2 flex-row flex-wrap gap-y-3">
       {figures.map((figure) => {
-        const { label, text, caption, coverage, change, sign, phrase, testID, onPress } = readFigure(view, figure);
+        const { label, text, caption, coverage, change, tone, phrase, testID, onPress } = readFigure(view, figure);
         return (
           <Touchable
             key={figure.id}
@@ -41,7 +41,7 @@ export function StatGrid({ view, figures }: FiguresProps) {
             <OneLineText variant="caption" tone="muted">
               {label}
             </OneLineText>
-            <OneLineText variant="title" tone={toneOf(sign)} testID={testID}>
+            <OneLineText variant="title" tone={tone} testID={testID}>
               {text}
             </OneLineText>
             <Footnote>{[caption, coverage, change?.text].filter(Boolean).join('\n')}</Footnote>

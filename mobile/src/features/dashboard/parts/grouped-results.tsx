@@ -2,9 +2,9 @@ import { type ClosedResult, type Group, type TradeFilter, applyFilter } from '@j
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Chip, Text, Touchable, toneOf } from '@/components';
+import { Button, Chip, Text, Touchable } from '@/components';
 import { groupTopic } from '../figures/group-topic';
-import { type DashboardView, amountText, totalIn } from '../view';
+import { type DashboardView, amountTone, amountText, totalIn } from '../view';
 import { averageRText, tradeCountText, winRateText } from '../words';
 import { NamedValue } from './meter-row';
 
@@ -21,9 +21,10 @@ interface GroupRowProps {
 
 function ResultRow({ view, group, name, onPress }: GroupRowProps) {
   const total = totalIn(view, group);
+  const averageTone = amountTone(group.avgRealizedR);
   return (
     <Touchable onPress={onPress} className="gap-1 border-t border-line py-2.5">
-      <NamedValue label={name} caption={tradeCountText(group.tradeCount)} text={amountText(view, total)} tone={toneOf(total)} />
+      <NamedValue label={name} caption={tradeCountText(group.tradeCount)} text={amountText(view, total)} tone={amountTone(total)} />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="h-1.5 w-10 overflow-hidden rounded-full bg-line">
           <View className="h-full rounded-full bg-accent" style={{ width: `${group.winRate! * 100}%` }} />
@@ -31,7 +32,7 @@ function ResultRow({ view, group, name, onPress }: GroupRowProps) {
         <Text variant="caption" tone="muted" tabular className="grow">
           {winRateText(view, group)}
         </Text>
-        <Chip label={averageRText(view, group)} tone={group.avgRealizedR ? toneOf(group.avgRealizedR) : 'muted'} />
+        <Chip label={averageRText(view, group)} tone={averageTone === 'foreground' ? 'muted' : averageTone} />
       </View>
     </Touchable>
   );

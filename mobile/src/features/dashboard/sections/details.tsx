@@ -16,9 +16,9 @@ const STATS = [
   edge.averageWin,
   edge.averageLoss,
   edge.payoff,
+  edge.currentStreak,
   edge.longestWins,
   edge.longestLosses,
-  edge.currentStreak,
   edge.winnersHeld,
   edge.losersHeld,
 ];

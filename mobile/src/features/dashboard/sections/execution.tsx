@@ -1,7 +1,7 @@
 import { EXECUTION_PARTS } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Chip, OneLineText, Text, Touchable, toneOf, useTextWidth } from '@/components';
+import { Chip, OneLineText, Text, Touchable, useTextWidth } from '@/components';
 import { type Lapse, executionPart, executionTotal, lossesPastRisk, stopsWidened } from '../figures/execution-figures';
 import { type Figure, readFigure } from '../figures/figure';
 import { avgPlannedRR, avgRealizedR } from '../figures/headline-figures';
@@ -26,14 +26,14 @@ interface FigureMeterProps {
 
 function FigureMeter({ view, figure, full = 1, caption, isRepeat = false }: FigureMeterProps) {
   const reading = readFigure(view, figure);
-  const { label, text, sign, testID, onPress } = reading;
+  const { label, text, tone, testID, onPress } = reading;
   return (
     <MeterRow
       {...{ label, text, onPress }}
       caption={caption ?? [reading.caption, reading.coverage].filter(Boolean).join(', ')}
       testID={isRepeat ? undefined : testID}
-      tone={toneOf(sign)}
-      barTone={sign === null ? 'accent' : toneOf(sign)}
+      tone={tone}
+      barTone={tone === 'foreground' ? 'accent' : tone}
       share={full > 0 ? Math.abs(Number(figure.value(view))) / full : 0}
     />
   );
@@ -41,7 +41,7 @@ function FigureMeter({ view, figure, full = 1, caption, isRepeat = false }: Figu
 
 function CostCard({ view }: { view: DashboardView }) {
   const { t } = useLingui();
-  const { label, text, sign, coverage, testID, onPress } = readFigure(view, executionTotal);
+  const { label, text, tone, coverage, testID, onPress } = readFigure(view, executionTotal);
   const other = readFigure(inOtherUnit(view), executionTotal);
   const largest = Math.max(...PARTS.map((part) => Math.abs(Number(part.value(view)))));
   return (
@@ -51,10 +51,10 @@ function CostCard({ view }: { view: DashboardView }) {
       ) : (
         <>
           <Touchable onPress={onPress} className="min-h-11 flex-row flex-wrap items-center gap-x-2.5">
-            <OneLineText variant="display" tone={toneOf(sign)} testID={testID}>
+            <OneLineText variant="display" tone={tone} testID={testID}>
               {text}
             </OneLineText>
-            <Chip label={other.text} tone={toneOf(other.sign)} />
+            <Chip label={other.text} tone={other.tone} />
           </Touchable>
           {PARTS.map((part) => (
             <FigureMeter key={part.id} view={view} figure={part} full={largest} caption={readFigure(inOtherUnit(view), part).text} />
@@ -86,7 +86,7 @@ function LapseTile({ view, lapse }: { view: DashboardView; lapse: Lapse }) {
       </View>
       <Footnote>{cost.label}</Footnote>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <OneLineText variant="strong" tone={toneOf(cost.sign)} testID={cost.testID}>
+        <OneLineText variant="strong" tone={cost.tone} testID={cost.testID}>
           {cost.text}
         </OneLineText>
         <Footnote>{other.text}</Footnote>

@@ -1,11 +1,11 @@
 import { type Month, firstDayOfMonth, isoFromDay } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { Card, Text, toneOf } from '@/components';
+import { Card, Text } from '@/components';
 import { closedIn, groupTopic } from '../figures/group-topic';
 import { type Bar, Bars } from '../parts/bars';
 import { Pager } from '../parts/pager';
-import { type DashboardView, shortText, totalIn } from '../view';
+import { type DashboardView, amountTone, shortText, totalIn } from '../view';
 import { groupPhrase, tradeCountText } from '../words';
 
 const MONTHS_SHOWN = 6;
@@ -34,7 +34,7 @@ export function MonthsCard({ view }: { view: DashboardView }) {
       label,
       value: Number(total),
       text: shortText(view, total),
-      tone: toneOf(total),
+      tone: amountTone(total),
       phrase: groupPhrase(view, name, month),
       onPress: () => view.explain(groupTopic(name, definition, closedIn(month.span))),
     };

@@ -71,7 +71,7 @@ function Header({ currency, canShare }: { currency: string; canShare: boolean })
 }
 
 /** The period, the filter and the sections stay in view, in the room where other tabs have a large title. */
-export function DashboardScreen() {
+export function DashboardTab() {
   const period = usePeriodFigures();
   const accountCurrency = useSettings().currency;
   const loadFailed = useJournalState((state) => state.loadFailed);

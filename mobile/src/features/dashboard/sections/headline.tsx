@@ -13,16 +13,17 @@ import { Ring } from '../parts/ring';
 import { TitledCard } from '../parts/titled-card';
 import { type DashboardView, amountsOf, shortText } from '../view';
 
+// In this order, pairs stay side by side in two columns and in three.
 const STATS = [
-  headline.tradeCount,
   headline.avgPlannedRR,
   headline.avgRealizedR,
+  headline.tradeCount,
+  expectancy,
   headline.largestWin,
   headline.largestLoss,
-  expectancy,
-  headline.returnOnAccount,
   sqn,
   fees,
+  headline.returnOnAccount,
 ];
 const OPEN_STATS = [activeCount, openRisk, openRealized];
 
@@ -107,7 +108,7 @@ function Rings({ view }: { view: DashboardView }) {
   );
 }
 
-export function OverviewSection({ view }: { view: DashboardView }) {
+export function HeadlineSection({ view }: { view: DashboardView }) {
   const { t } = useLingui();
   return (
     <>
