@@ -3,5 +3,9 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./mobile/src', import.meta.url)) } },
-  test: { include: ['{core,api,mobile,tests}/**/*.test.ts'], testTimeout: 60_000 },
+  test: {
+    include: ['{core,api,mobile,tests}/**/*.test.ts'],
+    globalSetup: 'tests/build-server.ts',
+    testTimeout: 60_000,
+  },
 });

@@ -4,10 +4,11 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import type { Environment } from '../settings';
 
-const MAIN = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+/** Bundled before the tests start. From source, each launch would take seconds. */
+const PROGRAM = fileURLToPath(new URL('../../../dist/server/main.mjs', import.meta.url));
 
 function launch(args: string[], env: Environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env });
+  const child = spawn(process.execPath, [PROGRAM, ...args], { env });
   const closed = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
