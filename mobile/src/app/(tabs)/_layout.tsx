@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, type Tab } from '@/components';
-import { useResultsAhead } from '@/domain/figures/closed-results';
+import { useFiguresAhead } from '@/domain/figures/use-figures-ahead';
 import { perJournalLayout } from '@/features/launch/per-journal';
 
 export default function TabsLayout() {
   const { t } = useLingui();
-  useResultsAhead();
+  useFiguresAhead();
   const tabs: Tab[] = [
     { name: 'index', label: t`Plans`, icon: 'plans' },
     { name: 'history', label: t`History`, icon: 'history' },

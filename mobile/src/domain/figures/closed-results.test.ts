@@ -3,7 +3,6 @@ import { expect, test, vi } from 'vitest';
 import { prepareResults, resultsOf } from './closed-results';
 
 vi.mock('@/storage/journal-hooks', () => ({}));
-vi.mock('@/storage/current-journal', () => ({}));
 vi.mock('@/storage/journal/work-slices', () => ({ workSlices: () => () => undefined }));
 
 test('closing one trade computes only that trade’s result', () => {

@@ -1,11 +1,7 @@
 import { type ClosedResult, type TradeSummary, byClose, closedResult } from '@journal/core';
-import { useEffect } from 'react';
-import { useJournal } from '@/storage/current-journal';
 import { workSlices } from '@/storage/journal/work-slices';
 import { useFinishedTrades } from '@/storage/journal-hooks';
 
-// Long enough for the change that the user made to be drawn first.
-const PREPARE_AFTER_MS = 300;
 const PREPARED_AT_ONCE = 100;
 
 // An unchanged trade keeps its summary object, so closing one trade computes only that trade's result.
@@ -35,35 +31,16 @@ export function useClosedResults(): readonly ClosedResult[] | null {
   return finished && orderedResultsOf(finished);
 }
 
-/** Works the results out in slices, between frames. It stops once they are no longer wanted. */
-export async function prepareResults(finished: readonly TradeSummary[], isWanted: () => boolean): Promise<void> {
+/** Works the results out in slices, between frames. Resolves to null if they stop being wanted. */
+export async function prepareResults(
+  finished: readonly TradeSummary[],
+  isWanted: () => boolean,
+): Promise<readonly ClosedResult[] | null> {
   const pauseIfDue = workSlices();
   for (let first = 0; first < finished.length; first += PREPARED_AT_ONCE) {
     resultsOf(finished.slice(first, first + PREPARED_AT_ONCE));
     await pauseIfDue();
-    if (!isWanted()) return;
+    if (!isWanted()) return null;
   }
-  orderedResultsOf(finished);
-}
-
-/** Has the results ready before History or the Dashboard is opened, which would otherwise wait for them all. */
-export function useResultsAhead(): void {
-  const { state } = useJournal();
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const prepareSoon = (): void => {
-      const { finished } = state.getState();
-      clearTimeout(timer);
-      timer = setTimeout(
-        () => void prepareResults(finished, () => state.getState().finished === finished),
-        PREPARE_AFTER_MS,
-      );
-    };
-    prepareSoon();
-    const unsubscribe = state.subscribe((now, before) => now.finished !== before.finished && prepareSoon());
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [state]);
+  return orderedResultsOf(finished);
 }

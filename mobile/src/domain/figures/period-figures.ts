@@ -1,22 +1,25 @@
 import {
   type ClosedResult,
   type DashboardFigures,
+  type Day,
   type FigureOptions,
+  type Period,
+  type TradeFilter,
+  type TradeSummary,
   currenciesOf,
   dashboardFigures,
+  dayAt,
   dayStart,
-  isFiltering,
   periodSchema,
   tradeFilterSchema,
 } from '@journal/core';
-import { useMemo } from 'react';
 import { z } from 'zod';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useToday } from '@/domain/calendar/use-today';
 import { useOpenTrades } from '@/storage/journal-hooks';
 import { defineJournalPreference } from '@/storage/journal-preferences';
 import { usePreference } from '@/storage/preferences';
-import { useSettings } from '@/storage/settings';
+import { settings, useSettings } from '@/storage/settings';
 import { useClosedResults } from './closed-results';
 
 export const figuresPeriod = defineJournalPreference('figures-period', periodSchema, 'all');
@@ -31,33 +34,64 @@ export interface PeriodFigures {
   /** Those of closed and active trades, the most used first. */
   currencies: string[];
   hasSeveralCurrencies: boolean;
-  isFiltered: boolean;
 }
+
+/** What the user has chosen, and the device's date. */
+interface Choices {
+  period: Period;
+  filter: TradeFilter;
+  picked: string | null;
+  accountCurrency: string;
+  today: Day;
+}
+
+interface Kept {
+  closedIn: string[];
+  latest?: Pick<PeriodFigures, 'figures' | 'options'>;
+}
+
+// The Dashboard and its Share Card show the same figures, and a change to an open trade leaves them as they are.
+const keptByResults = new WeakMap<readonly ClosedResult[], Kept>();
+
+export function periodFiguresOf(
+  results: readonly ClosedResult[],
+  open: readonly TradeSummary[],
+  { period, filter, picked, accountCurrency, today }: Choices,
+): PeriodFigures {
+  const kept = keptByResults.get(results) ?? { closedIn: currenciesOf(results) };
+  keptByResults.set(results, kept);
+  const activeIn = currenciesOf(open.filter((trade) => trade.state === 'active'));
+  const currencies = [...new Set([...kept.closedIn, ...activeIn])];
+  const currency =
+    currencies.find((code) => code === picked) ??
+    kept.closedIn.find((code) => code === accountCurrency) ??
+    currencies[0] ??
+    accountCurrency;
+
+  const options = { period, currency, filter, now: new Date(dayStart(today)).toISOString() };
+  if (!kept.latest || JSON.stringify(kept.latest.options) !== JSON.stringify(options))
+    kept.latest = { figures: dashboardFigures(results, options), options };
+  return { ...kept.latest, results, currencies, hasSeveralCurrencies: currencies.length > 1 };
+}
+
+export const choicesNow = (): Choices => ({
+  period: figuresPeriod.get(),
+  filter: figuresFilter.get(),
+  picked: figuresCurrency.get(),
+  accountCurrency: settings.get().currency,
+  today: dayAt(Date.now()),
+});
 
 /** The figures of the remembered period, currency and filter; null while the journal is being read. */
 export function usePeriodFigures(): PeriodFigures | null {
   const results = useLastShown(useClosedResults());
   const open = useLastShown(useOpenTrades());
-  const period = usePreference(figuresPeriod);
-  const filter = usePreference(figuresFilter);
-  const picked = usePreference(figuresCurrency);
-  const accountCurrency = useSettings().currency;
-  const today = useToday();
-
-  const closedIn = useMemo(() => currenciesOf(results ?? []), [results]);
-  const currencies = useMemo(() => {
-    const activeIn = currenciesOf(open?.filter((trade) => trade.state === 'active') ?? []);
-    return [...new Set([...closedIn, ...activeIn])];
-  }, [closedIn, open]);
-  const currency =
-    currencies.find((code) => code === picked) ??
-    closedIn.find((code) => code === accountCurrency) ??
-    currencies[0] ??
-    accountCurrency;
-
-  const computed = useMemo(() => {
-    const options = { period, currency, filter, now: new Date(dayStart(today)).toISOString() };
-    return results && { figures: dashboardFigures(results, options), options, results };
-  }, [results, period, currency, filter, today]);
-  return useMemo(() => computed && { ...computed, currencies, hasSeveralCurrencies: currencies.length > 1, isFiltered: isFiltering(computed.options.filter) }, [computed, currencies]);
+  const choices = {
+    period: usePreference(figuresPeriod),
+    filter: usePreference(figuresFilter),
+    picked: usePreference(figuresCurrency),
+    accountCurrency: useSettings().currency,
+    today: useToday(),
+  };
+  return results && periodFiguresOf(results, open ?? [], choices);
 }

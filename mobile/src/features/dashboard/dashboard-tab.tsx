@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
+  HEADER_TITLE,
   HeaderBar,
   IconButton,
   Loading,
@@ -63,7 +64,7 @@ function Header({ currency, canShare }: { currency: string; canShare: boolean })
         </>
       }
     >
-      <OneLineText variant="title" role="heading" aria-level={1}>
+      <OneLineText role="heading" aria-level={1} {...HEADER_TITLE}>
         {t`Dashboard`}
       </OneLineText>
     </HeaderBar>
