@@ -14,9 +14,11 @@ import {
 } from './support';
 import { test } from './support/test';
 
-const release1 = JSON.parse(readFileSync(new URL('../fixtures/v1/device.json', import.meta.url), 'utf8'));
+const [release1, release2] = ['v1', 'v2'].map((version) =>
+  JSON.parse(readFileSync(new URL(`../fixtures/${version}/device.json`, import.meta.url), 'utf8')),
+);
 
-/** Writes a device's data as release 1 did, before the app first loads. */
+/** Writes a device's data as a release left it, before the app first loads. */
 const storing = (device) => async (page) => {
   await page.route('**/seeding', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/seeding');
@@ -81,6 +83,20 @@ test('a release 1 device opens whole, even after a first start that the disk cut
   await page.goto('/settings');
   await button(page, 'Delete all local data').click();
   await expectVisible(byText(page, /an unsaved draft, which an export holds only once you save it/));
+});
+
+test('a release 2 device opens with its drafts, filters and prices', async ({ openApp }) => {
+  const { page } = await openApp({ prepare: storing(release2), path: '/history' });
+  await expectVisible(byText(page, 'MSFT'));
+  await expectGone(byText(page, 'AMD'));
+  await tab(page, 'Settings').click();
+  for (const text of ['€12,500.50', '@author', /^Last exported/]) await expectVisible(byText(page, text));
+  await page.goto('/editor');
+  await expectValue(byId(page, 'ticker'), 'ASML');
+  await expectValue(byId(page, 'thesis'), 'Half typed');
+  await page.goto('/trade/undone');
+  await expectValue(byId(page, 'trade-notes'), 'Holding above the base');
+  await expectText(byId(page, 'chart-as-of'), /51\.25/);
 });
 
 test('with localStorage cleared, every journal is found, exported first and deleted', async ({ openApp }) => {
