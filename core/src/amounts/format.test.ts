@@ -3,6 +3,7 @@ import {
   formatMoney,
   formatPercent,
   formatPrice,
+  formatQuantity,
   formatR,
   formatRatio,
   formatShortMoney,
@@ -74,4 +75,13 @@ it.each([
   ['0.0000123333333', ['0.000012', '0.000013'], '0.000012333'],
 ])('shows the average %s of %j as %s', (average, prices, shown) => {
   expect(roundAverage(average, prices)).toBe(shown);
+});
+
+it('keeps the digits of a quantity, unless a split made them endless', () => {
+  const quantities = ['1234.1234567891', '16.666666666666666667', '123456789012345.6789'];
+  expect(quantities.map((quantity) => formatQuantity(quantity, 'en-US'))).toEqual([
+    '1,234.1234567891',
+    '16.66666667',
+    '123,456,789,012,345.6789',
+  ]);
 });

@@ -82,8 +82,13 @@ export function formatPriceAmong(value: Decimal, neighbours: readonly Decimal[],
   return digits(value, Math.max(2, ...neighbours.map((price) => exact(price).decimalPlaces() ?? 0)), locale);
 }
 
+const MOST_TRADED_DIGITS = 15;
+const ENDLESS_PLACES = 8;
+
+/** Keeps every digit, short of the endless ones that a 1-for-3 split leaves. */
 export function formatQuantity(value: Decimal | null, locale: string): string {
-  return formatPrice(value, null, locale);
+  const isEndless = value !== null && exact(value).precision() > MOST_TRADED_DIGITS;
+  return formatPrice(isEndless ? roundTo(value, ENDLESS_PLACES) : value, null, locale);
 }
 
 // A float's last digits are noise: the mean of −1.4 and −0.41 is −0.9049999999999999, and must round as −0.905.

@@ -5,19 +5,22 @@ import {
   type Terms,
   type TradeRecord,
   addsUnits,
+  compareText,
   ownSlot,
   targetSlot,
 } from '../trade';
-import { isForeign, openAfter } from '../trade/fill-rules';
-import { inTimeOrder } from '../trade/fill-slots';
+import { openAfter } from '../trade/fill-rules';
+import { inTimeOrder, ordersOf } from '../trade/fill-slots';
 import { Restating } from '../trade/splits';
+import { checkRate } from './derive-terms';
 import { refuse } from './field-readers';
 import type { FileExecution, FileTrade } from './file-fields';
 
 type Place = Pick<Fill, 'slot' | 'kind' | 'terms' | 'target'>;
+type Ordered = FileExecution & Pick<Fill, 'order'>;
 
-function fillOf(execution: FileExecution, { slot, kind, terms, target }: Place, updatedAt: string): Fill {
-  const { id, price, quantity, fee = '0', at } = execution;
+function fillOf(execution: Ordered, { slot, kind, terms, target }: Place, updatedAt: string): Fill {
+  const { id, price, quantity, fee = '0', at, order } = execution;
   const fill: Fill = {
     type: 'fill',
     id,
@@ -31,23 +34,28 @@ function fillOf(execution: FileExecution, { slot, kind, terms, target }: Place, 
     fee,
     at,
   };
+  if (order !== undefined) fill.order = order;
   if (terms) fill.terms = terms;
   if (target) fill.target = target;
   return fill;
 }
 
-function checkExecutions(trade: FileTrade, executions: readonly FileExecution[], terms: Terms): void {
+function checkExecutions(
+  trade: FileTrade,
+  executions: readonly FileExecution[],
+  terms: Terms,
+  restating: Restating,
+): void {
   const entryTimes = executions.filter(({ kind }) => kind === 'entry').map(({ at }) => at);
   const enteredAt = entryTimes.sort()[0] ?? refuse('executions', 'must include an entry');
   executions.forEach((execution, index) => {
-    const { kind, price, quantity, rate = '1', targetId, at } = execution;
+    const { kind, price, quantity, rate, targetId, at } = execution;
     const refuseField = (field: string, reason: string): never =>
       refuse(`executions[${index}].${field}`, reason);
     if (at < enteredAt) refuseField('at', 'is before the entry');
     if (price === '0' && addsUnits(execution)) refuseField('price', 'must be above 0');
     if (quantity === '0' && kind !== 'targetExit') refuseField('quantity', 'must be above 0');
-    if (rate !== '1' && !isForeign(terms))
-      refuseField('rate', 'needs a priceCurrency other than the currency');
+    checkRate(`executions[${index}].rate`, rate, terms);
     if (targetId && !terms.targets?.some(({ id }) => id === targetId))
       refuseField('targetId', 'names no target of this trade');
   });
@@ -56,20 +64,31 @@ function checkExecutions(trade: FileTrade, executions: readonly FileExecution[],
   });
 
   const open =
-    openAfter(executions, new Restating(trade.splits ?? [])) ??
-    refuse('executions', 'exit a larger quantity than is open');
+    openAfter(executions, restating) ?? refuse('executions', 'exit a larger quantity than is open');
   if (trade.state !== (open === '0' ? 'closed' : 'active')) {
     refuse('state', `is "${trade.state}", but the executions leave ${open} open`);
   }
+}
+
+/** Those of one instant stay as listed, which decides what an exit booked, unless that sells units before they were bought. */
+function inOrder(listed: readonly FileExecution[], restating: Restating): Ordered[] {
+  const byTime = [...listed].sort(
+    (a, b) => compareText(a.at, b.at) || Number(b.kind === 'entry') - Number(a.kind === 'entry'),
+  );
+  if (byTime.every(({ at }, index) => at !== byTime[index - 1]?.at)) return byTime;
+  const orders = ordersOf(byTime.map((execution) => ({ adds: addsUnits(execution), at: execution.at })));
+  const ordered = byTime.map((execution, index) => ({ ...execution, order: orders[index] }));
+  return openAfter(ordered, restating) === null ? byTime.sort(inTimeOrder) : ordered;
 }
 
 /** The fills and the closed mark of a trade given by its fields. No execution is ever dropped. */
 export function deriveFills(trade: FileTrade, terms: Terms): TradeRecord[] {
   const listed = trade.executions ?? [];
   if (listed.length === 0 && (trade.state === 'planned' || trade.state === 'cancelled')) return [];
-  checkExecutions(trade, listed, terms);
+  const restating = new Restating(trade.splits ?? []);
+  checkExecutions(trade, listed, terms, restating);
 
-  const executions = [...listed].sort(inTimeOrder);
+  const executions = inOrder(listed, restating);
   const entry = executions.find(({ kind }) => kind === 'entry')!;
   const closing =
     trade.state === 'closed' ? executions.filter(({ quantity }) => quantity !== '0').pop() : undefined;
@@ -82,7 +101,8 @@ export function deriveFills(trade: FileTrade, terms: Terms): TradeRecord[] {
     const target = unhit.find(({ id, price }) =>
       execution.targetId
         ? id === execution.targetId
-        : execution.kind === 'targetExit' && price === execution.price,
+        : execution.kind === 'targetExit' &&
+          restating.price(price) === restating.price(execution.price, execution.at),
     );
     if (target) {
       unhit = unhit.filter((other) => other !== target);
@@ -111,6 +131,7 @@ export function deriveFills(trade: FileTrade, terms: Terms): TradeRecord[] {
     if (!target) return;
     const hit = {
       ...entry,
+      order: undefined,
       id: `import:hit:${index}`,
       price: target.price,
       quantity: '0',

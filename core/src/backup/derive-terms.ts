@@ -1,6 +1,15 @@
 import { type Decimal, compareDecimals, decimalPlaces, fromSteps, wholeSteps } from '../amounts';
-import { MAX_RISK_PCT, MIN_RISK_PCT, type PlanProblem, isRiskPctInRange, levelProblems } from '../plan';
+import {
+  MAX_RISK_PCT,
+  MIN_RISK_PCT,
+  type PlanProblem,
+  isRiskPctInRange,
+  levelProblems,
+  needsRate,
+  startingRate,
+} from '../plan';
 import type { PlannedTarget, TermFields } from '../trade';
+import { isForeign } from '../trade/fill-rules';
 import { refuse } from './field-readers';
 import type { FileTrade } from './file-fields';
 
@@ -48,6 +57,19 @@ function required<Field extends keyof FileTrade>(
   return trade[field] ?? refuse(field, 'is missing');
 }
 
+/** Within one currency, and between pence and pounds, there is only one rate. */
+export function checkRate(field: string, rate: Decimal | undefined, terms: TermFields): void {
+  const { currency, priceCurrency = currency } = terms;
+  const pair = { currency, priceCurrency };
+  if (rate === undefined || needsRate(pair) || rate === startingRate(pair)) return;
+  refuse(
+    field,
+    isForeign(pair)
+      ? `must be ${startingRate(pair)} from ${priceCurrency} to ${currency}`
+      : 'needs a priceCurrency other than the currency',
+  );
+}
+
 const ACCOUNT_PLACES = 8;
 
 /** Rounded up, so that sizing it again does not come out a share short. */
@@ -58,19 +80,22 @@ function accountSizeFor(riskAmount: Decimal, riskPct: Decimal): Decimal {
   return fromSteps(steps, ACCOUNT_PLACES);
 }
 
-/** The terms of a trade that a file gives by its fields. One with neither risk % nor quantity has no plan. */
+/** The terms of a trade that a file gives by its fields. One with no risk %, risk amount or quantity has no plan. */
 export function deriveTerms(trade: FileTrade, defaultCurrency: string): TermFields {
   const { ticker, assetClass, direction, currency = defaultCurrency, priceCurrency, executions = [] } = trade;
   const terms: TermFields = { ticker, assetClass, direction, currency };
   if (priceCurrency) terms.priceCurrency = priceCurrency;
-  const isForeign = priceCurrency !== undefined && priceCurrency !== currency;
-  if (!isForeign && (trade.rate ?? '1') !== '1')
-    refuse('rate', 'needs a priceCurrency other than the currency');
-  if (isForeign)
-    terms.rate = trade.rate ?? executions.find(({ rate }) => rate)?.rate ?? refuse('rate', 'is missing');
+  checkRate('rate', trade.rate, terms);
+  if (priceCurrency && isForeign(terms)) {
+    terms.rate =
+      trade.rate ??
+      executions.find(({ rate }) => rate)?.rate ??
+      startingRate({ currency, priceCurrency }) ??
+      refuse('rate', 'is missing');
+  }
   const initialStop = executions.length > 0 ? (trade.initialStop ?? trade.stop) : trade.stop;
 
-  if (trade.riskPct === undefined && trade.quantity === undefined && executions.length > 0) {
+  if ((trade.riskPct ?? trade.riskAmount ?? trade.quantity) === undefined && executions.length > 0) {
     const first = executions.find(({ kind }) => kind === 'entry');
     if (initialStop === undefined || !first) return terms;
     const targets = checkedLadder(trade, first.price, initialStop, false);

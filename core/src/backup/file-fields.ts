@@ -38,7 +38,12 @@ import {
   time,
 } from './field-readers';
 
-const currencyCode = z.string().trim().toUpperCase().pipe(currencySchema);
+// Quote services write pence as GBp, which in capitals would be a hundred times as much.
+const currencyCode = z
+  .string()
+  .trim()
+  .overwrite((code) => (code === 'GBp' ? 'GBX' : code.toUpperCase()))
+  .pipe(currencySchema);
 
 const fileSettingsSchema = settingsSchema
   .partial({ accountSizeSetAt: true, fractionalShares: true, stockFee: true, cryptoFee: true })

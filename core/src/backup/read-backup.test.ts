@@ -239,3 +239,38 @@ it('reads a generated journal of a vast account', () => {
   const text = generateJournal({ closed: 100, now: '2026-06-01T00:00:00Z', accountSize: '900000000000' });
   expect(readBackup(text).trades).toHaveLength(100);
 });
+
+describe('a file written by another program', () => {
+  const sold = { id: 'x2', kind: 'partialExit', price: '55', quantity: '45', at: close.at };
+  const added = { id: 'x3', kind: 'scaleIn', price: '62', quantity: '45', at: close.at };
+
+  it('keeps the fills of one instant in their order, where that is possible', () => {
+    const booked = (...fills) => read({ state: 'active', executions: [entry, ...fills] });
+    expect(booked(sold, added)).toMatchObject({ realizedPnl: '225', averageCost: '60.8' });
+    expect(booked({ ...sold, quantity: '76' }, added).executions.map(({ id }) => id)).toEqual([
+      'x1',
+      'x3',
+      'x2',
+    ]);
+    expect(read({ executions: [{ ...close, at: entry.at }, entry] }).realizedPnl).toBe('200');
+  });
+
+  it.each([
+    [{ currency: 'GBP', priceCurrency: 'GBX' }, '2'],
+    [{ currency: 'GBP', priceCurrency: 'GBp' }, '2'],
+    [{ priceCurrency: 'USDT' }, '200'],
+    [{ priceCurrency: 'USDT', rate: '0.99' }, '198'],
+  ])('books %j as %s', (change, pnl) => expect(read(change).realizedPnl).toBe(pnl));
+
+  it('finds the target of an exit after a split', () => {
+    const splits = [{ id: 's', newUnits: 2, oldUnits: 1, at: '2026-03-04T00:00:00Z' }];
+    const hit = { ...close, kind: 'targetExit', price: '27', quantity: '100' };
+    expect(read({ splits, executions: [entry, hit] }).targets[0].hitAt).toBe('2026-03-09T15:00:00.000Z');
+  });
+
+  it.each([
+    [{ currency: 'GBP', priceCurrency: 'GBX', rate: '100' }, 'rate must be 0.01 from GBX to GBP'],
+    [{ priceCurrency: 'HKD' }, 'rate is missing'],
+    [{ riskAmount: '200', riskPct: null, quantity: null }, 'riskPct is missing'],
+  ])('refuses %j', (change, message) => expect(() => read(change)).toThrow(message));
+});

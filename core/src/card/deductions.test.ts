@@ -1,6 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { plannedTrade, unplannedTrade } from '../testing';
-import { activate, cancelPlan, closeTrade, markHit, partialExit, publish, scaleIn } from '../trade';
+import {
+  activate,
+  adjustTrade,
+  cancelPlan,
+  closeTrade,
+  markHit,
+  partialExit,
+  publish,
+  scaleIn,
+} from '../trade';
 import { shareCardContent, tradeCardDeductions } from '.';
 
 const closeAt = (price) => [activate(), closeTrade({ price, note: 'Done' })];
@@ -86,6 +95,11 @@ test('a result drawn as 0.0R cannot be divided by', () => {
 test('after a scale-in the amounts are the trade’s own', () => {
   const commands = [activate(), scaleIn({ price: '52', quantity: '50' })];
   expect(deductions(commands, 'prices, quantity')[0]).toMatchObject({ positionValue: '5100', risked: '300' });
+});
+
+test('a widened stop counts in the most that was at risk, and a tightened one does not', () => {
+  const risked = (stop) => deductions([activate(), adjustTrade({ stop })], 'prices, quantity')[0].risked;
+  expect([risked('45'), risked('49')]).toEqual(['250', '100']);
 });
 
 test('a foreign trade’s amounts are in the account’s currency, and its distance in the price’s', () => {

@@ -1,6 +1,6 @@
 import { type Money, exact, toDecimal, toMoney } from '../amounts';
 import { gainPerUnit, perUnitRisk } from '../plan';
-import { type Trade, addsUnits, hasPlan, pnlOfExits } from '../trade';
+import { type Trade, addsUnits, compareText, hasPlan, pnlOfExits, unrounded } from '../trade';
 
 export interface Exposure {
   positionValue: Money;
@@ -20,17 +20,23 @@ export function largestExposure(trade: Trade): Exposure {
 
   const booked = pnlOfExits(trade);
   let [units, cost, mostCost, mostRisk] = [exact('0'), exact('0'), exact('0'), exact('0')];
-  for (const fill of trade.executions) {
-    const money = exact(fill.traded.price).times(fill.traded.quantity).times(fill.rate);
-    if (!addsUnits(fill)) {
-      const gain = exact(booked.get(fill.id)!).times(trade.direction === 'long' ? 1 : -1);
-      [units, cost] = [units.minus(fill.quantity), cost.minus(money.minus(gain))];
-      continue;
+  let [stop, rate] = [trade.initialStop, trade.rate];
+  // A move that was written down after the close bears its date, and so comes before that fill.
+  const events = [...trade.stopMoves, ...trade.executions].sort((a, b) => compareText(a.at, b.at));
+  for (const event of events) {
+    if ('to' in event) stop = event.to;
+    else {
+      rate = event.rate;
+      const money = exact(event.traded.price).times(event.traded.quantity).times(rate);
+      if (!addsUnits(event)) {
+        const gain = exact(booked.get(event.id)!).times(trade.direction === 'long' ? 1 : -1);
+        [units, cost] = [units.minus(event.quantity), cost.minus(money.minus(gain))];
+        continue;
+      }
+      [units, cost] = [units.plus(event.quantity), cost.plus(money)];
     }
-    [units, cost] = [units.plus(fill.quantity), cost.plus(money)];
     if (cost.gt(mostCost)) mostCost = cost;
-    const stop = trade.stopMoves.filter(({ at }) => at < fill.at).pop()?.to ?? trade.initialStop;
-    const risk = stop && gainPerUnit(trade.direction, units.times(stop).times(fill.rate), cost);
+    const risk = stop && gainPerUnit(trade.direction, units.times(unrounded(trade, stop)).times(rate), cost);
     if (risk && risk.gt(mostRisk)) mostRisk = risk;
   }
   return { positionValue: toDecimal(mostCost), risked: trade.initialStop && toDecimal(mostRisk) };

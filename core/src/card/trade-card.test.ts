@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { exact, toDecimal } from '../amounts';
+import { reviewTrade } from '../ladder';
 import { plannedTrade, unplannedTrade } from '../testing';
 import {
   activate,
@@ -261,4 +262,13 @@ describe('for any trade', () => {
       options,
     );
   });
+});
+
+test('a split that leaves endless decimals changes no R', () => {
+  const plan = { entry: '100', stop: '99.8', targets: [{ id: 'g1', price: '100.6', weightPct: '100' }] };
+  const held = () => plannedTrade(plan).run(activate(), adjustTrade({ stop: '100.1' }));
+  const { trade } = held().run(recordSplit({ newUnits: '3', oldUnits: '1' }));
+  expect(trade.entry).toBe('33.333');
+  expect(shareCardContent(trade, NOTHING_SHOWN)).toEqual(shareCardContent(held().trade, NOTHING_SHOWN));
+  expect(reviewTrade(trade).planned.r).toBeCloseTo(3, 12);
 });

@@ -1,6 +1,14 @@
 import { type Decimal, type Price, exact, roundTo, signOf, sumOf } from '../amounts';
-import { type Direction, levelInR, nearestFirst, plannedRR } from '../plan';
-import { type RiskedTrade, type Trade, type TradeState, addsUnits, hasStop } from '../trade';
+import { type Direction, nearestFirst, plannedRR } from '../plan';
+import {
+  type RiskedTrade,
+  type Trade,
+  type TradeState,
+  addsUnits,
+  hasStop,
+  tradeLevelInR,
+  unrounded,
+} from '../trade';
 import { type CardMoney, type CardToggles, drawnMoney, drawnRatio } from './content';
 
 export interface CardTarget {
@@ -63,7 +71,7 @@ type Drawn = Omit<TradeCardContent, 'kind' | 'ticker' | 'direction' | 'state' | 
  */
 function drawnInR(trade: RiskedTrade, { showPrices, showHits }: CardToggles): Drawn {
   const { direction, state, entry, initialStop, stop, rMultiple } = trade;
-  const inR = (price: Price): number => drawnRatio(levelInR({ direction, entry, stop: initialStop }, price));
+  const inR = (price: Price): number => drawnRatio(tradeLevelInR(trade, price));
   const targets: { price: Price; weightPct: Decimal; hitAt?: string | null }[] =
     state === 'closed' && !showHits ? nearestFirst(direction, trade.plannedTargets) : trade.targets;
 
@@ -76,7 +84,13 @@ function drawnInR(trade: RiskedTrade, { showPrices, showHits }: CardToggles): Dr
   };
   if (targets.length > 0) {
     const ladderRR = (ladder: typeof targets): number =>
-      drawnRatio(plannedRR({ entry, stop: initialStop, targets: ladder }));
+      drawnRatio(
+        plannedRR({
+          entry: unrounded(trade, entry),
+          stop: unrounded(trade, initialStop),
+          targets: ladder.map(({ price, weightPct }) => ({ price: unrounded(trade, price), weightPct })),
+        }),
+      );
     drawn.plannedRR = ladderRR(targets);
     if (drawn.plannedRR !== ladderRR(trade.plannedTargets)) drawn.isRevised = true;
   }

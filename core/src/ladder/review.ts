@@ -1,6 +1,6 @@
 import { type Money, ratioOf, sumOf, toDecimal, toMoney } from '../amounts';
 import { gainPerUnit, splitAcrossTargets } from '../plan';
-import { type Execution, type PlannedTrade, addsUnits, pnlOfExits } from '../trade';
+import { type Execution, type PlannedTrade, addsUnits, pnlOfExits, unrounded } from '../trade';
 import { type Lot, fillOfTarget } from './live';
 import type { PlanResult } from './outcomes';
 
@@ -34,7 +34,8 @@ export function reviewTrade(trade: PlannedTrade): TradeReview {
   const plans = new Map(
     trade.plannedTargets.map(({ id, price }, index): [string, BookedLot] => {
       const quantity = slices[index]!;
-      const pnl = toMoney(gainPerUnit(trade.direction, trade.entry, price).times(quantity), trade.rate);
+      const gain = gainPerUnit(trade.direction, unrounded(trade, trade.entry), unrounded(trade, price));
+      const pnl = toMoney(gain.times(quantity), trade.rate);
       return [id, { price, quantity, pnl }];
     }),
   );

@@ -1,19 +1,33 @@
-import { type Decimal, type Price, exact, ratioOf, toMoney } from '../amounts';
+import { type Exact, type Price, exact, ratioOf, toDecimal, toMoney } from '../amounts';
 import { gainPerUnit } from '../plan';
 import { addsUnits } from './fill-slots';
-import type { ExecutionKind } from './records';
-import { type Trade, hasPlan } from './trade';
+import { pnlOfExits } from './position';
+import { type Execution, type Trade, hasPlan } from './trade';
 
 const FAR_PRICE_FACTOR = 3;
 const HUGE_R = 10;
 
 export type Doubt = { code: 'farPrice'; reference: Price } | { code: 'hugeResult'; r: number };
 
-/** Why a fill should be queried before it is recorded, as 540 typed for 54 should. A correction names the fill that it is `replacing`. */
-export function doubtAbout(
-  trade: Trade,
-  fill: { price: Price; quantity: Decimal; kind: ExecutionKind; replacing?: string },
-): Doubt | null {
+interface DoubtedFill
+  extends Pick<Execution, 'kind' | 'price' | 'quantity'>, Partial<Pick<Execution, 'fee' | 'rate'>> {
+  /** Its own id, where the trade already holds it. */
+  replacing?: string;
+}
+
+/** Before its fee. */
+function bookedBy(trade: Trade, fill: DoubtedFill): Exact {
+  if (addsUnits(fill)) return exact('0');
+  if (fill.replacing !== undefined) return exact(pnlOfExits(trade).get(fill.replacing)!);
+  const cost = exact(trade.openCost ?? '0')
+    .times(fill.quantity)
+    .div(trade.openQuantity);
+  const value = toMoney(exact(fill.price).times(fill.quantity), fill.rate ?? trade.latestRate);
+  return gainPerUnit(trade.direction, cost, value);
+}
+
+/** Why a fill should be queried before it is recorded, as 540 typed for 54 should, or a rate of 92 for 0.92. */
+export function doubtAbout(trade: Trade, fill: DoubtedFill): Doubt | null {
   const replaced = trade.executions.findIndex(({ id }) => id === fill.replacing);
   const earlier = replaced < 0 ? trade.executions : trade.executions.slice(0, replaced);
   const previous = earlier.filter(({ price }) => price !== '0').pop();
@@ -26,9 +40,7 @@ export function doubtAbout(
     return { code: 'farPrice', reference };
   }
 
-  const cost = trade.averageCost ?? trade.averageEntry;
-  if (addsUnits(fill) || cost === null || trade.riskAmount === null) return null;
-  const booked = toMoney(gainPerUnit(trade.direction, cost, price).times(fill.quantity), trade.latestRate);
-  const r = ratioOf(booked, trade.riskAmount);
+  if (trade.riskAmount === null) return null;
+  const r = ratioOf(toDecimal(bookedBy(trade, fill).minus(fill.fee ?? '0')), trade.riskAmount);
   return Math.abs(r) > HUGE_R ? { code: 'hugeResult', r } : null;
 }

@@ -37,6 +37,16 @@ export function inTimeOrder(a: Timed, b: Timed): number {
   return compareText(a.at, b.at) || placeInInstant(a) - placeInInstant(b);
 }
 
+/** Only where the fold would otherwise put the fills of one instant in an order that changes what an exit booked. */
+export function ordersOf(fills: readonly { adds: boolean; at: string }[]): (number | undefined)[] {
+  const mixed = new Set(
+    fills
+      .filter(({ adds, at }, index) => adds && fills[index - 1]?.at === at && !fills[index - 1]!.adds)
+      .map(({ at }) => at),
+  );
+  return fills.map(({ at }, index) => (mixed.has(at) ? index : undefined));
+}
+
 function counted(slot: Slot<Fill>, evenIfRemoved: boolean): CountedFill | null {
   const fill =
     slot.winner.removed && evenIfRemoved ? slot.records.filter(({ removed }) => !removed).pop() : slot.winner;

@@ -76,6 +76,18 @@ function stateOf({ fills, closing }: CountedFills, { newest }: PlanInForce): Tra
   return newest.cancelledAt || !isSized(newest) ? 'cancelled' : 'planned';
 }
 
+function unroundedLevelsOf(
+  { fixed, targets, adjustments }: PlanInForce,
+  { fills, restating }: CountedFills,
+): Trade['unroundedLevels'] {
+  if (!restating.isNeeded) return {};
+  const stops = [fixed.initialStop, ...adjustments.map(({ stop }) => stop)].filter(
+    (stop) => stop !== undefined,
+  );
+  const ladders = [...(fixed.targets ?? []), ...targets].map(({ price }) => price);
+  return restating.unrounded([fixed.entry ?? fills[0]!.fill.price, ...stops, ...ladders]);
+}
+
 /** When something was last entered beside the plan. Anything newer than a deletion brings the trade back. */
 function lastEntryIn({ fill, income, split, annotation }: Records): string {
   return [fill, income, split, annotation].reduce((latest, some) => {
@@ -170,6 +182,7 @@ export function foldRecords(log: TradeLog, records: Records): Folded {
       oldUnits,
       at,
     })),
+    unroundedLevels: unroundedLevelsOf(plan, counted),
     stopMoves,
     isPastStop: state === 'active' && isPastStop(direction, basis.stop, executions, stopMoves),
     executionCost: closing && isSized(fixed) ? executionCostOf(fixed, counted) : null,

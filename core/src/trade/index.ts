@@ -14,6 +14,7 @@ export { type FillDetails, isFarFromPlan } from './fill-rules';
 export { addsUnits } from './fill-slots';
 export { EARLIEST_TIME, isInFuture } from './fill-times';
 export { correctionsOf, foldTrade } from './fold';
+export * from './levels';
 export * from './merge';
 export {
   cancelPlan,

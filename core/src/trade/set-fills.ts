@@ -3,7 +3,7 @@ import { type CommandInput, type Decision, type Refusal, isRefusal } from './com
 import { compareText } from './envelope';
 import { type FillChange, changedFill, fillIfChanged } from './fill-changes';
 import { type FillAmounts, amountsOf, closeNoteOf, fitsStorage, isForeign, openAfter } from './fill-rules';
-import { type CountedFill, closingSlotOf } from './fill-slots';
+import { type CountedFill, closingSlotOf, ordersOf } from './fill-slots';
 import { typedTime } from './fill-times';
 import {
   ENTRY_SLOT,
@@ -66,16 +66,6 @@ function kindOf({ adds, target }: Wanted, isFirst: boolean, closes: boolean): Ex
   if (adds) return isFirst ? 'entry' : 'scaleIn';
   if (target) return 'targetExit';
   return closes ? 'close' : 'partialExit';
-}
-
-/** Only where the fold would otherwise put the fills of one instant in an order that changes what an exit booked. */
-function ordersOf(fills: readonly Wanted[]): (number | undefined)[] {
-  const mixed = new Set(
-    fills
-      .filter(({ adds, at }, index) => adds && fills[index - 1]?.at === at && !fills[index - 1]!.adds)
-      .map(({ at }) => at),
-  );
-  return fills.map(({ at }, index) => (mixed.has(at) ? index : undefined));
 }
 
 export interface WholeFills {

@@ -16,6 +16,7 @@ export interface SplitRatio {
 }
 
 const SHOWN_DIGITS = 5;
+const UNROUNDED_PLACES = 24;
 /** Enough that a level typed after a split reads back as it was typed. */
 const STORED_PLACES = 36;
 
@@ -60,9 +61,17 @@ export class Restating {
   price(traded: Price, at = ''): Price {
     if (!this.isNeeded) return traded;
     const restated = this.exactPrice(traded, at);
-    const close = roundTo(restated, 24);
+    const close = roundTo(restated, UNROUNDED_PLACES);
     if (decimalPlaces(close) <= MAX_DECIMALS) return close;
     return roundTo(restated, Math.min(MAX_DECIMALS, Math.max(2, SHOWN_DIGITS - 1 - restated.e!)));
+  }
+
+  /** Each stored level that `price` rounds, by what it is rounded to. Of two that are shown alike, the first counts. */
+  unrounded(levels: readonly Price[]): Record<Price, Price> {
+    const pairs = levels.map(
+      (level) => [this.price(level), roundTo(this.exactPrice(level), UNROUNDED_PLACES)] as const,
+    );
+    return Object.fromEntries(pairs.filter(([shown, whole]) => shown !== whole).reverse());
   }
 
   storedLevel(shown: Price): Price {

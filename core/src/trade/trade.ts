@@ -128,6 +128,8 @@ interface AnyTrade extends Position, Annotations {
   executions: Execution[];
   income: Income[];
   splits: Split[];
+  /** The levels that a split left with endless decimals, by the rounded price that they are shown as. */
+  unroundedLevels: Readonly<Record<Price, Price>>;
   stopMoves: StopMove[];
   /** The last fill was beyond the stop, so what the stop would book is not locked in. */
   isPastStop: boolean;

@@ -4,25 +4,34 @@ import { choose, confirm } from '@/components';
 import { wordUnits } from '@/domain/ladder/level-words';
 import type { Format } from '@/i18n/use-format';
 
-/** Asks about a price that looks mistyped. True if it is to be recorded, as it is where there is no doubt. */
+/** Asks about a fill that looks mistyped. True if it is to be recorded, as it is where there is no doubt. */
 export async function passesDoubt(
   doubted: DoubtedPrice | null,
-  { priceCurrency }: Trade,
+  { currency, priceCurrency }: Trade,
   format: Format,
 ): Promise<boolean> {
   if (!doubted) return true;
   const { doubt } = doubted;
   const price = format.price(doubted.price, priceCurrency);
-  const reference = doubt.code === 'farPrice' ? format.price(doubt.reference, priceCurrency) : '';
-  const r = doubt.code === 'hugeResult' ? format.signedR(doubt.r) : '';
+  const cancelLabel = t`Change it`;
+  if (doubt.code === 'farPrice') {
+    const reference = format.price(doubt.reference, priceCurrency);
+    return confirm({
+      title: t`Is ${price} right?`,
+      message: t`That is far from this trade's previous price, ${reference}.`,
+      confirmLabel: t`Record ${price}`,
+      cancelLabel,
+    });
+  }
+  const r = format.signedR(doubt.r);
   return confirm({
-    title: t`Is ${price} right?`,
+    title: t`Is ${r} right?`,
     message:
-      doubt.code === 'farPrice'
-        ? t`That is far from this trade's previous price, ${reference}.`
-        : t`That would book ${r}.`,
+      priceCurrency === currency
+        ? t`The fill at ${price} would book that. Check its price, quantity and fee.`
+        : t`The fill at ${price} would book that. Check its price, quantity, rate and fee.`,
     confirmLabel: t`Record ${price}`,
-    cancelLabel: t`Change it`,
+    cancelLabel,
   });
 }
 

@@ -19,7 +19,8 @@ export function wordTooLong(limit: number, format: Format): string {
 /** Why a command changed nothing. */
 export function wordRefusal(refusal: JournalRefusal, subject: Subject, format: Format): string {
   const limit = 'limit' in refusal ? format.dateTime(refusal.limit) : '';
-  const open = 'openQuantity' in refusal ? format.quantity(refusal.openQuantity.replace('-', '')) : '';
+  // With every digit, since it is what has to be typed.
+  const open = 'openQuantity' in refusal ? format.price(refusal.openQuantity.replace('-', ''), null) : '';
   switch (refusal.code) {
     case 'invalidPlan':
       return wordPlanProblem(refusal.problems[0]!, subject, format);

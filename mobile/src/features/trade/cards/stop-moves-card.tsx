@@ -1,4 +1,4 @@
-import { type RiskedTrade, initialLevelsOf, levelInR } from '@journal/core';
+import { type RiskedTrade, tradeLevelInR } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Card, ValueLine } from '@/components';
 import { useFormat } from '@/i18n/use-format';
@@ -14,9 +14,7 @@ export function StopMovesCard({ trade }: { trade: RiskedTrade }) {
           key={place}
           label={format.date(at)}
           value={[from, to].map((stop) => format.price(stop, trade.priceCurrency)).join(' → ')}
-          caption={[from, to]
-            .map((stop) => format.signedR(levelInR(initialLevelsOf(trade), stop)))
-            .join(' → ')}
+          caption={[from, to].map((stop) => format.signedR(tradeLevelInR(trade, stop))).join(' → ')}
         />
       ))}
     </Card>

@@ -6,14 +6,13 @@ import {
   type Target,
   exitPnl,
   fillOfTarget,
-  initialLevelsOf,
-  levelInR,
   movePct,
   pnlOfExits,
+  tradeLevelInR,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { toneOf } from '@/components';
-import { wordDistance, wordUnits } from '@/domain/ladder/level-words';
+import { wordUnits } from '@/domain/ladder/level-words';
 import type { Rung } from '@/domain/ladder/rung';
 import type { Format } from '@/i18n/use-format';
 import { wordFill, wordTarget } from '../trade-words';
@@ -22,7 +21,6 @@ export const rungKeyOf = (target: Target): string => `target:${target.id}`;
 
 /** The trade's levels as they stand. A target's key is `rungKeyOf` it; the others' is their kind. */
 export function tradeRungs(trade: RiskedTrade, format: Format): Rung[] {
-  const levels = initialLevelsOf(trade);
   const booked = pnlOfExits(trade);
   const units = (quantity: Decimal) => wordUnits(quantity, trade.assetClass, format);
   const priceText = (price: Price | null) => format.price(price, trade.priceCurrency);
@@ -30,7 +28,7 @@ export function tradeRungs(trade: RiskedTrade, format: Format): Rung[] {
     key: kind,
     kind,
     title,
-    r: levelInR(levels, price),
+    r: tradeLevelInR(trade, price),
     price: priceText(price),
     testID: `rung-${kind}`,
   });
@@ -81,9 +79,9 @@ export function tradeRungs(trade: RiskedTrade, format: Format): Rung[] {
 
   function stopRung(): Rung {
     const rung = level('stop', t`Stop`, trade.stop);
-    if (trade.activatedAt) return { ...rung, details: wordDistance(levels, trade.stop, format) };
-    // A floored size loses less than 1R, so the level's −1R is left out beside the amount.
     const details = [format.percent(movePct(trade.entry, trade.stop), { signed: true })];
+    if (trade.activatedAt) return { ...rung, details: [format.signedR(rung.r), ...details] };
+    // A floored size loses less than 1R, so the level's −1R is left out beside the amount.
     const loss = exitPnl(trade, { price: trade.stop, quantity: trade.quantity! });
     return { ...rung, details, ...books(loss), figureTone: 'muted' };
   }

@@ -40,7 +40,7 @@ export function FillNotices({ trade, actions }: { trade: Trade; actions: TradeAc
     },
     noteMissing: {
       title: t`This trade closed without a note`,
-      message: t`Exits from two devices added up to the whole position.`,
+      message: t`Exits from two devices added up to the whole position, or a backup file gave no note.`,
       action: { label: t`Add the note`, onPress: () => actions.openSheet({ kind: 'note' }) },
     },
     oddDate: { ...misdated(earliest), message: t`Its year looks mistyped.` },
