@@ -68,9 +68,9 @@ export function PriceCurrencyButton({ value, currency, onChange }: PriceCurrency
         open={isOpen}
         onClose={() => setOpen(false)}
         title={t`Price currency`}
-        subtitle={t`What the prices are quoted in. Risk and P&L stay in ${currency}.`}
       >
-        <PriceCurrencyForm value={value} currency={currency} onChange={choose} />
+<Text variant="caption" tone="muted" className="-mt-1 px-1">{t`What the prices are quoted in. Risk and P&L stay in ${currency}.`}</Text>
+<PriceCurrencyForm value={value} currency={currency} onChange={choose} />
       </Sheet>
     </>
   );

@@ -6,11 +6,14 @@ import type { Rung } from './rung';
 /** With less room than this beside the name and price, the figure takes a line of its own. */
 const NAME_WIDTH = 108;
 
+/** Wrapping would break such a number between its digits, so it takes a line and shrinks to fit. */
+const hasLongNumber = (phrase: string): boolean => /\S{11}/.test(phrase);
+
 /** Wraps rather than clips, and is read as one phrase. */
 export function RungLabel({ rung }: { rung: Rung }) {
   const { kind, title, price, details = [], figure, figureTone, testID } = rung;
   const flexBasis = useTextWidth()(NAME_WIDTH);
-  const detail = joinPhrases(details);
+  const detail = joinPhrases(details.filter((phrase) => !hasLongNumber(phrase)));
   return (
     <View accessible testID={testID} className="py-1.5">
       <View className="flex-row flex-wrap items-start gap-x-2">
@@ -35,6 +38,9 @@ export function RungLabel({ rung }: { rung: Rung }) {
           {detail}
         </Text>
       ) : null}
+      {details.filter(hasLongNumber).map((phrase) => (
+        <OneLineText key={phrase} variant="caption" tone="muted">{phrase}</OneLineText>
+      ))}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { RiskLevels } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { AmountField, FieldError, IconButton, Text, type TextFieldProps, useTextScale } from '@/components';
+import { AmountField, FieldError, IconButton, OneLineText, Text, type TextFieldProps, useTextScale } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { shortSymbol } from './level-words';
 import { type TargetWidths, shownTarget, targetWidths } from './target-widths';
@@ -48,16 +48,12 @@ function TargetHeading({ index, caption, figure, characters }: HeadingProps) {
   const place = index + 1;
   const room = (useWindowDimensions().width - HEADING_MARGINS) / useTextScale();
   const isStacked = NAME_WIDTH + characters * CAPTION_CHARACTER_WIDTH > room;
-  const details = (
-    <Text variant="caption" tone="muted" tabular className="shrink" testID={`target-units-${index}`}>
-      {caption}
-    </Text>
-  );
+  const details = { variant: 'caption', tone: 'muted', testID: `target-units-${index}`, children: caption } as const;
   return (
     <View accessible className="px-1">
       <View className="flex-row flex-wrap gap-x-2">
         <Text variant="caption" className="font-semibold">{t`Target ${place}`}</Text>
-        {!isStacked && details}
+        {!isStacked && <Text tabular className="shrink" {...details} />}
         {figure ? (
           <Text
             variant="caption"
@@ -70,7 +66,7 @@ function TargetHeading({ index, caption, figure, characters }: HeadingProps) {
           </Text>
         ) : null}
       </View>
-      {isStacked && caption ? details : null}
+      {isStacked && caption ? <OneLineText {...details} /> : null}
     </View>
   );
 }

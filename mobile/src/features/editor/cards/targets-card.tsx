@@ -17,6 +17,7 @@ import { wordUnits } from '@/domain/ladder/level-words';
 import { targetWidths } from '@/domain/ladder/target-widths';
 import { WeightTotal } from '@/domain/ladder/weight-total';
 import { messageAt } from '@/domain/plan/field-problems';
+import { joinPhrases } from '@/domain/trade/phrases';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { flipPlace } from '../form/editor-problems';
@@ -41,11 +42,10 @@ function TargetRows({ targets, controls }: { targets: readonly EditorTarget[]; c
   const captionAt = (index: number) => {
     const price = draft.targets[index]?.price ?? null;
     const units = whole?.sized.targetQuantities[index];
-    const parts = [
+    return joinPhrases([
       levels && price !== null && format.percent(movePct(levels.entry, price), { signed: true, places: 1 }),
       units && wordUnits(units, draft.assetClass, format),
-    ];
-    return parts.flatMap((part) => (part ? part.replace(/ /g, '\u00a0') : [])).join('\u00a0· ');
+    ]);
   };
   const headings = draft.targets.map((_, index) => ({
     caption: captionAt(index),

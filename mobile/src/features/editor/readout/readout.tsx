@@ -98,9 +98,9 @@ export function Readout({ controls, read, part, children }: ReadoutProps) {
         </Text>
         {share ? ` (${share})` : ''}
       </Text>
-      <Text tabular variant="caption" tone="muted" testID="readout-per-unit">
+      <OneLineText variant="caption" tone="muted" testID="readout-per-unit">
         {t`Risk per unit ${perUnit}`}
-      </Text>
+      </OneLineText>
     </Touchable>
   );
   return (

@@ -32,6 +32,7 @@ import type { SettingSheetProps } from '@/domain/settings/setting-sheets';
 import { useFormat } from '@/i18n/use-format';
 import type { FormControls } from '../form/form-controls';
 import { setFractionalShares } from '../form/fractional-shares';
+import { useIsLargeText } from '../use-is-large-text';
 
 export type SizeInput = 'quantity' | 'value';
 
@@ -46,6 +47,7 @@ interface SizeSheetProps extends SettingSheetProps {
 function SizeForm({ by, sizing, currency, controls, onClose }: Omit<SizeSheetProps, 'open'>) {
   const { t } = useLingui();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const choose = (quantity: Decimal | null) => {
     controls.set({ quantity });
     onClose();
@@ -96,6 +98,7 @@ function SizeForm({ by, sizing, currency, controls, onClose }: Omit<SizeSheetPro
               <FieldCell key={input} digits={digits}>
                 <AmountField
                   selectTextOnFocus
+ dense={isLargeText}
                   autoFocus={input === by}
                   label={input === 'value' ? t`Position value` : t`Quantity`}
                   testID={input === 'value' ? 'sheet-value' : 'sheet-quantity'}

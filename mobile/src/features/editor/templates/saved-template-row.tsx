@@ -20,7 +20,7 @@ export function SavedTemplateRow({ template, onApply }: { template: LadderTempla
     <View className="flex-row items-center pl-1">
       <Touchable onPress={onApply} className="min-h-13 flex-1 justify-center gap-0.5 py-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="strong" className="shrink">
+          <Text variant="strong" className="max-w-full">
             {name}
           </Text>
           {isDefault && <Chip label={t`Default`} tone="accent" />}
