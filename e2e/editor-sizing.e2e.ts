@@ -1,6 +1,7 @@
 import { exampleActiveEntry, exampleBackup, exampleClosedEntry, examplePlanEntry } from '@journal/core/testing';
 import { EDITOR, PLAN, fill, pick, savePlanned, tapSave } from './editor-steps';
 import { button, byId, byText, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
+import { NO_RATE_LIMIT, openAllPublic, setHandle, signIn, syncNow } from './support/account';
 import { test } from './support/test';
 import { expectTexts, submitSheet } from './support/trade';
 
@@ -27,9 +28,24 @@ test('a dollar account plans 0700.HK at 78 shares, and is offered that rate next
   await expectText(byId(page, 'readout-quantity'), '6');
 });
 
-test('a yen account copies a $50 setup as 50 shares, once it has a rate', async ({ openApp }) => {
-  const journal = account('1500000', 'JPY', [examplePlanEntry('aapl', { currency: 'USD' })]);
-  const { page } = await openApp({ journal, path: '/editor?duplicate=aapl' });
+test('a yen account clones a $50 setup as 50 shares, once it has a rate', async ({ serve, openApp }) => {
+  const server = await serve({ env: NO_RATE_LIMIT });
+  const { page: author } = await openApp({ server });
+  await signIn(author, server, 'author@example.com');
+  await setHandle(author, 'swing_author');
+  await expectGone(byId(author, 'handle'));
+  await author.goto('/editor');
+  await fill(author, PLAN);
+  await byId(author, 'public-toggle').click();
+  await savePlanned(author);
+  await author.goto('/');
+  await syncNow(author);
+
+  const { page } = await openApp({ server, journal: account('1500000', 'JPY') });
+  await signIn(page, server, 'reader@example.com');
+  await openAllPublic(page);
+  await button(page, 'Clone').click();
+  await fill(page, { ticker: 'AAPL.T' });
   await expectTexts(page, { 'price-currency': 'USD', 'readout-quantity': '—' });
   await page.getByLabel('Rate: JPY for 1 USD', { exact: true }).fill('150');
   await expectTexts(page, { 'readout-quantity': '50', 'readout-risk': '¥15,000' });
@@ -97,6 +113,8 @@ test('the usual fee counts in Outcomes, and leaves the quantity', async ({ openA
   const { page } = await openApp({ path: '/settings' });
   await button(page, /^Stocks/).click();
   await fill(page, { 'fee-perFill': '1', 'fee-perUnit': '0.01' });
+  await button(page, 'Dismiss').click();
+  await button(page, 'Keep editing').click();
   await submitSheet(page);
   await expectVisible(byText(page, '$1.00 a fill + $0.01 a share'));
   await page.goto('/editor');

@@ -1,7 +1,7 @@
 import { exampleActiveEntry, exampleBackup } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { EDITOR, PLAN, fill, fillTargetsInR, pick, savePlanned, tapSave } from './editor-steps';
-import { button, byId, byText, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
+import { button, byId, byText, eventually, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
 import { test } from './support/test';
 import { expectTexts } from './support/trade';
 
@@ -182,4 +182,27 @@ test('the setup is saved with the plan, and is one tap the next time', async ({ 
   await savePlanned(page);
   await button(page, 'Edit').click();
   await expectVisible(byId(page, 'editor').getByRole('button', { name: 'Pullback', pressed: true }));
+});
+
+test('long prices and names stay inside a small phone at 200% text', async ({ openApp }) => {
+  const { page } = await openApp({ ...EDITOR, width: 320, textScale: 2 });
+  const spilling = (scope) =>
+    scope.locator('[dir=auto], input').evaluateAll((texts) =>
+      texts
+        .filter((text) => {
+          const { left, right } = text.getBoundingClientRect();
+          return left < 0 || right > innerWidth || text.scrollWidth > text.clientWidth + 1;
+        })
+        .map((text) => text.textContent || text.value),
+    );
+  await fill(page, { ticker: '1000000MOGCOINS/USDT', entry: '0.00001234', stop: '0.000011' });
+  await byId(page, 'starter-template-2').click();
+  await button(page, 'Templates').click();
+  await byId(page, 'template-name').fill('Breakoutsofthemonthlyhighpoint');
+  await byId(page, 'save-template').click();
+  await expectVisible(button(page, /^Delete Breakouts/));
+  await eventually(async () => expect(await spilling(page.getByRole('dialog'))).toEqual([]));
+  await button(page, 'Dismiss').click();
+  await expectText(byId(page, 'readout-quantity'), '74,626,865.6716');
+  await eventually(async () => expect(await spilling(byId(page, 'editor'))).toEqual([]));
 });

@@ -55,3 +55,8 @@ export function feeRuleFor(
 ): FeeRule {
   return assetClass === 'stock' ? settings.stockFee : settings.cryptoFee;
 }
+
+/** The usual fee is in the account's currency, so a trade from before that was changed has none. */
+export function usualFeeOn(trade: { assetClass: AssetClass; currency: string }, settings: Settings): FeeRule {
+  return settings.currency === trade.currency ? feeRuleFor(settings, trade.assetClass) : NO_FEE;
+}

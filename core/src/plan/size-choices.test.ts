@@ -4,12 +4,14 @@ import {
   accountSizeAfter,
   canChooseQuantity,
   closedSinceSizing,
+  defaultSettings,
   feeUnder,
   flooredQuantityToCount,
   planProblems,
   quantityFittingAccount,
   quantityForValue,
   sizePlan,
+  usualFeeOn,
 } from '.';
 import { EXAMPLE_PLAN } from '../testing';
 
@@ -91,6 +93,12 @@ describe('the usual fee', () => {
 
   it("takes its percentage of the value in the account's currency", () => {
     expect(feeUnder(rule, { price: '4000', quantity: '100', rate: '0.01' })).toBe('5.5');
+  });
+
+  it("is that of the asset class, and only on a trade in the account's currency", () => {
+    const settings = { ...defaultSettings('USD'), stockFee: rule };
+    const feeOn = (assetClass, currency) => usualFeeOn({ assetClass, currency }, settings);
+    expect([feeOn('stock', 'USD'), feeOn('crypto', 'USD'), feeOn('stock', 'JPY')]).toEqual([rule, NO_FEE, NO_FEE]);
   });
 
   it('is not charged where nothing is traded', () => {

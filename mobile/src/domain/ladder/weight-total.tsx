@@ -69,7 +69,7 @@ export function WeightTotal({ weights, error, fixed = [], onGiveRest }: WeightTo
       {offers.length > 0 && (
         <View className="flex-row flex-wrap items-center gap-x-1 pl-1">
           <Text variant="caption" tone="muted" className="pr-1">
-            {sign > 0 ? t`Give the rest to target` : t`Take it off target`}
+            {sign > 0 ? t`Give the rest to target` : t`Take the excess from target`}
           </Text>
           <View className="max-w-full flex-row flex-wrap gap-x-1">
             {offers.map(({ index, rest }) => {

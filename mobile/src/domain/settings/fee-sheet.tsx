@@ -9,6 +9,7 @@ import {
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useForm } from '@tanstack/react-form';
+import { useState } from 'react';
 import { AmountField, Button, Sheet, Text, storeOrWarn } from '@/components';
 import { useFormat, type Format } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
@@ -35,7 +36,13 @@ export function wordFeeRule(
   return PARTS.flatMap((part) => (rule[part] === '0' ? [] : words[part])).join(' + ') || null;
 }
 
-function FeeForm({ assetClass, onSaved }: { assetClass: AssetClass; onSaved: () => void }) {
+interface FeeFormProps {
+  assetClass: AssetClass;
+  onTyped: () => void;
+  onSaved: () => void;
+}
+
+function FeeForm({ assetClass, onTyped, onSaved }: FeeFormProps) {
   const format = useFormat();
   const settings = useSettings();
   const { perFill, perUnit, pctOfValue } = feeRuleFor(settings, assetClass);
@@ -43,6 +50,7 @@ function FeeForm({ assetClass, onSaved }: { assetClass: AssetClass; onSaved: () 
   const read = (text: string) => parseAmount(text, format.locale) ?? '0';
   const form = useForm({
     defaultValues: { perFill: typed(perFill), perUnit: typed(perUnit), pctOfValue: typed(pctOfValue) },
+    listeners: { onChange: onTyped },
     onSubmit: async ({ value }) => {
       const rule = {
         perFill: read(value.perFill),
@@ -93,19 +101,24 @@ function FeeForm({ assetClass, onSaved }: { assetClass: AssetClass; onSaved: () 
   );
 }
 
-export function FeeSheet({ assetClass, ...sheet }: SettingSheetProps & { assetClass: AssetClass }) {
+export function FeeSheet({ assetClass, open, onClose }: SettingSheetProps & { assetClass: AssetClass }) {
+  const [isTyped, setTyped] = useState(false);
+  const close = () => {
+    setTyped(false);
+    onClose();
+  };
   return (
     <Sheet
       title={assetClass === 'stock' ? t`Usual fee for stocks` : t`Usual fee for crypto`}
 
-      {...sheet}
+      open={open} onClose={close} dirty={isTyped}
     >
       <Text
         variant="caption"
         tone="muted"
         className="-mt-1 px-1"
       >{t`The parts are added together and filled in on every fill. They never change the quantity.`}</Text>
-      <FeeForm assetClass={assetClass} onSaved={sheet.onClose} />
+      <FeeForm assetClass={assetClass} onTyped={() => setTyped(true)} onSaved={close} />
     </Sheet>
   );
 }

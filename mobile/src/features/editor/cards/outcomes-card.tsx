@@ -2,10 +2,10 @@ import {
   type Money,
   type PlanResult,
   exact,
-  feeRuleFor,
   openNow,
   planOutcomes,
   sumMoney,
+  usualFeeOn,
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { memo, useState } from 'react';
@@ -66,19 +66,19 @@ interface TotalAtRiskProps {
   isStacked: boolean;
 }
 
-/** What every active trade in the plan's currency loses at its stop, with this plan added. */
+/** What the active trades in the plan's currency lose at their stops, with this plan added. */
 function TotalAtRisk({ atRisk, accountSize, currency, isStacked }: TotalAtRiskProps) {
   const { t } = useLingui();
   const format = useFormat();
   const open = useOpenTrades() ?? [];
   const active = openNow(open, currency);
-  if (active.trades.length === 0) return null;
+  if (active.tradesWithStop === 0) return null;
   const total = sumMoney(
     currency,
     [active.atRisk ?? '0', atRisk].map((amount) => ({ amount, currency })),
   );
   const skipsSome = open.some((trade) => trade.state === 'active' && trade.currency !== currency);
-  const count = format.count(active.trades.length);
+  const count = format.count(active.tradesWithStop);
   return (
     <Line
       label={skipsSome ? t`Risk with ${count} active in ${currency}` : t`Risk with ${count} active`}
@@ -102,7 +102,7 @@ export function OutcomesCard() {
   if (!whole) return null;
 
   const { currency, accountSize } = account;
-  const outcomes = planOutcomes(whole.plan, whole.sized, feeRuleFor(settings, whole.plan.assetClass));
+  const outcomes = planOutcomes(whole.plan, whole.sized, usualFeeOn({ assetClass: whole.plan.assetClass, currency }, settings));
   const { stoppedAtOnce, stoppedAfter, allHit, breakEvenWinRate, allHitFees } = outcomes;
   const lineOf = (label: string, testID: string, { pnl, r }: PlanResult) => ({
     ...{ label, testID },

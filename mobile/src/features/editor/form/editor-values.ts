@@ -118,6 +118,8 @@ export function valuesFromSeed(seed: Seed, settings: Settings, locale: string): 
   return {
     ...blank,
     ...{ ticker, assetClass, priceCurrency, direction, thesis, clonedFromId },
+    // Respelling a clone's ticker as one's own broker does must not relabel its author's prices.
+    followsTicker: clonedFromId ? { assetClass: false, priceCurrency: false } : blank.followsTicker,
     entry: typedPrice(seed.entry),
     stop: typedPrice(seed.stop),
     targets: targets.length > 0 ? targets : blank.targets,
