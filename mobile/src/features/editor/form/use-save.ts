@@ -24,9 +24,11 @@ import { problemsOf } from './editor-problems';
 import { valuesToEdit } from './editor-values';
 import type { Read } from './following';
 import type { FormControls } from './form-controls';
+import { type Opening, planDrafts } from './plan-drafts';
 import { planToSave } from './read-values';
 
 export interface Saving {
+  opening: Opening;
   controls: FormControls;
   read: Read;
   /** As it is saved now. */
@@ -34,7 +36,7 @@ export interface Saving {
   publicSlot?: PublicSlot;
 }
 
-export function useSave({ controls, read, edited, publicSlot }: Saving) {
+export function useSave({ opening: { source }, controls, read, edited, publicSlot }: Saving) {
   const journal = useJournal();
   const format = useFormat();
   const reducesMotion = useReducedMotion();
@@ -49,9 +51,15 @@ export function useSave({ controls, read, edited, publicSlot }: Saving) {
   useEffect(() => {
     if (!isSaved) return;
     const detail = `/trade/${encodeURIComponent(id)}` as const;
-    if (isEdit) router.dismissTo(detail);
-    else router.replace(detail);
-  }, [id, isEdit, isSaved]);
+    let isOnScreen = true;
+    // A draft that outlived its saved plan would come back after a restart, and be saved a second time.
+    void planDrafts.forget(source).then(() => {
+      if (!isOnScreen) return;
+      if (isEdit) router.dismissTo(detail);
+      else router.replace(detail);
+    });
+    return () => void (isOnScreen = false);
+  }, [id, isEdit, isSaved, source]);
 
   const showFirstProblem = () => {
     const { place, message } = problemsOf(read(controls.values()), format)[0]!;
@@ -78,6 +86,7 @@ export function useSave({ controls, read, edited, publicSlot }: Saving) {
   };
 
   const save = async () => {
+    if (isSaved) return;
     const values = controls.values();
     const plan = planToSave(read(values));
     if (!plan) return showFirstProblem();

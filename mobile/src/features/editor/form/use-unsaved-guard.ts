@@ -24,13 +24,13 @@ export function useUnsavedGuard(
   const isDiscarded = useRef(false);
 
   useEffect(() => {
-    if (isDiscarded.current) return;
+    if (isSaved || isDiscarded.current) return;
     planDrafts.keep(source, isUnsaved ? { ...values, base: isEdit ? base : undefined } : null, locale);
-  }, [source, isUnsaved, values, base, isEdit, locale]);
+  }, [source, isSaved, isUnsaved, values, base, isEdit, locale]);
 
   useEffect(() => {
-    if (restoredFrom && restoredFrom !== source) planDrafts.keep(restoredFrom, null, locale);
-  }, [source, restoredFrom, locale]);
+    if (restoredFrom && restoredFrom !== source) void planDrafts.forget(restoredFrom);
+  }, [source, restoredFrom]);
 
   useLeaveGuard(isUnsaved, async () => {
     isDiscarded.current = await confirm({
@@ -40,7 +40,7 @@ export function useUnsavedGuard(
       cancelLabel: t`Keep editing`,
       destructive: true,
     });
-    if (isDiscarded.current) planDrafts.keep(source, null, locale);
+    if (isDiscarded.current) await planDrafts.forget(source);
     return isDiscarded.current;
   });
 }

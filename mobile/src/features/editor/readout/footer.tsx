@@ -5,7 +5,6 @@ import { Keyboard, View } from 'react-native';
 import { Banner, Button, Text, Touchable, useTextScale } from '@/components';
 import { LadderStrip } from '@/domain/ladder/ladder-strip';
 import { useFollowing } from '../form/following';
-import type { Opening } from '../form/plan-drafts';
 import { type Saving, useSave } from '../form/use-save';
 import { useUnsavedGuard } from '../form/use-unsaved-guard';
 import { useIsLargeText } from '../use-is-large-text';
@@ -61,18 +60,13 @@ function LiveLadder() {
 }
 
 /** On its own, because the guard follows every change of the form. */
-function UnsavedGuard({
-  opening,
-  controls,
-  edited,
-  isSaved,
-}: Saving & { opening: Opening; isSaved: boolean }): null {
+function UnsavedGuard({ opening, controls, edited, isSaved }: Saving & { isSaved: boolean }): null {
   useUnsavedGuard(opening, controls, { isEdit: edited !== undefined, isSaved });
   return null;
 }
 
 /** Stays above the keyboard: the ladder and the size as they are typed, with Save under the thumb. */
-export function Footer(props: Saving & { opening: Opening }) {
+export function Footer(props: Saving) {
   const { t } = useLingui();
   const { save, isSaved, failure } = useSave(props);
   const isLargeText = useIsLargeText();
