@@ -186,7 +186,9 @@ test('a day, a week, a bar and a row each open their own trades', async ({ openA
   await expectVisible(button(byId(page, 'calendar'), /^May 5, \+300,/));
 });
 
-test('west of Greenwich, the calendar keeps its month and sets the days of the month before apart', async ({ openApp }) => {
+test('west of Greenwich, the calendar keeps its month and sets the days of the month before apart', async ({
+  openApp,
+}) => {
   const trades = [trade('APRIL', '56', '2026-05-01T03:00:00Z'), trade('MAY', '48', '2026-05-01T18:00:00Z')];
   const { page } = await openApp({ ...dashboard(...trades), timeZone: 'America/Los_Angeles' });
   await tab(page, 'Calendar').click();
@@ -203,7 +205,9 @@ test('west of Greenwich, the calendar keeps its month and sets the days of the m
   await expectText(byId(page, 'explain-value'), '−$100.00');
 });
 
-test('a loss too small to show in R reads the same on the Dashboard, in History and on a card', async ({ openApp }) => {
+test('a loss too small to show in R reads the same on the Dashboard, in History and on a card', async ({
+  openApp,
+}) => {
   const { page } = await openApp(dashboard(trade('TINY', '49.994', '2026-06-10T15:00:00Z')));
   await expectFigures(page, { realizedPnl: '−$0.30', losses: '1', avgRealizedR: '0.0R' });
   await byId(page, 'unit-r').click();

@@ -23,7 +23,10 @@ const journal = exampleBackup([
   exampleClosedEntry('aapl', '54', '2026-05-17T19:16:00Z', { setup: 'Breakout', tags: ['Chased', 'News'] }),
   exampleClosedEntry('msft', '48', '2026-05-12T12:00:00Z', { setup: 'breakout' }),
   exampleClosedEntry('ms', '50', '2026-04-01T12:00:00Z'),
-  exampleClosedEntry('sap', '51', '2026-03-20T12:00:00Z', { currency: 'EUR', review: 'Patience seems to pay' }),
+  exampleClosedEntry('sap', '51', '2026-03-20T12:00:00Z', {
+    currency: 'EUR',
+    review: 'Patience seems to pay',
+  }),
   examplePlanEntry('nvda', { state: 'cancelled', updatedAt: '2026-05-14T12:00:00Z' }),
   examplePlanEntry('tsla', { tags: ['News'] }),
   exampleActiveEntry('amd'),

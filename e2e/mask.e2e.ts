@@ -1,5 +1,6 @@
 import { exampleBackup, examplePlanEntry } from '@journal/core/testing';
 import { expect } from 'vitest';
+import { pickFile, textFile } from './import-steps';
 import { button, byId, expectGone, expectVisible, tab } from './support';
 import { test } from './support/test';
 
@@ -151,3 +152,11 @@ test(
     expect(sheetsSeen).toBeGreaterThan(50);
   },
 );
+
+test('with amounts hidden, the preview of an import shows none', async ({ openApp }) => {
+  const { page } = await openApp({ path: '/history' });
+  await button(page, 'Hide amounts').click();
+  await pickFile(page, textFile('journal.json', journal));
+  await expectVisible(page.getByText('••••'));
+  expect(await moneyOn(page)).toEqual([]);
+});

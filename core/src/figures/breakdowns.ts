@@ -28,7 +28,8 @@ function marketsBy<Field extends 'ticker' | 'assetClass' | 'direction'>(
   field: Field,
 ): Group<ClosedResult[Field]>[] {
   const tallies = new Map<ClosedResult[Field], Tally>();
-  for (const { key: example, tally } of markets) tallies.set(example[field], (tallies.get(example[field]) ?? 0n) + tally);
+  for (const { key: example, tally } of markets)
+    tallies.set(example[field], (tallies.get(example[field]) ?? 0n) + tally);
   return ranked(Array.from(tallies, ([key, tally]) => ({ key, tally })));
 }
 

@@ -5,7 +5,7 @@ import { type OutcomeFigures, outcomeFigures } from './outcomes';
 import { type Period, daysBeforePeriod, periodSchema, periodSpan } from './period';
 import { type PlanFigures, planFigures } from './plan-figures';
 import { type ClosedResult, selectResults } from './result';
-import { type DatedGroup, stretchesOf, totalsOverTime } from './stretches';
+import { type DatedGroup, stretchesOf } from './stretches';
 import { sumsOf } from './sums';
 import { totalsFrom, withoutDust } from './totals';
 import { type TradeFilter, applyFilter } from './trade-filter';
@@ -23,7 +23,8 @@ export interface FigureOptions {
 /** Under this many trades, SQN is marked as a small sample. */
 export const SQN_SAMPLE = 30;
 
-export interface DashboardFigures extends OutcomeFigures, Omit<PlanFigures, 'inR'>, Course<Decimal>, Breakdowns {
+export interface DashboardFigures
+  extends OutcomeFigures, Omit<PlanFigures, 'inR'>, Course<Decimal>, Breakdowns {
   /** The same amounts over the trades that have an R multiple, with that in place of P&L. */
   inR: OutcomeFigures['inR'] & PlanFigures['inR'] & Course<number>;
   streaks: Streaks;
@@ -33,10 +34,8 @@ export interface DashboardFigures extends OutcomeFigures, Omit<PlanFigures, 'inR
   rDeviation: number | null;
   sqn: number | null;
   isSmallSample: boolean;
-  /** The months in which trades closed, oldest first. */
+  /** The months in which trades closed, oldest first. `totalsOverTime` gives their days and weeks. */
   months: DatedGroup<Month>[];
-  /** The days of the last of those months, on which the calendar opens. `totalsOverTime` gives any other. */
-  calendar: DatedGroup<Day>[];
   /** Null for a period with an open end, or if no trade closed in the one before. */
   previous: OutcomeFigures | null;
 }
@@ -85,7 +84,11 @@ export function dashboardFigures(results: readonly ClosedResult[], options: Figu
   const plans = planFigures(sums);
   const tradesWithR = outcomes.inR.tradeCount;
   const meanR = outcomes.avgRealizedR ?? 0;
-  const { money, inR, streaks, squares } = walkThrough(ordered, Number.isFinite(span.from) ? span.from : null, meanR);
+  const { money, inR, streaks, squares } = walkThrough(
+    ordered,
+    Number.isFinite(span.from) ? span.from : null,
+    meanR,
+  );
   // The rounded mean of equal values can miss them by a hair, which would pass for a tiny deviation.
   const rDeviation = tradesWithR < 2 ? null : withoutDust(Math.sqrt(squares / (tradesWithR - 1)));
   return {
@@ -99,8 +102,9 @@ export function dashboardFigures(results: readonly ClosedResult[], options: Figu
     rDeviation,
     sqn: rDeviation ? (Math.sqrt(tradesWithR) * meanR) / rDeviation : null,
     isSmallSample: tradesWithR < SQN_SAMPLE,
-    months: months.map((month, place) => Object.assign(totalsFrom(sums.byStretch[place]!), { key: month.key, span: month.span })),
-    calendar: totalsOverTime(months[months.length - 1]?.results ?? [], 'day', options.timeZone),
+    months: months.map((month, place) =>
+      Object.assign(totalsFrom(sums.byStretch[place]!), { key: month.key, span: month.span }),
+    ),
     previous: previousFigures(results, options),
   };
 }

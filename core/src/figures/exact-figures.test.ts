@@ -14,8 +14,14 @@ const ZERO = of('0');
 
 const decimal = (wholeDigits, places) =>
   fc
-    .tuple(fc.boolean(), fc.bigInt(10n ** BigInt(wholeDigits) / 10_000n, 10n ** BigInt(wholeDigits) - 1n), fc.bigInt(1n, 10n ** BigInt(places) - 1n))
-    .map(([isLoss, whole, fraction]) => `${isLoss ? '-' : ''}${whole}.${String(fraction).padStart(places, '0')}`);
+    .tuple(
+      fc.boolean(),
+      fc.bigInt(10n ** BigInt(wholeDigits) / 10_000n, 10n ** BigInt(wholeDigits) - 1n),
+      fc.bigInt(1n, 10n ** BigInt(places) - 1n),
+    )
+    .map(
+      ([isLoss, whole, fraction]) => `${isLoss ? '-' : ''}${whole}.${String(fraction).padStart(places, '0')}`,
+    );
 
 /** A journal whose amounts and risks are of one order of size, so that its R multiples are believable. */
 function journal(amount, risks) {
@@ -66,7 +72,12 @@ function expectRatio(actual, expected) {
 
 function drawdownOf(trades, read) {
   const ages = [Infinity, ...trades.map(({ age }) => age)].sort((a, b) => b - a);
-  const levels = ages.map((age) => sum(trades.filter((trade) => trade.age >= age), read));
+  const levels = ages.map((age) =>
+    sum(
+      trades.filter((trade) => trade.age >= age),
+      read,
+    ),
+  );
   return greatest(levels.map((level, place) => greatest(levels.slice(0, place + 1)).minus(level)));
 }
 
@@ -79,7 +90,13 @@ function checkAmounts(figures, trades, measure, expectAmount) {
   expectAmount(figures.realizedPnl, sum(trades, result));
   expectAmount(figures.grossWins, sum(wins, result));
   expectAmount(figures.grossLosses, sum(losses, result));
-  expectAmount(figures.fees, sum(trades, measure(({ fees }) => of(fees))));
+  expectAmount(
+    figures.fees,
+    sum(
+      trades,
+      measure(({ fees }) => of(fees)),
+    ),
+  );
   expectAmount(figures.maxDrawdown, drawdownOf(trades, result));
   if (wins.length > 0) expectAmount(figures.largestWin, greatest(wins.map(result)));
   if (losses.length > 0)
@@ -92,9 +109,22 @@ function checkAmounts(figures, trades, measure, expectAmount) {
   const planned = trades.filter(({ basis }) => basis === 'plan');
   if (planned.length === 0) return expect(figures.executionTotal).toBeNull();
   const slip = (part) => measure(({ slips }) => of(slips[part]));
-  for (const part of ['entry', 'targets', 'pastStop']) expectAmount(figures.executionCost[part], sum(planned, slip(part)));
-  expectAmount(figures.executionCost.fees, sum(planned, measure(({ fees }) => ZERO.minus(of(fees)))));
-  expectAmount(figures.stopsWidenedCost, sum(planned.filter(({ stopWidened }) => stopWidened), slip('pastStop')));
+  for (const part of ['entry', 'targets', 'pastStop'])
+    expectAmount(figures.executionCost[part], sum(planned, slip(part)));
+  expectAmount(
+    figures.executionCost.fees,
+    sum(
+      planned,
+      measure(({ fees }) => ZERO.minus(of(fees))),
+    ),
+  );
+  expectAmount(
+    figures.stopsWidenedCost,
+    sum(
+      planned.filter(({ stopWidened }) => stopWidened),
+      slip('pastStop'),
+    ),
+  );
 }
 
 function checkGroups(rows, trades, keysOf) {
@@ -106,7 +136,8 @@ function checkGroups(rows, trades, keysOf) {
     expect(row).toMatchObject({ tradeCount: members.length, wins, tradesWithR: withR.length });
     expectMoney(row.realizedPnl, sum(members, pnlOf));
     if (withR.length > 0) expectRatio(row.avgRealizedR, sum(withR, inR(pnlOf)).over(of(`${withR.length}`)));
-    if (place > 0 && !row.span) expect(of(row.realizedPnl).compare(of(rows[place - 1].realizedPnl))).toBeLessThan(1);
+    if (place > 0 && !row.span)
+      expect(of(row.realizedPnl).compare(of(rows[place - 1].realizedPnl))).toBeLessThan(1);
   }
 }
 
@@ -120,8 +151,10 @@ function checkPlans(figures, planned) {
       planned.filter(({ hits }) => hits[place]).length,
     ]),
   );
-  if (planned.length > 0) expectRatio(figures.avgPlannedRR, sum(planned, plannedRR).over(of(`${planned.length}`)));
-  if (winners.length > 0) expectRatio(figures.planCapture, sum(winners, inR(pnlOf)).over(sum(winners, plannedRR)));
+  if (planned.length > 0)
+    expectRatio(figures.avgPlannedRR, sum(planned, plannedRR).over(of(`${planned.length}`)));
+  if (winners.length > 0)
+    expectRatio(figures.planCapture, sum(winners, inR(pnlOf)).over(sum(winners, plannedRR)));
 }
 
 test.each([
@@ -133,7 +166,10 @@ test.each([
       const figures = dashboardFigures(trades.map(resultOf), ALL);
       checkAmounts(figures, trades, (read) => read, expectMoney);
       checkAmounts(figures.inR, trades.filter(hasR), inR, expectRatio);
-      checkPlans(figures, trades.filter(({ basis }) => basis === 'plan'));
+      checkPlans(
+        figures,
+        trades.filter(({ basis }) => basis === 'plan'),
+      );
       checkGroups(figures.byTicker, trades, ({ ticker }) => [ticker]);
       checkGroups(figures.byDirection, trades, ({ direction }) => [direction]);
       checkGroups(figures.bySetup, trades, ({ setup }) => [setup]);
@@ -146,6 +182,8 @@ test.each([
 
 test('an R multiple too large for its lane leaves the money exact', () => {
   const vast = '9'.repeat(45);
-  const results = [vast, '-0.01'].map((pnl) => closedAs(pnl, ALL.now, { riskAmount: '0.000000000000000001' }));
+  const results = [vast, '-0.01'].map((pnl) =>
+    closedAs(pnl, ALL.now, { riskAmount: '0.000000000000000001' }),
+  );
   expect(dashboardFigures(results, ALL)).toMatchObject({ grossWins: vast, grossLosses: '-0.01', wins: 1 });
 });

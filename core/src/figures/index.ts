@@ -10,7 +10,15 @@ export { EXECUTION_PARTS, executionPartOf, sumMeasured } from './plan-figures';
 export type { Costs, ExecutionPart } from './plan-figures';
 export * from './plot';
 export { R_BINS, rBinRange } from './r-bins';
-export { byClose, closedResult, closedResults, closedWithin, hadTarget, hitTarget, wasPlanned } from './result';
+export {
+  byClose,
+  closedResult,
+  closedResults,
+  closedWithin,
+  hadTarget,
+  hitTarget,
+  wasPlanned,
+} from './result';
 export type { ClosedResult, Measured } from './result';
 export { totalsOverTime } from './stretches';
 export type { DatedGroup } from './stretches';

@@ -5,7 +5,9 @@ import { fromFixedPoint, packing, toFixedPoint } from './packing';
 test('the sum of packed values unpacks to the sum of each lane, whatever the signs', () => {
   const { pack, unpack } = packing({ low: 8, middle: 16, high: 8 });
   const small = fc.bigInt(-12n, 12n);
-  const rows = fc.array(fc.record({ low: small, middle: fc.bigInt(-3000n, 3000n), high: small }), { maxLength: 10 });
+  const rows = fc.array(fc.record({ low: small, middle: fc.bigInt(-3000n, 3000n), high: small }), {
+    maxLength: 10,
+  });
   fc.assert(
     fc.property(rows, (values) => {
       const sum = (read) => values.reduce((total, row) => total + read(row), 0n);

@@ -1,6 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { closedAs } from '../testing';
-import { dashboardFigures, dayAt, dayFromIso, dayStart, daysBeforePeriod, daysOfPeriod, isoFromDay } from '.';
+import {
+  dashboardFigures,
+  dayAt,
+  dayFromIso,
+  dayStart,
+  daysBeforePeriod,
+  daysOfPeriod,
+  isoFromDay,
+  totalsOverTime,
+} from '.';
 
 const figuresAt = (now, timeZone, period, ...closes) =>
   dashboardFigures(
@@ -63,7 +72,7 @@ test('a period with a day that does not exist is refused', () => {
 
 test('19:16 UTC on 17 May is 18 May in Singapore', () => {
   const close = '2026-05-17T19:16:00Z';
-  const dateIn = (zone) => isoFromDay(figuresAt('2026-06-01T00:00:00Z', zone, 'all', close).calendar[0].key);
+  const dateIn = (zone) => isoFromDay(totalsOverTime([closedAs('1', close)], 'day', zone)[0].key);
   expect([dateIn('Asia/Singapore'), dateIn('UTC')]).toEqual(['2026-05-18', '2026-05-17']);
 });
 

@@ -55,7 +55,10 @@ function targetHitsOf(ladderCounts: readonly number[]): TargetHits[] {
 }
 
 export function sumMeasured(amounts: readonly Measured[]): Measured {
-  return amounts.reduce((sum, { money, r }) => ({ money: sum.money + money, r: sum.r + r }), { money: 0n, r: 0 });
+  return amounts.reduce((sum, { money, r }) => ({ money: sum.money + money, r: sum.r + r }), {
+    money: 0n,
+    r: 0,
+  });
 }
 
 /** One trade's share of a part of execution cost. Null where it is nothing, or the trade had no plan. */
@@ -76,7 +79,12 @@ export function planFigures(sums: PeriodSums): PlanFigures {
     const ofPlans = (sum: Measured): Amount | null => (plannedCount > 0 ? read(sum) : null);
     return {
       fees: feesCover > 0 ? read(allFees) : null,
-      executionCost: { entry: ofPlans(entry), targets: ofPlans(targets), pastStop: ofPlans(pastStop), fees: ofPlans(lessFees) },
+      executionCost: {
+        entry: ofPlans(entry),
+        targets: ofPlans(targets),
+        pastStop: ofPlans(pastStop),
+        fees: ofPlans(lessFees),
+      },
       executionTotal: ofPlans(total),
       lossesPastRiskCost: tradesWithR > 0 ? read(pastRisk) : null,
       stopsWidenedCost: ofPlans(planned.pastWidenedStop),

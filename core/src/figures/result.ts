@@ -152,7 +152,7 @@ export function selectResults(
   currency: string,
   { from, to }: TimeSpan,
 ): ClosedResult[] {
-  const selected: ClosedResult[] = [];
+  const selected = Array<ClosedResult>(results.length);
   let count = 0;
   let latest = -Infinity;
   let inOrder = true;
@@ -164,6 +164,7 @@ export function selectResults(
     latest = closedAt;
     selected[count++] = result;
   }
+  selected.length = count;
   return inOrder ? selected : selected.sort(byClose);
 }
 

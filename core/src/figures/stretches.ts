@@ -48,7 +48,7 @@ export function stretchesOf(
   const startOf = (key: number): number => dayStart(firstDayOf(key), timeZone);
   const stretches: Stretch[] = [];
   let key = ordered.length > 0 ? keyAt(0) : 0;
-  for (let first = 0; first < ordered.length; ) {
+  for (let first = 0; first < ordered.length;) {
     const span = { from: startOf(key), to: startOf(key + step) };
     const end = firstClosedFrom(ordered, span.to);
     if (end > first) stretches.push({ key, span, results: ordered.slice(first, end) });

@@ -75,7 +75,7 @@ export function sumsOf(stretches: readonly (readonly ClosedResult[])[]): PeriodS
       byKind[result.kind]! += result.addends;
       byMarket[marketId] = (byMarket[marketId] ?? openMarket(marketId, result)) + tally;
       bySetup[setupId] = (bySetup[setupId] ?? openSetup(setupId, result.setup)) + tally;
-      for (let place = tagIds.length; place-- > 0; ) {
+      for (let place = tagIds.length; place-- > 0;) {
         const tagId = tagIds[place]!;
         byTag[tagId] = (byTag[tagId] ?? openTag(tagId, result.tags[place]!)) + tally;
       }

@@ -27,7 +27,13 @@ export const TALLY = packing({
 });
 
 export function tallyOfTrade(pnl: Units, r: number | null): Tally {
-  return TALLY.pack({ count: 1n, wins: pnl > 0n ? 1n : 0n, withR: r === null ? 0n : 1n, r: toFixedPoint(r), pnl });
+  return TALLY.pack({
+    count: 1n,
+    wins: pnl > 0n ? 1n : 0n,
+    withR: r === null ? 0n : 1n,
+    r: toFixedPoint(r),
+    pnl,
+  });
 }
 
 export const ratio = (part: number, whole: number): number | null => (whole === 0 ? null : part / whole);

@@ -38,7 +38,11 @@ interface Walk {
 /** Room for every close. With no start given, a curve starts when its first trade was opened. */
 function emptyCurve(first: ClosedResult | undefined, startsAt: number | null, closes: number): Curve {
   const column = (start: number): number[] => Array<number>(closes + 1).fill(start, 0, 1);
-  return { times: column(startsAt ?? (first ? first.closedAt - first.heldMs : 0)), levels: column(0), fall: null };
+  return {
+    times: column(startsAt ?? (first ? first.closedAt - first.heldMs : 0)),
+    levels: column(0),
+    fall: null,
+  };
 }
 
 function cutTo({ times, levels }: Curve, lastPlace: number, fall: Fall | null): Curve {
@@ -46,11 +50,19 @@ function cutTo({ times, levels }: Curve, lastPlace: number, fall: Fall | null): 
   return { times, levels, fall };
 }
 
-/** One pass, in plain variables: without a JIT, a pass for each figure would take twice as long. */
+/**
+ * All that depends on the order of the trades, in money and in R. It is one pass in plain variables because, without
+ * a JIT, a pass for each figure takes twice as long. Money is compared exactly; rounded P&L only draws the curve and
+ * rules out most trades as the largest.
+ */
 export function walkThrough(ordered: readonly ClosedResult[], startsAt: number | null, meanR: number): Walk {
   const { length } = ordered;
   const curve = emptyCurve(ordered[0], startsAt, length);
-  const rCurve = emptyCurve(ordered.find(({ r }) => r !== null), startsAt, length);
+  const rCurve = emptyCurve(
+    ordered.find(({ r }) => r !== null),
+    startsAt,
+    length,
+  );
   const { times, levels } = curve;
   const { times: rTimes, levels: rLevels } = rCurve;
   const streaks: Streaks = { longestWins: null, longestLosses: null, current: null };
@@ -62,7 +74,7 @@ export function walkThrough(ordered: readonly ClosedResult[], startsAt: number |
   let rFall: Fall | null = null;
   let hasNewR = false;
 
-  for (let index = 0; index < length; ) {
+  for (let index = 0; index < length;) {
     const { closedAt, sign, pnl, roughPnl, r } = ordered[index++]!;
     run = sign === runSign ? run + 1 : 1;
     runSign = sign;
@@ -109,7 +121,8 @@ export function walkThrough(ordered: readonly ClosedResult[], startsAt: number |
     }
   }
 
-  if (runSign !== 0) streaks.current = { first: length - run, length: run, outcome: runSign > 0 ? 'win' : 'loss' };
+  if (runSign !== 0)
+    streaks.current = { first: length - run, length: run, outcome: runSign > 0 ? 'win' : 'loss' };
   const drawdownInR = withoutDust(rDepth);
   return {
     money: {

@@ -34,7 +34,8 @@ interface PeriodChoiceProps {
 const yearOf = (day: Day): number => Math.floor(monthOfDay(day) / 12);
 
 /** False while either date is missing or half typed. */
-const isBefore = (date: string | null, other: string | null): boolean => Date.parse(date ?? '') < Date.parse(other ?? '');
+const isBefore = (date: string | null, other: string | null): boolean =>
+  Date.parse(date ?? '') < Date.parse(other ?? '');
 
 function rangeOf({ first, last }: DaySpan): { from: string | null; to: string | null } {
   return { from: first === null ? null : isoFromDay(first), to: last === null ? null : isoFromDay(last) };

@@ -45,7 +45,11 @@ function LabelPart({ kind, value, onChange }: FilterProps & { kind: LabelKind })
           searchLabel={words.search}
           onPick={(name) => set(chosen && labelKey(chosen) === labelKey(name) ? undefined : name)}
         >
-          <FilterChip label={words.none} selected={chosen === null} onPress={() => set(chosen === null ? undefined : null)} />
+          <FilterChip
+            label={words.none}
+            selected={chosen === null}
+            onPress={() => set(chosen === null ? undefined : null)}
+          />
         </LabelPicker>
       )}
     </Part>
@@ -59,7 +63,11 @@ export function FilterSheet({
   ...sheet
 }: FilterProps & Pick<SheetProps, 'open' | 'onClose' | 'subtitle'>) {
   const { t } = useLingui();
-  const chip = <Field extends 'direction' | 'assetClass'>(field: Field, option: TradeFilter[Field], label: string) => (
+  const chip = <Field extends 'direction' | 'assetClass'>(
+    field: Field,
+    option: TradeFilter[Field],
+    label: string,
+  ) => (
     <FilterChip
       key={option}
       label={label}
@@ -69,7 +77,13 @@ export function FilterSheet({
   );
   const footer = (
     <View className="flex-row gap-2">
-      <Button className="flex-1" variant="secondary" label={t`Clear`} disabled={!isFiltering(value)} onPress={() => onChange({})} />
+      <Button
+        className="flex-1"
+        variant="secondary"
+        label={t`Clear`}
+        disabled={!isFiltering(value)}
+        onPress={() => onChange({})}
+      />
       <Button className="flex-1" label={t`Done`} onPress={sheet.onClose} />
     </View>
   );

@@ -12,9 +12,19 @@ vi.mock('@/storage/settings', () => ({}));
 vi.mock('./closed-results', () => ({}));
 
 const AT = '2026-06-10T12:00:00Z';
-const CHOICES = { period: '30d', filter: {}, picked: null, accountCurrency: 'USD', today: dayFromIso('2026-06-15') };
-const results = [closedAs('200', AT, { setup: 'Breakout' }), ...['-5', '-7'].map((pnl) => closedAs(pnl, AT, { currency: 'EUR' }))];
-const pnlWith = (changes, list = results) => periodFiguresOf(list, [], { ...CHOICES, ...changes }).figures.realizedPnl;
+const CHOICES = {
+  period: '30d',
+  filter: {},
+  picked: null,
+  accountCurrency: 'USD',
+  today: dayFromIso('2026-06-15'),
+};
+const results = [
+  closedAs('200', AT, { setup: 'Breakout' }),
+  ...['-5', '-7'].map((pnl) => closedAs(pnl, AT, { currency: 'EUR' })),
+];
+const pnlWith = (changes, list = results) =>
+  periodFiguresOf(list, [], { ...CHOICES, ...changes }).figures.realizedPnl;
 
 test('the currency is the one picked, else the account’s, else the most used', () => {
   expect(pnlWith({ picked: 'EUR' })).toBe('-12');

@@ -14,7 +14,10 @@ function keepPrepared({ state }: Journal): () => void {
   const prepare = async (): Promise<void> => {
     const { loaded, finished, open } = state.getState();
     if (loaded !== 'everything') return;
-    const results = await prepareResults(finished, () => isWatching && state.getState().finished === finished);
+    const results = await prepareResults(
+      finished,
+      () => isWatching && state.getState().finished === finished,
+    );
     // Figures cannot be sliced, so working them out after every close would stall whatever the user does next.
     if (!results || hasFigures) return;
     hasFigures = true;

@@ -6,6 +6,11 @@ import { GroupRow } from '@/components';
 export function LabelsRow() {
   const { t } = useLingui();
   return (
-    <GroupRow icon="tag" label={t`Setups and tags`} testID="labels-row" onPress={() => router.navigate('/labels')} />
+    <GroupRow
+      icon="tag"
+      label={t`Setups and tags`}
+      testID="labels-row"
+      onPress={() => router.navigate('/labels')}
+    />
   );
 }

@@ -85,7 +85,8 @@ export function DashboardTab() {
       <ScopeBar currency={currency} currencies={period?.currencies} earliest={period?.results[0]?.closedAt} />
       <SectionTabs value={section} onChange={setSection} />
       <ScrollView
-        key={section} testID="dashboard-section"
+        key={section}
+        testID="dashboard-section"
         contentContainerStyle={{ padding: 16, paddingTop: 12, paddingBottom: tabBarTop + 24, gap: 12 }}
       >
         <JournalNotices />

@@ -2,7 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type RefObject, useRef } from 'react';
 import { View } from 'react-native';
-import { Button, Divider, ListCell, OneLineText, SectionLabel, Sheet, Text, Touchable, storeOrWarn } from '@/components';
+import {
+  Button,
+  Divider,
+  ListCell,
+  OneLineText,
+  SectionLabel,
+  Sheet,
+  Text,
+  Touchable,
+  storeOrWarn,
+} from '@/components';
 import { periodText } from '@/domain/calendar/period-words';
 import { filterParts } from '@/domain/figures/filter-words';
 import { figuresFilter } from '@/domain/figures/period-figures';
@@ -59,7 +69,15 @@ function Working({ explanation, onClose }: { explanation: Explanation; onClose: 
           {note}
         </Text>
       ) : null}
-      {filter && <Button variant="tinted" size="small" icon="filter" label={t`Show only these trades`} onPress={narrow} />}
+      {filter && (
+        <Button
+          variant="tinted"
+          size="small"
+          icon="filter"
+          label={t`Show only these trades`}
+          onPress={narrow}
+        />
+      )}
       {listing.trades.length > 0 && (
         <SectionLabel className="px-1 pb-1 pt-2" action={<Text variant="label">{listing.heading}</Text>}>
           {tradeCountText(listing.trades.length)}
@@ -81,7 +99,13 @@ function Line({ id, line }: { id: string; line: TradeLine }) {
           {line.ticker}
         </Text>
         <DirectionChip direction={line.direction} />
-        <Text variant="strong" tabular tone={line.tone} testID="trade-value" className="shrink grow text-right">
+        <Text
+          variant="strong"
+          tabular
+          tone={line.tone}
+          testID="trade-value"
+          className="shrink grow text-right"
+        >
           {line.value}
         </Text>
       </View>
@@ -138,7 +162,13 @@ export function ExplainSheet({ view, topic, open, onClose }: ExplainSheetProps) 
     ...filterParts(filter).map(({ name }) => name),
   ];
   return (
-    <Sheet testID="explain-sheet" title={explanation.title} subtitle={scope.join(' · ')} scroll={isShort} {...{ open, onClose }}>
+    <Sheet
+      testID="explain-sheet"
+      title={explanation.title}
+      subtitle={scope.join(' · ')}
+      scroll={isShort}
+      {...{ open, onClose }}
+    >
       {isShort ? (
         <View>
           <Working {...{ explanation, onClose }} />

@@ -2,7 +2,15 @@ import { type Period, type TradeFilter, isFiltering } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { ChipRow, FilterChip, IconButton, type Segment, SegmentedControl, storeOrWarn, useTextScale } from '@/components';
+import {
+  ChipRow,
+  FilterChip,
+  IconButton,
+  type Segment,
+  SegmentedControl,
+  storeOrWarn,
+  useTextScale,
+} from '@/components';
 import { PeriodSheet } from '@/domain/calendar/period-sheet';
 import { periodText } from '@/domain/calendar/period-words';
 import { AppliedFilterChips, FilterSheet } from '@/domain/figures/filter-sheet';
@@ -22,8 +30,18 @@ function PeriodSwitch({ value }: { value: MainPeriod | 'other' }) {
   const { t } = useLingui();
   const hasRoom = useWindowDimensions().width / useTextScale() >= ROOM_FOR_WORDS;
   const options: Segment<MainPeriod | 'other'>[] = [
-    { value: '30d', label: hasRoom ? t`30 days` : t`30d`, accessibilityLabel: t`30 days`, testID: 'period-30d' },
-    { value: '90d', label: hasRoom ? t`90 days` : t`90d`, accessibilityLabel: t`90 days`, testID: 'period-90d' },
+    {
+      value: '30d',
+      label: hasRoom ? t`30 days` : t`30d`,
+      accessibilityLabel: t`30 days`,
+      testID: 'period-30d',
+    },
+    {
+      value: '90d',
+      label: hasRoom ? t`90 days` : t`90d`,
+      accessibilityLabel: t`90 days`,
+      testID: 'period-90d',
+    },
     { value: '1y', label: t`Year`, testID: 'period-1y' },
     { value: 'all', label: t`All`, testID: 'period-all' },
   ];
@@ -69,12 +87,25 @@ export function ScopeBar({ currency, currencies = [], earliest }: ScopeBarProps)
           testID="period-more"
           onPress={() => setSheet('period')}
         />
-        <IconButton icon="filter" variant="plain" tone="accent" label={t`Filter`} testID="dashboard-filter" onPress={() => setSheet('filter')} />
+        <IconButton
+          icon="filter"
+          variant="plain"
+          tone="accent"
+          label={t`Filter`}
+          testID="dashboard-filter"
+          onPress={() => setSheet('filter')}
+        />
       </View>
       {(!main || isFiltered || hasSeveral) && (
         <ChipRow scroll>
           {!main && (
-            <FilterChip selected icon="calendar" testID="period-chosen" label={periodText(period, format)} onPress={() => setSheet('period')} />
+            <FilterChip
+              selected
+              icon="calendar"
+              testID="period-chosen"
+              label={periodText(period, format)}
+              onPress={() => setSheet('period')}
+            />
           )}
           <AppliedFilterChips value={filter} onChange={setFilter} />
           {hasSeveral &&
@@ -98,7 +129,13 @@ export function ScopeBar({ currency, currencies = [], earliest }: ScopeBarProps)
         open={sheet === 'period'}
         onClose={close}
       />
-      <FilterSheet subtitle={t`Applies to the whole Dashboard`} value={filter} onChange={setFilter} open={sheet === 'filter'} onClose={close} />
+      <FilterSheet
+        subtitle={t`Applies to the whole Dashboard`}
+        value={filter}
+        onChange={setFilter}
+        open={sheet === 'filter'}
+        onClose={close}
+      />
     </View>
   );
 }

@@ -34,10 +34,19 @@ export function SectionTabs({ value, onChange }: SectionTabsProps) {
               onPress={() => onChange(name)}
               className={cn('min-h-11 grow items-center justify-center', padding)}
             >
-              <Text variant="caption" tone={name === value ? 'accent' : 'muted'} className="font-semibold tracking-tight">
+              <Text
+                variant="caption"
+                tone={name === value ? 'accent' : 'muted'}
+                className="font-semibold tracking-tight"
+              >
                 {t(SECTION_NAMES[name])}
               </Text>
-              <View className={cn('absolute inset-x-1 bottom-0 h-0.75 rounded-t-full', name === value && 'bg-accent')} />
+              <View
+                className={cn(
+                  'absolute inset-x-1 bottom-0 h-0.75 rounded-t-full',
+                  name === value && 'bg-accent',
+                )}
+              />
             </Touchable>
           ))}
         </View>

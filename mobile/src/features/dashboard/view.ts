@@ -81,7 +81,10 @@ export interface Explanation {
 export type Topic = (view: DashboardView) => Explanation;
 
 /** In R, these cover only the trades that have an R multiple, and so do their counts. */
-export function amountsOf({ figures, unit }: DashboardView): Amounts<Amount> & Costs<Amount> & Course<Amount> & OutcomeCounts {
+export function amountsOf({
+  figures,
+  unit,
+}: DashboardView): Amounts<Amount> & Costs<Amount> & Course<Amount> & OutcomeCounts {
   return unit === 'r' ? figures.inR : figures;
 }
 
@@ -91,7 +94,9 @@ export const inOtherUnit = (view: DashboardView): DashboardView => (view.unit ==
 
 /** The trades that have a result in the view's unit. */
 export function tradesInUnit({ trades, unit, figures }: DashboardView): readonly ClosedResult[] {
-  return unit === 'r' && figures.inR.tradeCount < trades.length ? trades.filter(({ r }) => r !== null) : trades;
+  return unit === 'r' && figures.inR.tradeCount < trades.length
+    ? trades.filter(({ r }) => r !== null)
+    : trades;
 }
 
 export function totalIn({ unit }: DashboardView, totals: Totals): Amount | null {

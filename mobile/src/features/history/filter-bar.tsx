@@ -66,7 +66,13 @@ export function FilterBar({ earliest, ...search }: SearchProps & { earliest: num
     <>
       <View className="flex-row items-center gap-2">
         <SearchField {...search} />
-        <IconButton icon="filter" tone="accent" label={t`Filter by setup or tag`} testID="history-filter" onPress={() => setSheet('filter')} />
+        <IconButton
+          icon="filter"
+          tone="accent"
+          label={t`Filter by setup or tag`}
+          testID="history-filter"
+          onPress={() => setSheet('filter')}
+        />
       </View>
       <ChipRow>
         {outcomes.map(([value, label]) => (

@@ -66,7 +66,9 @@ export function searchTrades(trades: readonly TradeSummary[], typed: string, asT
   if (patterns.length === 0) return { trades, mentions: 0 };
   const isInWords = ({ notes, setup, tags }: TradeSummary, word: RegExp): boolean =>
     word.test(notes) || (setup !== null && word.test(setup)) || tags.some((tag) => word.test(tag));
-  const found = trades.filter((trade) => patterns.every((word) => word.test(trade.ticker) || isInWords(trade, word)));
+  const found = trades.filter((trade) =>
+    patterns.every((word) => word.test(trade.ticker) || isInWords(trade, word)),
+  );
   if (!asTicker) return { trades: found, mentions: 0 };
   const wanted = normalizeTicker(typed);
   const own = trades.filter(({ ticker }) => ticker === wanted);
@@ -86,6 +88,9 @@ export function withMatchShown(trade: TradeSummary, patterns: readonly RegExp[])
   const space = notes.indexOf(' ', at - LEAD_IN);
   const start = at - lineStart <= LEAD_IN ? lineStart : space >= 0 && space < at ? space + 1 : at;
   // Cut by code point, so that no emoji is split.
-  const text = Array.from(notes.slice(start, start + 2 * EXCERPT_LENGTH).split('\n')[0]!).slice(0, EXCERPT_LENGTH);
+  const text = Array.from(notes.slice(start, start + 2 * EXCERPT_LENGTH).split('\n')[0]!).slice(
+    0,
+    EXCERPT_LENGTH,
+  );
   return { ...trade, excerpt: (start > lineStart ? '…' : '') + text.join('') };
 }

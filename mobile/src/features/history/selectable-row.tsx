@@ -24,7 +24,12 @@ export function SelectableRow({ trade, selected, onToggle }: SelectableRowProps)
         onPress={() => onToggle(trade.id)}
         className="w-11 items-center justify-center"
       >
-        <View className={cn('size-6 items-center justify-center rounded-full', selected ? 'bg-brand' : 'border-2 border-track')}>
+        <View
+          className={cn(
+            'size-6 items-center justify-center rounded-full',
+            selected ? 'bg-brand' : 'border-2 border-track',
+          )}
+        >
           {selected && <Icon name="check" size={16} tone="onBrand" />}
         </View>
       </Touchable>

@@ -41,11 +41,19 @@ export function TaggingSheet({ trades, onApplied, ...sheet }: TaggingSheetProps)
         addTags,
         removeTags: [...removeTags, ...value.takenOff],
       });
-      onApplied(await relabel(journal, trades.map(({ id }) => id), change, t`Updated ${count}`));
+      onApplied(
+        await relabel(
+          journal,
+          trades.map(({ id }) => id),
+          change,
+          t`Updated ${count}`,
+        ),
+      );
     },
   });
   const isChanged = useStore(form.store, (state) => !state.isDefaultValue);
-  const replacesSetups = useStore(form.store, ({ values }) => values.setup !== null) && !shared.setup && setups.length > 0;
+  const replacesSetups =
+    useStore(form.store, ({ values }) => values.setup !== null) && !shared.setup && setups.length > 0;
 
   return (
     <Sheet
@@ -81,7 +89,11 @@ export function TaggingSheet({ trades, onApplied, ...sheet }: TaggingSheetProps)
                     label={name}
                     accessibilityLabel={t`Take off ${name}`}
                     selected={value.includes(name)}
-                    onPress={() => handleChange(value.includes(name) ? value.filter((other) => other !== name) : [...value, name])}
+                    onPress={() =>
+                      handleChange(
+                        value.includes(name) ? value.filter((other) => other !== name) : [...value, name],
+                      )
+                    }
                   />
                 ))}
               </ChipRow>

@@ -12,7 +12,10 @@ export function TotalsLine({ trades }: { trades: readonly TradeSummary[] }) {
   const results = resultsOf(trades);
   const closed = format.count(results.length);
   const cancelled = format.count(trades.length - results.length);
-  const counts = [results.length > 0 && t`${closed} closed`, trades.length > results.length && t`${cancelled} cancelled`];
+  const counts = [
+    results.length > 0 && t`${closed} closed`,
+    trades.length > results.length && t`${cancelled} cancelled`,
+  ];
   return (
     <View aria-live="polite" className="-mt-2 flex-row flex-wrap items-baseline justify-between gap-x-4 px-1">
       <Text variant="label" testID="history-count">

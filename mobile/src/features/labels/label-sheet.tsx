@@ -26,7 +26,8 @@ export function LabelSheet({ kind, label, others, ...sheet }: LabelSheetProps) {
   const replaceWith = async (newName: string | null, doneMessage: string) => {
     const { open, finished } = journal.state.getState();
     const ids = applyFilter([...open, ...finished], { [kind]: name }).map(({ id }) => id);
-    const change = kind === 'setup' ? { setup: newName } : { removeTags: [name], addTags: newName ? [newName] : [] };
+    const change =
+      kind === 'setup' ? { setup: newName } : { removeTags: [name], addTags: newName ? [newName] : [] };
     await relabel(journal, ids, annotate(change), doneMessage);
     sheet.onClose();
   };
@@ -61,7 +62,10 @@ export function LabelSheet({ kind, label, others, ...sheet }: LabelSheetProps) {
 
   return (
     <Sheet title={name} subtitle={t`On ${trades}`} testID="label-sheet" dirty={isRenamed} {...sheet}>
-      <form.Field name="name" validators={{ onSubmit: ({ value }) => (labelKey(value) ? undefined : t`Enter a name`) }}>
+      <form.Field
+        name="name"
+        validators={{ onSubmit: ({ value }) => (labelKey(value) ? undefined : t`Enter a name`) }}
+      >
         {(field) => (
           <TextField
             label={t`Name`}
@@ -86,7 +90,11 @@ export function LabelSheet({ kind, label, others, ...sheet }: LabelSheetProps) {
           />
         </View>
       )}
-      <Button variant="dangerTinted" label={kind === 'tag' ? t`Delete tag` : t`Delete setup`} onPress={remove} />
+      <Button
+        variant="dangerTinted"
+        label={kind === 'tag' ? t`Delete tag` : t`Delete setup`}
+        onPress={remove}
+      />
     </Sheet>
   );
 }

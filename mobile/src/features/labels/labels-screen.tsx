@@ -4,7 +4,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState, GroupRow, Icon, ListCell, Loading, Screen, SegmentedControl, TextField } from '@/components';
+import {
+  EmptyState,
+  GroupRow,
+  Icon,
+  ListCell,
+  Loading,
+  Screen,
+  SegmentedControl,
+  TextField,
+} from '@/components';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { type LabelKind, type LabelUse, labelsMatching } from '@/domain/labels/label-uses';
 import { useLabels } from '@/domain/labels/use-labels';
@@ -38,7 +47,11 @@ export function LabelsScreen() {
   const [sheet, setSheet] = useState<{ label: LabelUse; open: boolean; opening: number } | null>(null);
   const uses = useLabels(kind);
   const search = kind === 'tag' ? t`Find a tag` : t`Find a setup`;
-  const empty = uses?.length ? <EmptyState icon="search" title={t`No name matches`} /> : <NoLabels kind={kind} />;
+  const empty = uses?.length ? (
+    <EmptyState icon="search" title={t`No name matches`} />
+  ) : (
+    <NoLabels kind={kind} />
+  );
   return (
     <Screen title={t`Setups and tags`} testID="labels-screen" scroll={false}>
       <View className="gap-3 px-4 pb-3 pt-2">

@@ -26,7 +26,9 @@ const scoreOf = ({ wins, losses }: Booked): string =>
 
 /** Starts with the tile's text as it is shown, so that voice control finds the tile by it. */
 const phraseOf = ({ view, booked }: BookedProps): string =>
-  [booked.name, shortText(view, booked.total), scoreOf(booked), groupCaption(view, booked)].filter(Boolean).join(', ');
+  [booked.name, shortText(view, booked.total), scoreOf(booked), groupCaption(view, booked)]
+    .filter(Boolean)
+    .join(', ');
 
 function Result({ view, booked, tone }: BookedProps & { tone: Tone }) {
   return (
@@ -65,17 +67,24 @@ function DayTile({ view, day, booked, isInMonth, largest }: DayTileProps) {
     );
   }
 
-  const opacity = TINT.least + (TINT.most - TINT.least) * (largest && Math.abs(Number(booked.total)) / largest);
+  const opacity =
+    TINT.least + (TINT.most - TINT.least) * (largest && Math.abs(Number(booked.total)) / largest);
   return (
     <Touchable aria-label={phraseOf({ view, booked })} onPress={booked.explain} className={frame}>
       <View
         className={cn(
           'absolute inset-0 rounded-tile',
-          isInMonth ? (TINT_COLORS[amountTone(booked.total)] ?? 'bg-track') : 'border border-dashed border-track',
+          isInMonth
+            ? (TINT_COLORS[amountTone(booked.total)] ?? 'bg-track')
+            : 'border border-dashed border-track',
         )}
         style={{ opacity: isInMonth ? opacity : 0.6 }}
       />
-      <OneLineText variant="label" tone={isInMonth ? 'foreground' : 'muted'} className={cn('max-w-[90%]', SMALL_PRINT)}>
+      <OneLineText
+        variant="label"
+        tone={isInMonth ? 'foreground' : 'muted'}
+        className={cn('max-w-[90%]', SMALL_PRINT)}
+      >
         {isInMonth ? number : booked.name}
       </OneLineText>
       <Result {...{ view, booked }} tone={isInMonth ? 'foreground' : 'muted'} />
@@ -98,7 +107,9 @@ function WeekTile({ view, booked }: { view: DashboardView; booked: Booked | unde
 
 /** Weekends are left out unless a trade closed on one. */
 export function MonthTiles({ view, month, weeks }: { view: DashboardView; month: Month; weeks: Week[] }) {
-  const hasWeekend = weeks.some(({ monday, days }) => days.some(({ key }) => !WEEKDAYS.includes(key - monday)));
+  const hasWeekend = weeks.some(({ monday, days }) =>
+    days.some(({ key }) => !WEEKDAYS.includes(key - monday)),
+  );
   const columns = hasWeekend ? WHOLE_WEEK : WEEKDAYS;
   const ownDays = weeks.flatMap(({ days }) => days).filter(({ key }) => monthOfDay(key) === month);
   const largest = Math.max(0, ...ownDays.map(({ total }) => Math.abs(Number(total))));
@@ -106,11 +117,19 @@ export function MonthTiles({ view, month, weeks }: { view: DashboardView; month:
     <View className="-mx-2 -mb-2 gap-[3px]">
       <View aria-hidden className="flex-row gap-[3px] pb-1">
         {columns.map((offset) => (
-          <OneLineText key={offset} variant="label" className="flex-1 text-center normal-case tracking-normal">
+          <OneLineText
+            key={offset}
+            variant="label"
+            className="flex-1 text-center normal-case tracking-normal"
+          >
             {view.format.weekday(isoFromDay(weeks[0]!.monday + offset))}
           </OneLineText>
         ))}
-        <OneLineText variant="label" tone="accent" className={cn(WEEK_COLUMN, 'text-center normal-case tracking-normal')}>
+        <OneLineText
+          variant="label"
+          tone="accent"
+          className={cn(WEEK_COLUMN, 'text-center normal-case tracking-normal')}
+        >
           {t`Week`}
         </OneLineText>
       </View>

@@ -1,4 +1,14 @@
-import { DAY_MS, type Plot, dayAt, dayStart, exact, plotSeries, roundTicks, spanOfPeriod, toDecimal } from '@journal/core';
+import {
+  DAY_MS,
+  type Plot,
+  dayAt,
+  dayStart,
+  exact,
+  plotSeries,
+  roundTicks,
+  spanOfPeriod,
+  toDecimal,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
@@ -58,7 +68,11 @@ function TimeAxis({ view, inset }: { view: DashboardView; inset: number }) {
   const write = isLong ? view.format.date : view.format.dayMonth;
   const labels = new Set((isLong || isLargeText ? [start, end] : [start, (start + end) / 2, end]).map(write));
   return (
-    <View aria-hidden className="flex-row justify-between gap-2" style={{ marginRight: isLargeText ? 0 : inset }}>
+    <View
+      aria-hidden
+      className="flex-row justify-between gap-2"
+      style={{ marginRight: isLargeText ? 0 : inset }}
+    >
       {[...labels].map((label) => (
         <Text key={label} variant="label" className={`shrink ${AXIS_TEXT}`}>
           {label}
@@ -95,7 +109,13 @@ export function CurveChart({ view }: { view: DashboardView }) {
       >
         <CurveDrawing {...{ plot, series, box, ticks, width, height }} fall={curve.fall} />
         {ticks.map((tick, place) => (
-          <Text key={tick} variant="label" tabular className={`absolute right-0 ${AXIS_TEXT}`} style={{ top: plot.yOf(tick) - margin }}>
+          <Text
+            key={tick}
+            variant="label"
+            tabular
+            className={`absolute right-0 ${AXIS_TEXT}`}
+            style={{ top: plot.yOf(tick) - margin }}
+          >
             {labels[place]}
           </Text>
         ))}

@@ -1,6 +1,15 @@
 import { SQN_SAMPLE, type Streak, exact, toDecimal } from '@journal/core';
 import { msg, plural, t } from '@lingui/core/macro';
-import { type Amount, type DashboardView, type Term, amountText, amountsOf, inMoney, inR, tradesInUnit } from '../view';
+import {
+  type Amount,
+  type DashboardView,
+  type Term,
+  amountText,
+  amountsOf,
+  inMoney,
+  inR,
+  tradesInUnit,
+} from '../view';
 import { type Figure, coveredInUnit } from './figure';
 import { COLUMNS, everyTrade, latestWhere, listOf, losers, winners } from './listings';
 import { TERMS, minus, over, times, unsigned } from './terms';
@@ -49,7 +58,11 @@ export const payoff: Figure = {
     over(unsigned({ label: t`Average loss`, value: amountText(view, amountsOf(view).averageLoss) })),
   ],
   covers: coveredInUnit,
-  listing: (view) => listOf(view, latestWhere(tradesInUnit(view), ({ sign }) => sign !== 0)),
+  listing: (view) =>
+    listOf(
+      view,
+      latestWhere(tradesInUnit(view), ({ sign }) => sign !== 0),
+    ),
 };
 
 export const sqn: Figure = {
@@ -89,7 +102,12 @@ export const fees: Figure = {
     minus(TERMS.net(view)),
   ],
   covers: coveredInUnit,
-  listing: (view) => listOf(view, latestWhere(tradesInUnit(view), (trade) => trade.fees !== null), COLUMNS.fees),
+  listing: (view) =>
+    listOf(
+      view,
+      latestWhere(tradesInUnit(view), (trade) => trade.fees !== null),
+      COLUMNS.fees,
+    ),
 };
 
 function holdTerms(view: DashboardView, meanMs: number | null, count: number, divisor: Term): Term[] {
@@ -106,7 +124,12 @@ export const winnersHeld: Figure = {
   value: ({ figures }) => figures.winnersHeldMs,
   definition: msg`The mean time from entry to the last exit, on the trades that made money.`,
   terms: (view) => holdTerms(view, view.figures.winnersHeldMs, view.figures.wins, TERMS.wins(inMoney(view))),
-  listing: (view) => listOf(view, latestWhere(view.trades, ({ sign }) => sign > 0), COLUMNS.held),
+  listing: (view) =>
+    listOf(
+      view,
+      latestWhere(view.trades, ({ sign }) => sign > 0),
+      COLUMNS.held,
+    ),
 };
 
 export const losersHeld: Figure = {
@@ -115,8 +138,14 @@ export const losersHeld: Figure = {
   kind: 'time',
   value: ({ figures }) => figures.losersHeldMs,
   definition: msg`The mean time from entry to the last exit, on the trades that lost money.`,
-  terms: (view) => holdTerms(view, view.figures.losersHeldMs, view.figures.losses, TERMS.losses(inMoney(view))),
-  listing: (view) => listOf(view, latestWhere(view.trades, ({ sign }) => sign < 0), COLUMNS.held),
+  terms: (view) =>
+    holdTerms(view, view.figures.losersHeldMs, view.figures.losses, TERMS.losses(inMoney(view))),
+  listing: (view) =>
+    listOf(
+      view,
+      latestWhere(view.trades, ({ sign }) => sign < 0),
+      COLUMNS.held,
+    ),
 };
 
 function streakFigure(

@@ -29,7 +29,9 @@ function listByCost(view: DashboardView, heading: string, costOf: CostOf): Listi
     const cost = costOf(trade);
     if (cost) ranked.push({ trade, rank: view.unit === 'r' ? cost.r : Number(cost.money) });
   }
-  const trades = ranked.sort((a, b) => a.rank - b.rank || b.trade.closedAt - a.trade.closedAt).map(({ trade }) => trade);
+  const trades = ranked
+    .sort((a, b) => a.rank - b.rank || b.trade.closedAt - a.trade.closedAt)
+    .map(({ trade }) => trade);
   return listOf(view, trades, {
     heading: () => heading,
     read: (_, trade) => gainOrLoss(view, measuredIn(view, costOf(trade)!)),
@@ -95,7 +97,10 @@ export const executionTotal: Figure = {
   definition: msg`What your planned trades lost or gained by being filled away from their own levels, and in fees.`,
   terms: (view) =>
     EXECUTION_PARTS.map((part, place) => {
-      const term = { label: t(PART_WORDS[part].label), value: amountText(view, amountsOf(view).executionCost[part]) };
+      const term = {
+        label: t(PART_WORDS[part].label),
+        value: amountText(view, amountsOf(view).executionCost[part]),
+      };
       return place > 0 ? plus(term) : term;
     }),
   listing: (view) => listByCost(view, t`Against the plan`, wholeCostOf),
@@ -168,7 +173,10 @@ export const stopsWidened: Lapse = {
     definition: msg`On the trades whose stop was widened, what exits beyond the stop as it stood at Activate cost.`,
     terms: (view) => [
       counted(view, t`Stops widened`, view.figures.stopsWidened),
-      { label: t`Their whole result`, value: amountText(view, totalIn(view, totalsOf(view.trades.filter(wasWidened)))) },
+      {
+        label: t`Their whole result`,
+        value: amountText(view, totalIn(view, totalsOf(view.trades.filter(wasWidened)))),
+      },
     ],
     ...WIDENED,
   },

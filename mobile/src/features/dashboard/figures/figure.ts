@@ -1,11 +1,4 @@
-import {
-  type OutcomeFigures,
-  NO_VALUE,
-  dayAt,
-  daysOfPeriod,
-  exact,
-  toDecimal,
-} from '@journal/core';
+import { type OutcomeFigures, NO_VALUE, dayAt, daysOfPeriod, exact, toDecimal } from '@journal/core';
 import type { MessageDescriptor } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import type { Tone } from '@/components';
@@ -151,7 +144,12 @@ function figureTopic(figure: Figure): Topic {
       value: text,
       tone,
       terms: figure.terms(view),
-      note: [coverage && t`It is ${coverage}: the others have no stop or no plan.`, change && t`${movement}, when it was ${earlier}.`].filter(Boolean).join(' '),
+      note: [
+        coverage && t`It is ${coverage}: the others have no stop or no plan.`,
+        change && t`${movement}, when it was ${earlier}.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
       listing: figure.listing(view),
     };
   };

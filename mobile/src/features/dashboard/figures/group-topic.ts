@@ -37,4 +37,7 @@ export function groupTopic(title: string, definition: string, pick: PickTrades, 
   };
 }
 
-export const closedIn = (span: TimeSpan): PickTrades => (trades) => closedWithin(trades, span);
+export const closedIn =
+  (span: TimeSpan): PickTrades =>
+  (trades) =>
+    closedWithin(trades, span);

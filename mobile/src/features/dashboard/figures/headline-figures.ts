@@ -1,6 +1,16 @@
 import { type ClosedResult, totalsOf, tradesAlong, wasPlanned } from '@journal/core';
 import { msg, t } from '@lingui/core/macro';
-import { type Amount, type DashboardView, type Listing, inMoney, inR, amountText, amountsOf, totalIn, tradesInUnit } from '../view';
+import {
+  type Amount,
+  type DashboardView,
+  type Listing,
+  inMoney,
+  inR,
+  amountText,
+  amountsOf,
+  totalIn,
+  tradesInUnit,
+} from '../view';
 import { type Figure, compared, coveredInUnit } from './figure';
 import { COLUMNS, everyTrade, latestWhere, listOf } from './listings';
 import { TERMS, counted, minus, over, plus, unsigned } from './terms';
@@ -24,7 +34,11 @@ export const winRate: Figure = {
   ...compared((figures) => figures.winRate),
   definition: msg`The share of closed trades that made money after fees, where a breakeven is a trade but no win.`,
   terms: (view) => [TERMS.wins(inMoney(view)), over(TERMS.closedTrades(inMoney(view)))],
-  listing: (view) => listOf(view, latestWhere(view.trades, ({ sign }) => sign > 0)),
+  listing: (view) =>
+    listOf(
+      view,
+      latestWhere(view.trades, ({ sign }) => sign > 0),
+    ),
 };
 
 export const tradeCount: Figure = {
@@ -52,7 +66,12 @@ export const avgPlannedRR: Figure = {
     over(counted(view, t`Trades with a planned R:R`, view.figures.plannedRRCount)),
   ],
   covers: ({ figures }) => figures.plannedRRCount,
-  listing: (view) => listOf(view, latestWhere(view.trades, ({ plannedRR }) => plannedRR !== null), COLUMNS.plannedRR),
+  listing: (view) =>
+    listOf(
+      view,
+      latestWhere(view.trades, ({ plannedRR }) => plannedRR !== null),
+      COLUMNS.plannedRR,
+    ),
 };
 
 export const avgRealizedR: Figure = {
@@ -91,7 +110,10 @@ export const profitFactor: Figure = {
 function largestFirst(view: DashboardView, sign: 1 | -1): Listing {
   const sizeOf = (trade: ClosedResult) => sign * (view.unit === 'r' ? trade.r! : trade.roughPnl);
   const trades = latestWhere(tradesInUnit(view), (trade) => trade.sign === sign);
-  return listOf(view, trades.sort((a, b) => sizeOf(b) - sizeOf(a)));
+  return listOf(
+    view,
+    trades.sort((a, b) => sizeOf(b) - sizeOf(a)),
+  );
 }
 
 export const largestWin: Figure = {

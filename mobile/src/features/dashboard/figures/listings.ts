@@ -55,7 +55,9 @@ export const COLUMNS = {
   },
   fees: {
     heading: () => t`Fees`,
-    read: (view, { fees, feesInR }) => ({ value: sizeText(view, measuredIn(view, { money: fees!, r: feesInR! })) }),
+    read: (view, { fees, feesInR }) => ({
+      value: sizeText(view, measuredIn(view, { money: fees!, r: feesInR! })),
+    }),
   },
   held: {
     heading: () => t`Time held`,
@@ -63,7 +65,11 @@ export const COLUMNS = {
   },
 } satisfies Record<string, Column>;
 
-export function listOf(view: DashboardView, trades: readonly ClosedResult[], column: Column = COLUMNS.result): Listing {
+export function listOf(
+  view: DashboardView,
+  trades: readonly ClosedResult[],
+  column: Column = COLUMNS.result,
+): Listing {
   // The caption has the result, in the other unit where the column has it already.
   const captionView = column === COLUMNS.result ? inOtherUnit(view) : view;
   return {
@@ -72,7 +78,11 @@ export function listOf(view: DashboardView, trades: readonly ClosedResult[], col
     lineAt: (place) => {
       const trade = trades[place]!;
       const result = resultIn(captionView, trade);
-      const caption = [view.format.date(trade.closedAt), result !== null && amountText(view, result), trade.setup];
+      const caption = [
+        view.format.date(trade.closedAt),
+        result !== null && amountText(view, result),
+        trade.setup,
+      ];
       return {
         ticker: trade.ticker,
         direction: trade.direction,

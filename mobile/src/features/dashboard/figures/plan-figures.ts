@@ -18,7 +18,11 @@ export const planCapture: Figure = {
     over({ label: t`R planned on winners`, value: format.r(plannedWinners.planned) }),
   ],
   listing: (view) =>
-    listOf(view, latestWhere(view.trades, ({ sign, plannedRR }) => sign > 0 && plannedRR !== null), COLUMNS.capture),
+    listOf(
+      view,
+      latestWhere(view.trades, ({ sign, plannedRR }) => sign > 0 && plannedRR !== null),
+      COLUMNS.capture,
+    ),
 };
 
 export function targetHitRate(place: number): Figure {

@@ -1,13 +1,20 @@
 import { t } from '@lingui/core/macro';
 import { type DashboardView, type Term, amountText, amountsOf } from '../view';
 
-export const counted = ({ format }: DashboardView, label: string, count: number): Term => ({ label, value: format.count(count) });
+export const counted = ({ format }: DashboardView, label: string, count: number): Term => ({
+  label,
+  value: format.count(count),
+});
 
 /** Lines that several sums share, in the view's unit. */
 export const TERMS = {
   closedTrades: (view) => {
     const { tradeCount } = amountsOf(view);
-    return counted(view, tradeCount < view.figures.tradeCount ? t`Trades with a stop` : t`Closed trades`, tradeCount);
+    return counted(
+      view,
+      tradeCount < view.figures.tradeCount ? t`Trades with a stop` : t`Closed trades`,
+      tradeCount,
+    );
   },
   wins: (view) => counted(view, t`Wins`, amountsOf(view).wins),
   losses: (view) => counted(view, t`Losses`, amountsOf(view).losses),

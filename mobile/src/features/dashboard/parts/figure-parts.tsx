@@ -29,7 +29,10 @@ export function StatGrid({ view, figures }: FiguresProps) {
   return (
     <View className="-mr-2 flex-row flex-wrap gap-y-3">
       {figures.map((figure) => {
-        const { label, text, caption, coverage, change, tone, phrase, testID, onPress } = readFigure(view, figure);
+        const { label, text, caption, coverage, change, tone, phrase, testID, onPress } = readFigure(
+          view,
+          figure,
+        );
         return (
           <Touchable
             key={figure.id}

@@ -24,7 +24,12 @@ function ResultRow({ view, group, name, onPress }: GroupRowProps) {
   const averageTone = amountTone(group.avgRealizedR);
   return (
     <Touchable onPress={onPress} className="gap-1 border-t border-line py-2.5">
-      <NamedValue label={name} caption={tradeCountText(group.tradeCount)} text={amountText(view, total)} tone={amountTone(total)} />
+      <NamedValue
+        label={name}
+        caption={tradeCountText(group.tradeCount)}
+        text={amountText(view, total)}
+        tone={amountTone(total)}
+      />
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="h-1.5 w-10 overflow-hidden rounded-full bg-line">
           <View className="h-full rounded-full bg-accent" style={{ width: `${group.winRate! * 100}%` }} />
@@ -47,7 +52,12 @@ interface GroupedResultsProps<Key> {
 }
 
 /** The best group first. A long list shows both its ends, and opens from the middle. */
-export function GroupedResults<Key extends string | null>({ view, groups, nameOf, membersOf }: GroupedResultsProps<Key>) {
+export function GroupedResults<Key extends string | null>({
+  view,
+  groups,
+  nameOf,
+  membersOf,
+}: GroupedResultsProps<Key>) {
   const { t } = useLingui();
   const [bestShown, setBestShown] = useState(BEST_SHOWN);
   const ranked = view.unit === 'r' ? [...groups].sort((a, b) => (b.totalR ?? 0) - (a.totalR ?? 0)) : groups;
@@ -73,7 +83,12 @@ export function GroupedResults<Key extends string | null>({ view, groups, nameOf
         <>
           {ranked.slice(0, bestShown).map(row)}
           <View className="border-t border-line">
-            <Button variant="plain" size="small" label={t`Show ${more} more`} onPress={() => setBestShown(bestShown + MORE_AT_ONCE)} />
+            <Button
+              variant="plain"
+              size="small"
+              label={t`Show ${more} more`}
+              onPress={() => setBestShown(bestShown + MORE_AT_ONCE)}
+            />
           </View>
           {ranked.slice(-WORST_SHOWN).map(row)}
         </>

@@ -13,7 +13,10 @@ interface NamedValueProps {
 export function NamedValue({ label, caption, text, tone, testID }: NamedValueProps) {
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      <View className="shrink grow flex-row flex-wrap items-baseline gap-x-2" style={{ flexBasis: useTextWidth()(110) }}>
+      <View
+        className="shrink grow flex-row flex-wrap items-baseline gap-x-2"
+        style={{ flexBasis: useTextWidth()(110) }}
+      >
         <Text className="shrink font-medium">{label}</Text>
         {caption ? (
           <Text variant="caption" tone="muted" tabular className="shrink">
@@ -36,16 +39,7 @@ interface MeterRowProps extends NamedValueProps {
 }
 
 /** A labelled figure over a bar of its size. */
-export function MeterRow({
-  label,
-  caption,
-  text,
-  tone,
-  share,
-  barTone,
-  onPress,
-  testID,
-}: MeterRowProps) {
+export function MeterRow({ label, caption, text, tone, share, barTone, onPress, testID }: MeterRowProps) {
   const backgroundColor = useColors()[barTone];
   return (
     <Touchable onPress={onPress} className="min-h-11 justify-center gap-1.5 py-0.5">

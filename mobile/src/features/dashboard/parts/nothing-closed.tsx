@@ -9,9 +9,12 @@ import type { DashboardView } from '../view';
 export function NothingClosed({ view }: { view: DashboardView }) {
   const { t } = useLingui();
   const words = (): [title: string, message: string] => {
-    if (!view.hasClosedTrades) return [t`No closed trades yet`, t`Close a trade, or bring in those that you have made.`];
-    if (view.figures.tradeCount > 0) return [t`These trades have no R`, t`R needs a stop. Open a trade to give it one, or show money.`];
-    if (isFiltering(view.options.filter)) return [t`No trades match`, t`Pick a longer period, or remove a filter.`];
+    if (!view.hasClosedTrades)
+      return [t`No closed trades yet`, t`Close a trade, or bring in those that you have made.`];
+    if (view.figures.tradeCount > 0)
+      return [t`These trades have no R`, t`R needs a stop. Open a trade to give it one, or show money.`];
+    if (isFiltering(view.options.filter))
+      return [t`No trades match`, t`Pick a longer period, or remove a filter.`];
     return [t`Nothing closed in this period`, t`Pick a longer period to see earlier trades.`];
   };
   const [title, message] = words();

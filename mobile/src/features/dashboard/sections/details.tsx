@@ -37,7 +37,10 @@ function histogramBars({ figures, format, explain }: DashboardView): Bar[] {
   const definition = t`The trades whose R multiple, after fees, falls in this range.`;
   return figures.rHistogram.map((count, bin) => {
     const { label, range } = binWords(format, bin);
-    const open = () => explain((view) => groupTopic(range, definition, (trades) => trades.filter(({ rBin }) => rBin === bin))(inR(view)));
+    const open = () =>
+      explain((view) =>
+        groupTopic(range, definition, (trades) => trades.filter(({ rBin }) => rBin === bin))(inR(view)),
+      );
     return {
       key: bin,
       label,
@@ -59,18 +62,38 @@ export function DetailsSection({ view }: { view: DashboardView }) {
         <StatGrid view={view} figures={STATS} />
       </TitledCard>
       {tradesWithR > 0 && (
-        <TitledCard icon="dashboard" title={t`Trades by R multiple`} caption={coverageText(view, tradesWithR, tradeCount)} testID="r-histogram">
+        <TitledCard
+          icon="dashboard"
+          title={t`Trades by R multiple`}
+          caption={coverageText(view, tradesWithR, tradeCount)}
+          testID="r-histogram"
+        >
           <Bars bars={histogramBars(view)} />
         </TitledCard>
       )}
       <TitledCard icon="swap" title={t`By direction`} testID="breakdown-direction">
-        <GroupedResults view={view} groups={byDirection} nameOf={(direction) => t(DIRECTION_NAMES[direction])} membersOf={(direction) => ({ direction })} />
+        <GroupedResults
+          view={view}
+          groups={byDirection}
+          nameOf={(direction) => t(DIRECTION_NAMES[direction])}
+          membersOf={(direction) => ({ direction })}
+        />
       </TitledCard>
       <TitledCard icon="wallet" title={t`By asset class`} testID="breakdown-assetClass">
-        <GroupedResults view={view} groups={byAssetClass} nameOf={(assetClass) => t(ASSET_CLASS_NAMES[assetClass])} membersOf={(assetClass) => ({ assetClass })} />
+        <GroupedResults
+          view={view}
+          groups={byAssetClass}
+          nameOf={(assetClass) => t(ASSET_CLASS_NAMES[assetClass])}
+          membersOf={(assetClass) => ({ assetClass })}
+        />
       </TitledCard>
       <TitledCard icon="chart" title={t`By ticker`} testID="breakdown-ticker">
-        <GroupedResults view={view} groups={byTicker} nameOf={String} membersOf={(ticker) => (trade) => trade.ticker === ticker} />
+        <GroupedResults
+          view={view}
+          groups={byTicker}
+          nameOf={String}
+          membersOf={(ticker) => (trade) => trade.ticker === ticker}
+        />
       </TitledCard>
     </>
   );

@@ -2,7 +2,13 @@ import { EXECUTION_PARTS } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 import { Chip, OneLineText, Text, Touchable, useTextWidth } from '@/components';
-import { type Lapse, executionPart, executionTotal, lossesPastRisk, stopsWidened } from '../figures/execution-figures';
+import {
+  type Lapse,
+  executionPart,
+  executionTotal,
+  lossesPastRisk,
+  stopsWidened,
+} from '../figures/execution-figures';
 import { type Figure, readFigure } from '../figures/figure';
 import { avgPlannedRR, avgRealizedR } from '../figures/headline-figures';
 import { planCapture, targetHitRate } from '../figures/plan-figures';
@@ -45,7 +51,13 @@ function CostCard({ view }: { view: DashboardView }) {
   const other = readFigure(inOtherUnit(view), executionTotal);
   const largest = Math.max(...PARTS.map((part) => Math.abs(Number(part.value(view)))));
   return (
-    <TitledCard icon="fee" title={label} caption={coverage ?? t`Your fills against your own levels`} testID="execution-cost" className="pb-3">
+    <TitledCard
+      icon="fee"
+      title={label}
+      caption={coverage ?? t`Your fills against your own levels`}
+      testID="execution-cost"
+      className="pb-3"
+    >
       {view.figures.plannedCount === 0 ? (
         <Text tone="muted">{t`This needs trades that were planned here. Imported and logged trades have no levels to compare with.`}</Text>
       ) : (
@@ -57,7 +69,13 @@ function CostCard({ view }: { view: DashboardView }) {
             <Chip label={other.text} tone={other.tone} />
           </Touchable>
           {PARTS.map((part) => (
-            <FigureMeter key={part.id} view={view} figure={part} full={largest} caption={readFigure(inOtherUnit(view), part).text} />
+            <FigureMeter
+              key={part.id}
+              view={view}
+              figure={part}
+              full={largest}
+              caption={readFigure(inOtherUnit(view), part).text}
+            />
           ))}
         </>
       )}
@@ -113,7 +131,10 @@ export function ExecutionSection({ view }: { view: DashboardView }) {
       </TitledCard>
       {figures.plannedCount > 0 && (
         <TitledCard icon="target" title={t`Targets hit`} className="pb-3">
-          {figures.targetHits.map(({ had }, place) => had > 0 && <FigureMeter key={place} view={view} figure={targetHitRate(place)} />)}
+          {figures.targetHits.map(
+            ({ had }, place) =>
+              had > 0 && <FigureMeter key={place} view={view} figure={targetHitRate(place)} />,
+          )}
         </TitledCard>
       )}
     </>

@@ -66,7 +66,13 @@ function RingTile({ view, figure, ring, slices }: RingTileProps) {
       <View className="flex-row flex-wrap gap-x-2">
         {slices.map((slice) => (
           <Text key={slice.name} variant="label" className="font-normal normal-case tracking-normal">
-            <Text variant="label" tabular tone={slice.tone} testID={slice.testID} className="normal-case tracking-normal">
+            <Text
+              variant="label"
+              tabular
+              tone={slice.tone}
+              testID={slice.testID}
+              className="normal-case tracking-normal"
+            >
               {slice.text}
             </Text>{' '}
             {slice.name}
@@ -118,7 +124,11 @@ export function HeadlineSection({ view }: { view: DashboardView }) {
         <StatGrid view={view} figures={STATS} />
       </Card>
       {view.open.trades.length > 0 && (
-        <TitledCard icon="activate" title={t`Open now`} caption={t`Not in the period's figures until they close`}>
+        <TitledCard
+          icon="activate"
+          title={t`Open now`}
+          caption={t`Not in the period's figures until they close`}
+        >
           <StatGrid view={view} figures={OPEN_STATS} />
         </TitledCard>
       )}

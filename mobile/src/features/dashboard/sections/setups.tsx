@@ -12,8 +12,15 @@ export function SetupsSection({ view }: { view: DashboardView }) {
   return (
     <>
       <TitledCard icon="setup" title={t`By setup`} testID="breakdown-setup">
-        {!hasSetups && <Text tone="muted">{t`Name the setup when you plan a trade, and its results appear here.`}</Text>}
-        <GroupedResults view={view} groups={bySetup} nameOf={(setup) => setup ?? t`No setup`} membersOf={(setup) => ({ setup })} />
+        {!hasSetups && (
+          <Text tone="muted">{t`Name the setup when you plan a trade, and its results appear here.`}</Text>
+        )}
+        <GroupedResults
+          view={view}
+          groups={bySetup}
+          nameOf={(setup) => setup ?? t`No setup`}
+          membersOf={(setup) => ({ setup })}
+        />
       </TitledCard>
       <TitledCard
         icon="tag"
@@ -28,7 +35,13 @@ export function SetupsSection({ view }: { view: DashboardView }) {
         )}
       </TitledCard>
       {(!hasSetups || byTag.length === 0) && (
-        <Button variant="tinted" size="small" icon="select" label={t`Tag past trades in History`} onPress={() => router.navigate('/history')} />
+        <Button
+          variant="tinted"
+          size="small"
+          icon="select"
+          label={t`Tag past trades in History`}
+          onPress={() => router.navigate('/history')}
+        />
       )}
     </>
   );
