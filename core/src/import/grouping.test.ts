@@ -120,6 +120,11 @@ describe('no result is made up', () => {
     },
   );
 
+  it.each([4000, 6000])('a position of %i fills is too large for one trade, and says so', (count) => {
+    const { trades, leftOut } = readTable(schwab(...Array(count).fill(BUY)));
+    expect([trades, leftOut.length, leftOut[0].reason]).toEqual([[], count, 'tooManyFills']);
+  });
+
   it('counts a dividend only while the position is open', () => {
     const file = readTable(schwab(BUY, '10|Cash Dividend|||12.5', SELL, '25|Cash Dividend|||12.5'));
     expect(results(file)).toEqual(['AAPL long 200.5 USD']);

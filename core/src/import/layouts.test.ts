@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { BROKER_FILES } from '../testing';
+import { ImportingJournal } from '../testing/importing-journal';
 import { linesLeftOut, readTable, resultOf } from '../testing/read-table';
 
 const results = (text, options) => readTable(text, options).trades.map(resultOf);
@@ -118,6 +119,14 @@ it('Robinhood carries a trade over a change of ticker', () => {
   expect(results(text)).toEqual(['NEWT long 70 USD']);
 });
 
+it('Webull updates an order that a later file shows further filled', () => {
+  const order = (filled, price, day) =>
+    `${headerOf(BROKER_FILES.webull, 'Filled Time')}\nZinc,ZINC,Buy,Filled,${filled},80,@8.10,${price},GTC,09/13/2025 09:45:00 EDT,09/${day}/2025 09:50:00 EDT`;
+  const journal = new ImportingJournal();
+  for (const text of [order(30, '8.10', 13), order(80, '8.05', 16), order(30, '8.10', 13)]) journal.import(text);
+  expect(journal.trades).toMatchObject([{ openQuantity: '80', averageEntry: '8.05' }]);
+});
+
 it('Webull reads the times of its regional exports', () => {
   const text = `${headerOf(BROKER_FILES.webull, 'Filled Time')}
 Zinc,ZINC,Buy,Filled,10.0,10.0,8.1,8.1,DAY,"2025/09/03 08:03:06,GMT+08","2025/09/03 08:03:06,GMT+08"`;
@@ -153,6 +162,15 @@ describe('Coinbase', () => {
     expect(linesLeftOut(readTable(text))).toEqual({ sharesMoved: [2, 3] });
     expect(results(text, { released: ['BTC'] })).toEqual(['BTC long 0.01 open']);
   });
+});
+
+it.each([
+  ['kraken', '"sell"', '"sel"', [2], 4],
+  ['binance', 'SELL', 'SEL', [3], 2],
+  ['webull', 'ZINC,Sell', 'ZINC,Sel', [6], 3],
+])('a side that %s does not write holds its trade back', (name, word, typo, besideUnreadable, line) => {
+  const lines = linesLeftOut(readTable(BROKER_FILES[name].replace(word, typo)));
+  expect(lines).toMatchObject({ unreadable: [line], besideUnreadable });
 });
 
 describe('Binance', () => {

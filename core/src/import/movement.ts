@@ -99,7 +99,6 @@ export type LeftOutReason =
   /** Another row, which is read, gives the same fill. */
   | 'repeated'
   | 'otherSection'
-  | 'unknownAction'
   | 'unreadable'
   | 'boughtBeforeFile'
   | 'shortedBeforeFile'
@@ -109,10 +108,11 @@ export type LeftOutReason =
   /** Income, or a split, while nothing is held. */
   | 'noPosition'
   | 'doesNotFit'
+  | 'tooManyFills'
   | 'deleted';
 
 export type RowFault =
-  | { code: 'notANumber' | 'notADate' | 'inFuture' | 'notATicker' | 'notACurrency'; text: string }
+  | { code: 'notANumber' | 'notADate' | 'inFuture' | 'notATicker' | 'notASide' | 'notACurrency'; text: string }
   | { code: 'missing'; column: string }
   | { code: 'shiftedCells' | 'cutOff' | 'exitBeforeEntry' | 'exitTooLarge' };
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { sumOf } from '../amounts';
-import { generateLedger, ledgerFile, seededRandom } from '../testing';
+import { BROKER_FILES, generateLedger, ledgerFile, seededRandom } from '../testing';
 import { ImportingJournal } from '../testing/importing-journal';
 import { readTable } from '../testing/read-table';
 import { mergeLogs } from '../trade';
@@ -57,6 +57,19 @@ it('for tickers that end flat, P&L is the sum of the cash amounts', () => {
       const total = (items, field) =>
         sumOf(items.flatMap((item) => (item.ticker === ticker ? item[field] : []))).toFixed();
       expect(total(trades, 'realizedPnl'), `seed ${seed}`).toBe(total(rows, 'cash'));
+    }
+  }
+});
+
+it("the preview's results are those of the trades that are stored", () => {
+  for (const text of [...Object.values(BROKER_FILES), ...SEEDS.map((seed) => ledgerFile(ledgerOf(seed)))]) {
+    for (const { currency, pnl, at, after } of new ImportingJournal().import(text).changes) {
+      const { trade } = after();
+      expect({ currency, pnl, at }).toEqual({
+        currency: trade.currency,
+        pnl: trade.state === 'closed' ? trade.realizedPnl : null,
+        at: Date.parse(trade.closedAt ?? trade.activatedAt),
+      });
     }
   }
 });

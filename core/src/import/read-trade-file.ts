@@ -39,7 +39,7 @@ export function readTradeFile(text: string, options: TradeFileOptions): TradeFil
   const context = { now, newId: () => String(++ids).padStart(9, '0') };
   const { changes, leftOut, flagged } = allAtOnce(planImport(reading, EMPTY_JOURNAL, options, context));
   const trades = changes
-    .map(({ trade }) => trade)
+    .map(({ after }) => after().trade)
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   return { source: reading.source, trades, leftOut, flagged };
 }

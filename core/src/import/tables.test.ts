@@ -139,6 +139,7 @@ it.each([
   ['PK\u0003\u0004', 'Save the sheet as CSV.'],
   ['%PDF-1.7', 'not UTF-8 text'],
   ['D\0a\0t\0e\0', 'not UTF-8 text'],
+  [`${TRIPS},Geb\ufffdhren\nA,long,2025-03-03,10,5,,,1`, 'Save it as CSV UTF-8.'],
   ['<html><body>a, b, c</body></html>', 'not a table'],
   [`${TRIPS}\n`, 'a header but no rows'],
   [`${TRIPS}\nA,"long,2025-03-03,10,5,,\nB,long,2025-03-03,10,5,,\n`, 'Line 2'],

@@ -24,9 +24,13 @@ const MAX_HEADER_LENGTH = 10_000;
 const CHUNK = 100_000;
 const SUMMARY_LABEL = /^(?:grand |transactions |sub ?)?(?:total|sum|average)s?:?$/i;
 
+/** In capitals, with full-width letters and loose accents in their usual form. */
+export const asKeyword = (text: string): string =>
+  (/[^\0-~]/.test(text) ? text.normalize('NFKC') : text).toUpperCase();
+
 /** "Close/Last", " CLOSE* " and "Close (USD)" give closelast, close and close. */
 export const bareName = (heading: string): string =>
-  heading.toLowerCase().replace(/[([].*[)\]]|[^a-z\u00df-\u02af\u0370-\u1fff\u3040-\ud7af]/g, '');
+  asKeyword(heading).toLowerCase().replace(/[([].*[)\]]|[^a-z\u00df-\u02af\u0370-\u1fff\u3040-\ud7af]/g, '');
 
 export const isSummaryLabel = (text: string): boolean => SUMMARY_LABEL.test(text);
 

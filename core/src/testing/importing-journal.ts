@@ -46,9 +46,9 @@ export class ImportingJournal {
     };
     const reading = allAtOnce(readOpenedFile(allAtOnce(openTradeFile(text)), ACCOUNT, now));
     const plan = allAtOnce(planImport(reading, facts, decisions, context));
-    for (const { kind, log } of plan.changes) {
-      this.logs.set(log.id, log);
-      if (kind === 'removed') this.removedByImport.add(log.id);
+    for (const { kind, id, after } of plan.changes) {
+      this.logs.set(id, after().log);
+      if (kind === 'removed') this.removedByImport.add(id);
     }
     // Through JSON, as the app stores them.
     this.waiting = JSON.parse(JSON.stringify(plan.waiting));

@@ -1,12 +1,13 @@
-import { type CommandContext, type Trade, applyCommand, deleteTrade, emptyLog } from '../../trade';
+import { type CommandContext, type CommandResult, MAX_RECORDS_PER_TRADE, type Trade, applyCommand, deleteTrade, emptyLog } from '../../trade';
 import { laneOfTradeId, tradeIdOf } from '../keys';
 import { type LeftOutReason, type Movement, isFill } from '../movement';
 import type { Run } from './group';
 import type { Lane } from './lanes';
 import type { Matching } from './match';
 import { secondOf } from './merge-rows';
-import { asPastTrade } from './past-trade';
-import type { ImportDecisions, ImportPlan, JournalFacts } from './plan';
+import { plainResultOf } from './new-trade';
+import { type RunAsTrade, asPastTrade } from './past-trade';
+import type { ImportDecisions, ImportPlan, JournalFacts, LoggedTrade, TradeChange } from './plan';
 import { detailsOf, firstDetails, recordRun, usableLevels } from './record-run';
 
 export interface Planning {
@@ -41,6 +42,17 @@ const isUntouched = (trade: Trade): boolean =>
   trade.executions.every(({ ref }) => ref !== null) &&
   trade.income.every(({ ref }) => ref !== null) &&
   Object.values(detailsOf(trade)).every((detail) => detail === undefined);
+
+function changeOf(kind: TradeChange['kind'], before: LoggedTrade | null, after: LoggedTrade): TradeChange {
+  const { id, state, currency, realizedPnl, closedAt, activatedAt } = after.trade;
+  const pnl = state === 'closed' ? realizedPnl : null;
+  return { kind, id, before, after: () => after, currency, pnl, at: Date.parse(closedAt ?? activatedAt!) };
+}
+
+function accepted(result: CommandResult): LoggedTrade {
+  if (!result.ok) throw new Error(`A plain trade was refused: ${result.refusal.code}`);
+  return result;
+}
 
 /** Decides what each of one lane's runs does to the journal. */
 export class LanePlanner {
@@ -82,17 +94,11 @@ export class LanePlanner {
       plan.deletedCount++;
       if (!decisions.restoresDeleted) return this.holdBack(run, holders, 'deleted');
     }
-    const recorded = this.record(run, held?.id ?? ownId, holders);
+    let fault = this.record(run, held?.id ?? ownId, holders);
     // A closed trade is never reopened, so one that was closed too soon gives way to a new one.
-    if (
-      recorded !== 'doesNotFit' ||
-      !held ||
-      laneOfTradeId(held.id) === undefined ||
-      !this.own.has(held.id)
-    ) {
-      if (recorded !== 'recorded') this.holdBack(run, holders, held ? 'doesNotFit' : recorded);
-    } else if (this.record(run, `${held.id}~`, holders) !== 'recorded')
-      this.holdBack(run, holders, 'doesNotFit');
+    if (fault === 'doesNotFit' && held && laneOfTradeId(held.id) !== undefined && this.own.has(held.id))
+      fault = this.record(run, `${held.id}~`, holders);
+    if (fault) this.holdBack(run, holders, fault);
   }
 
   /** Removes the imported trades that no run stands for any more. */
@@ -102,7 +108,7 @@ export class LanePlanner {
       if (this.staying.has(id) || (!this.absorbed.has(id) && !isUntouched(trade))) continue;
       const before = journal.held.get(id)!;
       const result = applyCommand(before.log, deleteTrade(), context);
-      if (result.ok) plan.changes.push({ kind: 'removed', log: result.log, trade, before });
+      if (result.ok) plan.changes.push(changeOf('removed', before, { log: result.log, trade }));
     }
   }
 
@@ -131,44 +137,44 @@ export class LanePlanner {
 
   private keep(run: Run, id: string): void {
     this.use(run, id);
-    if (run.movements.some(({ lines }) => lines.length > 0)) this.planning.plan.unchangedCount++;
+    this.countUnchanged(run);
   }
 
-  private record(
-    run: Run,
-    id: string,
-    holders: readonly Trade[],
-  ): 'recorded' | 'doesNotFit' | 'mixedCurrencies' {
+  private countUnchanged({ movements }: Run): void {
+    if (movements.some(({ lines }) => lines.length > 0)) this.planning.plan.unchangedCount++;
+  }
+
+  /** Returns why it cannot be done, if so. */
+  private record(run: Run, id: string, holders: readonly Trade[]): LeftOutReason | null {
     const { journal, plan, context, source } = this.planning;
     const before = journal.held.get(id) ?? null;
-    const asTrade = asPastTrade(run, source, before?.trade);
-    if (!asTrade) return before ? 'doesNotFit' : 'mixedCurrencies';
     const fills = run.movements.filter(isFill);
+    if (fills.length > MAX_RECORDS_PER_TRADE) return 'tooManyFills';
     const others = holders.filter((holder) => holder.id !== id && !this.staying.has(holder.id));
     const details = firstDetails([...others.map(detailsOf), ...fills.map((fill) => fill.details)]);
-    const result = recordRun(
-      before?.log ?? journal.deletedLogs.get(id) ?? emptyLog(id),
-      before?.trade,
-      asTrade.past,
-      details,
-      context,
-    );
-    if (!result.ok) return 'doesNotFit';
+    const log = before?.log ?? journal.deletedLogs.get(id) ?? emptyLog(id);
+    const write = ({ past }: RunAsTrade) => recordRun(log, before?.trade, past, details, context);
 
-    for (const holder of others) this.absorbed.add(holder.id);
-    this.leaveOut(asTrade.unconverted, 'mixedCurrencies');
-    run.movements = run.movements.filter((movement) => !asTrade.unconverted.includes(movement));
-    if (result.added.length === 0) {
-      this.keep(run, id);
-      return 'recorded';
+    const plain = log.records.length === 0 ? plainResultOf(run) : null;
+    if (plain) {
+      const after = () => accepted(write(asPastTrade(run, source)!));
+      plan.changes.push({ kind: 'added', id, before, after, ...plain });
+    } else {
+      const asTrade = asPastTrade(run, source, before?.trade);
+      if (!asTrade) return before ? 'doesNotFit' : 'mixedCurrencies';
+      const result = write(asTrade);
+      if (!result.ok) return result.refusal.code === 'tooManyRecords' ? 'tooManyFills' : 'doesNotFit';
+      this.leaveOut(asTrade.unconverted, 'mixedCurrencies');
+      run.movements = run.movements.filter((movement) => !asTrade.unconverted.includes(movement));
+      if (result.added.length === 0) this.countUnchanged(run);
+      else plan.changes.push(changeOf(!before ? 'added' : this.own.has(id) ? 'continued' : 'matched', before, result));
     }
+    for (const holder of others) this.absorbed.add(holder.id);
     this.use(run, id);
-    const kind = !before ? 'added' : this.own.has(id) ? 'continued' : 'matched';
-    plan.changes.push({ kind, log: result.log, trade: result.trade, before });
-    const line = fills.find((fill) => fill.details?.stop)?.lines[0];
-    if (line && !usableLevels(asTrade.past, details).stop)
-      plan.flagged.push({ line, ticker: result.trade.ticker, code: 'stopNotUsed' });
-    return 'recorded';
+    const { lines: [line] = [], ticker = '' } = fills.find((fill) => fill.details?.stop) ?? {};
+    if (line && !usableLevels(run.direction, fills[0]!.price, details).stop)
+      plan.flagged.push({ line, ticker, code: 'stopNotUsed' });
+    return null;
   }
 
   private holdBack(run: Run, holders: readonly Trade[], reason: LeftOutReason): void {
@@ -179,12 +185,12 @@ export class LanePlanner {
   private leaveOut(movements: readonly Movement[], reason: LeftOutReason): void {
     const { plan } = this.planning;
     // Rows that the user has a say in come again with their file, and so are not kept.
-    const mayCountLater = reason !== 'deleted' && reason !== 'doesNotFit';
+    const mayCountLater = reason !== 'deleted' && reason !== 'doesNotFit' && reason !== 'tooManyFills';
+    const lane = movements.find(({ key }) => key !== null)?.lane;
     for (const movement of movements) {
       for (const line of movement.lines) plan.leftOut.push({ line, reason, ticker: movement.ticker });
       const isOfLane = movement.tradeId === undefined || this.own.has(movement.tradeId);
       if (!mayCountLater || !isOfLane) continue;
-      const lane = movements.find(({ key }) => key !== null)?.lane;
       if (movement.key !== null) plan.waiting.push(movement);
       // A trade keeps no key for a split, so one that goes back to waiting needs a new one.
       else if (movement.kind === 'split' && lane)

@@ -1,6 +1,7 @@
 import { DAY_MS, type TimeSpan } from '../../figures/calendar-days';
 import type { Trade } from '../../trade';
 import { type FillMovement, type Movement, isFill } from '../movement';
+import type { Steps } from '../steps';
 import { type GroupingChoices, type Run, groupIntoRuns } from './group';
 import type { HeldTrade } from './lanes';
 import { type MergedRows, bySecond } from './merge-rows';
@@ -59,7 +60,8 @@ function keptFills(
   input: MatchingInput,
 ): Movement[][] {
   const splits = input.movements.filter(({ kind }) => kind === 'split');
-  const near = fills.filter(({ at }) => isWithin(at, spanOf(trade), SLACK_MS));
+  const span = spanOf(trade);
+  const near = fills.filter(({ at }) => isWithin(at, span, SLACK_MS));
   const keeping = (isReplaced: (fill: FillMovement) => boolean) =>
     others.filter((other) => {
       if (other.kind === 'split') return !splits.some(({ at }) => Math.abs(at - other.at) <= SLACK_MS);
@@ -130,7 +132,7 @@ function overlaps(run: Run, trade: Trade): boolean {
 }
 
 /** Groups a lane's rows, letting them continue or replace the fills of trades that are in the journal already. */
-export function matchLane(input: MatchingInput): Matching {
+export function* matchLane(input: MatchingInput): Steps<Matching> {
   const { answers, taken } = input;
   const fills = input.fresh.filter(isFill);
   const fresh = new Set(input.fresh);
@@ -141,17 +143,23 @@ export function matchLane(input: MatchingInput): Matching {
       .map((kept) => (kept.length > 0 ? attempt(input, [...best.kept, ...kept]) : best))
       .reduce((a, b) => (b.faults < a.faults ? b : a));
 
-  for (const held of input.held) if (held.isOwn && held.others.length > 0) best = bestWith(held);
+  for (const held of input.held) {
+    if (!held.isOwn || held.others.length === 0) continue;
+    best = bestWith(held);
+    yield 0;
+  }
 
   const unseeded: HeldTrade[] = [];
   for (const held of input.held) {
     const { trade } = held;
     if (held.isOwn || trade.state === 'cancelled' || taken.has(trade.id)) continue;
+    yield 0;
     const span = spanOf(trade);
     if (!fills.some(({ at }) => isWithin(at, span, SLACK_MS))) continue;
     const isSameTrade =
       !isImported(held) ||
       held.others.some((other) => isFill(other) && fills.some((fill) => isSameFill(fill, other)));
+    if (!isSameTrade && best.faults === 0) continue;
     const trial = bestWith(held);
     const isBetter = trial.faults < best.faults || (trial.faults === best.faults && isSameTrade);
     if (!isBetter || !continues(trial, trade, fresh)) {

@@ -55,6 +55,7 @@ export function* planImport(
   const span = reading.span ?? { from: 0, to: 0 };
   const taken = new Set<string>();
   let done = 0;
+  const share = () => 0.1 + (0.9 * done) / reading.movements.length;
 
   for (const lane of lanes) {
     const id = lane.rows.find(isFill)?.details?.id;
@@ -66,7 +67,7 @@ export function* planImport(
     const isNamed = (tickers: readonly string[] = []) =>
       tickers.length > 0 && lane.rows.some(({ ticker }) => tickers.includes(ticker));
     const merged = mergeRows(reading.hasWholeTrades ? stillKnown(lane) : lane.known, lane.rows, span);
-    const matching = matchLane({
+    const steps = matchLane({
       ...merged,
       held: id === undefined ? lane.held : [],
       span,
@@ -75,12 +76,13 @@ export function* planImport(
       sellsShort: isNamed(decisions.shorts),
       ignoresMoves: isNamed(decisions.released),
     });
+    const matching = yield* asPart(steps, share(), share());
     plan.offered.push(...matching.offered);
     const planner = new LanePlanner(lane, matching, new Set(merged.fresh.map(({ key }) => key)), planning);
     for (const run of matching.runs) {
       planner.plan(run);
       done += lane.rows.length / matching.runs.length;
-      yield 0.1 + (0.9 * done) / reading.movements.length;
+      yield share();
     }
     planner.finish();
   }

@@ -1,10 +1,16 @@
+import type { Decimal } from '../../amounts';
 import type { Trade, TradeLog } from '../../trade';
 import type { FlaggedRow, LeftOutRow, Movement } from '../movement';
+
+export interface LoggedTrade {
+  log: TradeLog;
+  trade: Trade;
+}
 
 /** What an import must know of the journal. */
 export interface JournalFacts {
   /** Every trade that `reachOf` names, and that is not deleted. */
-  held: ReadonlyMap<string, { log: TradeLog; trade: Trade }>;
+  held: ReadonlyMap<string, LoggedTrade>;
   /** Whether any trade has this id, whether or not it is in `held`. */
   has: (id: string) => boolean;
   /** Whether the user deleted this trade. One that an import or its undo removed does not count. */
@@ -34,13 +40,21 @@ export interface ImportDecisions {
   restoresDeleted?: boolean;
 }
 
-export interface TradeChange {
+export interface ImportedResult {
+  currency: string;
+  /** Null while the trade is open. */
+  pnl: Decimal | null;
+  /** When it closed, or else opened, in epoch milliseconds. */
+  at: number;
+}
+
+export interface TradeChange extends ImportedResult {
   /** `matched` gives a trade its real fills. `removed` is an imported trade that more rows have shown to be part of another. */
   kind: 'added' | 'continued' | 'matched' | 'removed';
-  /** The trade as it will be stored. */
-  log: TradeLog;
-  trade: Trade;
-  before: { log: TradeLog; trade: Trade } | null;
+  id: string;
+  before: LoggedTrade | null;
+  /** The trade as it will be stored. A new one is written only when this is called. */
+  after: () => LoggedTrade;
 }
 
 /** All that importing a file would do. Nothing is stored yet. */

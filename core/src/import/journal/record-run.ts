@@ -1,4 +1,5 @@
-import { MAX_THESIS_LENGTH, isBeyond } from '../../plan';
+import type { Price } from '../../amounts';
+import { type Direction, MAX_THESIS_LENGTH, isBeyond } from '../../plan';
 import {
   type Command,
   type CommandContext,
@@ -36,11 +37,7 @@ export function firstDetails(all: readonly (TradeDetails | undefined)[]): TradeD
 }
 
 /** A stop at or past the entry was trailed there, and says nothing of the risk that was taken. */
-export function usableLevels(
-  { direction, fills }: PastTrade,
-  { stop, target }: TradeDetails,
-): Pick<PastTrade, 'stop' | 'target'> {
-  const entry = fills[0]!.price;
+export function usableLevels(direction: Direction, entry: Price, { stop, target }: TradeDetails): Pick<PastTrade, 'stop' | 'target'> {
   if (stop === undefined || !(Number(stop) > 0) || !isBeyond(direction, entry, stop)) return {};
   return target !== undefined && isBeyond(direction, target, entry) ? { stop, target } : { stop };
 }
@@ -53,7 +50,7 @@ export function recordRun(
   details: TradeDetails,
   context: CommandContext,
 ): CommandResult {
-  const levels = held && held.basis !== 'none' ? {} : usableLevels(past, details);
+  const levels = held && held.basis !== 'none' ? {} : usableLevels(past.direction, past.fills[0]!.price, details);
   const thesis = details.notes?.slice(0, MAX_THESIS_LENGTH);
   const recorded = applyCommand(log, recordTrade({ ...past, ...levels, thesis }), context);
   const { setup, tags = [], review } = details;

@@ -41,13 +41,13 @@ export const binance: Layout = {
     (columns.has('pair', 'side', 'price', 'executed', 'amount', 'fee') ||
       columns.has('market', 'type', 'price', 'amount', 'total', 'fee', 'feecoin')),
   time,
+  ticker: (row) => pairOf(row)?.base ?? '',
+  account: (row) => currencyFamily(pairOf(row)?.quote ?? ''),
   reader: () => (row) => {
     const pair = pairOf(row);
     if (!pair) throw new UnreadableRow({ code: 'notATicker', text: row.text('pair', 'market') });
     if (isMoney(pair.base)) return 'currencyConversion';
-    const side = row.text('side', 'type').toLowerCase();
-    if (side !== 'buy' && side !== 'sell') return 'unknownAction';
-
+    const side = row.side('side', 'type');
     const [units, total] = row.columns.has('executed') ? ['executed', 'amount'] : ['amount', 'total'];
     const charged = amountIn(row, 'fee', pair);
     const feeCoin =
@@ -59,7 +59,6 @@ export const binance: Layout = {
     return {
       kind: 'fill',
       ticker: pair.base,
-      account: currencyFamily(pair.quote),
       side,
       quantity: amountIn(row, units, pair).value ?? row.missing(units),
       price: row.required('price'),

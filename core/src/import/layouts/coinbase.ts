@@ -1,7 +1,7 @@
 import type { LeftOutReason } from '../movement';
 import type { FillReading, Layout, Reading } from '../reading/layout';
 import { leaving } from '../reading/ledger-row';
-import { type Row, UnreadableRow, unsigned } from '../reading/row';
+import { type Row, unsigned } from '../reading/row';
 import { currencyFamily, isMoney } from '../symbols';
 
 const currencyOf = (row: Row): string => row.upper('pricecurrency', 'spotpricecurrency');
@@ -12,7 +12,7 @@ const coinOf = (asset: string): string => (asset === 'ETH2' ? 'ETH' : asset);
 /** The first coin is sold and the second, which only Notes names, is bought with what that brings. */
 function readConvert(row: Row, sale: FillReading): Reading[] | LeftOutReason {
   const [, units, asset = ''] = /^CONVERTED .+ TO (\S+) (\S+)$/.exec(row.upper('notes')) ?? [];
-  if (!units) throw new UnreadableRow({ code: 'missing', column: row.columns.heading('notes') });
+  if (!units) return row.missing('notes');
   const ticker = coinOf(asset);
   // Years differ in which of the two includes the spread; the smaller is what was received.
   const amounts = [row.number('subtotal'), row.number('total')].flatMap((amount) =>

@@ -20,19 +20,19 @@ export const kraken: Layout = {
   assetClass: 'crypto',
   recognizes: (columns) => columns.has('txid', 'pair', 'time', 'type', 'price', 'cost', 'vol'),
   time: (row) => row.text('time'),
+  ticker: (row) => pairOf(row.upper('pair'))?.base ?? '',
+  account: (row) => currencyFamily(pairOf(row.upper('pair'))?.quote ?? ''),
   reader: () => (row) => {
     const pair = pairOf(row.upper('pair'));
     if (!pair) throw new UnreadableRow({ code: 'notATicker', text: row.text('pair') });
     if (isMoney(pair.base)) return 'currencyConversion';
-    const side = row.text('type').toLowerCase();
-    if (side !== 'buy' && side !== 'sell') return 'unknownAction';
+    const side = row.side('type');
     const fee = row.number('fee') ?? '0';
     const isClosing = /closing/i.test(row.text('misc'));
     const isOnMargin = (row.number('margin') ?? '0') !== '0';
     return {
       kind: 'fill',
       ticker: pair.base,
-      account: currencyFamily(pair.quote),
       side,
       effect: isClosing ? 'closes' : isOnMargin ? 'either' : 'unmarked',
       quantity: row.required('vol'),

@@ -13,9 +13,10 @@ const EFFECTS: [RegExp, Effect][] = [
 const STOCK_TRADE = /\b(BOT|SOLD) [-+]?([\d.,]+) (\S+) @([\d.,]+)/;
 const FEE_PLACES = 8;
 
+// Forex Statements has the same columns, and one more.
 const isCashBalance = (columns: Columns): boolean =>
   columns.has('date', 'time', 'type', 'ref', 'description', 'amount', 'balance') &&
-  columns.placeOf('date') === 0;
+  !columns.has('amountusd');
 const isTradeHistory = (columns: Columns): boolean => columns.has('exectime', 'side', 'qty', 'poseffect');
 
 const time = (row: Row): string => row.text('exectime') || `${row.text('date')} ${row.text('time')}`.trim();
@@ -92,13 +93,11 @@ function readTrade(row: Row, when: string): FillReading | LeftOutReason {
   if (/CALL|PUT/.test(type)) return 'option';
   if (type === 'FOREX') return 'currencyConversion';
   if (!/^(STOCK|ETF|FUND|)$/.test(type) || row.text('symbol').startsWith('/')) return 'otherInstrument';
-  const side = row.text('side').toLowerCase();
-  if (side !== 'buy' && side !== 'sell') return 'unknownAction';
   return {
     kind: 'fill',
     time: when,
     ticker: row.upper('symbol'),
-    side,
+    side: row.side('side'),
     effect: firstFit(row.upper('poseffect'), EFFECTS),
     quantity: row.required('qty'),
     price: row.required('price'),

@@ -11,17 +11,16 @@ export const webull: Layout = {
     // A cancelled order may be partly filled, so its status says nothing.
     const quantity = row.number('filled') ?? '0';
     if (quantity === '0') return 'notFilled';
-    const side = row.upper('side');
-    if (!/^(BUY|SELL|SHORT)/.test(side)) return 'unknownAction';
+    const isShort = row.upper('side').includes('SHORT');
     return {
       kind: 'fill',
       ticker: row.upper('symbol'),
-      side: side.startsWith('BUY') ? 'buy' : 'sell',
-      effect: side.includes('SHORT') ? 'opens' : 'unmarked',
+      side: isShort ? 'sell' : row.side('side'),
+      effect: isShort ? 'opens' : 'unmarked',
       quantity,
       price: row.required('avgprice'),
       currency: 'USD',
-      order: row.text('placedtime') || undefined,
+      placedTime: row.text('placedtime') || undefined,
     };
   },
 };

@@ -1,5 +1,6 @@
 import type { Decimal } from '../../amounts';
 import type { AssetClass } from '../../plan';
+import { asKeyword } from '../../table/rows';
 import type { LeftOutReason, TradeDetails } from '../movement';
 import { type Row, unsigned } from '../reading/row';
 import { currencyFamily, writtenPair } from '../symbols';
@@ -54,7 +55,7 @@ export class MappedRow {
   }
 
   get ticker(): string {
-    return this.text('ticker').toUpperCase();
+    return asKeyword(this.text('ticker'));
   }
 
   get assetClass(): AssetClass {

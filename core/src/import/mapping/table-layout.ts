@@ -54,10 +54,11 @@ function readFill(row: MappedRow, accountCurrency: string): Reading | LeftOutRea
   return withFeeInCash({ ...reading, ...terms, fee: row.fee });
 }
 
-function isShort(row: MappedRow, entry: Decimal, exit: Decimal | null): boolean | undefined {
+function isShort(row: MappedRow, entry: Decimal, exit: Decimal | null): boolean {
   if (row.text('side')) {
     const action = actionOf(row.text('side'));
-    return action && 'side' in action ? action.side === 'sell' : undefined;
+    if (action && 'side' in action) return action.side === 'sell';
+    throw new UnreadableRow({ code: 'notASide', text: row.text('side') });
   }
   if (row.required('quantity').startsWith('-')) return true;
   const move = exit === null ? 0 : Number(exit) - Number(entry);
@@ -88,7 +89,6 @@ function readRoundTrip(row: MappedRow, accountCurrency: string): Reading[] | Lef
   const [price, quantity] = [row.required('price'), unsigned(row.required('quantity'))];
   const exitPrice = row.number('exitPrice');
   const short = isShort(row, price, exitPrice);
-  if (short === undefined) return 'unknownAction';
 
   const terms = termsOf(row, accountCurrency);
   const entry: FillReading = {
@@ -132,6 +132,7 @@ export function tableLayout(mapping: Mapping): Layout {
     hasWholeTrades,
     recognizes: () => false,
     time: (row) => new MappedRow(row, mapping).when('date', 'time'),
+    ticker: (row) => new MappedRow(row, mapping).ticker,
     account: (row) => row.text(mapping.indexOf('journalId')) || row.upper(mapping.indexOf('account')),
     reader:
       (_, { currency }) =>

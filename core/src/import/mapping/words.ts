@@ -1,3 +1,4 @@
+import { asKeyword } from '../../table/rows';
 import type { LeftOutReason } from '../movement';
 import { firstFit } from '../reading/layout';
 import * as ledger from '../reading/ledger-row';
@@ -31,4 +32,4 @@ export const isUnfilledStatus = (word: string): boolean =>
   /cancel|reject|expire|fail|pending|working|submitted/i.test(word);
 
 /** What a word in a table's Side or Action column stands for. */
-export const actionOf = (word: string): ledger.Action | undefined => firstFit(word, ACTIONS);
+export const actionOf = (word: string): ledger.Action | undefined => firstFit(asKeyword(word), ACTIONS);

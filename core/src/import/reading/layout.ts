@@ -15,9 +15,8 @@ interface OfTicker {
   ticker: string;
   /** The security's name, which ties a CUSIP to its ticker. */
   name?: string;
-  /** Where they differ from the row's. */
+  /** Where it differs from the row's. */
   time?: string;
-  account?: string;
 }
 
 export interface FillReading extends OfTicker {
@@ -42,8 +41,8 @@ export interface FillReading extends OfTicker {
   feeUnits?: Decimal;
   /** The currency of a fee that the file gives no value for. */
   unvaluedFee?: string;
-  /** What names the order, where the row is a whole order and not one fill. */
-  order?: string;
+  /** When the order was placed, which names it, where the row is a whole order and not one fill. */
+  placedTime?: string;
   details?: TradeDetails;
 }
 
@@ -82,6 +81,8 @@ export interface Layout {
   /** For a statement in sections, each with a header of its own. */
   isSectionHeader?: (cells: readonly string[]) => boolean;
   time: (row: Row) => string;
+  /** For a row that cannot be read, where no column has a usual name for it. */
+  ticker?: (row: Row) => string;
   account?: (row: Row) => string;
   /** Sees all the rows first, for a layout in which one row depends on others. */
   reader: (rows: readonly Row[], account: ImportAccount) => RowReader;

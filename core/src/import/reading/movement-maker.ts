@@ -1,18 +1,19 @@
 import { fitsDigitLimits, signOf } from '../../amounts';
+import type { WrittenTime } from '../../table/dates';
 import { fingerprint, keyMaker, roughly } from '../keys';
 import type { FlaggedRow, LeftOutRow, Movement } from '../movement';
 import type { FillReading, Layout } from './layout';
-import type { Moment, PlacedRow } from './place-rows';
+import type { Moment, PlacedReading, PlacedRow } from './place-rows';
 import { unsigned } from './row';
 import { settle } from './settle';
 import { type Leg, type ShareChange, shareChanges } from './share-changes';
 
 /** To the minute and as written, so that neither the chosen zone nor a copy that lost its seconds changes a key. */
-const minuteOf = ({ written }: Moment): string =>
+const minuteOf = (written: WrittenTime): string =>
   `${written.day} ${Math.floor((written.clock ?? -1) / 60_000)}`;
 
 const contentOf = (fill: FillReading, moment: Moment): string =>
-  `${fill.side} ${minuteOf(moment)} ${roughly(unsigned(fill.quantity))} ${roughly(fill.price ?? '0')}`;
+  `${fill.side} ${minuteOf(moment.written)} ${roughly(unsigned(fill.quantity))} ${roughly(fill.price ?? '0')}`;
 
 /** Turns a file's rows, oldest first, into movements with keys. */
 export class MovementMaker {
@@ -52,11 +53,10 @@ export class MovementMaker {
     for (const item of placed) {
       const { reading, at, written } = item;
       const { ticker } = reading;
-      const owner = reading.account ?? account;
-      const lane = this.laneOf(owner, ticker);
+      const lane = this.laneOf(account, ticker);
       if (reading.kind === 'fill') this.addFill(reading, item, lane, line);
       else if (reading.kind === 'shares')
-        this.legs.push({ ...reading, account: owner, day: written.day, at, line });
+        this.legs.push({ ...reading, account, day: written.day, at, line });
       else {
         const { amount, currency, label } = reading;
         const key = this.keyOf(lane, `income ${written.day} ${roughly(amount)}`);
@@ -87,8 +87,9 @@ export class MovementMaker {
     return this.lanes.get(name) ?? this.lanes.set(name, fingerprint(`${this.origin}\n${name}`)).get(name)!;
   }
 
-  private addFill(fill: FillReading, moment: Moment, lane: string, line: number): void {
-    const { ticker, side, currency, order, details } = fill;
+  private addFill(fill: FillReading, moment: PlacedReading, lane: string, line: number): void {
+    const { ticker, side, currency, details } = fill;
+    const { ordered } = moment;
     const { quantity, price, rate, fee, isOff } = settle(fill);
     const odd = [quantity, price, rate].find((value) => !fitsDigitLimits(value) || signOf(value) < 0);
     if (odd !== undefined || quantity === '0' || rate === '0' || !fitsDigitLimits(unsigned(fee))) {
@@ -106,7 +107,7 @@ export class MovementMaker {
       kind: 'fill',
       key: this.keyOf(
         lane,
-        order === undefined ? contentOf(fill, moment) + edit : `${side} ${order.replace(/\D/g, '')}`,
+        ordered ? `${side} ${minuteOf(ordered)}` : contentOf(fill, moment) + edit,
       ),
       lane,
       ticker,
@@ -121,7 +122,7 @@ export class MovementMaker {
       currency,
       rate,
       fee,
-      isOrder: order !== undefined,
+      isOrder: ordered !== null,
       details,
     });
   }

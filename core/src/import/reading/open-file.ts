@@ -69,6 +69,8 @@ function describeTable(header: HeaderCandidate, rows: readonly TableRow[]): Unkn
 export function* openTradeFile(text: string): Steps<OpenedFile> {
   refuseUnlessText(text);
   const { header, layout } = findHeader(text);
+  // A broker's file has no text that is used. A spreadsheet would lose its notes, or a heading such as "Gebühren".
+  if (!layout && text.includes('\ufffd')) throw new TradeFileError({ code: 'notText' });
   const rows: TableRow[] = [];
   for (const row of rowsFrom(header)) {
     if (row.line > header.line && rows.push(row) % ROWS_A_STEP === 0) yield row.share;

@@ -10,10 +10,16 @@ export interface Moment {
   at: number;
 }
 
+export interface PlacedReading extends Moment {
+  reading: Reading;
+  /** When a whole order was placed. */
+  ordered: WrittenTime | null;
+}
+
 /** A row with its time, and each reading with its own. */
 export interface PlacedRow extends ReadRow {
   moment: Moment | null;
-  placed: (Moment & { reading: Reading })[];
+  placed: PlacedReading[];
 }
 
 interface Calendar {
@@ -48,7 +54,9 @@ function place(row: ReadRow, calendar: Calendar): PlacedRow {
     if (moment.written.day < first.written.day || (isTimed && moment.at < first.at - DAY_MS / 24))
       return unreadable({ code: 'exitBeforeEntry' });
     result.moment ??= moment;
-    result.placed.push({ reading, written: moment.written, at: Math.max(moment.at, first.at) });
+    const placedTime = reading.kind === 'fill' && reading.placedTime;
+    const ordered = placedTime ? readWrittenTime(placedTime, calendar.order, calendar.now) : null;
+    result.placed.push({ reading, ordered, written: moment.written, at: Math.max(moment.at, first.at) });
   }
   return result;
 }

@@ -1,4 +1,4 @@
-import { MAX_TICKER_LENGTH } from '../../plan';
+import { MAX_TICKER_LENGTH, harmlessTicker } from '../../plan';
 import { type DecimalMark, decimalMarkOf, numberReader } from '../../table/numbers';
 import { isSummaryLabel, widthOf } from '../../table/rows';
 import type { LeftOutReason, LeftOutRow, RowFault } from '../movement';
@@ -61,7 +61,7 @@ function otherThanShares(reading: Reading): LeftOutReason | undefined {
 function faultIn(reading: Reading, row: Row): RowFault | undefined {
   const { ticker } = reading;
   if (ticker === '') return { code: 'missing', column: row.columns.heading('symbol') || 'Ticker' };
-  if (ticker.length > MAX_TICKER_LENGTH || /[\0-\u001f\u007f\ufffd]/.test(ticker))
+  if (ticker.length > MAX_TICKER_LENGTH || harmlessTicker(ticker) !== ticker || ticker.includes('\ufffd'))
     return { code: 'notATicker', text: ticker };
   if (reading.kind === 'shares') return undefined;
   const currencies = [
@@ -75,7 +75,7 @@ function faultIn(reading: Reading, row: Row): RowFault | undefined {
   return undefined;
 }
 
-function readRow(row: Row, read: RowReader, isCutOff: boolean): Pick<ReadRow, 'readings' | 'leftOut'> {
+function readRow(row: Row, layout: Layout, read: RowReader, isCutOff: boolean): Pick<ReadRow, 'readings' | 'leftOut'> {
   const leftOut = (reason: LeftOutReason, more?: Pick<LeftOutRow, 'ticker' | 'fault'>) => ({
     readings: [],
     leftOut: { reason, ...more },
@@ -108,7 +108,7 @@ function readRow(row: Row, read: RowReader, isCutOff: boolean): Pick<ReadRow, 'r
     return { readings };
   } catch (error) {
     if (!(error instanceof UnreadableRow)) throw error;
-    ticker ??= row.upper('symbol', 'ticker', 'instrument', 'asset') || undefined;
+    ticker ??= (layout.ticker?.(row) ?? row.upper('symbol', 'ticker', 'instrument', 'asset')) || undefined;
     return leftOut('unreadable', { ticker, fault: error.fault });
   }
 }
@@ -126,7 +126,7 @@ export function* readRows(
   const cutOff = file.endsAbruptly && isShort(rows.at(-1)) && !isShort(rows.at(-2)) ? rows.at(-1) : undefined;
   const result: ReadRow[] = [];
   for (const row of rows) {
-    const count = result.push({ row, time: layout.time(row), ...readRow(row, read, row === cutOff) });
+    const count = result.push({ row, time: layout.time(row), ...readRow(row, layout, read, row === cutOff) });
     if (count % ROWS_A_STEP === 0) yield count / rows.length;
   }
   return result;

@@ -1,7 +1,7 @@
 import { type Decimal, sumOf, toDecimal } from '../../amounts';
 import { type NumberReader, holdsNoValue } from '../../table/numbers';
-import { type TableRow, bareName, widthOf } from '../../table/rows';
-import type { RowFault } from '../movement';
+import { type TableRow, asKeyword, bareName, widthOf } from '../../table/rows';
+import type { RowFault, Side } from '../movement';
 
 /** Thrown while one row is read. The row is left out, and the rest of the file is still read. */
 export class UnreadableRow {
@@ -15,7 +15,7 @@ export class Columns {
 
   constructor(readonly headings: readonly string[]) {
     this.width = widthOf(headings);
-    const whole = headings.map((heading) => bareName(heading.replace(/[()[\]]/g, '')));
+    const whole = headings.map((heading) => bareName(asKeyword(heading).replace(/[()[\]]/g, '')));
     for (const names of [whole, headings.map(bareName)])
       names.forEach((name, at) => this.places.has(name) || this.places.set(name, at));
   }
@@ -63,7 +63,13 @@ export class Row {
   }
 
   upper(...columns: Column[]): string {
-    return this.text(...columns).toUpperCase();
+    return asKeyword(this.text(...columns));
+  }
+
+  side(...columns: Column[]): Side {
+    const side = this.upper(...columns).toLowerCase();
+    if (side === 'buy' || side === 'sell') return side;
+    throw new UnreadableRow({ code: 'notASide', text: this.text(...columns) });
   }
 
   /** A number from a part of a cell. */

@@ -1,11 +1,11 @@
 import {
   type Decimal,
-  type Exact,
   MAX_DECIMALS,
   decimalPlaces,
   exact,
   roundTo,
   toDecimal,
+  trimZeros,
 } from '../../amounts';
 import type { FillReading } from './layout';
 import { unsigned } from './row';
@@ -21,16 +21,16 @@ export interface Settled {
 
 const OFF_SHARE = 0.05;
 const RATE_DIGITS = 8;
+const FLOAT_ERROR = 1e-14;
 
 /** Half of an amount's last digit. Cents count even where a spreadsheet has dropped their zeros. */
-const roundingOf = (amount: Decimal): Exact => exact(5).shiftedBy(-1 - Math.max(2, decimalPlaces(amount)));
+const roundingOf = (amount: Decimal): number => 0.5 / 10 ** Math.max(2, decimalPlaces(amount));
 
 /** The price with the fewest decimals that gives this value, as closely as the cash amount is written. */
-function shortestPrice(value: Exact, units: Exact, fromPlaces: number, within: Exact): Decimal {
-  const exactly = value.div(units);
+function shortestPrice(value: number, units: number, fromPlaces: number, within: number): Decimal {
   for (let places = fromPlaces; ; places++) {
-    const price = roundTo(exactly, places);
-    if (places >= MAX_DECIMALS || units.times(price).minus(value).abs().lte(within)) return price;
+    const price = (value / units).toFixed(places);
+    if (places >= MAX_DECIMALS || Math.abs(Number(price) * units - value) <= within) return trimZeros(price);
   }
 }
 
@@ -42,37 +42,38 @@ function cashOf({ side, cash, price, quantity, fee = '0' }: FillReading): Decima
 
 /**
  * Makes price × quantity × rate and the fee add up to the broker's cash amount exactly. What the price's
- * rounding explains goes into the price, and the rest is the fee.
+ * rounding explains goes into the price, and the rest is the fee. Floats only choose the price, which is far
+ * quicker; the fee is worked out exactly, so their error never reaches the sum.
  */
-function reconciled(fill: FillReading, quantity: Decimal): Omit<Settled, 'quantity'> {
+function reconciled(fill: FillReading, quantity: Decimal): Settled {
   const statedFee = fill.fee ?? '0';
   let price = fill.price === null ? null : unsigned(fill.price);
   let rate = fill.rate ?? '1';
-  if (fill.cash == null) return { price: price!, rate, fee: statedFee, isOff: false };
+  if (fill.cash == null || rate === '0') return { quantity, price: price ?? '0', rate, fee: statedFee, isOff: false };
 
   const cash = cashOf(fill);
-  const value = fill.side === 'buy' ? exact(cash).minus(statedFee) : exact(cash).plus(statedFee);
+  const value = Number(cash) + Number(statedFee) * (fill.side === 'buy' ? -1 : 1);
   const needsRate = fill.rate === undefined && (fill.priceCurrency ?? fill.currency) !== fill.currency;
   if (needsRate && Number(price) > 0)
-    rate = toDecimal(value.div(price!).div(quantity).precision(RATE_DIGITS));
-  const units = rate === '1' ? exact(quantity) : exact(quantity).times(rate);
-  const gap = price === null ? value : value.minus(units.times(price));
-  if (price !== null && gap.isZero()) return { price, rate, fee: statedFee, isOff: false };
+    rate = roundTo((value / Number(price) / Number(quantity)).toPrecision(RATE_DIGITS), MAX_DECIMALS);
+  const units = Number(quantity) * Number(rate);
+  const gap = Math.abs(value - units * Number(price));
+  const within = roundingOf(cash) + Math.abs(value) * FLOAT_ERROR;
+  const isRounding = price === null || gap <= units * roundingOf(price) + within;
+  if (price === null || (isRounding && value > 0 && gap > within))
+    price = shortestPrice(Math.abs(value), units, decimalPlaces(price ?? '0.01'), within);
 
-  const within = roundingOf(cash);
-  const isRounding = price === null || gap.abs().lte(units.times(roundingOf(price)).plus(within));
-  if (price === null || (isRounding && value.gt(0) && gap.abs().gt(within)))
-    price = shortestPrice(value.abs(), units, decimalPlaces(price ?? '0.01'), within);
-  const traded = units.times(price);
+  const inPriceCurrency = exact(quantity).times(exact(price));
+  const traded = rate === '1' ? inPriceCurrency : inPriceCurrency.times(rate);
   const fee = roundTo(fill.side === 'buy' ? exact(cash).minus(traded) : traded.minus(cash), MAX_DECIMALS);
-  return { price, rate, fee, isOff: !isRounding && gap.abs().gt(traded.times(OFF_SHARE)) };
+  return { quantity, price, rate, fee, isOff: !isRounding && gap > units * Number(price) * OFF_SHARE };
 }
 
 /** A row's numbers as the journal stores them. The row has a price, a cash amount or both. */
 export function settle(fill: FillReading): Settled {
   const quantity = unsigned(fill.quantity);
   const settled = reconciled(fill, quantity);
-  if (fill.feeUnits === undefined) return { quantity, ...settled };
+  if (fill.feeUnits === undefined) return settled;
   // Coins taken as a fee never arrive, or leave with those sold. They are a fee at this fill's price.
   const moved = exact(quantity)[fill.side === 'buy' ? 'minus' : 'plus'](fill.feeUnits);
   const fee = exact(fill.feeUnits).times(settled.price).times(settled.rate).plus(settled.fee);

@@ -1,23 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { dismissToast, toast } from '@/components';
+import { progressToasts } from '@/domain/export/progress-toasts';
 import { StoreLost } from '@/platform/key-value';
 import { currentJournal } from '@/storage/current-journal';
 import type { Journal } from '@/storage/journal';
 import { saveBackup } from '@/storage/save-backup';
-
-const QUIET_MS = 300;
-const PROGRESS_EVERY_MS = 1000;
-
-/** A small journal is done before any progress is shown. */
-function progressToasts(): (share: number) => void {
-  let showAt = Date.now() + QUIET_MS;
-  return (share) => {
-    if (Date.now() < showAt) return;
-    showAt = Date.now() + PROGRESS_EVERY_MS;
-    const percent = Math.round(share * 100);
-    toast(t`Exporting… ${percent}%`);
-  };
-}
 
 const underWay = new Map<Journal, Promise<boolean>>();
 

@@ -20,7 +20,7 @@ function wordFileProblem(problem: TradeFileProblem): string {
     case 'workbook':
       return t`That is a workbook or a zip archive. Open it, save the trades as CSV, and choose that file.`;
     case 'notText':
-      return t`That is not a CSV file or a backup. If it came from a spreadsheet, save it as CSV UTF-8.`;
+      return t`That is not a CSV file in UTF-8, or a backup. If it came from a spreadsheet, save it as “CSV UTF-8”.`;
     case 'noHeader':
     case 'columnsMissing':
       return t`That is not a table of trades or a backup. A CSV file needs a row that names its columns.`;

@@ -35,7 +35,10 @@ export const REASONS: Record<LeftOutReason, { name: MessageDescriptor; note?: Me
     name: msg`In another currency than their trade`,
     note: msg`The file gives no rate between the two.`,
   },
-  unknownAction: { name: msg`Neither a buy nor a sale` },
+  tooManyFills: {
+    name: msg`In a trade with too many fills`,
+    note: msg`One trade holds about 3,000 fills at most.`,
+  },
   deleted: { name: msg`In trades that you deleted` },
   noPosition: { name: msg`Dividends and splits with no open position` },
   option: { name: msg`Options` },
@@ -61,6 +64,8 @@ export function wordFault(fault: RowFault): string {
       return t`“${text}” is in the future.`;
     case 'notATicker':
       return t`“${text}” is not a ticker.`;
+    case 'notASide':
+      return t`“${text}” is neither a buy nor a sale.`;
     case 'notACurrency':
       return t`“${text}” is not a currency code.`;
     case 'missing': {

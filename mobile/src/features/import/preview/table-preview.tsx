@@ -1,4 +1,4 @@
-import { type ImportedChange, type Trade, sumOf, toDecimal } from '@journal/core';
+import { type ImportedChange, sumOf, toDecimal } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
@@ -13,9 +13,10 @@ import { FileLine, LeftOutRows } from './left-out-rows';
 import { wordFlag } from './row-words';
 import { ShortList } from './short-list';
 
-function TradeLine({ trade }: { trade: Trade }) {
+function TradeLine({ change }: { change: ImportedChange }) {
   const { t } = useLingui();
   const format = useFormat();
+  const { trade } = change.after();
   const { state, realizedPnl, currency } = trade;
   const quantity = format.quantity(trade.enteredQuantity);
   const price = format.price(trade.averageEntry, trade.priceCurrency);
@@ -43,17 +44,17 @@ function TradeLine({ trade }: { trade: Trade }) {
 }
 
 /** The closed trades' P&L. Currencies are never added together. */
-function Totals({ trades }: { trades: readonly Trade[] }) {
+function Totals({ trades }: { trades: readonly ImportedChange[] }) {
   const { t } = useLingui();
   const format = useFormat();
-  const closed = trades.filter(({ state }) => state === 'closed');
+  const closed = trades.filter(({ pnl }) => pnl !== null);
   if (closed.length === 0) return null;
   const count = closed.length;
   return (
     <Card className="items-center">
       {[...new Set(closed.map(({ currency }) => currency))].map((currency) => {
         const total = toDecimal(
-          sumOf(closed.flatMap((trade) => (trade.currency === currency ? trade.realizedPnl! : []))),
+          sumOf(closed.flatMap((trade) => (trade.currency === currency ? trade.pnl! : []))),
         );
         return (
           <SignedFigure key={currency} variant="display" value={total} testID={`import-pnl-${currency}`}>
@@ -69,11 +70,7 @@ function Totals({ trades }: { trades: readonly Trade[] }) {
   );
 }
 
-const latestFirst = (changes: readonly ImportedChange[]): Trade[] =>
-  changes
-    .map(({ trade }) => ({ trade, at: trade.closedAt ?? trade.activatedAt! }))
-    .sort((a, b) => (a.at < b.at ? 1 : a.at > b.at ? -1 : 0))
-    .map(({ trade }) => trade);
+const latestFirst = (changes: ImportedChange[]): ImportedChange[] => changes.sort((a, b) => b.at - a.at);
 
 /** All that importing a broker's file or a spreadsheet would do. */
 export function TablePreviewCards({ preview, flow }: { preview: TablePreview; flow: ImportFlow }) {
@@ -102,12 +99,12 @@ export function TablePreviewCards({ preview, flow }: { preview: TablePreview; fl
       )}
       <FileFacts preview={preview} flow={flow} />
       <Decisions preview={preview} flow={flow} />
-      <ShortList title={t`Trades`} shown={5} items={trades} render={(trade) => <TradeLine trade={trade} />} />
+      <ShortList title={t`Trades`} shown={5} items={trades} render={(change) => <TradeLine change={change} />} />
       <ShortList
         title={t`Taken out of your journal`}
         note={t`Earlier imports made these. This file shows that their fills belong to another trade, or to one that is left out.`}
         items={latestFirst(plan.changes.filter(({ kind }) => kind === 'removed'))}
-        render={(trade) => <TradeLine trade={trade} />}
+        render={(change) => <TradeLine change={change} />}
       />
       <ShortList
         title={t`Rows to check`}

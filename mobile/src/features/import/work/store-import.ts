@@ -1,5 +1,6 @@
-import { type ImportPlan, type JournalFacts, mergeLogs } from '@journal/core';
+import { type ImportPlan, type ImportedChange, type JournalFacts, type TradeLog, mergeLogs } from '@journal/core';
 import { type Journal, changedLocally, inPages } from '@/storage/journal';
+import { workSlices } from '@/storage/journal/work-slices';
 import * as ledger from './ledger';
 import type { Progress } from './task';
 import { TRADES_A_WRITE, undoImport } from './undo-import';
@@ -40,10 +41,10 @@ export async function undoably(
 
 function traceOfPlan({ changes, waiting }: ImportPlan, facts: JournalFacts): ledger.ImportTrace {
   const trace: ledger.ImportTrace = { ...ledger.NO_TRACE, added: [], changed: {}, removed: [] };
-  for (const { kind, log, before } of changes) {
-    if (!before) trace.added.push(log.id);
+  for (const { kind, id, before, after } of changes) {
+    if (!before) trace.added.push(id);
     else if (kind === 'removed') trace.removed.push(before.log);
-    else trace.changed[log.id] = log.records.slice(before.log.records.length).map(({ id }) => id);
+    else trace.changed[id] = after().log.records.slice(before.log.records.length).map((record) => record.id);
   }
   const [was, is] = [facts.waiting, waiting].map((rows) => new Set(rows.map(({ key }) => key)));
   trace.waitingAdded = waiting.flatMap(({ key }) => (was!.has(key) ? [] : key!));
@@ -77,15 +78,21 @@ export async function storePlan(
     ...traceOfPlan(plan, facts),
     released: released.filter((ticker) => !releasedBefore.includes(ticker)),
   };
-  const logs = new Map(plan.changes.map(({ log }) => [log.id, log]));
-  // Merged, since sync or another tab may have changed a trade while the preview was open.
-  const storePage = (ids: string[]) =>
-    journal.update(ids, (held, id) => ({
+  const pauseIfDue = workSlices();
+  const storePage = async (changes: ImportedChange[]) => {
+    const logs = new Map<string, TradeLog>();
+    for (const { id, after } of changes) {
+      logs.set(id, after().log);
+      await pauseIfDue();
+    }
+    // Merged, since sync or another tab may have changed a trade while the preview was open.
+    await journal.update([...logs.keys()], (held, id) => ({
       log: held ? mergeLogs(held.log, logs.get(id)!) : logs.get(id)!,
       sync: changedLocally(held?.sync),
     }));
+  };
   await undoably(journal, { ...names, tradeCount: importedCount(plan) }, trace, async () => {
-    await inPages([...logs.keys()], storePage, progress, TRADES_A_WRITE);
+    await inPages(plan.changes, storePage, progress, TRADES_A_WRITE);
     await ledger.waiting.write(journal, plan.waiting);
     await ledger.released.write(journal, [...released]);
   });

@@ -1,0 +1,39 @@
+import { type Decimal, MAX_WHOLE_DIGITS, exact, toDecimal } from '../../amounts';
+import { isFill } from '../movement';
+import type { Run } from './group';
+import type { ImportedResult } from './plan';
+
+/** Far below what one trade can hold. */
+const FEW_MOVEMENTS = 500;
+
+/**
+ * What a run books, where nothing in it could make recording it fail; else null. Writing a trade's records is most
+ * of an import's work, and with this a preview need not wait for it.
+ */
+export function plainResultOf({ movements, isOpen }: Run): ImportedResult | null {
+  const fills = movements.filter(isFill);
+  const { currency, priceCurrency } = fills[0]!;
+  const isPlain = movements.every((each) =>
+    isFill(each)
+      ? each.currency === currency &&
+        each.priceCurrency === priceCurrency &&
+        each.price !== '0' &&
+        Number(each.quantity) * FEW_MOVEMENTS < 10 ** MAX_WHOLE_DIGITS
+      : each.kind === 'income' && each.currency === currency,
+  );
+  if (!isPlain || movements.length > FEW_MOVEMENTS) return null;
+  if (isOpen) return { currency, pnl: null, at: fills[0]!.at };
+  return { currency, pnl: cashOf(movements, currency !== priceCurrency), at: fills[fills.length - 1]!.at };
+}
+
+function cashOf(movements: Run['movements'], isForeign: boolean): Decimal {
+  let cash = exact('0');
+  for (const each of movements) {
+    if (each.kind === 'income') cash = cash.plus(each.amount);
+    if (!isFill(each)) continue;
+    const inPriceCurrency = exact(each.price).times(exact(each.quantity));
+    const value = isForeign ? inPriceCurrency.times(each.rate) : inPriceCurrency;
+    cash = (each.side === 'sell' ? cash.plus(value) : cash.minus(value)).minus(exact(each.fee));
+  }
+  return toDecimal(cash);
+}
