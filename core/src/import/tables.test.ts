@@ -101,6 +101,14 @@ describe('a table of fills', () => {
   });
 });
 
+it.each(['0.000000000000000001,,999999999999999', '5,0,-10', '5,,0', '5,-3,'])(
+  'the quantity, price and total %s give a trade or a reason, and no crash',
+  (cells) => {
+    const { trades, leftOut } = readTable(`Date,Symbol,Side,Qty,Price,Total\n2025-03-03,A,buy,${cells}\n`);
+    expect(trades.length + leftOut.length).toBe(1);
+  },
+);
+
 describe('what the file does not show is asked', () => {
   it('day and month', () => {
     const text = `${TRIPS}\nA,long,01/02/2025,10,5,,`;

@@ -7,6 +7,9 @@ const MARKS_UNKNOWN = { decimalMark: '', groupMark: '' };
 const MAX_NUMBER_LENGTH = 100;
 const NO_VALUE = /^(?:|null|nan|none|#?n\/?a|not available|\.|\W?\s*[-–—]+\s*\W?)$/i;
 const PLAIN = /^-?\d{1,15}(?:\.\d{1,18})?$/;
+// As American brokers write every amount: "-$1,234.50" or "($1,234.50)".
+const DOLLARS = /^(?:-?\$\d{1,3}(?:,\d{3}){0,4}\.\d\d|\(\$\d{1,3}(?:,\d{3}){0,4}\.\d\d\))$/;
+const HAS_SPARE_ZERO = /^-?0\d|\.\d*0$|^-0$/;
 const EITHER_READING = /^-?[1-9]\d{0,2}\.\d{3}$/;
 // An exponent or a float's long tail, which no typed amount has.
 const FLOAT = /^[$€£¥]?(\d+(?:[.,]\d+)?e[-+]?\d{1,3}|\d+[.,]\d{15,})$/i;
@@ -63,9 +66,11 @@ export function numberReader(fileMark: () => DecimalMark | undefined): NumberRea
 
   return (cell) => {
     if (cell.text.length > MAX_NUMBER_LENGTH) return null;
-    if (PLAIN.test(cell.text) && (mark === '.' || !EITHER_READING.test(cell.text))) {
-      const value = trimZeros(cell.text.replace('-', ''));
-      return cell.text[0] === '-' && value !== '0' ? `-${value}` : value;
+    const plain = DOLLARS.test(cell.text) ? cell.text.replace(/[$,)]/g, '').replace('(', '-') : cell.text;
+    if (PLAIN.test(plain) && (mark === '.' || !EITHER_READING.test(plain))) {
+      if (!HAS_SPARE_ZERO.test(plain)) return plain;
+      const value = trimZeros(plain.replace('-', ''));
+      return plain[0] === '-' && value !== '0' ? `-${value}` : value;
     }
     const { text, isNegative } = magnitudeOf(cell.text);
     const value = readMagnitude(cell, text);

@@ -28,6 +28,9 @@ function dateOf(day: number): string {
   return `${month}/${date}/${year}`;
 }
 
+const asDollars = (amount: string): string =>
+  amount && `"${amount.replace(/\B(?=(\d{3})+\.)/g, ',').replace(/\d/, '$$$&')}"`;
+
 const tickerOf = (index: number): string =>
   `T${[...index.toString(26)].map((digit) => String.fromCharCode(65 + parseInt(digit, 26))).join('')}`;
 
@@ -42,7 +45,14 @@ export function generateLedger({ seed, rows, tickers, rowsADay, chances }: Ledge
     const { ticker, held } = position;
     const add = (action: string, change: number, cash: string, price = '', fee = '') => {
       Object.assign(position, { held: held + change, day });
-      const cells = [dateOf(day), action, ticker, ticker, Math.abs(change) || '', price, fee, cash];
+      const cells = [
+        dateOf(day),
+        action,
+        ticker,
+        ticker,
+        Math.abs(change) || '',
+        ...[price, fee, cash].map(asDollars),
+      ];
       ledger.push({ ticker, cash: cash || '0', held: position.held, line: cells.join() });
     };
     // A broker books these before the day's trading.
@@ -58,7 +68,7 @@ export function generateLedger({ seed, rows, tickers, rowsADay, chances }: Ledge
     const change = direction * (adds ? size : -exit);
     // The price is written to cents, though the cash comes from four decimals.
     const price = exact(random.integer(10_000, 3_000_000)).shiftedBy(-4);
-    const fee = random.pick(['0', '0.65', '4.95']);
+    const fee = random.pick(['0.00', '0.65', '4.95']);
     const cash = price.times(-change).minus(fee).toFixed(2);
     add(change > 0 ? 'Buy' : direction < 0 ? 'Sell Short' : 'Sell', change, cash, price.toFixed(2), fee);
   }

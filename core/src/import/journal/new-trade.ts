@@ -1,5 +1,7 @@
-import { type Decimal, MAX_WHOLE_DIGITS, exact, toDecimal } from '../../amounts';
-import { isFill } from '../movement';
+import { type Decimal, MAX_WHOLE_DIGITS } from '../../amounts';
+import { type Movement, isFill } from '../movement';
+import { sumOfProducts } from '../products';
+import { negated } from '../reading/row';
 import type { Run } from './group';
 import type { ImportedResult } from './plan';
 
@@ -23,17 +25,11 @@ export function plainResultOf({ movements, isOpen }: Run): ImportedResult | null
   );
   if (!isPlain || movements.length > FEW_MOVEMENTS) return null;
   if (isOpen) return { currency, pnl: null, at: fills[0]!.at };
-  return { currency, pnl: cashOf(movements, currency !== priceCurrency), at: fills[fills.length - 1]!.at };
+  return { currency, pnl: sumOfProducts(movements.flatMap(cashTermsOf)), at: fills[fills.length - 1]!.at };
 }
 
-function cashOf(movements: Run['movements'], isForeign: boolean): Decimal {
-  let cash = exact('0');
-  for (const each of movements) {
-    if (each.kind === 'income') cash = cash.plus(each.amount);
-    if (!isFill(each)) continue;
-    const inPriceCurrency = exact(each.price).times(exact(each.quantity));
-    const value = isForeign ? inPriceCurrency.times(each.rate) : inPriceCurrency;
-    cash = (each.side === 'sell' ? cash.plus(value) : cash.minus(value)).minus(exact(each.fee));
-  }
-  return toDecimal(cash);
+function cashTermsOf(movement: Movement): Decimal[][] {
+  if (!isFill(movement)) return movement.kind === 'income' ? [[movement.amount]] : [];
+  const { side, price, quantity, rate, fee } = movement;
+  return [[side === 'buy' ? negated(price) : price, quantity, rate], [negated(fee)]];
 }

@@ -32,12 +32,17 @@ export function detailsOf({ initialStop, setup, tags, thesis, review }: Trade): 
 
 /** For each detail, the first that has it. */
 export function firstDetails(all: readonly (TradeDetails | undefined)[]): TradeDetails {
+  if (all.every((details) => !details)) return {};
   const entries = all.flatMap((details) => (details ? Object.entries(details) : []));
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined).reverse());
 }
 
 /** A stop at or past the entry was trailed there, and says nothing of the risk that was taken. */
-export function usableLevels(direction: Direction, entry: Price, { stop, target }: TradeDetails): Pick<PastTrade, 'stop' | 'target'> {
+export function usableLevels(
+  direction: Direction,
+  entry: Price,
+  { stop, target }: TradeDetails,
+): Pick<PastTrade, 'stop' | 'target'> {
   if (stop === undefined || !(Number(stop) > 0) || !isBeyond(direction, entry, stop)) return {};
   return target !== undefined && isBeyond(direction, target, entry) ? { stop, target } : { stop };
 }
@@ -50,7 +55,8 @@ export function recordRun(
   details: TradeDetails,
   context: CommandContext,
 ): CommandResult {
-  const levels = held && held.basis !== 'none' ? {} : usableLevels(past.direction, past.fills[0]!.price, details);
+  const levels =
+    held && held.basis !== 'none' ? {} : usableLevels(past.direction, past.fills[0]!.price, details);
   const thesis = details.notes?.slice(0, MAX_THESIS_LENGTH);
   const recorded = applyCommand(log, recordTrade({ ...past, ...levels, thesis }), context);
   const { setup, tags = [], review } = details;

@@ -51,7 +51,7 @@ function readFill(row: MappedRow, accountCurrency: string): Reading | LeftOutRea
     fees: [],
   });
   if (typeof reading === 'string' || reading.kind !== 'fill') return reading;
-  return withFeeInCash({ ...reading, ...terms, fee: row.fee });
+  return withFeeInCash(Object.assign(reading, terms, { fee: row.fee }));
 }
 
 function isShort(row: MappedRow, entry: Decimal, exit: Decimal | null): boolean {

@@ -42,7 +42,8 @@ export function readLedgerRow(row: Row, entry: LedgerEntry): Reading | LeftOutRe
     const fee = row.sum(...entry.fees);
     return {
       kind: 'fill',
-      ...action,
+      side: action.side,
+      effect: action.effect,
       ticker,
       name,
       currency,

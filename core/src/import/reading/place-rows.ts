@@ -17,7 +17,7 @@ export interface PlacedReading extends Moment {
 }
 
 /** A row with its time, and each reading with its own. */
-export interface PlacedRow extends ReadRow {
+export interface PlacedRow extends Pick<ReadRow, 'row' | 'leftOut'> {
   moment: Moment | null;
   placed: PlacedReading[];
 }
@@ -37,25 +37,26 @@ function momentOf(text: string, { order, now, instantOf }: Calendar): Moment | R
   return at > now + DAY_MS ? { code: 'inFuture', text } : { written, at };
 }
 
-function place(row: ReadRow, calendar: Calendar): PlacedRow {
-  const own = momentOf(row.time, calendar);
-  const result: PlacedRow = { ...row, moment: 'at' in own ? own : null, placed: [] };
-  const unreadable = (fault: RowFault): PlacedRow => ({
-    ...result,
-    placed: [],
-    leftOut: { reason: 'unreadable', ticker: row.readings[0]!.ticker, fault },
-  });
-  for (const reading of row.readings) {
+const unreadable = (row: PlacedRow, { ticker }: Reading, fault: RowFault): PlacedRow => ({
+  ...row,
+  placed: [],
+  leftOut: { reason: 'unreadable', ticker, fault },
+});
+
+function place({ row, time, readings, leftOut }: ReadRow, calendar: Calendar): PlacedRow {
+  const own = momentOf(time, calendar);
+  const result: PlacedRow = { row, leftOut, moment: 'at' in own ? own : null, placed: [] };
+  for (const reading of readings) {
     const moment = reading.time === undefined ? own : momentOf(reading.time, calendar);
-    if ('code' in moment) return unreadable(moment);
+    if ('code' in moment) return unreadable(result, reading, moment);
     const first = result.placed[0] ?? moment;
     const isTimed = first.written.clock !== null && moment.written.clock !== null;
     // An hour back is the clocks changing. An exit with no time may be earlier in the day than its entry.
     if (moment.written.day < first.written.day || (isTimed && moment.at < first.at - DAY_MS / 24))
-      return unreadable({ code: 'exitBeforeEntry' });
-    result.moment ??= moment;
+      return unreadable(result, reading, { code: 'exitBeforeEntry' });
     const placedTime = reading.kind === 'fill' && reading.placedTime;
     const ordered = placedTime ? readWrittenTime(placedTime, calendar.order, calendar.now) : null;
+    result.moment ??= moment;
     result.placed.push({ reading, ordered, written: moment.written, at: Math.max(moment.at, first.at) });
   }
   return result;

@@ -31,8 +31,8 @@ export interface FileReading {
   /** The times of its first and last rows; null where none has one. */
   span: TimeSpan | null;
   hasWholeTrades: boolean;
-  /** Whether any time needed a zone. */
-  usesTimeZone: boolean;
+  /** Whether its trades have times of day, and whether any of those names no zone. */
+  times: 'none' | 'haveZone' | 'needZone';
   /** Undefined is the device's own. */
   timeZone: string | undefined;
   dateOrder: DateOrder;
@@ -77,13 +77,14 @@ export function* readOpenedFile(
     layout.source + (layout.hasWholeTrades ? '' : (file.table?.key ?? '')),
   );
   const span = { from: Infinity, to: -Infinity };
-  let usesTimeZone = false;
+  let times: FileReading['times'] = 'none';
   for (const [count, row] of placed.entries()) {
     maker.add(row);
     for (const { at, written } of row.placed.length > 0 ? row.placed : row.moment ? [row.moment] : []) {
       span.from = Math.min(span.from, at);
       span.to = Math.max(span.to, at);
-      usesTimeZone ||= row.placed.length > 0 && written.clock !== null && written.offset === null;
+      if (row.placed.length > 0 && written.clock !== null && times !== 'needZone')
+        times = written.offset === null ? 'needZone' : 'haveZone';
     }
     if (count % ROWS_A_STEP === 0) yield 0.6 + (0.4 * count) / placed.length;
   }
@@ -95,7 +96,7 @@ export function* readOpenedFile(
     flagged: maker.flagged,
     span: span.from <= span.to ? span : null,
     hasWholeTrades: layout.hasWholeTrades ?? false,
-    usesTimeZone,
+    times,
     timeZone,
     dateOrder: dates.order,
     unclearDate: dates.assumedFor,

@@ -75,7 +75,12 @@ function faultIn(reading: Reading, row: Row): RowFault | undefined {
   return undefined;
 }
 
-function readRow(row: Row, layout: Layout, read: RowReader, isCutOff: boolean): Pick<ReadRow, 'readings' | 'leftOut'> {
+function readRow(
+  row: Row,
+  layout: Layout,
+  read: RowReader,
+  isCutOff: boolean,
+): Pick<ReadRow, 'readings' | 'leftOut'> {
   const leftOut = (reason: LeftOutReason, more?: Pick<LeftOutRow, 'ticker' | 'fault'>) => ({
     readings: [],
     leftOut: { reason, ...more },
@@ -126,7 +131,8 @@ export function* readRows(
   const cutOff = file.endsAbruptly && isShort(rows.at(-1)) && !isShort(rows.at(-2)) ? rows.at(-1) : undefined;
   const result: ReadRow[] = [];
   for (const row of rows) {
-    const count = result.push({ row, time: layout.time(row), ...readRow(row, layout, read, row === cutOff) });
+    const { readings, leftOut } = readRow(row, layout, read, row === cutOff);
+    const count = result.push({ row, time: layout.time(row), readings, leftOut });
     if (count % ROWS_A_STEP === 0) yield count / rows.length;
   }
   return result;

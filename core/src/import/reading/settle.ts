@@ -7,8 +7,9 @@ import {
   toDecimal,
   trimZeros,
 } from '../../amounts';
+import { sumOfProducts } from '../products';
 import type { FillReading } from './layout';
-import { unsigned } from './row';
+import { negated, unsigned } from './row';
 
 export interface Settled {
   quantity: Decimal;
@@ -30,7 +31,8 @@ const roundingOf = (amount: Decimal): number => 0.5 / 10 ** Math.max(2, decimalP
 function shortestPrice(value: number, units: number, fromPlaces: number, within: number): Decimal {
   for (let places = fromPlaces; ; places++) {
     const price = (value / units).toFixed(places);
-    if (places >= MAX_DECIMALS || Math.abs(Number(price) * units - value) <= within) return trimZeros(price);
+    if (places >= MAX_DECIMALS || Math.abs(Number(price) * units - value) <= within)
+      return price.includes('e') ? toDecimal(exact(price)) : trimZeros(price);
   }
 }
 
@@ -49,7 +51,8 @@ function reconciled(fill: FillReading, quantity: Decimal): Settled {
   const statedFee = fill.fee ?? '0';
   let price = fill.price === null ? null : unsigned(fill.price);
   let rate = fill.rate ?? '1';
-  if (fill.cash == null || rate === '0') return { quantity, price: price ?? '0', rate, fee: statedFee, isOff: false };
+  if (fill.cash == null || rate === '0')
+    return { quantity, price: price ?? '0', rate, fee: statedFee, isOff: false };
 
   const cash = cashOf(fill);
   const value = Number(cash) + Number(statedFee) * (fill.side === 'buy' ? -1 : 1);
@@ -63,9 +66,9 @@ function reconciled(fill: FillReading, quantity: Decimal): Settled {
   if (price === null || (isRounding && value > 0 && gap > within))
     price = shortestPrice(Math.abs(value), units, decimalPlaces(price ?? '0.01'), within);
 
-  const inPriceCurrency = exact(quantity).times(exact(price));
-  const traded = rate === '1' ? inPriceCurrency : inPriceCurrency.times(rate);
-  const fee = roundTo(fill.side === 'buy' ? exact(cash).minus(traded) : traded.minus(cash), MAX_DECIMALS);
+  const overpaid = sumOfProducts([[cash], [negated(price), quantity, rate]]);
+  const rest = fill.side === 'buy' ? overpaid : negated(overpaid);
+  const fee = decimalPlaces(rest) > MAX_DECIMALS ? roundTo(rest, MAX_DECIMALS) : rest;
   return { quantity, price, rate, fee, isOff: !isRounding && gap > units * Number(price) * OFF_SHARE };
 }
 

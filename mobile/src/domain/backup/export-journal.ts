@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { dismissToast, toast } from '@/components';
-import { progressToasts } from '@/domain/export/progress-toasts';
+import { progressToasts } from '@/domain/journal/progress-toasts';
 import { StoreLost } from '@/platform/key-value';
 import { currentJournal } from '@/storage/current-journal';
 import type { Journal } from '@/storage/journal';
@@ -10,7 +10,10 @@ const underWay = new Map<Journal, Promise<boolean>>();
 
 async function saveAndSay(journal: Journal, suffix: string | undefined): Promise<boolean> {
   try {
-    const outcome = await saveBackup(journal, { suffix, onProgress: progressToasts() });
+    const outcome = await saveBackup(journal, {
+      suffix,
+      onProgress: progressToasts((percent) => t`Exporting… ${percent}%`),
+    });
     if (outcome === 'saved') toast(t`Journal exported`);
     else dismissToast();
     return outcome !== 'cancelled';

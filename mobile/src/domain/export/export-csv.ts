@@ -10,11 +10,11 @@ import {
 import { t } from '@lingui/core/macro';
 import { lightFormat } from 'date-fns/lightFormat';
 import { dismissToast, toast } from '@/components';
+import { progressToasts } from '@/domain/journal/progress-toasts';
 import { useRegion } from '@/i18n/region';
 import { files } from '@/platform/files';
 import { currentJournal } from '@/storage/current-journal';
 import { workSlices } from '@/storage/journal/work-slices';
-import { progressToasts } from './progress-toasts';
 
 const TRADES_AT_ONCE = 50;
 
@@ -24,7 +24,8 @@ async function* csvOf(ids: readonly string[], kind: CsvKind): AsyncGenerator<str
     decimalMark: numberStyle(useRegion.getState().locale).decimalMark,
     clock: (instant) => lightFormat(new Date(instant), 'yyyy-MM-dd HH:mm:ss'),
   };
-  const [showProgress, pauseIfDue] = [progressToasts(), workSlices()];
+  const showProgress = progressToasts((percent) => t`Exporting… ${percent}%`);
+  const pauseIfDue = workSlices();
   yield csvHeader(kind, style);
   for (let start = 0; start < ids.length; start += TRADES_AT_ONCE) {
     let rows = '';

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
 import { GroupRow } from '@/components';
 import { startImport } from './start-import';
 
@@ -13,9 +12,4 @@ export function ImportRow() {
       onPress={startImport}
     />
   );
-}
-
-export function PastImportsRow() {
-  const { t } = useLingui();
-  return <GroupRow icon="clock" label={t`Past imports`} onPress={() => router.push('/import')} />;
 }

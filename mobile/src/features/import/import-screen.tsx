@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { useDeferredValue } from 'react';
 import { Banner, Button, Screen, Text, goBack, toast } from '@/components';
 import { files } from '@/platform/files';
 import { useSettings } from '@/storage/settings';
@@ -59,7 +60,11 @@ function useOutcome(offer: Offer | null): { label: string; done: string } | null
 
 export function ImportScreen() {
   const { t } = useLingui();
-  const { flow, fileName, offer, work, problem } = useImport();
+  const { flow, fileName, problem, ...state } = useImport();
+  // A preview's first drawing is too much for one frame, so the bar stays while React draws it in pieces.
+  const isDrawn = useDeferredValue(state.offer !== null);
+  const offer = isDrawn ? state.offer : null;
+  const work = state.work ?? (offer === state.offer ? null : 'reading');
   const outcome = useOutcome(offer);
   const pick = () => void flow.read(files.pick());
   const store = async () => {

@@ -2,16 +2,18 @@ import { plural, t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 import { Button, Group, GroupRow, confirm, toast } from '@/components';
+import { progressToasts } from '@/domain/journal/progress-toasts';
 import { useFormat } from '@/i18n/use-format';
 import { useJournal } from '@/storage/current-journal';
 import type { Journal } from '@/storage/journal';
 import { wordSource } from './problem-words';
 import { type PastImport, pastImports } from './work/ledger';
+import type { Progress } from './work/task';
 import { reviewImport, undoImport } from './work/undo-import';
 
 const tradesOf = (count: number): string => plural(count, { one: '# trade', other: '# trades' });
 
-async function undoIfConfirmed(journal: Journal, past: PastImport): Promise<void> {
+async function undoIfConfirmed(journal: Journal, past: PastImport, progress: Progress): Promise<void> {
   try {
     const { added, changed, edited } = await reviewImport(journal, past);
     const [removed, reverted] = [tradesOf(added), tradesOf(changed)];
@@ -34,7 +36,7 @@ async function undoIfConfirmed(journal: Journal, past: PastImport): Promise<void
       destructive: true,
     });
     if (!isConfirmed) return;
-    await undoImport(journal, past.id);
+    await undoImport(journal, past.id, progress);
     toast(t`Import undone`);
   } catch {
     toast({ kind: 'error', message: t`Could not undo all of it. Free some storage and try again.` });
@@ -51,7 +53,11 @@ export function PastImports() {
   if (imports.length === 0) return null;
 
   const undo = async (past: PastImport) => {
-    await undoIfConfirmed(journal, past);
+    await undoIfConfirmed(
+      journal,
+      past,
+      progressToasts((percent) => t`Undoing… ${percent}%`),
+    );
     await pastImports.read(journal).then(setImports, () => undefined);
   };
   return (

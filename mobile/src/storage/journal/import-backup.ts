@@ -42,15 +42,15 @@ export async function readBackupFile(
 }
 
 /** A file's trades, by what importing them would do. */
-export type ImportPreview = Record<'added' | 'updated' | 'unchanged' | 'deleted', ImportedLog[]>;
+export type SortedBackupTrades = Record<'added' | 'updated' | 'unchanged' | 'deleted', ImportedLog[]>;
 
 /** Rejects with a `BackupError` if a trade's edited fields cannot be applied to the one that is held. */
 export async function previewImport(
   journal: Journal,
   logs: readonly ImportedLog[],
   onProgress?: OnProgress,
-): Promise<ImportPreview> {
-  const preview: ImportPreview = { added: [], updated: [], unchanged: [], deleted: [] };
+): Promise<SortedBackupTrades> {
+  const preview: SortedBackupTrades = { added: [], updated: [], unchanged: [], deleted: [] };
   const pauseIfDue = workSlices();
   const sortPage = async (page: ImportedLog[]): Promise<void> => {
     const ids = page.map(({ id }) => id);

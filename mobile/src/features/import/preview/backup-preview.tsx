@@ -1,12 +1,13 @@
 import type { Settings } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { Banner, Card, SwitchRow, Tile, TileRow } from '@/components';
+import { Banner, Card, SwitchRow } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useSettings } from '@/storage/settings';
 import type { ImportFlow } from '../use-import';
 import type { BackupOffer } from '../work/backup-file';
 import { RestoreSwitch } from './restore-switch';
+import { TradeCounts } from './trade-counts';
 
 export function changesSettings({ settings }: BackupOffer, current: Settings): boolean {
   return Object.entries(settings).some(
@@ -35,11 +36,11 @@ export function BackupPreview({ backup, hasNews, flow }: BackupPreviewProps) {
   const risk = format.percent(settings.defaultRiskPct);
   return (
     <>
-      <TileRow>
-        <Tile label={t`New trades`} value={format.count(trades.added.length)} testID="import-added" />
-        <Tile label={t`Updated`} value={format.count(trades.updated.length)} testID="import-updated" />
-        <Tile label={t`Unchanged`} value={format.count(trades.unchanged.length)} testID="import-unchanged" />
-      </TileRow>
+      <TradeCounts
+        added={trades.added.length}
+        updated={trades.updated.length}
+        unchanged={trades.unchanged.length}
+      />
       {(settingsDiffer || deletedCount > 0) && (
         <Card>
           {settingsDiffer && (

@@ -26,7 +26,8 @@ export function FileFacts({
 }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { span, unclearDate, timeZone = format.timeZone } = reading;
+  const { span, unclearDate } = reading;
+  const timeZone = reading.timeZone ?? format.timeZone;
   const orders: DateOrder[] = reading.dateOrder === 'ymd' ? ['ymd', 'dmy', 'mdy'] : ['dmy', 'mdy'];
   const example = unclearDate?.text;
   const marks = [
@@ -43,7 +44,7 @@ export function FileFacts({
           testID="import-dates"
         />
       )}
-      {reading.usesTimeZone && (
+      {reading.times === 'needZone' ? (
         <ChoiceRow
           label={t`Time zone`}
           testID="import-zone"
@@ -53,6 +54,12 @@ export function FileFacts({
           }))}
           value={choices.timeZone ?? timeZone}
           onChange={(zone) => flow.choose({ timeZone: zone })}
+        />
+      ) : (
+        <GroupRow
+          label={t`Time zone`}
+          testID="import-zone"
+          value={reading.times === 'none' ? t`Dates only` : t`Named in the file`}
         />
       )}
       {example && (

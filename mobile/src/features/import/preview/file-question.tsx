@@ -56,6 +56,10 @@ export function FileQuestion({
   const missing = missingFields(mapping)
     .map((field) => t(FIELD_NAMES[field]))
     .join(', ');
+  const unused = file.table?.headings
+    .filter((heading, at) => heading && !mapping[at])
+    .join(', ')
+    .slice(0, 200);
   const used = mapping.filter(Boolean).length;
   const all = mapping.length;
   return (
@@ -84,6 +88,7 @@ export function FileQuestion({
               icon="table"
               label={t`Columns`}
               value={t`${used} of ${all} used`}
+              description={unused ? t`Not used: ${unused}` : undefined}
               onPress={() => setOpened(true)}
             />
           </Group>

@@ -2,7 +2,7 @@ import { type ImportedChange, sumOf, toDecimal } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
-import { Banner, Card, SignedFigure, Text, Tile, TileRow } from '@/components';
+import { Banner, Card, SignedFigure, Text } from '@/components';
 import { DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
 import type { ImportFlow } from '../use-import';
@@ -12,6 +12,7 @@ import { FileFacts } from './file-facts';
 import { FileLine, LeftOutRows } from './left-out-rows';
 import { wordFlag } from './row-words';
 import { ShortList } from './short-list';
+import { TradeCounts } from './trade-counts';
 
 function TradeLine({ change }: { change: ImportedChange }) {
   const { t } = useLingui();
@@ -65,7 +66,7 @@ function Totals({ trades }: { trades: readonly ImportedChange[] }) {
       <Text
         tone="muted"
         className="text-center"
-      >{t`P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}, after fees`}</Text>
+      >{t`P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}, after the fees in the file`}</Text>
     </Card>
   );
 }
@@ -75,7 +76,6 @@ const latestFirst = (changes: ImportedChange[]): ImportedChange[] => changes.sor
 /** All that importing a broker's file or a spreadsheet would do. */
 export function TablePreviewCards({ preview, flow }: { preview: TablePreview; flow: ImportFlow }) {
   const { t } = useLingui();
-  const format = useFormat();
   const { file, plan } = preview;
   const trades = latestFirst(plan.changes.filter(({ kind }) => kind !== 'removed'));
   const addedCount = plan.changes.filter(({ kind }) => kind === 'added').length;
@@ -83,14 +83,13 @@ export function TablePreviewCards({ preview, flow }: { preview: TablePreview; fl
   return (
     <>
       <Totals trades={trades} />
-      <TileRow>
-        <Tile label={t`New trades`} value={format.count(addedCount)} testID="import-added" />
-        <Tile label={t`Updated`} value={format.count(trades.length - addedCount)} testID="import-updated" />
-        <Tile label={t`Unchanged`} value={format.count(plan.unchangedCount)} testID="import-unchanged" />
-      </TileRow>
-      {plan.changes.length === 0 && (
-        <Banner kind="neutral" icon="check" message={t`There is nothing new to add.`} />
-      )}
+      <TradeCounts added={addedCount} updated={trades.length - addedCount} unchanged={plan.unchangedCount} />
+      {plan.changes.length === 0 &&
+        (plan.unchangedCount > 0 ? (
+          <Banner kind="neutral" icon="check" message={t`There is nothing new to add.`} />
+        ) : (
+          <Banner kind="warning" message={t`These rows make no trade. See why under Rows left out.`} />
+        ))}
       {unreadable > 0 && (
         <Banner
           kind="warning"
@@ -99,7 +98,12 @@ export function TablePreviewCards({ preview, flow }: { preview: TablePreview; fl
       )}
       <FileFacts preview={preview} flow={flow} />
       <Decisions preview={preview} flow={flow} />
-      <ShortList title={t`Trades`} shown={5} items={trades} render={(change) => <TradeLine change={change} />} />
+      <ShortList
+        title={t`Trades`}
+        shown={5}
+        items={trades}
+        render={(change) => <TradeLine change={change} />}
+      />
       <ShortList
         title={t`Taken out of your journal`}
         note={t`Earlier imports made these. This file shows that their fills belong to another trade, or to one that is left out.`}

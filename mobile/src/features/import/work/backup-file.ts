@@ -1,7 +1,7 @@
 import { type BackupContents, type ImportedLog, templatesNewTo } from '@journal/core';
 import type { IncomingFile } from '@/platform/file-types';
 import {
-  type ImportPreview,
+  type SortedBackupTrades,
   type Journal,
   importTrades,
   isLive,
@@ -15,7 +15,7 @@ import { undoably } from './store-import';
 import { type Progress, stretchOf } from './task';
 
 export interface BackupOffer extends Pick<BackupContents, 'settings' | 'templates' | 'unreadableCount'> {
-  trades: ImportPreview;
+  trades: SortedBackupTrades;
   replacesSettings: boolean;
   restoresDeleted: boolean;
 }

@@ -12,7 +12,7 @@ import { type Journal, type TradeChange, changedLocally, inPages, isLive } from 
 import * as ledger from './ledger';
 import type { Progress } from './task';
 
-export const TRADES_A_WRITE = 100;
+export const TRADES_A_WRITE = 50;
 
 const isInJournal = (journal: Journal, id: string): boolean => {
   const listing = journal.listings.get(id);
