@@ -4,6 +4,7 @@ import { activate } from '@journal/core';
 import { backupOf, plannedTrade } from '@journal/core/testing';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { saveDocuments } from '@react-native-documents/picker';
+import axios from 'axios';
 import { File } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { act, fireEvent, render, screen, waitFor } from 'expo-router/testing-library';
@@ -23,6 +24,8 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', decimalSeparator: '.', digitGroupingSeparator: ',' }]),
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
+
+axios.defaults.adapter = jest.fn(() => Promise.reject(new Error('There is no server here')));
 
 const appStateListeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -118,6 +121,7 @@ test('a release build refuses an http:// server, which its system would block', 
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Connect' })));
   development.restore();
   expect(await screen.findByText(/^Use an https:\/\/ address/)).toBeOnTheScreen();
+  expect(axios.defaults.adapter).not.toHaveBeenCalled();
 });
 
 test('a sheet on its way out takes no more taps', async () => {
