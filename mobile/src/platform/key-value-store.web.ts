@@ -1,4 +1,4 @@
-import { type IDBPDatabase, openDB, unwrap } from 'idb';
+import { type IDBPDatabase, openDB, unwrap, wrap } from 'idb';
 import { type KeyValueStore, SCAN_PAGE_SIZE, StoreLost } from './key-value';
 import { askToPersist } from './storage-safety.web';
 
@@ -9,6 +9,13 @@ const STAMP = 'stamp';
 const RECONNECT_MS = 1000;
 
 type Database = IDBPDatabase<{ [ENTRIES]: { key: string; value: string } }>;
+
+/** Requests finish in order, so only the last needs a promise and listeners, which for thousands cost as much as the reads. */
+async function readEach(store: IDBObjectStore, keys: readonly string[]): Promise<(string | undefined)[]> {
+  const requests = keys.map((key): IDBRequest<string | undefined> => store.get(key));
+  if (requests.length > 0) await wrap(requests[requests.length - 1]!);
+  return requests.map(({ result }) => result);
+}
 
 export async function findStoreNames(): Promise<string[]> {
   return (await indexedDB.databases()).flatMap(({ name }) => name ?? []);
@@ -53,7 +60,7 @@ export function openKeyValueStore(name: string, onLost?: () => void): KeyValueSt
   return {
     async get(keys) {
       const { store } = (await connect()).transaction(ENTRIES);
-      return Promise.all(keys.map((key) => store.get(key)));
+      return readEach(unwrap(store), keys);
     },
     async scan(prefix, visit) {
       const end = prefix.slice(0, -1) + String.fromCharCode(prefix.charCodeAt(prefix.length - 1) + 1);
@@ -71,9 +78,9 @@ export function openKeyValueStore(name: string, onLost?: () => void): KeyValueSt
     async update(keys, change) {
       const { store, done } = (await connect()).transaction(ENTRIES, 'readwrite', { durability: 'strict' });
       const write = async (): Promise<string[]> => {
-        const writes = change(await Promise.all(keys.map((key) => store.get(key))));
-        // A failed write aborts the transaction, so none needs a promise and listeners of its own.
         const plainStore: IDBObjectStore = unwrap(store);
+        const writes = change(await readEach(plainStore, keys));
+        // A failed write aborts the transaction, so none needs a promise and listeners of its own.
         for (const [key, value] of writes) {
           if (value === null) plainStore.delete(key);
           else plainStore.put(value, key);
