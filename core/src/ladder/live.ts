@@ -9,6 +9,7 @@ import {
   adjustmentProblems,
   doubtAbout,
   planOf,
+  unrounded,
 } from '../trade';
 import type { RiskLevels } from './prices';
 
@@ -31,13 +32,17 @@ export function negated(amount: Money): Money {
 
 /** What the planned quantity risks and costs at the planned levels. */
 export function plannedSizeOf(trade: PlannedTrade): PositionSize {
-  return sizePosition({ ...planOf(trade), quantity: trade.quantity });
+  const [entry, stop] = [unrounded(trade, trade.entry), unrounded(trade, trade.initialStop)];
+  return sizePosition({ ...planOf(trade), entry, stop, quantity: trade.quantity });
 }
 
 /** What exiting a lot would book before fees: against the cost of the open units, or else the planned entry. */
 export function exitPnl(trade: RiskedTrade, { price, quantity }: Lot): Money {
   const valueAt = (level: Price): Money => toMoney(exact(level).times(quantity), trade.latestRate);
-  const cost = trade.openCost === null ? valueAt(trade.entry) : exact(trade.openCost).times(quantity).div(trade.openQuantity);
+  const cost =
+    trade.openCost === null
+      ? valueAt(trade.entry)
+      : exact(trade.openCost).times(quantity).div(trade.openQuantity);
   return toDecimal(gainPerUnit(trade.direction, cost, valueAt(price)));
 }
 

@@ -1,19 +1,25 @@
-import { type Exact, type Price, exact, ratioOf, toDecimal, toMoney } from '../amounts';
+import { type Decimal, type Exact, type Price, exact, ratioOf, toDecimal, toMoney } from '../amounts';
 import { gainPerUnit } from '../plan';
 import { addsUnits } from './fill-slots';
 import { pnlOfExits } from './position';
 import { type Execution, type Trade, hasPlan } from './trade';
 
-const FAR_PRICE_FACTOR = 3;
+const FAR_FACTOR = 3;
 const HUGE_R = 10;
 
-export type Doubt = { code: 'farPrice'; reference: Price } | { code: 'hugeResult'; r: number };
+export type Doubt =
+  | { code: 'farPrice'; reference: Price }
+  | { code: 'farRate'; rate: Decimal; reference: Decimal }
+  | { code: 'hugeResult'; r: number };
 
 interface DoubtedFill
   extends Pick<Execution, 'kind' | 'price' | 'quantity'>, Partial<Pick<Execution, 'fee' | 'rate'>> {
   /** Its own id, where the trade already holds it. */
   replacing?: string;
 }
+
+const isFar = (value: Decimal, reference: Decimal): boolean =>
+  exact(value).gt(exact(reference).times(FAR_FACTOR)) || exact(value).times(FAR_FACTOR).lt(reference);
 
 /** Before its fee. */
 function bookedBy(trade: Trade, fill: DoubtedFill): Exact {
@@ -32,13 +38,11 @@ export function doubtAbout(trade: Trade, fill: DoubtedFill): Doubt | null {
   const earlier = replaced < 0 ? trade.executions : trade.executions.slice(0, replaced);
   const previous = earlier.filter(({ price }) => price !== '0').pop();
   const reference = previous?.price ?? (hasPlan(trade) ? trade.entry : null);
-  const price = exact(fill.price);
-  if (
-    reference &&
-    (price.gt(exact(reference).times(FAR_PRICE_FACTOR)) || price.times(FAR_PRICE_FACTOR).lt(reference))
-  ) {
-    return { code: 'farPrice', reference };
-  }
+  if (reference && isFar(fill.price, reference)) return { code: 'farPrice', reference };
+  // An add books nothing, yet its rate values every open unit from then on.
+  const rateBefore = previous?.rate ?? trade.rate;
+  if (fill.rate && isFar(fill.rate, rateBefore))
+    return { code: 'farRate', rate: fill.rate, reference: rateBefore };
 
   if (trade.riskAmount === null) return null;
   const r = ratioOf(toDecimal(bookedBy(trade, fill).minus(fill.fee ?? '0')), trade.riskAmount);

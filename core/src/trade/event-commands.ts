@@ -3,7 +3,7 @@ import { tidyLabel } from './annotations';
 import { type Command, type Decision, type TradeInput, carriedOver, isRefusal, whenIn } from './command';
 import { ifStillSound } from './fill-changes';
 import { fitsStorage, tidy } from './fill-rules';
-import { timeOfNewEvent, typedTime } from './fill-times';
+import { afterSameMinute, timeOfNewEvent, typedTime } from './fill-times';
 import type { Records } from './read-records';
 import { MAX_LABEL_LENGTH, type NewRecord, type TradeRecord } from './records';
 import { type Slot, nextInSlot, slotNamed, slotsOf } from './slots';
@@ -75,9 +75,13 @@ const slotWithId = (records: readonly TradeRecord<Event>[], id: string | undefin
 
 /** A dividend may be paid after the close. An `id` corrects that income, or names a new one so that it counts once. */
 export function recordIncome({ id, ...details }: IncomeDetails & { id?: string }): Command {
-  return whenIn(['active', 'closed'], ({ records, now, newId }) => {
+  return whenIn(['active', 'closed'], ({ records, trade, now, newId }) => {
     const slot = slotWithId(records.income, id)?.winner.slot ?? incomeSlot(id ?? newId());
     const held = slotNamed(records.income, slot)?.winner;
+    const limit = trade.activatedAt!;
+    const typed = details.at === undefined || details.at === held?.at ? null : typedTime(details.at, now);
+    if (typeof typed === 'string' && afterSameMinute(typed, [{ at: limit }]) < limit)
+      return { code: 'timeBeforeEntry', limit };
     return incomeIn(records, slot, { ...details, at: details.at ?? held?.at, ref: held?.ref }, now);
   });
 }

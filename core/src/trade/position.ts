@@ -136,7 +136,9 @@ export function positionOf(terms: PositionTerms, { fills, closing, restating }: 
   let realized = gainPerUnit(direction, open ? entered.money.minus(open.money) : entered.money, exited.money);
   if (fees !== '0') realized = realized.minus(exact(fees));
   if (incomeTotal !== '0') realized = realized.plus(incomeTotal);
-  const realizedPnl = toDecimal(realized);
+  // Selling the 16.66… shares that a 1-for-3 split leaves takes a rounded quantity, which must not turn 0 into a win.
+  const isRounded = closing && restating.isNeeded && !entered.units.eq(exited.units);
+  const realizedPnl = isRounded ? roundTo(realized, RESTATED_MONEY_PLACES) : toDecimal(realized);
 
   const moneyAtStop = (units: Exact, level: Price): Exact => {
     const money = units.times(restating.exactPrice(level)).times(terms.latestRate);

@@ -16,6 +16,7 @@ import {
   removeSplit,
   scaleIn,
 } from '.';
+import { plannedSizeOf } from '../ladder';
 import { plannedTrade } from '../testing';
 
 const note = 'Done';
@@ -134,6 +135,12 @@ describe('a split', () => {
   const plan = { entry: '890', stop: '840', quantity: '1', targets: one('1000') };
   const threeForOne = recordSplit({ newUnits: '3', oldUnits: '1' });
 
+  it('changes no money where it leaves endless decimals', () => {
+    expect(Number(plannedSizeOf(active().run(threeForOne).trade).atRisk)).toBe(100);
+    const reversed = active().run(recordSplit({ newUnits: '1', oldUnits: '3' }));
+    expect(reversed.run(closeTrade({ price: '150', note })).trade.realizedPnl).toBe('0');
+  });
+
   it('restates prices and quantities, and changes no money, R or stop move', () => {
     const script = active(plan).run(threeForOne);
     expect(script.trade).toMatchObject({
@@ -235,4 +242,10 @@ describe('setups, tags and reviews', () => {
       replaced: [],
     });
   });
+});
+
+it('refuses income that is dated before the entry', () => {
+  const script = active();
+  const refusal = script.attempt(recordIncome({ amount: '5', at: '2025-03-02T15:00:00Z' }));
+  expect(refusal).toEqual({ code: 'timeBeforeEntry', limit: script.trade.activatedAt });
 });

@@ -1,6 +1,7 @@
 import { type CommandResult, type Decimal, type DoubtedPrice, type Trade, exact } from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { choose, confirm } from '@/components';
+import { wordRate } from '@/domain/currency/rate-words';
 import { wordUnits } from '@/domain/ladder/level-words';
 import type { Format } from '@/i18n/use-format';
 
@@ -20,6 +21,17 @@ export async function passesDoubt(
       title: t`Is ${price} right?`,
       message: t`That is far from this trade's previous price, ${reference}.`,
       confirmLabel: t`Record ${price}`,
+      cancelLabel,
+    });
+  }
+  if (doubt.code === 'farRate') {
+    const [rate, reference] = [doubt.rate, doubt.reference].map((each) =>
+      wordRate(each, { currency, priceCurrency }, format),
+    );
+    return confirm({
+      title: t`Is ${rate} right?`,
+      message: t`That is far from this trade's previous rate, ${reference}.`,
+      confirmLabel: t`Record this rate`,
       cancelLabel,
     });
   }
