@@ -102,6 +102,12 @@ test('a widened stop counts in the most that was at risk, and a tightened one do
   expect([risked('45'), risked('49')]).toEqual(['250', '100']);
 });
 
+test('a rate that moved against the trade counts in the most that was at risk', () => {
+  const plan = { currency: 'EUR', priceCurrency: 'USD', rate: '0.8', accountSize: '8000' };
+  const commands = [activate(), partialExit({ price: '51', quantity: '10', rate: '0.75' })];
+  expect(deductions(commands, 'prices, quantity', plan)[0].risked).toBe('160');
+});
+
 test('a foreign trade’s amounts are in the account’s currency, and its distance in the price’s', () => {
   const plan = { currency: 'EUR', priceCurrency: 'USD', rate: '0.8', accountSize: '8000' };
   expect(deductions(closeAt('54'), 'pnl, quantity', plan)).toMatchObject([

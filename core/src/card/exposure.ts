@@ -28,12 +28,11 @@ export function largestExposure(trade: Trade): Exposure {
     else {
       rate = event.rate;
       const money = exact(event.traded.price).times(event.traded.quantity).times(rate);
-      if (!addsUnits(event)) {
+      if (addsUnits(event)) [units, cost] = [units.plus(event.quantity), cost.plus(money)];
+      else {
         const gain = exact(booked.get(event.id)!).times(trade.direction === 'long' ? 1 : -1);
         [units, cost] = [units.minus(event.quantity), cost.minus(money.minus(gain))];
-        continue;
       }
-      [units, cost] = [units.plus(event.quantity), cost.plus(money)];
     }
     if (cost.gt(mostCost)) mostCost = cost;
     const risk = stop && gainPerUnit(trade.direction, units.times(unrounded(trade, stop)).times(rate), cost);

@@ -25,9 +25,8 @@ export async function passesDoubt(
     });
   }
   if (doubt.code === 'farRate') {
-    const [rate, reference] = [doubt.rate, doubt.reference].map((each) =>
-      wordRate(each, { currency, priceCurrency }, format),
-    );
+    const rate = wordRate(doubt.rate, { currency, priceCurrency }, format);
+    const reference = wordRate(doubt.reference, { currency, priceCurrency }, format);
     return confirm({
       title: t`Is ${rate} right?`,
       message: t`That is far from this trade's previous rate, ${reference}.`,

@@ -4,7 +4,7 @@ import { Screen, type ScreenScroll } from '@/components';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { LevelsCard } from './cards/levels-card';
 import { EndingCard } from './cards/note-cards';
-import { SummaryCard } from './cards/summary-card';
+import { PositionCard } from './cards/position-card';
 import { useEditForm } from './edits/edit-form';
 import { StrandedEdits } from './edits/stranded-edits';
 import { LowerCards, type ShownTrade, type TradeSlots } from './lower-cards';
@@ -53,7 +53,7 @@ export function TradeDetail({ shown, onDeleted, ...slots }: TradeDetailProps) {
       <FillNotices trade={trade} actions={actions} />
       <ReplacedCards trade={trade} log={log} actions={actions} />
       <StrandedEdits trade={trade} form={form} />
-      <SummaryCard trade={trade} onShare={actions.share} />
+      <PositionCard trade={trade} onShare={actions.share} />
       {trade.state === 'planned' && hasPlan(trade) && (
         <SizeNotices trade={trade} log={log} actions={actions} />
       )}

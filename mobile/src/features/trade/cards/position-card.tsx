@@ -121,7 +121,7 @@ function ClosedSummary({ trade }: { trade: Trade }) {
   );
 }
 
-export function SummaryCard({ trade, onShare }: { trade: Trade; onShare: () => unknown }) {
+export function PositionCard({ trade, onShare }: { trade: Trade; onShare: () => unknown }) {
   const { t } = useLingui();
   const isOpen = trade.state === 'planned' || trade.state === 'active';
   return (
