@@ -1,7 +1,16 @@
 import { exampleActiveEntry, exampleBackup, examplePlanEntry } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { EDITOR, PLAN, fill, savePlanned, tapSave } from './editor-steps';
-import { button, byId, byText, eventually, expectGone, expectText, expectValue, expectVisible } from './support';
+import {
+  button,
+  byId,
+  byText,
+  eventually,
+  expectGone,
+  expectText,
+  expectValue,
+  expectVisible,
+} from './support';
 import { dialog, storedText } from './support/account';
 import { test } from './support/test';
 import { chooseFromMenu, expectTexts, submitSheet } from './support/trade';
@@ -33,6 +42,21 @@ test('an unsaved plan survives a restart, and Start over and leaving ask first',
   await expectValue(byId(page, 'entry'), '');
 });
 
+test('a draft that outlives its saved plan is not offered again', async ({ openApp }) => {
+  const { page } = await openApp(EDITOR);
+  await leaveDraft(page, PLAN);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (!key.includes('editor-drafts')) put.call(this, value, key);
+    };
+  });
+  await savePlanned(page);
+  await page.goto('/editor');
+  await expectValue(byId(page, 'ticker'), '');
+  expect(await storedText(page)).toContain('newPlanId');
+});
+
 test('a failed write keeps the form', async ({ openApp }) => {
   const { page } = await openApp(EDITOR);
   await fill(page, PLAN);
@@ -58,7 +82,9 @@ test("a restored draft keeps its prices' currency when the account's has changed
   await expectValue(page.getByLabel('Rate: EUR for 1 USD', { exact: true }), '');
 });
 
-test("Duplicate opens no other plan's draft, and a deleted trade's draft goes with it", async ({ openApp }) => {
+test("Duplicate opens no other plan's draft, and a deleted trade's draft goes with it", async ({
+  openApp,
+}) => {
   const journal = exampleBackup([exampleActiveEntry('aapl'), examplePlanEntry('msft')]);
   const { page } = await openApp({ journal, path: '/editor?edit=msft' });
   await leaveDraft(page, {}, 'About to be deleted');
@@ -79,8 +105,13 @@ test("Duplicate opens no other plan's draft, and a deleted trade's draft goes wi
   await eventually(async () => expect(await storedText(page)).not.toContain('About to be deleted'));
 });
 
-test('an edit from elsewhere is kept by Save, and asked about where both changed one thing', async ({ openApp }) => {
-  const { page, context } = await openApp({ journal: exampleBackup([examplePlanEntry('a')]), path: '/editor?edit=a' });
+test('an edit from elsewhere is kept by Save, and asked about where both changed one thing', async ({
+  openApp,
+}) => {
+  const { page, context } = await openApp({
+    journal: exampleBackup([examplePlanEntry('a')]),
+    path: '/editor?edit=a',
+  });
   await expectValue(byId(page, 'stop'), '48');
   const other = await context.newPage();
   await other.goto('/editor?edit=a');

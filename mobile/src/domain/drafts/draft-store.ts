@@ -47,18 +47,16 @@ export interface Drafts<Values> {
   get: (source: string, locale: string) => Values | null;
   /** Null forgets the draft. */
   keep: (source: string, values: Values | null, locale: string) => void;
-  /** Resolves once the draft would not come back after a restart. */
-  forget: (source: string) => Promise<void>;
 }
 
-function store({ kept }: Shelf, drafts: KeptDraft[]): Promise<void> {
+function store({ kept }: Shelf, drafts: KeptDraft[]): void {
   // A full device must not interrupt typing. The form still holds the text, and Save reports the failure.
-  return kept.set(drafts).catch(() => undefined);
+  kept.set(drafts).catch(() => undefined);
 }
 
-async function forget(shelf: Shelf, isGone: (source: string) => boolean): Promise<void> {
+function forget(shelf: Shelf, isGone: (source: string) => boolean): void {
   const others = shelf.kept.get().filter(({ source }) => !isGone(source));
-  if (others.length < shelf.kept.get().length) await store(shelf, others);
+  if (others.length < shelf.kept.get().length) store(shelf, others);
 }
 
 export function defineDrafts<Values>({ key, schema, retyped }: DraftKind<Values>): Drafts<Values> {
@@ -75,17 +73,16 @@ export function defineDrafts<Values>({ key, schema, retyped }: DraftKind<Values>
         : read.data;
     },
     keep: (source, values, locale) => {
-      if (values === null) return void forget(shelf, (each) => each === source);
+      if (values === null) return forget(shelf, (each) => each === source);
       const others = kept.get().filter((each) => each.source !== source);
-      void store(shelf, [{ source, locale, values }, ...others].slice(0, MAX_KEPT_DRAFTS));
+      store(shelf, [{ source, locale, values }, ...others].slice(0, MAX_KEPT_DRAFTS));
     },
-    forget: (source) => forget(shelf, (each) => each === source),
   };
 }
 
 export function forgetDraftsOfDeleted(isInJournal: (tradeId: string) => boolean): void {
   for (const shelf of Object.values(SHELVES)) {
-    void forget(shelf, (source) => {
+    forget(shelf, (source) => {
       const id = shelf.tradeIdOf(source);
       return id !== null && !isInJournal(id);
     });

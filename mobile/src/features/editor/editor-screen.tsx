@@ -5,7 +5,7 @@ import { EmptyState, Screen, goBack } from '@/components';
 import { EDIT_SOURCE } from '@/domain/drafts/draft-store';
 import { handedOverPlan } from '@/domain/drafts/plan-handover';
 import { useFormat } from '@/i18n/use-format';
-import { useTrade } from '@/storage/journal-hooks';
+import { useJournalState, useTrade } from '@/storage/journal-hooks';
 import { defaultShape } from '@/storage/saved-templates';
 import { settings } from '@/storage/settings';
 import { blankValues, valuesFromSeed, valuesToDuplicate, valuesToEdit } from './form/editor-values';
@@ -29,6 +29,9 @@ interface EditorScreenProps extends EditorParams {
 
 export function EditorScreen({ edit, duplicate, draft, publicSlot }: EditorScreenProps) {
   const id = edit ?? duplicate;
+  // Only the open trades tell a draft that was saved from one that was not.
+  const canOpen = useJournalState(({ loaded, loadFailed }) => loaded !== 'nothing' || loadFailed);
+  if (!canOpen) return null;
   return id ? (
     <FromTrade key={`${edit} ${duplicate}`} id={id} edits={id === edit} publicSlot={publicSlot} />
   ) : (

@@ -1,20 +1,36 @@
 import { normalizeTicker } from '@journal/core';
+import { z } from 'zod';
 import { EDIT_SOURCE, defineDrafts } from '@/domain/drafts/draft-store';
 import { newId } from '@/platform/new-id';
+import { currentJournal } from '@/storage/current-journal';
 import { type EditorValues, editorValuesSchema, retyped } from './editor-values';
 
 /** A draft is kept by what it was started from: `new`, or `edit:`, `duplicate:`, `handover:` or `new:` and an id. */
 export const planDrafts = defineDrafts({
   key: 'editor-drafts',
-  /** An edit keeps the plan as it was opened, which tells the user's changes from another device's. */
-  schema: editorValuesSchema.extend({ base: editorValuesSchema.optional() }),
+  schema: editorValuesSchema.extend({
+    /** An edit keeps the plan as it was opened, which tells the user's changes from another device's. */
+    base: editorValuesSchema.optional(),
+    /** A new plan keeps the id that Save would give it. */
+    newPlanId: z.string().optional(),
+  }),
   retyped: ({ base, ...values }, retype) => ({
     ...retyped(values, retype),
     base: base && retyped(base, retype),
   }),
 });
 
+/** An app that is closed just after Save leaves the draft behind, which must not be offered to be saved again. */
+function unsavedDraft(source: string, locale: string): ReturnType<typeof planDrafts.get> {
+  const kept = planDrafts.get(source, locale);
+  if (!kept?.newPlanId) return kept;
+  const { open, finished } = currentJournal().state.getState();
+  return [open, finished].some((trades) => trades.some(({ id }) => id === kept.newPlanId)) ? null : kept;
+}
+
 export interface Opening {
+  /** Chosen once, so that saving twice writes one trade. */
+  newPlanId: string;
   /** Where the form keeps its draft. */
   source: string;
   /** The form with nothing unsaved in it. */
@@ -26,18 +42,25 @@ export interface Opening {
 
 /** Opens with the draft kept for `source`, or else with `fresh`. */
 export function openingAt(source: string, base: EditorValues, locale: string, fresh = base): Opening {
-  const kept = planDrafts.get(source, locale);
-  if (!kept) return { source, base, values: fresh, restoredFrom: null };
-  const { base: keptBase, ...values } = kept;
+  const kept = unsavedDraft(source, locale);
+  const newPlanId = newId();
+  if (!kept) return { newPlanId, source, base, values: fresh, restoredFrom: null };
+  const { base: keptBase, newPlanId: _earlierId, ...values } = kept;
   const priceCurrency = values.priceCurrency ?? (source.startsWith(EDIT_SOURCE) ? base.priceCurrency : null);
-  return { source, base: keptBase ?? base, values: { ...values, priceCurrency }, restoredFrom: source };
+  return {
+    newPlanId,
+    source,
+    base: keptBase ?? base,
+    values: { ...values, priceCurrency },
+    restoredFrom: source,
+  };
 }
 
 /** "+" is the way back to any unsaved new plan. It then stops being that of the trade that it was copied from. */
 export function openingNew(blank: EditorValues, locale: string): Opening {
   const newest = planDrafts
     .sources()
-    .find((source) => !source.startsWith(EDIT_SOURCE) && planDrafts.get(source, locale));
+    .find((source) => !source.startsWith(EDIT_SOURCE) && unsavedDraft(source, locale));
   return { ...openingAt(newest ?? 'new', blank, locale), source: `new:${newId()}` };
 }
 

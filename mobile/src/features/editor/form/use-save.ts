@@ -14,7 +14,6 @@ import { useReducedMotion } from '@/components';
 import { wordRefusal } from '@/domain/trade/problem-words';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
-import { newId } from '@/platform/new-id';
 import { useJournal } from '@/storage/current-journal';
 import { settings } from '@/storage/settings';
 import type { PublicSlot } from '../public-slot';
@@ -24,7 +23,7 @@ import { problemsOf } from './editor-problems';
 import { valuesToEdit } from './editor-values';
 import type { Read } from './following';
 import type { FormControls } from './form-controls';
-import { type Opening, planDrafts } from './plan-drafts';
+import type { Opening } from './plan-drafts';
 import { planToSave } from './read-values';
 
 export interface Saving {
@@ -36,12 +35,11 @@ export interface Saving {
   publicSlot?: PublicSlot;
 }
 
-export function useSave({ opening: { source }, controls, read, edited, publicSlot }: Saving) {
+export function useSave({ opening, controls, read, edited, publicSlot }: Saving) {
   const journal = useJournal();
   const format = useFormat();
   const reducesMotion = useReducedMotion();
-  // Chosen once, so that saving twice writes one trade.
-  const [id] = useState(() => edited?.id ?? newId());
+  const id = edited?.id ?? opening.newPlanId;
   const [isSaved, setSaved] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const isEdit = edited !== undefined;
@@ -51,15 +49,9 @@ export function useSave({ opening: { source }, controls, read, edited, publicSlo
   useEffect(() => {
     if (!isSaved) return;
     const detail = `/trade/${encodeURIComponent(id)}` as const;
-    let isOnScreen = true;
-    // A draft that outlived its saved plan would come back after a restart, and be saved a second time.
-    void planDrafts.forget(source).then(() => {
-      if (!isOnScreen) return;
-      if (isEdit) router.dismissTo(detail);
-      else router.replace(detail);
-    });
-    return () => void (isOnScreen = false);
-  }, [id, isEdit, isSaved, source]);
+    if (isEdit) router.dismissTo(detail);
+    else router.replace(detail);
+  }, [id, isEdit, isSaved]);
 
   const showFirstProblem = () => {
     const { place, message } = problemsOf(read(controls.values()), format)[0]!;
@@ -86,7 +78,6 @@ export function useSave({ opening: { source }, controls, read, edited, publicSlo
   };
 
   const save = async () => {
-    if (isSaved) return;
     const values = controls.values();
     const plan = planToSave(read(values));
     if (!plan) return showFirstProblem();

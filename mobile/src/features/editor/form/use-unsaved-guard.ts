@@ -11,7 +11,7 @@ import { type Opening, planDrafts } from './plan-drafts';
 
 /** Keeps unsaved values in the journal, and asks before any way of leaving discards them. */
 export function useUnsavedGuard(
-  { source, restoredFrom }: Opening,
+  { source, restoredFrom, newPlanId }: Opening,
   controls: FormControls,
   { isEdit, isSaved }: { isEdit: boolean; isSaved: boolean },
 ): void {
@@ -24,13 +24,13 @@ export function useUnsavedGuard(
   const isDiscarded = useRef(false);
 
   useEffect(() => {
-    if (isSaved || isDiscarded.current) return;
-    planDrafts.keep(source, isUnsaved ? { ...values, base: isEdit ? base : undefined } : null, locale);
-  }, [source, isSaved, isUnsaved, values, base, isEdit, locale]);
+    if (isDiscarded.current) return;
+    planDrafts.keep(source, isUnsaved ? { ...values, ...(isEdit ? { base } : { newPlanId }) } : null, locale);
+  }, [source, isUnsaved, values, base, newPlanId, isEdit, locale]);
 
   useEffect(() => {
-    if (restoredFrom && restoredFrom !== source) void planDrafts.forget(restoredFrom);
-  }, [source, restoredFrom]);
+    if (restoredFrom && restoredFrom !== source) planDrafts.keep(restoredFrom, null, locale);
+  }, [source, restoredFrom, locale]);
 
   useLeaveGuard(isUnsaved, async () => {
     isDiscarded.current = await confirm({
@@ -40,7 +40,7 @@ export function useUnsavedGuard(
       cancelLabel: t`Keep editing`,
       destructive: true,
     });
-    if (isDiscarded.current) await planDrafts.forget(source);
+    if (isDiscarded.current) planDrafts.keep(source, null, locale);
     return isDiscarded.current;
   });
 }
