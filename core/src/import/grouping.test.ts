@@ -47,6 +47,26 @@ describe('a file is a window', () => {
     expect(results(journal)).toEqual(['AAPL long 188 USD']);
   });
 
+  it('keeps the order of a day that a later file completes', () => {
+    const day = ['09|Sell|10|51|510', '09|Buy|20|50|-1000', '09|Sell|20|52|1040', '09|Sell Short|5|53|265'];
+    const journal = new ImportingJournal();
+    for (const rows of [day, ['02|Buy|10|50|-500', day[0]], ['10|Buy|5|50|-250']])
+      journal.import(schwab(...rows));
+    expect(results(journal)).toEqual(['AAPL long 10 USD', 'AAPL long 40 USD', 'AAPL short 15 USD']);
+  });
+
+  it('is not misled by a file that is cut between the two rows of a split', () => {
+    const [out, into] = ['05|Reverse Split|-50', '05|Reverse Split|5'];
+    const journal = new ImportingJournal();
+    for (const rows of [
+      [BUY, out],
+      [BUY, out, into],
+      [into, '19|Sell|5|540|2700'],
+    ])
+      journal.import(schwab(...rows));
+    expect(results(journal)).toEqual(['AAPL long 189 USD']);
+  });
+
   it('adds nothing twice, yet keeps two identical rows as two fills', () => {
     const journal = new ImportingJournal();
     journal.import(schwab(BUY, BUY));

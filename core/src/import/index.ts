@@ -6,6 +6,7 @@ export type {
   TradeChange as ImportedChange,
 } from './journal/plan';
 export { planImport } from './journal/plan-import';
+export type { Stretch as RowOrder } from './journal/row-order';
 export { laneOfTradeId } from './keys';
 export { FIELDS as TABLE_FIELDS, isRoundTrips, missingFields, withField } from './mapping/fields';
 export type { Field as TableField, Mapping as ColumnMapping } from './mapping/fields';

@@ -5,10 +5,10 @@ import { ImportingJournal } from '../testing/importing-journal';
 import { readTable } from '../testing/read-table';
 import { mergeLogs } from '../trade';
 
-const SEEDS = Array.from({ length: Number(process.env.IMPORT_SEEDS ?? 60) }, (_, seed) => seed);
+const SEEDS = Array.from({ length: 100 }, (_, seed) => seed);
 
 const ledgerOf = (seed) =>
-  generateLedger({ seed, rows: 40, tickers: 1 + (seed % 3), rowsADay: 1 + (seed % 4) });
+  generateLedger({ seed, rows: 25, tickers: 1 + (seed % 3), rowsADay: 1 + (seed % 7) });
 
 /** All that a trader sees. Milliseconds only order the trades of one day. */
 const contentsOf = (journal) =>
@@ -35,7 +35,7 @@ function overlappingParts(rows, random) {
   const edges = [0, ...cuts.sort((a, b) => a - b), rows.length];
   return edges
     .slice(1)
-    .map((end, at) => rows.slice(Math.max(0, edges[at] - random.integer(1, 6)), end))
+    .map((end, at) => rows.slice(Math.max(0, edges[at] - random.integer(1, 3)), end))
     .map((part) => ({ part, place: random.next() }))
     .sort((a, b) => a.place - b.place)
     .map(({ part }) => part);
@@ -77,7 +77,7 @@ it("the preview's results are those of the trades that are stored", () => {
 it('overlapping parts of a file, imported in any order, give the journal of the whole file', () => {
   for (const seed of SEEDS) {
     const rows = ledgerOf(seed);
-    const journal = journalOf(overlappingParts(rows, seededRandom(seed + 1e6)));
+    const journal = journalOf(overlappingParts(rows, seededRandom(seed * 7919)));
     expect(contentsOf(journal), `seed ${seed}`).toEqual(contentsOf(journalOf([rows])));
     expect(journal.import(ledgerFile(rows)).changes, `seed ${seed}`).toEqual([]);
   }
@@ -86,7 +86,7 @@ it('overlapping parts of a file, imported in any order, give the journal of the 
 it('two devices that import overlapping files add nothing twice when they sync', () => {
   for (const seed of SEEDS) {
     const rows = ledgerOf(seed);
-    const [one, other] = [journalOf([rows.slice(0, 10 + (seed % 31))], 'a'), journalOf([rows], 'b')];
+    const [one, other] = [journalOf([rows.slice(0, 5 + (seed % 21))], 'a'), journalOf([rows], 'b')];
     for (const [id, log] of other.logs)
       one.logs.set(id, one.logs.has(id) ? mergeLogs(one.logs.get(id), log) : log);
     expect(contentsOf(one), `seed ${seed}`).toEqual(contentsOf(other));

@@ -1,6 +1,7 @@
 import {
   type ImportDecisions,
   type ImportPlan,
+  type RowOrder,
   type WaitingRow,
   openTradeFile,
   planImport,
@@ -15,6 +16,7 @@ const ACCOUNT = { currency: 'USD', timeZone: 'America/New_York' };
 export class ImportingJournal {
   readonly logs = new Map<string, TradeLog>();
   private waiting: WaitingRow[] = [];
+  private order: RowOrder[] = [];
   private readonly removedByImport = new Set<string>();
   private clock = Date.parse('2026-06-01T00:00:00Z');
   private idsGiven = 0;
@@ -37,6 +39,7 @@ export class ImportingJournal {
       held,
       deletedLogs,
       waiting: this.waiting,
+      order: this.order,
       has: (id: string) => held.has(id),
       isDeleted: (id: string) => deletedLogs.has(id) && !this.removedByImport.has(id),
     };
@@ -52,6 +55,7 @@ export class ImportingJournal {
     }
     // Through JSON, as the app stores them.
     this.waiting = JSON.parse(JSON.stringify(plan.waiting));
+    this.order = plan.order;
     return plan;
   }
 }

@@ -1,4 +1,12 @@
-import { type CommandContext, type CommandResult, MAX_RECORDS_PER_TRADE, type Trade, applyCommand, deleteTrade, emptyLog } from '../../trade';
+import {
+  type CommandContext,
+  type CommandResult,
+  MAX_RECORDS_PER_TRADE,
+  type Trade,
+  applyCommand,
+  deleteTrade,
+  emptyLog,
+} from '../../trade';
 import { laneOfTradeId, tradeIdOf } from '../keys';
 import { type LeftOutReason, type Movement, isFill } from '../movement';
 import type { Run } from './group';
@@ -94,10 +102,11 @@ export class LanePlanner {
       plan.deletedCount++;
       if (!decisions.restoresDeleted) return this.holdBack(run, holders, 'deleted');
     }
-    let fault = this.record(run, held?.id ?? ownId, holders);
+    let id = held?.id ?? ownId;
+    let fault = this.record(run, id, holders);
     // A closed trade is never reopened, so one that was closed too soon gives way to a new one.
-    if (fault === 'doesNotFit' && held && laneOfTradeId(held.id) !== undefined && this.own.has(held.id))
-      fault = this.record(run, `${held.id}~`, holders);
+    while (fault === 'doesNotFit' && laneOfTradeId(id) !== undefined && this.own.has(id))
+      fault = this.record(run, (id += '~'), holders);
     if (fault) this.holdBack(run, holders, fault);
   }
 
@@ -167,7 +176,10 @@ export class LanePlanner {
       this.leaveOut(asTrade.unconverted, 'mixedCurrencies');
       run.movements = run.movements.filter((movement) => !asTrade.unconverted.includes(movement));
       if (result.added.length === 0) this.countUnchanged(run);
-      else plan.changes.push(changeOf(!before ? 'added' : this.own.has(id) ? 'continued' : 'matched', before, result));
+      else
+        plan.changes.push(
+          changeOf(!before ? 'added' : this.own.has(id) ? 'continued' : 'matched', before, result),
+        );
     }
     for (const holder of others) this.absorbed.add(holder.id);
     this.use(run, id);

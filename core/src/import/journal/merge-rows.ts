@@ -26,12 +26,16 @@ export const bySecond = (a: Movement, b: Movement): number =>
 const sizeOf = (movement: Movement): string =>
   isFill(movement)
     ? `${movement.side} ${roughly(movement.quantity)} ${roughly(movement.price)}`
-    : movement.kind;
+    : movement.kind.replace('unclear', 'split');
 
 /** A known row that the file should hold and does not, and a new one like it: one row, with its time written otherwise. */
 function isRestated(known: Movement, row: Movement, span: TimeSpan): boolean {
   const apart = Math.abs(secondOf(known) - row.at);
-  if (row.kind === 'split') return apart <= SAME_SPLIT_WITHIN_MS;
+  if (known.kind === 'split' && 'change' in row) {
+    // A file may be cut between the two rows of a split, and another source may date it otherwise.
+    const isSameSize = row.kind === 'split' && Math.abs(Number(row.change) - Number(known.change)) < 1;
+    return apart === 0 || (isSameSize && apart <= SAME_SPLIT_WITHIN_MS);
+  }
   if (!isFill(row) || apart > DAY_MS) return false;
   if (isDateOnly(known.at) !== isDateOnly(row.at)) return apart < DAY_MS * 0.6;
   const isInside = known.at >= span.from && secondOf(known) <= span.to;

@@ -7,6 +7,7 @@ import { type Lane, lanesOf } from './lanes';
 import { matchLane } from './match';
 import { mergeRows } from './merge-rows';
 import type { ImportDecisions, ImportPlan, JournalFacts } from './plan';
+import { orderer, withOrderOf } from './row-order';
 
 /** In a table of whole trades, a row that has changed replaces what was imported of it. */
 function stillKnown({ rows, known }: Lane): Movement[] {
@@ -35,6 +36,11 @@ export function* planImport(
 ): Steps<ImportPlan> {
   const trades = [...journal.held.values()].map(({ trade }) => trade);
   const { lanes, untouched } = yield* asPart(lanesOf(reading.movements, journal.waiting, trades), 0, 0.1);
+  const span = reading.span ?? { from: 0, to: 0 };
+  const order = withOrderOf(journal.order, reading.hasWholeTrades ? [] : reading.movements, span);
+  // With no earlier file, the rows are in order as they are.
+  const inOrder = orderer(journal.order.length > 0 ? order : []);
+  yield 0.1;
   const plan: ImportPlan = {
     changes: [],
     unchangedCount: 0,
@@ -43,6 +49,7 @@ export function* planImport(
     leftOut: [...reading.leftOut],
     flagged: [...reading.flagged],
     waiting: untouched,
+    order,
   };
   const planning: Planning = {
     source: reading.source,
@@ -52,7 +59,6 @@ export function* planImport(
     plan,
     usedLines: new Set(),
   };
-  const span = reading.span ?? { from: 0, to: 0 };
   const taken = new Set<string>();
   let done = 0;
   const share = () => 0.1 + (0.9 * done) / reading.movements.length;
@@ -68,7 +74,8 @@ export function* planImport(
       tickers.length > 0 && lane.rows.some(({ ticker }) => tickers.includes(ticker));
     const merged = mergeRows(reading.hasWholeTrades ? stillKnown(lane) : lane.known, lane.rows, span);
     const steps = matchLane({
-      ...merged,
+      fresh: merged.fresh,
+      movements: inOrder(merged.movements),
       held: id === undefined ? lane.held : [],
       span,
       answers: decisions.matches ?? {},

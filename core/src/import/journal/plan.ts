@@ -1,6 +1,7 @@
 import type { Decimal } from '../../amounts';
 import type { Trade, TradeLog } from '../../trade';
 import type { FlaggedRow, LeftOutRow, Movement } from '../movement';
+import type { Stretch } from './row-order';
 
 export interface LoggedTrade {
   log: TradeLog;
@@ -19,6 +20,8 @@ export interface JournalFacts {
   deletedLogs: ReadonlyMap<string, TradeLog>;
   /** Rows of earlier files that made no trade, and may once other rows arrive. */
   waiting: readonly Movement[];
+  /** The order of earlier files' rows that share a time. */
+  order: readonly Stretch[];
 }
 
 export const EMPTY_JOURNAL: JournalFacts = {
@@ -27,6 +30,7 @@ export const EMPTY_JOURNAL: JournalFacts = {
   isDeleted: () => false,
   deletedLogs: new Map(),
   waiting: [],
+  order: [],
 };
 
 /** The user's answers to a preview. */
@@ -69,6 +73,7 @@ export interface ImportPlan {
   /** By line. */
   leftOut: LeftOutRow[];
   flagged: FlaggedRow[];
-  /** Replaces `JournalFacts.waiting`. */
+  /** These two replace those of `JournalFacts`. */
   waiting: Movement[];
+  order: Stretch[];
 }

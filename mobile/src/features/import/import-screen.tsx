@@ -27,7 +27,7 @@ function Problem({ problem }: { problem: NonNullable<ImportState['problem']> }) 
         problem.kind === 'refused'
           ? wordRefusal(problem.error)
           : isPartWay
-            ? t`The device could not store it all. Free some storage, then undo it below or import the file again.`
+            ? t`The device could not store it all. Free some storage, then import the file again to finish.`
             : t`The device could not store it all. Free some storage and try again.`
       }
     />

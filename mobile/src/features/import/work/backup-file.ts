@@ -11,7 +11,7 @@ import {
 import { savedTemplates } from '@/storage/saved-templates';
 import { restoreSettings } from '@/storage/settings';
 import * as ledger from './ledger';
-import { undoably } from './store-import';
+import { StoppedPartWay, undoably } from './store-import';
 import { type Progress, stretchOf } from './task';
 
 export interface BackupOffer extends Pick<BackupContents, 'settings' | 'templates' | 'unreadableCount'> {
@@ -63,7 +63,7 @@ export async function storeBackup(
   // A merge into a held trade cannot be taken back, so those come last, when the import can no longer be cancelled.
   const store = async () => {
     await importTrades(journal, added, progress);
-    await importTrades(journal, offer.trades.updated);
+    await importTrades(journal, offer.trades.updated).catch(() => Promise.reject(new StoppedPartWay()));
     const saved = savedTemplates.get();
     if (offer.templates.length > 0)
       await savedTemplates.set([...saved, ...templatesNewTo(saved, offer.templates)]);

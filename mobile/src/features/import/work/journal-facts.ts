@@ -27,8 +27,9 @@ export async function readJournalFacts(
   progress: Progress,
 ): Promise<JournalFacts> {
   const deleted = new Set<string>();
-  const [waiting, withdrawn] = await Promise.all([
+  const [waiting, order, withdrawn] = await Promise.all([
     ledger.waiting.read(journal),
+    ledger.order.read(journal),
     ledger.withdrawn.read(journal),
     journal.store.scan(ERASED_PREFIX, (page) => page.forEach(([key]) => deleted.add(idInKey(key)))),
     journal.loadEverything(),
@@ -61,6 +62,7 @@ export async function readJournalFacts(
     held,
     deletedLogs,
     waiting,
+    order,
     has: (id) => live.has(id),
     isDeleted: (id) => deleted.has(id) && !live.has(id),
   };

@@ -1,4 +1,4 @@
-import { type ColumnMapping, type WaitingRow, tradeLogSchema } from '@journal/core';
+import { type ColumnMapping, type RowOrder, type WaitingRow, tradeLogSchema } from '@journal/core';
 import { z } from 'zod';
 import type { Journal } from '@/storage/journal';
 
@@ -56,6 +56,9 @@ export const traceOf = (importId: string) => stored(`import:${importId}`, traceS
 
 /** Rows that made no trade, and may once another file brings the rest. */
 export const waiting = stored('import-waiting', waitingRows, []);
+
+/** It stays true whatever is undone. */
+export const order = stored('import-order', z.array(z.custom<RowOrder>()), []);
 
 /** Trades that an import or its undo removed. Unlike those that the user deleted, they come back unasked. */
 export const withdrawn = stored('import-withdrawn', ids, []);

@@ -1,11 +1,17 @@
-import { type ImportPlan, type ImportedChange, type JournalFacts, type TradeLog, mergeLogs } from '@journal/core';
+import {
+  type ImportPlan,
+  type ImportedChange,
+  type JournalFacts,
+  type TradeLog,
+  mergeLogs,
+} from '@journal/core';
 import { type Journal, changedLocally, inPages } from '@/storage/journal';
 import { workSlices } from '@/storage/journal/work-slices';
 import * as ledger from './ledger';
 import type { Progress } from './task';
 import { TRADES_A_WRITE, undoImport } from './undo-import';
 
-/** Storing failed, and so did taking back what had been stored. The import is listed, and can be undone. */
+/** Storing failed, and not all that had been stored could be taken back. */
 export class StoppedPartWay extends Error {}
 
 type Entry = Omit<ledger.PastImport, 'id' | 'at'>;
@@ -44,7 +50,10 @@ function traceOfPlan({ changes, waiting }: ImportPlan, facts: JournalFacts): led
   for (const { kind, id, before, after } of changes) {
     if (!before) trace.added.push(id);
     else if (kind === 'removed') trace.removed.push(before.log);
-    else trace.changed[id] = after().log.records.slice(before.log.records.length).map((record) => record.id);
+    else
+      trace.changed[id] = after()
+        .log.records.slice(before.log.records.length)
+        .map((record) => record.id);
   }
   const [was, is] = [facts.waiting, waiting].map((rows) => new Set(rows.map(({ key }) => key)));
   trace.waitingAdded = waiting.flatMap(({ key }) => (was!.has(key) ? [] : key!));
@@ -94,6 +103,9 @@ export async function storePlan(
   await undoably(journal, { ...names, tradeCount: importedCount(plan) }, trace, async () => {
     await inPages(plan.changes, storePage, progress, TRADES_A_WRITE);
     await ledger.waiting.write(journal, plan.waiting);
+    await ledger.order.write(journal, plan.order);
     await ledger.released.write(journal, [...released]);
+    // The last moment at which Cancel can be noticed.
+    progress(1);
   });
 }
