@@ -2,7 +2,6 @@ import {
   type Decimal,
   compareDecimals,
   decimalPlaces,
-  exact,
   fitsDigitLimits,
   signOf,
   sumOf,
@@ -18,7 +17,7 @@ import {
   WEIGHT_PLACES,
 } from './plan';
 import { isRiskPctInRange } from './settings';
-import { riskPctForOneStep, sizePosition } from './sizing';
+import { isRiskInRange, riskPctForOneStep, sizePosition } from './sizing';
 import { type TickerCode, tickerProblem } from './ticker';
 
 type AmountCode = 'required' | 'notPositive';
@@ -116,9 +115,7 @@ function sizeProblems(draft: PlanDraft): PlanProblem[] {
     return [{ field: 'quantity', code: 'quantityZero', neededRiskPct: riskPctForOneStep(plan) }];
   }
   if (!fitsDigitLimits(quantity)) return [{ field: 'quantity', code: 'quantityTooLarge' }];
-  return isRiskPctInRange(toDecimal(exact(riskAmount).times(100).div(accountSize)))
-    ? []
-    : [RISK_OUT_OF_RANGE];
+  return isRiskInRange(riskAmount, accountSize) ? [] : [RISK_OUT_OF_RANGE];
 }
 
 export function tickerProblems(typed: string): PlanProblem[] {

@@ -16,7 +16,7 @@ export function isRiskPctInRange(riskPct: Decimal): boolean {
   return compareDecimals(riskPct, MIN_RISK_PCT) >= 0 && compareDecimals(riskPct, MAX_RISK_PCT) <= 0;
 }
 
-export const riskPctSchema = positiveAmountSchema.pipe(
+const riskPctSchema = positiveAmountSchema.pipe(
   z.string().refine(isRiskPctInRange, `must be between ${MIN_RISK_PCT} and ${MAX_RISK_PCT}`),
 );
 

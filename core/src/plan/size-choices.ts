@@ -1,6 +1,5 @@
 import { type Decimal, type Money, exact, toDecimal, toMoney } from '../amounts';
-import { isRiskPctInRange } from './settings';
-import { type SizingInput, sizePosition } from './sizing';
+import { type SizingInput, isRiskInRange, sizePosition } from './sizing';
 import { stepPlacesOf } from './split';
 
 /** The share of the budget that flooring may leave unused without a word. */
@@ -17,7 +16,7 @@ export function quantityForValue(plan: SizingInput, value: Money): Decimal {
 export function canChooseQuantity(plan: SizingInput, quantity: Decimal): boolean {
   if (!exact(quantity).gt(0)) return false;
   const { riskAmount } = sizePosition({ ...plan, quantity });
-  return isRiskPctInRange(toDecimal(exact(riskAmount).times(100).div(plan.accountSize)));
+  return isRiskInRange(riskAmount, plan.accountSize);
 }
 
 /** The largest size that the account pays for. Null where the plan fits already, or that size cannot be saved. */

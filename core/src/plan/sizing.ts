@@ -10,6 +10,7 @@ import {
 } from '../amounts';
 import { nearestFirst, perUnitRisk, plannedRR } from './levels';
 import type { SizablePlan } from './plan';
+import { isRiskPctInRange } from './settings';
 import { splitAcrossTargets, stepPlacesOf } from './split';
 
 export type SizingInput = Omit<SizablePlan, 'targets' | 'direction'>;
@@ -41,6 +42,11 @@ export function riskBudget(accountSize: Decimal, riskPct: Decimal): Money {
 export function riskPctOf(riskAmount: Money, accountSize: Decimal): Decimal {
   const percent = exact(riskAmount).times(100).div(accountSize).precision(4);
   return percent.isZero() ? SMALLEST_AMOUNT : roundUpTo(percent, MAX_DECIMALS);
+}
+
+/** Unrounded, unlike `riskPctOf`, so that 10.0004% does not pass as 10%. */
+export function isRiskInRange(riskAmount: Money, accountSize: Decimal): boolean {
+  return isRiskPctInRange(toDecimal(exact(riskAmount).times(100).div(accountSize)));
 }
 
 const stepPlacesIn = (plan: SizingInput): number =>

@@ -2,7 +2,7 @@ import { type Decimal, exact, fromSteps, toDecimal, wholeSteps } from '../amount
 import { type AssetClass, WEIGHT_PLACES } from './plan';
 
 /** Decimals of the smallest size step: one share, or 0.0001 of a coin. */
-export const STEP_PLACES: Record<AssetClass, number> = { stock: 0, crypto: 4 };
+const STEP_PLACES: Record<AssetClass, number> = { stock: 0, crypto: 4 };
 
 const FRACTION_PLACES = 4;
 

@@ -50,6 +50,11 @@ function wordQuantityZero(neededRiskPct: string, subject: Subject, format: Forma
   return isRiskPctInRange(neededRiskPct) ? cause : t`${cause}, and the limit is ${limit}`;
 }
 
+export function wordRiskRange(format: Format): string {
+  const [least, most] = [format.percent(MIN_RISK_PCT), format.percent(MAX_RISK_PCT)];
+  return t`Risk must be between ${least} and ${most}`;
+}
+
 export function wordPlanProblem(problem: PlanProblem, subject: Subject, format: Format): string {
   const isLong = subject.direction === 'long';
   switch (problem.code) {
@@ -65,10 +70,8 @@ export function wordPlanProblem(problem: PlanProblem, subject: Subject, format: 
       const limit = format.count(MAX_THESIS_LENGTH);
       return t`Use at most ${limit} characters`;
     }
-    case 'riskOutOfRange': {
-      const [least, most] = [format.percent(MIN_RISK_PCT), format.percent(MAX_RISK_PCT)];
-      return t`Risk must be between ${least} and ${most}`;
-    }
+    case 'riskOutOfRange':
+      return wordRiskRange(format);
     case 'stopAtEntry':
       return t`The stop must differ from the entry`;
     case 'stopWrongSide':

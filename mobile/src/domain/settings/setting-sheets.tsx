@@ -1,9 +1,10 @@
-import { MAX_RISK_PCT, MIN_RISK_PCT, isRiskPctInRange, parseAmount } from '@journal/core';
+import { isRiskPctInRange, parseAmount } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useForm } from '@tanstack/react-form';
 import { AmountField, Button, Sheet, type SheetProps, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
+import { wordRiskRange } from '../plan/problem-words';
 import { amountCheck } from './amount-check';
 
 export type SettingSheetProps = Pick<SheetProps, 'open' | 'onClose'>;
@@ -19,10 +20,7 @@ function DefaultRiskForm({ onSaved }: { onSaved: () => void }) {
     },
   });
   const submit = () => form.handleSubmit();
-  const least = format.percent(MIN_RISK_PCT);
-  const most = format.percent(MAX_RISK_PCT);
-  const check = (risk: string) =>
-    isRiskPctInRange(risk) ? undefined : t`Risk must be between ${least} and ${most}`;
+  const check = (risk: string) => (isRiskPctInRange(risk) ? undefined : wordRiskRange(format));
   return (
     <>
       <form.Field name="risk" validators={amountCheck(format, check)}>

@@ -1,7 +1,5 @@
 import {
   type Decimal,
-  MAX_RISK_PCT,
-  MIN_RISK_PCT,
   type SizingInput,
   canChooseQuantity,
   currencyStyle,
@@ -28,6 +26,7 @@ import {
   Text,
   wordAmountProblem,
 } from '@/components';
+import { wordRiskRange } from '@/domain/plan/problem-words';
 import type { SettingSheetProps } from '@/domain/settings/setting-sheets';
 import { useFormat } from '@/i18n/use-format';
 import type { FormControls } from '../form/form-controls';
@@ -80,10 +79,9 @@ function SizeForm({ by, sizing, currency, controls, onClose }: Omit<SizeSheetPro
         ? t`That buys less than the smallest size`
         : t`The quantity must be above 0`;
     if (!fitsDigitLimits(size.quantity)) return t`That quantity is too large`;
-    const [least, most] = [format.percent(MIN_RISK_PCT), format.percent(MAX_RISK_PCT)];
     return canChooseQuantity(sizing, size.quantity)
       ? null
-      : t`That risks ${share} of the account. Risk must be between ${least} and ${most}`;
+      : t`That risks ${share} of the account. ${wordRiskRange(format)}`;
   };
   const problem = wordProblem();
   const fitting = quantityFittingAccount(sizing);
@@ -98,7 +96,7 @@ function SizeForm({ by, sizing, currency, controls, onClose }: Omit<SizeSheetPro
               <FieldCell key={input} digits={digits}>
                 <AmountField
                   selectTextOnFocus
- dense={isLargeText}
+                  dense={isLargeText}
                   autoFocus={input === by}
                   label={input === 'value' ? t`Position value` : t`Quantity`}
                   testID={input === 'value' ? 'sheet-value' : 'sheet-quantity'}
