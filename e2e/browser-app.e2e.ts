@@ -17,8 +17,8 @@ const routes = readdirSync(fromRoot('mobile/src/app'), { recursive: true })
   .filter((file) => /\/[^_+/][^/]*\.tsx$/.test(file))
   .map((file) => file.replace(/\/\(\w+\)|(index)?\.tsx$/g, '').replace(/\[\w+\]/, 'aapl'));
 
-/** Where a route leads someone who is not signed in. */
-const REDIRECTS = { '/add-email': '/settings' };
+/** Nobody is signed in, and the trade is only planned. */
+const REDIRECTS = { '/add-email': '/settings', '/trade/correct/aapl': '/trade/aapl' };
 
 const untilInstalled = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
@@ -36,7 +36,7 @@ async function expectEveryRouteToLoad(page) {
     await page.goto(route);
     await expectVisible(page.getByRole('heading', { level: 1 }));
     expect(await byText(page, 'Not found').count(), route).toBe(0);
-    expect(new URL(page.url()).pathname).toBe(REDIRECTS[route] ?? route);
+    await expect.poll(() => new URL(page.url()).pathname).toBe(REDIRECTS[route] ?? route);
   }
 }
 

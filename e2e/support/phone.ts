@@ -84,6 +84,10 @@ export async function openPhone(browser: Browser, url: string, options: PhoneOpt
   await page.goto(options.path ?? '/');
 
   async function close() {
+    // A route handler that is still at work would otherwise fail the run when its page goes.
+    await Promise.all(
+      [context, ...context.pages()].map((each) => each.unrouteAll({ behavior: 'ignoreErrors' })),
+    );
     await context.close();
     if (errors.length > 0)
       throw new Error(`Uncaught in the page:\n${errors.map((error) => error.stack || error).join('\n')}`);

@@ -62,31 +62,19 @@ import setup from 'lucide/dist/esm/icons/layers.mjs';
 import split from 'lucide/dist/esm/icons/split.mjs';
 import income from 'lucide/dist/esm/icons/circle-dollar-sign.mjs';
 import fee from 'lucide/dist/esm/icons/receipt-text.mjs';
-import exchange from 'lucide/dist/esm/icons/arrow-left-right.mjs';
 import filter from 'lucide/dist/esm/icons/list-filter.mjs';
-import sort from 'lucide/dist/esm/icons/arrow-down-wide-narrow.mjs';
 import table from 'lucide/dist/esm/icons/table.mjs';
 import file from 'lucide/dist/esm/icons/file-text.mjs';
-import folder from 'lucide/dist/esm/icons/folder.mjs';
 import importIcon from 'lucide/dist/esm/icons/import.mjs';
 import review from 'lucide/dist/esm/icons/message-square-text.mjs';
 import correct from 'lucide/dist/esm/icons/wrench.mjs';
-import redo from 'lucide/dist/esm/icons/redo-2.mjs';
 import clock from 'lucide/dist/esm/icons/clock.mjs';
-import sliders from 'lucide/dist/esm/icons/sliders-horizontal.mjs';
 import fit from 'lucide/dist/esm/icons/minimize-2.mjs';
 import exit from 'lucide/dist/esm/icons/arrow-right-to-line.mjs';
-import flag from 'lucide/dist/esm/icons/flag.mjs';
-import help from 'lucide/dist/esm/icons/circle-question-mark.mjs';
 import install from 'lucide/dist/esm/icons/square-plus.mjs';
 import device from 'lucide/dist/esm/icons/smartphone.mjs';
 import journal from 'lucide/dist/esm/icons/book.mjs';
-import merge from 'lucide/dist/esm/icons/merge.mjs';
-import sync from 'lucide/dist/esm/icons/refresh-cw.mjs';
 import update from 'lucide/dist/esm/icons/circle-arrow-up.mjs';
-import arrowRight from 'lucide/dist/esm/icons/arrow-right.mjs';
-import circle from 'lucide/dist/esm/icons/circle.mjs';
-import link from 'lucide/dist/esm/icons/link.mjs';
 import select from 'lucide/dist/esm/icons/list-checks.mjs';
 import type { IconName } from './icon-names';
 
@@ -156,30 +144,18 @@ export const ICON_SHAPES: Record<IconName, IconNode> = {
   split,
   income,
   fee,
-  exchange,
   filter,
-  sort,
   table,
   file,
-  folder,
   import: importIcon,
   review,
   correct,
-  redo,
   clock,
-  sliders,
   fit,
   exit,
-  flag,
-  help,
   install,
   device,
   journal,
-  merge,
-  sync,
   update,
-  arrowRight,
-  circle,
-  link,
   select,
 };
