@@ -154,3 +154,14 @@ describe('times', () => {
     ]);
   });
 });
+
+it('shows a corrected ticker that lost to another device’s correction', () => {
+  const closed = active().run(closeTrade({ price: '54', note }));
+  const fills = editsOf(closed.trade);
+  const renamed = closed.fork('a').run(correctTrade({ fills, ticker: 'MSFT' }));
+  const charged = closed.fork('b').run(correctTrade({ fills: [{ ...fills[0], fee: '1' }, fills[1]] }));
+  expect(renamed.merge(charged).trade).toMatchObject({
+    ticker: 'AAPL',
+    replaced: [{ fill: { ticker: 'MSFT' } }],
+  });
+});

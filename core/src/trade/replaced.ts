@@ -1,4 +1,5 @@
 import type { Decimal, Money, Price } from '../amounts';
+import { harmlessTicker } from '../plan';
 import { type TextField, isTextField } from './annotations';
 import { compareText } from './envelope';
 import type { CountedFill, CountedFills } from './fill-slots';
@@ -16,7 +17,8 @@ export interface ReplacedFill {
   rate: Decimal;
   at: string;
   note: string | null;
-  /** On an entry, the stop that it fixed. */
+  /** On an entry, the ticker and the stop that it fixed. */
+  ticker: string | null;
   initialStop: Price | null;
 }
 
@@ -34,7 +36,11 @@ function describe(record: TradeRecord<SlottedType>): Replaced[] {
   switch (record.type) {
     case 'fill': {
       const { kind, price, quantity, fee, rate = '1', at, note = null, terms } = record;
-      const fill = { kind, price, quantity, fee, rate, at, note, initialStop: terms?.initialStop ?? null };
+      const fixed = {
+        ticker: terms ? harmlessTicker(terms.ticker) : null,
+        initialStop: terms?.initialStop ?? null,
+      };
+      const fill = { kind, price, quantity, fee, rate, at, note, ...fixed };
       return [{ kind: 'fill', id, updatedAt, removed, fill }];
     }
     case 'income':

@@ -11,7 +11,7 @@ export interface Figure {
   captionTestID?: string;
 }
 
-const CHARACTER_WIDTH = { figure: 12.5, title: 9.5, caption: 6.5 };
+const CHARACTER_WIDTH = { figure: 12.5, title: 9.5, caption: 6.5, captionDigit: 7.5 };
 
 interface FigureRowProps {
   figures: readonly Figure[];
@@ -20,9 +20,11 @@ interface FigureRowProps {
 
 /** Figures in columns of one width, as many to a line as the longest allows, so that wrapped ones line up. */
 export function FigureRow({ figures, variant = 'title' }: FigureRowProps) {
-  const widths = figures.flatMap(({ label, value }) => [
+  const widths = figures.flatMap(({ label, value, caption = '' }) => [
     label.length * CHARACTER_WIDTH.caption,
     value.length * CHARACTER_WIDTH[variant],
+    // A caption may wrap, but not inside an amount.
+    ...caption.split(' ').map((word) => word.length * CHARACTER_WIDTH.captionDigit),
   ]);
   const flexBasis = useTextWidth()(Math.max(...widths));
   return (

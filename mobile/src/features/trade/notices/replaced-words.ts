@@ -49,6 +49,7 @@ function fillWords(fill: ReplacedFill, trade: Trade, format: Format): ReplacedWo
   const { initialStop } = fill;
   const lines: Line[] = [
     [wordFillKind(fill.kind), wordLot(fill, trade, format)],
+    [t`Ticker`, fill.ticker !== trade.ticker && fill.ticker],
     [t`Time`, format.dateTime(fill.at)],
     [t`Fee`, fill.fee !== '0' && format.money(fill.fee, trade.currency)],
     [t`Rate`, needsRate(trade) && wordRate(fill.rate, trade, format)],
