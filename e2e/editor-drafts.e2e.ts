@@ -105,6 +105,32 @@ test("Duplicate opens no other plan's draft, and a deleted trade's draft goes wi
   await eventually(async () => expect(await storedText(page)).not.toContain('About to be deleted'));
 });
 
+test('no draft that is kept undoes an edit from elsewhere', async ({ openApp }) => {
+  const { page, context } = await openApp({
+    journal: exampleBackup([examplePlanEntry('a')]),
+    path: '/editor?edit=a',
+  });
+  const other = await context.newPage();
+  await other.goto('/editor?edit=a');
+  await fill(other, { stop: '49' });
+  await leaveDraft(page, {});
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    globalThis.stored = [];
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (key.includes('editor-drafts')) globalThis.stored.push(value);
+      return put.call(this, value, key);
+    };
+  });
+  await savePlanned(other);
+  await eventually(async () => {
+    const stored = await page.evaluate(() => globalThis.stored.join());
+    // Each draft holds the stop twice: as typed, and as it was saved.
+    const stops = [...stored.matchAll(/"stop":"(\d+)"/g)].map(([, stop]) => stop);
+    expect(stops.join(' ')).toMatch(/^(48 48 )*(49 49 ?)+$/);
+  });
+});
+
 test('an edit from elsewhere is kept by Save, and asked about where both changed one thing', async ({
   openApp,
 }) => {

@@ -53,9 +53,15 @@ export function changedParts(before: EditorValues, after: EditorValues, locale: 
   return ALL_PARTS.filter((part) => text(part, before) !== text(part, after));
 }
 
-/** Whether a saved plan would be sized from something else than it was. */
-export function isResized({ resized, fractionalShares }: EditorValues): boolean {
-  return resized || fractionalShares !== null;
+/** On a saved plan, another account, size step or audience is a change too. */
+export function differsFrom(
+  base: EditorValues,
+  values: EditorValues,
+  isEdit: boolean,
+  locale: string,
+): boolean {
+  const changesTerms = values.resized || values.fractionalShares !== null || values.isPublic !== null;
+  return (isEdit && changesTerms) || changedParts(base, values, locale).length > 0;
 }
 
 export function valuesOfParts(parts: readonly Part[], values: EditorValues): Partial<EditorValues> {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { EDIT_SOURCE, defineDrafts } from '@/domain/drafts/draft-store';
 import { newId } from '@/platform/new-id';
 import { currentJournal } from '@/storage/current-journal';
+import { differsFrom } from './changes';
 import { type EditorValues, editorValuesSchema, retyped } from './editor-values';
 
 /** A draft is kept by what it was started from: `new`, or `edit:`, `duplicate:`, `handover:` or `new:` and an id. */
@@ -44,9 +45,11 @@ export interface Opening {
 export function openingAt(source: string, base: EditorValues, locale: string, fresh = base): Opening {
   const kept = unsavedDraft(source, locale);
   const newPlanId = newId();
-  if (!kept) return { newPlanId, source, base, values: fresh, restoredFrom: null };
+  const isEdit = source.startsWith(EDIT_SOURCE);
+  if (!kept || !differsFrom(base, kept, isEdit, locale))
+    return { newPlanId, source, base, values: fresh, restoredFrom: null };
   const { base: keptBase, newPlanId: _earlierId, ...values } = kept;
-  const priceCurrency = values.priceCurrency ?? (source.startsWith(EDIT_SOURCE) ? base.priceCurrency : null);
+  const priceCurrency = values.priceCurrency ?? (isEdit ? base.priceCurrency : null);
   return {
     newPlanId,
     source,

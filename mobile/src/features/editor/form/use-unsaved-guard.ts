@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { confirm } from '@/components';
 import { useLeaveGuard } from '@/domain/trade/use-leave-guard';
 import { useFormat } from '@/i18n/use-format';
-import { changedParts, isResized } from './changes';
+import { differsFrom } from './changes';
 import { useFollowing } from './following';
 import type { FormControls } from './form-controls';
 import { type Opening, planDrafts } from './plan-drafts';
@@ -19,14 +19,16 @@ export function useUnsavedGuard(
   const { locale } = useFormat();
   const { values } = useFollowing().reading;
   const base = useStore(controls.status, (status) => status.base);
-  const changesSaved = isEdit && (isResized(values) || values.isPublic !== null);
-  const isUnsaved = !isSaved && (changesSaved || changedParts(base, values, locale).length > 0);
+  const isUnsaved = !isSaved && differsFrom(base, values, isEdit, locale);
   const isDiscarded = useRef(false);
 
   useEffect(() => {
     if (isDiscarded.current) return;
-    planDrafts.keep(source, isUnsaved ? { ...values, ...(isEdit ? { base } : { newPlanId }) } : null, locale);
-  }, [source, isUnsaved, values, base, newPlanId, isEdit, locale]);
+    // Not `values`, which trail: kept beside a newer base, they would pass for a change that undoes another device's.
+    const typed = controls.values();
+    const isKept = !isSaved && differsFrom(base, typed, isEdit, locale);
+    planDrafts.keep(source, isKept ? { ...typed, ...(isEdit ? { base } : { newPlanId }) } : null, locale);
+  }, [controls, source, isSaved, values, base, newPlanId, isEdit, locale]);
 
   useEffect(() => {
     if (restoredFrom && restoredFrom !== source) planDrafts.keep(restoredFrom, null, locale);
