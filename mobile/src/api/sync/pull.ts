@@ -1,8 +1,10 @@
 import { type PullReading, pullReading } from '@journal/core';
-import { inPages } from '@/storage/journal';
+import { deriveAhead, inPages } from '@/storage/journal';
 import { ApiError } from '../api-error';
 import type { Link } from './link';
 import { withServerCopy } from './receive';
+
+const FOLD_PAGE = 100;
 
 interface PullOptions {
   /** Defaults to the cursor. */
@@ -13,13 +15,17 @@ interface PullOptions {
 
 async function store(link: Link, { trades, values, rev }: PullReading): Promise<void> {
   await link.receiveValues(values);
-  await inPages(
-    trades.filter((copy) => copy !== null),
-    (page) => {
-      const copies = new Map(page.map((copy) => [copy.id, copy]));
-      return link.update([...copies.keys()], (held, id) => withServerCopy(link, held, copies.get(id)!, rev));
-    },
-  );
+  const understood = trades.filter((copy) => copy !== null);
+  const storing = inPages(understood, (page) => {
+    const copies = new Map(page.map((copy) => [copy.id, copy]));
+    return link.update([...copies.keys()], (held, id) => withServerCopy(link, held, copies.get(id)!, rev));
+  });
+  // While the disk takes one page, the next is folded.
+  const unseen = understood.filter(({ id }) => !link.journal.listings.has(id));
+  await Promise.all([
+    storing,
+    inPages(unseen, async (page) => page.forEach(deriveAhead), undefined, FOLD_PAGE),
+  ]);
 }
 
 /** Fetches all that has changed. `skipped` counts the items that were not even a trade's envelope. */

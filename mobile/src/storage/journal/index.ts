@@ -7,6 +7,7 @@ export * from './pages';
 export {
   NEVER_SENT,
   changedLocally,
+  deriveAhead,
   isLive,
   isShownAsPublic,
   type StoredTrade,

@@ -86,12 +86,26 @@ const currentHeaderSchema = z.object({
   sketch: sketchSchema.optional(),
 });
 
+type Derived = Omit<TradeListing, 'sync'> & { trade?: Trade };
+const derivedFrom = new WeakMap<TradeLog, Derived>();
+
+function deriveAfresh(log: TradeLog): Derived {
+  if (isErased(log)) return { summary: null };
+  if (!isReadable(log)) return { summary: null, sketch: sketchOf(log) };
+  const trade = foldTrade(log);
+  return { summary: trade.deleted ? null : summarizeTrade(trade), trade };
+}
+
+/** Does the slow part of storing a log beforehand. */
+export function deriveAhead(log: TradeLog): void {
+  if (!derivedFrom.has(log)) derivedFrom.set(log, deriveAfresh(log));
+}
+
 /** `trade` is there if the records could be folded. */
 export function derive({ log, sync }: StoredTrade): { listing: TradeListing; trade?: Trade } {
-  if (isErased(log)) return { listing: { summary: null, sync } };
-  if (!isReadable(log)) return { listing: { summary: null, sketch: sketchOf(log), sync } };
-  const trade = foldTrade(log);
-  return { listing: { summary: trade.deleted ? null : summarizeTrade(trade), sync }, trade };
+  deriveAhead(log);
+  const { trade, ...listed } = derivedFrom.get(log)!;
+  return { listing: { ...listed, sync }, trade };
 }
 
 /** The line that a log was read from, so that changing only a trade's sync state is cheap. */
