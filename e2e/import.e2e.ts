@@ -138,26 +138,32 @@ test('a file gives a plan its real fills, and undoing the import later warns of 
   await expectText(byId(page, 'import-updated'), '1');
 });
 
-test('an import that the device cannot store changes nothing', async ({ openApp }) => {
+test('an import that is cancelled, or that the device cannot store, changes nothing', async ({ openApp }) => {
+  const file = csv(ledgerFile(generateLedger({ seed: 1, rows: 900, tickers: 20, rowsADay: 5 })));
   const { page } = await openApp({ path: '/history' });
-  await pickFile(page, csv(ledgerFile(generateLedger({ seed: 1, rows: 900, tickers: 20, rowsADay: 5 }))));
-  await expectVisible(byId(page, 'import-submit'));
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    let trades = 0;
-    IDBObjectStore.prototype.put = function (value, key) {
-      if (key.startsWith('trade:') && ++trades === 150) throw new DOMException('Full', 'QuotaExceededError');
-      return put.call(this, value, key);
-    };
-  });
+  await pickFile(page, file);
   const count = await byId(page, 'import-added').innerText();
-  await byId(page, 'import-submit').click();
-  await expectText(byId(page, 'import-problem'), /^Nothing was imported/);
 
-  await page.goto('/history');
-  await expectVisible(button(page, 'Import trades'));
-  await pickFile(page, csv(ledgerFile(generateLedger({ seed: 1, rows: 900, tickers: 20, rowsADay: 5 }))));
-  await expectText(byId(page, 'import-added'), count);
+  for (const mishap of ['cancel', 'full']) {
+    await page.evaluate((kind) => {
+      const { put } = IDBObjectStore.prototype;
+      let trades = 0;
+      IDBObjectStore.prototype.put = function (value, key) {
+        if (key.startsWith('trade:') && ++trades === 120) {
+          if (kind === 'full') throw new DOMException('Full', 'QuotaExceededError');
+          document.querySelector('[data-testid=import-cancel]').click();
+        }
+        return put.call(this, value, key);
+      };
+    }, mishap);
+    await byId(page, 'import-submit').click();
+    if (mishap === 'full') await expectText(byId(page, 'import-problem'), /^Nothing was imported/);
+    else await expectVisible(byId(page, 'import-pick'));
+
+    await page.goto('/history');
+    await pickFile(page, file);
+    await expectText(byId(page, 'import-added'), count);
+  }
 });
 
 test("Export CSV holds what History's filter leaves, and imports elsewhere with the same P&L", async ({

@@ -112,7 +112,10 @@ export type LeftOutReason =
   | 'deleted';
 
 export type RowFault =
-  | { code: 'notANumber' | 'notADate' | 'inFuture' | 'notATicker' | 'notASide' | 'notACurrency'; text: string }
+  | {
+      code: 'notANumber' | 'notADate' | 'inFuture' | 'notATicker' | 'notASide' | 'notACurrency';
+      text: string;
+    }
   | { code: 'missing'; column: string }
   | { code: 'shiftedCells' | 'cutOff' | 'exitBeforeEntry' | 'exitTooLarge' };
 
@@ -126,7 +129,7 @@ export interface LeftOutRow {
 
 /** A row that is imported, and that the user should look at. */
 export type FlaggedRow = { line: number; ticker: string } & (
-  { code: 'amountOff' | 'stopNotUsed' } | { code: 'feeNotCounted'; currency: string }
+  { code: 'amountOff' | 'stopNotUsed' | 'sideAssumed' } | { code: 'feeNotCounted'; currency: string }
 );
 
 export const isFill = (movement: Movement): movement is FillMovement => movement.kind === 'fill';

@@ -64,6 +64,13 @@ describe('a table of fills', () => {
     ]);
   });
 
+  it('never takes a side that it does not know for a purchase without saying so', () => {
+    const text = 'Date,Symbol,Type,Qty,Price\n2025-03-03,A,Købt,5,10\n2025-03-04,A,Solgt,5,12';
+    expect(readTable(text).flagged).toEqual([{ line: 2, ticker: 'A', code: 'sideAssumed' }]);
+    const mapped = readTable(text, { mapping: ['date', 'ticker', 'side', 'quantity', 'price'] });
+    expect(mapped.leftOut.map(({ fault }) => fault.text)).toEqual(['Købt', 'Solgt']);
+  });
+
   it('takes an amount with or without the fee in it', () => {
     const table = (bought, sold) =>
       `Date,Symbol,Side,Qty,Price,Fee,Total\n2025-03-03,A,buy,5,10,1,${bought}\n2025-03-04,A,sell,5,12,1,${sold}`;

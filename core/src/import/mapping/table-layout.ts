@@ -41,8 +41,11 @@ function readFill(row: MappedRow, accountCurrency: string): Reading | LeftOutRea
   const terms = termsOf(row, accountCurrency);
   const quantity = row.number('quantity');
   const bySign = quantity === null ? undefined : quantity.startsWith('-') ? SELL : BUY;
+  const action = row.place('side') < 0 ? bySign : actionOf(row.text('side'));
+  if (!action && terms.ticker && Number(quantity) && Number(row.number('price')))
+    throw new UnreadableRow({ code: 'notASide', text: row.text('side') });
   const reading = readLedgerRow(row.row, {
-    action: row.place('side') < 0 ? bySign : actionOf(row.text('side')),
+    action,
     ticker: terms.ticker,
     currency: terms.currency,
     quantity,
@@ -130,6 +133,7 @@ export function tableLayout(mapping: Mapping): Layout {
   return {
     source: TABLE_SOURCE,
     hasWholeTrades,
+    hasNoSides: !hasWholeTrades && !mapping.includes('side'),
     recognizes: () => false,
     time: (row) => new MappedRow(row, mapping).when('date', 'time'),
     ticker: (row) => new MappedRow(row, mapping).ticker,

@@ -15,6 +15,7 @@ const ACTIONS: [RegExp, ledger.Action][] = [
   [/split/i, ledger.SPLIT],
   [/withh|dividend tax/i, ledger.TAX],
   [/divid|^income$/i, ledger.DIVIDEND],
+  [/transfer|merger|spin|deposit|withdraw|send|receive/i, { shares: 'other' }],
 ];
 
 const OTHER_INSTRUMENTS: [RegExp, LeftOutReason][] = [

@@ -77,6 +77,8 @@ export interface Layout {
   assetClass?: AssetClass;
   /** Each row is a whole trade, so a changed row replaces what was imported of it. */
   hasWholeTrades?: boolean;
+  /** Only the sign of a quantity tells a sale. */
+  hasNoSides?: boolean;
   recognizes: (columns: Columns) => boolean;
   /** For a statement in sections, each with a header of its own. */
   isSectionHeader?: (cells: readonly string[]) => boolean;

@@ -1,7 +1,7 @@
 import { fitsDigitLimits, signOf } from '../../amounts';
 import type { WrittenTime } from '../../table/dates';
 import { fingerprint, keyMaker, roughly } from '../keys';
-import type { FlaggedRow, LeftOutRow, Movement } from '../movement';
+import { type FlaggedRow, type LeftOutRow, type Movement, isFill } from '../movement';
 import type { FillReading, Layout } from './layout';
 import type { Moment, PlacedReading, PlacedRow } from './place-rows';
 import { unsigned } from './row';
@@ -55,8 +55,7 @@ export class MovementMaker {
       const { ticker } = reading;
       const lane = this.laneOf(account, ticker);
       if (reading.kind === 'fill') this.addFill(reading, item, lane, line);
-      else if (reading.kind === 'shares')
-        this.legs.push({ ...reading, account, day: written.day, at, line });
+      else if (reading.kind === 'shares') this.legs.push({ ...reading, account, day: written.day, at, line });
       else {
         const { amount, currency, label } = reading;
         const key = this.keyOf(lane, `income ${written.day} ${roughly(amount)}`);
@@ -80,6 +79,9 @@ export class MovementMaker {
   /** Call once, after the last row. */
   finish(): void {
     for (const change of shareChanges(this.legs, this.namesOfTraded)) this.addShareChange(change);
+    const fills = this.layout.hasNoSides ? this.movements.filter(isFill) : [];
+    if (fills[0] && fills.every(({ side }) => side === 'buy'))
+      this.flagged.push({ line: fills[0].lines[0]!, ticker: fills[0].ticker, code: 'sideAssumed' });
   }
 
   private laneOf(account: string, ticker: string): string {
@@ -105,10 +107,7 @@ export class MovementMaker {
     const edit = this.layout.hasWholeTrades ? ` ${roughly(fee)}` : '';
     this.movements.push({
       kind: 'fill',
-      key: this.keyOf(
-        lane,
-        ordered ? `${side} ${minuteOf(ordered)}` : contentOf(fill, moment) + edit,
-      ),
+      key: this.keyOf(lane, ordered ? `${side} ${minuteOf(ordered)}` : contentOf(fill, moment) + edit),
       lane,
       ticker,
       at: moment.at,

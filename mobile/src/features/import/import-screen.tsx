@@ -81,6 +81,7 @@ export function ImportScreen() {
       <Button
         variant="secondary"
         label={t`Cancel`}
+        testID="import-cancel"
         disabled={work === 'takingBack'}
         onPress={() => flow.cancel()}
       />

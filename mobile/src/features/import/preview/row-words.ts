@@ -84,11 +84,16 @@ export function wordFault(fault: RowFault): string {
 }
 
 export function wordFlag(row: FlaggedRow): string {
-  if (row.code === 'feeNotCounted') {
-    const { currency } = row;
-    return t`Its fee is in ${currency}, which the file gives no value for, so it is not counted.`;
+  switch (row.code) {
+    case 'feeNotCounted': {
+      const { currency } = row;
+      return t`Its fee is in ${currency}, which the file gives no value for, so it is not counted.`;
+    }
+    case 'amountOff':
+      return t`Its cash amount is over 5% from price × quantity. The cash amount is used.`;
+    case 'stopNotUsed':
+      return t`Its stop is not on the losing side of the entry, so the trade has no R.`;
+    case 'sideAssumed':
+      return t`No column is set as Side and no quantity is negative, so this row and all others are read as purchases.`;
   }
-  return row.code === 'amountOff'
-    ? t`Its cash amount is over 5% from price × quantity. The cash amount is used.`
-    : t`Its stop is not on the losing side of the entry, so the trade has no R.`;
 }

@@ -66,7 +66,7 @@ function Totals({ trades }: { trades: readonly ImportedChange[] }) {
       <Text
         tone="muted"
         className="text-center"
-      >{t`P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}, after the fees in the file`}</Text>
+      >{t`Net P&L of ${plural(count, { one: '# closed trade', other: '# closed trades' })}`}</Text>
     </Card>
   );
 }
@@ -97,6 +97,11 @@ export function TablePreviewCards({ preview, flow }: { preview: TablePreview; fl
         />
       )}
       <FileFacts preview={preview} flow={flow} />
+      <ShortList
+        title={t`Rows to check`}
+        items={plan.flagged}
+        render={(row) => <FileLine file={file} line={row.line} ticker={row.ticker} remark={wordFlag(row)} />}
+      />
       <Decisions preview={preview} flow={flow} />
       <ShortList
         title={t`Trades`}
@@ -109,11 +114,6 @@ export function TablePreviewCards({ preview, flow }: { preview: TablePreview; fl
         note={t`Earlier imports made these. This file shows that their fills belong to another trade, or to one that is left out.`}
         items={latestFirst(plan.changes.filter(({ kind }) => kind === 'removed'))}
         render={(change) => <TradeLine change={change} />}
-      />
-      <ShortList
-        title={t`Rows to check`}
-        items={plan.flagged}
-        render={(row) => <FileLine file={file} line={row.line} ticker={row.ticker} remark={wordFlag(row)} />}
       />
       <LeftOutRows file={file} leftOut={plan.leftOut} />
     </>
