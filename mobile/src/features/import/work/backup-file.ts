@@ -4,6 +4,7 @@ import {
   type SortedBackupTrades,
   type Journal,
   importTrades,
+  inPages,
   isLive,
   previewImport,
   readBackupFile,
@@ -13,6 +14,7 @@ import { restoreSettings } from '@/storage/settings';
 import * as ledger from './ledger';
 import { StoppedPartWay, undoably } from './store-import';
 import { type Progress, stretchOf } from './task';
+import { TRADES_A_WRITE } from './undo-import';
 
 export interface BackupOffer extends Pick<BackupContents, 'settings' | 'templates' | 'unreadableCount'> {
   trades: SortedBackupTrades;
@@ -62,7 +64,7 @@ export async function storeBackup(
   const added = newTrades(offer);
   // A merge into a held trade cannot be taken back, so those come last, when the import can no longer be cancelled.
   const store = async () => {
-    await importTrades(journal, added, progress);
+    await inPages(added, (page) => importTrades(journal, page), progress, TRADES_A_WRITE);
     await importTrades(journal, offer.trades.updated).catch(() => Promise.reject(new StoppedPartWay()));
     const saved = savedTemplates.get();
     if (offer.templates.length > 0)
