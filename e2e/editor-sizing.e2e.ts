@@ -1,13 +1,30 @@
-import { exampleActiveEntry, exampleBackup, exampleClosedEntry, examplePlanEntry } from '@journal/core/testing';
+import {
+  exampleActiveEntry,
+  exampleBackup,
+  exampleClosedEntry,
+  examplePlanEntry,
+} from '@journal/core/testing';
 import { EDITOR, PLAN, fill, pick, savePlanned, tapSave } from './editor-steps';
-import { button, byId, byText, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
+import {
+  button,
+  byId,
+  byText,
+  expectAccessible,
+  expectGone,
+  expectText,
+  expectValue,
+  expectVisible,
+} from './support';
 import { NO_RATE_LIMIT, openAllPublic, setHandle, signIn, syncNow } from './support/account';
 import { test } from './support/test';
 import { expectTexts, submitSheet } from './support/trade';
 
-const account = (accountSize, currency, trades = []) => exampleBackup(trades, { settings: { accountSize, currency, defaultRiskPct: '1' } });
+const account = (accountSize, currency, trades = []) =>
+  exampleBackup(trades, { settings: { accountSize, currency, defaultRiskPct: '1' } });
 
-test('a dollar account plans 0700.HK at 78 shares, and is offered that rate next time', async ({ openApp }) => {
+test('a dollar account plans 0700.HK at 78 shares, and is offered that rate next time', async ({
+  openApp,
+}) => {
   const { page } = await openApp(EDITOR);
   await fill(page, { ticker: '0700.hk', entry: '400', stop: '390', 'target-r-0': '2' });
   await tapSave(page);
@@ -66,7 +83,9 @@ test('a pound account is asked its price currency once, and sizes in pence', asy
   await expectGone(byId(page, 'currency-question'));
 });
 
-test('a size of 8 times the account is typed down to 10 shares, and a stop-out is −1.0R', async ({ openApp }) => {
+test('a size of 8 times the account is typed down to 10 shares, and a stop-out is −1.0R', async ({
+  openApp,
+}) => {
   const { page } = await openApp({ ...EDITOR, journal: account('6000', 'USD') });
   await fill(page, { ticker: 'spy', entry: '592.10', stop: '591.40', 'target-r-0': '2' });
   await expectText(byId(page, 'position-warning'), /\$50,328\.50, or 8\.39×/);
@@ -84,7 +103,9 @@ test('a size of 8 times the account is typed down to 10 shares, and a stop-out i
   await expectTexts(page, { 'trade-pnl': '−$7.00', 'trade-r': '−1.0R' });
 });
 
-test('the size is fitted to the account, counted as floored, typed as a value, or fractional', async ({ openApp }) => {
+test('the size is fitted to the account, counted as floored, typed as a value, or fractional', async ({
+  openApp,
+}) => {
   const { page } = await openApp(EDITOR);
   await byId(page, 'starter-template-2').click();
   await fill(page, { entry: '100', stop: '99.80' });
@@ -119,14 +140,28 @@ test('the usual fee counts in Outcomes, and leaves the quantity', async ({ openA
   await expectVisible(byText(page, '$1.00 a fill + $0.01 a share'));
   await page.goto('/editor');
   await fill(page, PLAN);
-  await expectTexts(page, { 'readout-quantity': '50', 'outcome-stopped': /−\$103\.00/, 'outcome-all-hit': /\+\$197\.00/ });
+  await expectTexts(page, {
+    'readout-quantity': '50',
+    'outcome-stopped': /−\$103\.00/,
+    'outcome-all-hit': /\+\$197\.00/,
+  });
   await pick(page, 'Crypto');
   await expectText(byId(page, 'outcome-stopped'), /−\$100\.00/);
 });
 
-test('the account size takes a deposit, a withdrawal and the P&L closed since it was set', async ({ openApp }) => {
-  const settings = { accountSize: '10000', accountSizeSetAt: '2026-03-05T00:00:00Z', currency: 'USD', defaultRiskPct: '1' };
-  const trades = [exampleClosedEntry('old', '60', '2026-03-04T15:00:00Z'), exampleClosedEntry('new', '54', '2026-03-09T15:00:00Z')];
+test('the account size takes a deposit, a withdrawal and the P&L closed since it was set', async ({
+  openApp,
+}) => {
+  const settings = {
+    accountSize: '10000',
+    accountSizeSetAt: '2026-03-05T00:00:00Z',
+    currency: 'USD',
+    defaultRiskPct: '1',
+  };
+  const trades = [
+    exampleClosedEntry('old', '60', '2026-03-04T15:00:00Z'),
+    exampleClosedEntry('new', '54', '2026-03-09T15:00:00Z'),
+  ];
   const { page } = await openApp({ ...EDITOR, journal: exampleBackup(trades, { settings }) });
   const openSheet = () => button(page, /^Change account size/).click();
   await fill(page, PLAN);

@@ -9,7 +9,8 @@ export async function fill(page: Page, fields: Record<string, string>): Promise<
   for (const [id, text] of Object.entries(fields)) await byId(page, id).fill(text);
 }
 
-export const pick = (page: Page, name: string): Promise<void> => page.getByRole('radio', { name, exact: true }).click();
+export const pick = (page: Page, name: string): Promise<void> =>
+  page.getByRole('radio', { name, exact: true }).click();
 
 export async function fillTargetsInR(page: Page, multiples: readonly string[]): Promise<void> {
   for (const [index, r] of multiples.entries()) {

@@ -1,7 +1,17 @@
 import { exampleActiveEntry, exampleBackup } from '@journal/core/testing';
 import { expect } from 'vitest';
 import { EDITOR, PLAN, fill, fillTargetsInR, pick, savePlanned, tapSave } from './editor-steps';
-import { button, byId, byText, eventually, expectAccessible, expectGone, expectText, expectValue, expectVisible } from './support';
+import {
+  button,
+  byId,
+  byText,
+  eventually,
+  expectAccessible,
+  expectGone,
+  expectText,
+  expectValue,
+  expectVisible,
+} from './support';
 import { test } from './support/test';
 import { expectTexts } from './support/trade';
 
@@ -13,7 +23,11 @@ async function expectNothingSaved(page) {
 test('acceptance 1: entry 50 and stop 48 is 50 shares with 100 at risk', async ({ openApp }) => {
   const { page } = await openApp(EDITOR);
   await fill(page, { entry: '50', stop: '48' });
-  await expectTexts(page, { 'readout-quantity': '50', 'readout-risk': '$100.00', 'readout-at-risk': '$100.00' });
+  await expectTexts(page, {
+    'readout-quantity': '50',
+    'readout-risk': '$100.00',
+    'readout-at-risk': '$100.00',
+  });
   await expectVisible(byText(page, 'Account size (default)'));
   await expectGone(byId(page, 'rate'));
   await expectGone(byId(page, 'editor').getByRole('alert'));
@@ -68,8 +82,12 @@ test('each problem is named beside its field', async ({ openApp }) => {
   await expectVisible(byText(page, 'This is the same price as target 1'));
 });
 
-test('a three-target plan takes five taps and under 1,300 px, with the ladder in view', async ({ openApp }) => {
-  const { page } = await openApp({ journal: exampleBackup([exampleActiveEntry('msft', { setup: 'Breakout' })]) });
+test('a three-target plan takes five taps and under 1,300 px, with the ladder in view', async ({
+  openApp,
+}) => {
+  const { page } = await openApp({
+    journal: exampleBackup([exampleActiveEntry('msft', { setup: 'Breakout' })]),
+  });
   await byId(page, 'new-plan').click();
   await byId(page, 'ticker').and(page.locator(':focus')).waitFor();
   await page.keyboard.type('aapl');
@@ -84,7 +102,9 @@ test('a three-target plan takes five taps and under 1,300 px, with the ladder in
   expect(strip.y + strip.height).toBeLessThan(844);
   const form = await byId(page, 'editor-content').boundingBox();
   expect(form.y + form.height).toBeLessThan(1300);
-  const tops = await Promise.all(['price', 'r', 'weight'].map(async (part) => (await byId(page, `target-${part}-2`).boundingBox()).y));
+  const tops = await Promise.all(
+    ['price', 'r', 'weight'].map(async (part) => (await byId(page, `target-${part}-2`).boundingBox()).y),
+  );
   expect(new Set(tops).size).toBe(1);
 
   await byId(page, 'save-plan').dblclick();
@@ -95,7 +115,9 @@ test('a three-target plan takes five taps and under 1,300 px, with the ladder in
   await expectValue(byId(page, 'ticker'), '');
 });
 
-test('a short coin keeps the R that was typed, and its ticker starts as crypto next time', async ({ openApp }) => {
+test('a short coin keeps the R that was typed, and its ticker starts as crypto next time', async ({
+  openApp,
+}) => {
   const { page } = await openApp({ ...EDITOR, width: 320, colorScheme: 'dark' });
   await pick(page, 'Crypto');
   await pick(page, 'Short');
@@ -128,7 +150,9 @@ test('a short coin keeps the R that was typed, and its ticker starts as crypto n
   await expectVisible(page.getByRole('radio', { name: 'Crypto', checked: true }));
 });
 
-test('a template keeps the R that was typed, and the default one starts each new plan', async ({ openApp }) => {
+test('a template keeps the R that was typed, and the default one starts each new plan', async ({
+  openApp,
+}) => {
   const { page } = await openApp(EDITOR);
   await fill(page, { 'target-price-0': '1.25' });
   await button(page, 'Templates').click();

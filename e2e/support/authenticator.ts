@@ -1,7 +1,9 @@
 import type { CDPSession, Page } from 'playwright-core';
 
 /** Gives the page a platform authenticator that keeps passkeys and always recognises its user. */
-export async function addAuthenticator(page: Page): Promise<{ devtools: CDPSession; authenticatorId: string }> {
+export async function addAuthenticator(
+  page: Page,
+): Promise<{ devtools: CDPSession; authenticatorId: string }> {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('WebAuthn.enable');
   const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {

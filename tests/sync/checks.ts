@@ -27,8 +27,14 @@ const byKey = (values: SharedValue[]) => new Map(values.map((value) => [value.ke
 
 export function assertCountedOnce(log: TradeLog): void {
   const { executions, openQuantity } = foldTrade(log);
-  const slots = executions.flatMap(({ kind, targetId, ref }) => ref ?? targetId ?? (kind === 'entry' ? kind : []));
-  assert.equal(new Set(slots).size, slots.length, `An entry, a target or an imported row of ${log.id} counts twice`);
+  const slots = executions.flatMap(
+    ({ kind, targetId, ref }) => ref ?? targetId ?? (kind === 'entry' ? kind : []),
+  );
+  assert.equal(
+    new Set(slots).size,
+    slots.length,
+    `An entry, a target or an imported row of ${log.id} counts twice`,
+  );
   assert.ok(signOf(openQuantity) >= 0, `${log.id} has sold more than it bought`);
 }
 
@@ -58,8 +64,16 @@ export async function assertAgrees(journal: Journal, { logs, values, setups }: S
     assert.equal(inOrder(log), inOrder(logs.get(log.id)!), `${log.id} differs from the server's copy`);
     assert.ok(!sync.dirty, `${log.id} never synced`);
     const isPublic = isShownAsPublic(journal.listings.get(log.id)!);
-    assert.equal(isPublic && isReadable(log), setups.includes(log.id), `${log.id} misstates whether it is public`);
+    assert.equal(
+      isPublic && isReadable(log),
+      setups.includes(log.id),
+      `${log.id} misstates whether it is public`,
+    );
     assert.equal(sync.mayBePublic, isPublic, `${log.id} misstates whether it may be public`);
-    assert.equal(needingUpdate.includes(log.id), !isReadable(log) && !isErased(log), `${log.id} is in the wrong list`);
+    assert.equal(
+      needingUpdate.includes(log.id),
+      !isReadable(log) && !isErased(log),
+      `${log.id} is in the wrong list`,
+    );
   }
 }

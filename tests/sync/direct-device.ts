@@ -32,7 +32,8 @@ export function newDevice(name = 'a') {
   const device = new TestDevice(name, { isOnline: () => link.isOnline, adapter });
   return Object.assign(device, {
     link,
-    plan: (id: string, change: Partial<Plan> = {}) => device.journal.run(id, savePlan({ ...EXAMPLE_PLAN, ...change })),
+    plan: (id: string, change: Partial<Plan> = {}) =>
+      device.journal.run(id, savePlan({ ...EXAMPLE_PLAN, ...change })),
     publish: (id: string) => device.journal.run(id, publish(device.accounts.account!.epoch)),
     sync: (options?: { thorough: boolean }) => device.accounts.syncNow(options),
     syncOf: (id: string) => device.journal.listings.get(id)?.sync,

@@ -63,7 +63,11 @@ describe('a deleted trade', () => {
     await away.journal.run('t1', activate({ price: '50.4', quantity: '50' }));
     await syncEach(home, away, home);
     for (const device of [home, away]) {
-      expect(await tradeOn(device, 't1')).toMatchObject({ state: 'active', averageEntry: '50.4', isPublic: false });
+      expect(await tradeOn(device, 't1')).toMatchObject({
+        state: 'active',
+        averageEntry: '50.4',
+        isPublic: false,
+      });
     }
     expect(await feedIds(server)).toEqual([]);
     await away.publish('t1');

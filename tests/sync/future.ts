@@ -10,13 +10,20 @@ export function futureRecord(kind: FutureKind, log: TradeLog, id: string, now: s
   const unknown = { conviction: { of: [5, null, 'ü'] }, updatedAt: nextUpdatedAt(log, now), id };
   if (kind === 'newType') return { ...unknown, type: 'sticker' };
   if (kind === 'newFormat') return { ...unknown, type: 'optionLeg', needs: RECORD_FORMAT + 1 };
-  const newest = log.records.filter(({ type }) => type === 'plan').sort(oldestFirst).pop()!;
+  const newest = log.records
+    .filter(({ type }) => type === 'plan')
+    .sort(oldestFirst)
+    .pop()!;
   const history = { basedOn: [newest.id], changed: ['conviction'], settles: undefined };
   return JSON.parse(JSON.stringify({ ...newest, ...history, ...unknown }));
 }
 
 /** Stores such a record as that version would, and returns the trade's log. */
-export async function writeFromFuture(journal: Journal, tradeId: string, kind: FutureKind): Promise<TradeLog> {
+export async function writeFromFuture(
+  journal: Journal,
+  tradeId: string,
+  kind: FutureKind,
+): Promise<TradeLog> {
   const { now, newId } = journal.commandContext();
   let log!: TradeLog;
   await journal.update([tradeId], (held) => {

@@ -25,28 +25,34 @@ it('a trade that takes no more edits is still closed, and the Feed shows that', 
   expect((await device.journal.run('large', adjustTrade({ stop: '49' }))).ok).toBe(false);
   await device.journal.run('large', close);
   await device.sync();
-  expect(foldTrade((await device.onServer()).get('large'))).toMatchObject({ state: 'closed', isPublic: true });
+  expect(foldTrade((await device.onServer()).get('large'))).toMatchObject({
+    state: 'closed',
+    isPublic: true,
+  });
 });
 
 it.each([
   ['the server', API_LIMITS.tradeBytes, null],
   ['any request', API_LIMITS.pushBytes, null],
   ['a proxy', 50_000, ({ data }) => (data?.length > 50_000 ? replyOf(413, '<h1>Too large</h1>') : undefined)],
-])('a trade too large for %s is flagged, leaves the Feed and is still closed, and the rest syncs', async (_, bytes, proxy) => {
-  const device = await withPublicTrade();
-  device.link.intercept = proxy;
-  await grow(device, 'large', bytes);
-  expect((await device.journal.run('large', close)).ok).toBe(true);
-  await device.plan('small');
-  await device.sync();
+])(
+  'a trade too large for %s is flagged, leaves the Feed and is still closed, and the rest syncs',
+  async (_, bytes, proxy) => {
+    const device = await withPublicTrade();
+    device.link.intercept = proxy;
+    await grow(device, 'large', bytes);
+    expect((await device.journal.run('large', close)).ok).toBe(true);
+    await device.plan('small');
+    await device.sync();
 
-  expect(device.journal.listings.get('large')).toMatchObject({
-    summary: { state: 'closed', isPublic: false },
-    sync: { dirty: true, refusal: 'trade_too_large', mayBePublic: false },
-  });
-  expect([await feedIds(server), device.syncOf('small').dirty, device.timers.size]).toEqual([[], false, 0]);
-  expect(device.reports).toEqual([['trade_too_large', 'large']]);
-});
+    expect(device.journal.listings.get('large')).toMatchObject({
+      summary: { state: 'closed', isPublic: false },
+      sync: { dirty: true, refusal: 'trade_too_large', mayBePublic: false },
+    });
+    expect([await feedIds(server), device.syncOf('small').dirty, device.timers.size]).toEqual([[], false, 0]);
+    expect(device.reports).toEqual([['trade_too_large', 'large']]);
+  },
+);
 
 it('stale copies of more large trades than one reply holds are merged in one round', async () => {
   const [a, b] = [await signedIn('a'), await signedIn('b')];

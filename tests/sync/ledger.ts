@@ -35,7 +35,11 @@ export class Ledger {
     this.trades.set(log.id, entry);
     for (const record of added) {
       const { id, type, updatedAt } = record;
-      entry.owed.set(id, { text: JSON.stringify(record), updatedAt, isMark: type === 'hidden' || type === 'published' });
+      entry.owed.set(id, {
+        text: JSON.stringify(record),
+        updatedAt,
+        isMark: type === 'hidden' || type === 'published',
+      });
       if (type === 'hidden') entry.hides.add(id);
       if ('epoch' in record) entry.publishings.push({ epoch: String(record.epoch), knew: recordIds([log]) });
     }
@@ -69,12 +73,15 @@ export class Ledger {
   /** After a wipe or a restore, what exists nowhere else is gone by the user's or the operator's choice. */
   forgiveAllBut(survivors: TradeLog[]): void {
     const kept = recordIds(survivors);
-    for (const { owed } of this.trades.values()) for (const id of owed.keys()) if (!kept.has(id)) owed.delete(id);
+    for (const { owed } of this.trades.values())
+      for (const id of owed.keys()) if (!kept.has(id)) owed.delete(id);
   }
 
   /** Without a user: of every trade. */
   assertNothingLost(copies: Iterable<TradeLog>, user?: string): void {
-    const held = new Map([...copies].flatMap(({ records }) => records.map((record) => [record.id, record] as const)));
+    const held = new Map(
+      [...copies].flatMap(({ records }) => records.map((record) => [record.id, record] as const)),
+    );
     for (const [tradeId, entry] of this.trades) {
       if (user && entry.user !== user) continue;
       for (const [id, { text, updatedAt, isMark }] of entry.owed) {
@@ -90,10 +97,15 @@ export class Ledger {
     for (const log of logs.values()) {
       const { user: owner, neverSent, hides, publishings } = this.trades.get(log.id)!;
       assert.equal(owner, user, `${log.id} reached an account that it never joined`);
-      assert.ok(!log.records.some(({ id }) => neverSent.has(id)), `${log.id} was erased as never sent, yet was sent`);
+      assert.ok(
+        !log.records.some(({ id }) => neverSent.has(id)),
+        `${log.id} was erased as never sent, yet was sent`,
+      );
       if (!setups.includes(log.id)) continue;
       const received = log.records.filter(({ id }) => hides.has(id));
-      const isMeant = publishings.some((act) => act.epoch === epoch && received.every(({ id }) => act.knew.has(id)));
+      const isMeant = publishings.some(
+        (act) => act.epoch === epoch && received.every(({ id }) => act.knew.has(id)),
+      );
       assert.ok(isMeant, `${log.id} is private, yet in the Feed`);
       assert.ok(isReadable(log), `${log.id} is in the Feed of a server that cannot read it`);
     }
@@ -101,6 +113,7 @@ export class Ledger {
 
   private noteDeleted({ id, records }: TradeLog): void {
     const entry = this.trades.get(id)!;
-    for (const { updatedAt } of records) if (updatedAt > entry.deletedThrough) entry.deletedThrough = updatedAt;
+    for (const { updatedAt } of records)
+      if (updatedAt > entry.deletedThrough) entry.deletedThrough = updatedAt;
   }
 }

@@ -20,7 +20,11 @@ describe.each(['keepingSessions', 'unannounced'] as const)('a server that goes b
     for (const id of ['b1', 'b2', 'b3', 'b4']) await b.plan(id);
     await syncEach(b, a, b, a);
     expect(await idsOnServer(a)).toEqual(['b1', 'b2', 'b3', 'b4', 'later', 'public', 'withdrawn']);
-    expect([a.journal.listings.size, b.journal.listings.size, b.journal.sharedValues.get('size')]).toEqual([7, 7, '5000']);
+    expect([a.journal.listings.size, b.journal.listings.size, b.journal.sharedValues.get('size')]).toEqual([
+      7,
+      7,
+      '5000',
+    ]);
     expect([await feedIds(server), a.journal.listings.get('public').summary.isPublic]).toEqual([[], false]);
 
     await a.publish('public');
@@ -34,7 +38,11 @@ describe.each(['keepingSessions', 'unannounced'] as const)('a server that goes b
     await device.plan('t1').then(() => device.publish('t1'));
     await device.sync();
     await restore(how);
-    const owner: Omit<SyncOwner, 'onStatus'> = { call: device.accounts.call, change() {}, onRestored: vi.fn() };
+    const owner: Omit<SyncOwner, 'onStatus'> = {
+      call: device.accounts.call,
+      change() {},
+      onRestored: vi.fn(),
+    };
     await downloadEverything(device.accounts.device, device.accounts.account, owner);
     expect(owner.onRestored).toHaveBeenCalledOnce();
   });

@@ -58,7 +58,11 @@ export async function logsOnServer({ db }: Server, userId: string): Promise<Map<
 }
 
 export async function valuesOnServer({ db }: Server, userId: string): Promise<SharedValue[]> {
-  const row = await db.selectFrom('shared_values').select('entries').where('owner_id', '=', userId).executeTakeFirst();
+  const row = await db
+    .selectFrom('shared_values')
+    .select('entries')
+    .where('owner_id', '=', userId)
+    .executeTakeFirst();
   return JSON.parse(row?.entries ?? '[]');
 }
 

@@ -46,7 +46,10 @@ describe('shared values', () => {
 
   it('keep one that the server has no room for, without trying for ever', async () => {
     const device = await signedIn();
-    await device.journal.sharedValues.setAll({ large: 'x'.repeat(API_LIMITS.sharedValueBytes), size: '5000' });
+    await device.journal.sharedValues.setAll({
+      large: 'x'.repeat(API_LIMITS.sharedValueBytes),
+      size: '5000',
+    });
     await device.sync();
     expect([device.timers.size, Object.keys(valuesOf(device))]).toEqual([0, ['large', 'size']]);
     expect(valuesOf(await signedIn('b'))).toEqual({ size: '5000' });

@@ -110,14 +110,18 @@ class Simulation {
   private async syncNow({ accounts, journal }: TestDevice): Promise<void> {
     const [{ unaware }, session] = [this, accounts.account];
     await accounts.syncNow();
-    if (accounts.status.getState()?.phase === 'synced' && accounts.account === session) unaware.delete(journal.store);
+    if (accounts.status.getState()?.phase === 'synced' && accounts.account === session)
+      unaware.delete(journal.store);
   }
 
   private async signIn(device: TestDevice, user: string): Promise<void> {
     const { ledger, openFor } = this.users;
     const joins = this.random.chance(0.8);
     const own = openFor.has(device) || !joins ? [] : await storedTrades(device.journal);
-    ledger.noteJoined(user, own.map(({ log }) => log.id));
+    ledger.noteJoined(
+      user,
+      own.map(({ log }) => log.id),
+    );
     await device.signIn(SERVER_URL, await sessionFor(this.server, user), async ({ source }) => {
       if (source === 'signedOut') ledger.noteMoved(joins ? user : null, await looseTradeIds(device.journal));
       return joins ? 'join' : 'keepApart';
@@ -157,7 +161,8 @@ class Simulation {
 
   private async logsOfEveryAccount(): Promise<TradeLog[]> {
     const logs: TradeLog[] = [];
-    for (const userId of this.userIds.values()) logs.push(...(await logsOnServer(this.server, userId)).values());
+    for (const userId of this.userIds.values())
+      logs.push(...(await logsOnServer(this.server, userId)).values());
     return logs;
   }
 
@@ -189,7 +194,11 @@ class Simulation {
       const view = await this.viewOf(user);
       ledger.assertServerIsSound(user, view.epoch, view.logs, view.setups);
       for (const { key, value } of view.values) {
-        assert.equal((value as { by?: string } | undefined)?.by ?? user, user, `Another user's ${key} is in the account`);
+        assert.equal(
+          (value as { by?: string } | undefined)?.by ?? user,
+          user,
+          `Another user's ${key} is in the account`,
+        );
       }
       for (const device of this.devices) {
         const { journal } = device;

@@ -51,7 +51,9 @@ function deedsOn(random: SeededRandom, trade: Trade, serial: number): Deed[] {
   const text = `Text ${serial}`;
   const quantity = String(random.integer(1, 30));
   const fill = { price, quantity };
-  const targets = trade.targets.map((each, at) => (at === trade.targets.length - 1 ? { ...each, price: target } : each));
+  const targets = trade.targets.map((each, at) =>
+    at === trade.targets.length - 1 ? { ...each, price: target } : each,
+  );
   const targetId = random.pick(trade.targets)?.id ?? '';
   const { id: fillId = '', kind } = random.pick(trade.executions) ?? {};
 
@@ -60,8 +62,16 @@ function deedsOn(random: SeededRandom, trade: Trade, serial: number): Deed[] {
     { command: edit({ thesis: text }), typed: { thesis: text }, overrides: ['thesis'] },
     { command: edit({ targets }), typed: { target }, overrides: ['target'] },
   ];
-  const review: Deed = { command: annotate({ review: text }), typed: { review: text }, overrides: ['review'] };
-  const correction: Deed = { command: correctFill(fillId, { price }), typed: { price }, overrides: ['price'] };
+  const review: Deed = {
+    command: annotate({ review: text }),
+    typed: { review: text },
+    overrides: ['review'],
+  };
+  const correction: Deed = {
+    command: correctFill(fillId, { price }),
+    typed: { price },
+    overrides: ['price'],
+  };
   switch (trade.state) {
     case 'planned':
       return [
@@ -82,7 +92,10 @@ function deedsOn(random: SeededRandom, trade: Trade, serial: number): Deed[] {
         { command: closeTrade({ price, note: text }), typed: { price, note: text } },
         { command: recordIncome({ amount: price }), typed: { income: price } },
         // Undoing Activate also takes back the adjustments made since.
-        { command: removeFill(fillId), overrides: kind === 'entry' ? ['price', 'stop', 'target'] : ['price'] },
+        {
+          command: removeFill(fillId),
+          overrides: kind === 'entry' ? ['price', 'stop', 'target'] : ['price'],
+        },
         correction,
         review,
       ];
@@ -94,11 +107,19 @@ function deedsOn(random: SeededRandom, trade: Trade, serial: number): Deed[] {
 }
 
 /** Something that a user might do to this trade. `epoch` is given while publishing is possible. */
-export function randomDeed(random: SeededRandom, trade: Trade, epoch: string | undefined, serial: number): Deed {
+export function randomDeed(
+  random: SeededRandom,
+  trade: Trade,
+  epoch: string | undefined,
+  serial: number,
+): Deed {
   if (random.chance(trade.basis === 'plan' ? 0.07 : 0.4)) return { command: deleteTrade() };
   if (random.chance(0.2)) return { command: epoch && !trade.isPublic ? publish(epoch) : hide() };
   if (trade.replaced.length > 0 && random.chance(0.3)) {
-    return { command: random.pick([takeReplaced, dismissReplaced])(random.pick(trade.replaced).id), overrides: 'any' };
+    return {
+      command: random.pick([takeReplaced, dismissReplaced])(random.pick(trade.replaced).id),
+      overrides: 'any',
+    };
   }
   return random.pick(deedsOn(random, trade, serial));
 }

@@ -25,10 +25,20 @@ function shownAsReplaced({ replaced }: Trade): Shown[] {
   return replaced.flatMap((each): Shown[] => {
     if (each.kind === 'annotation') return [['review', each.text]];
     if (each.kind === 'income') return [['income', each.amount]];
-    if (each.kind === 'fill') return [['price', each.fill.price], ['note', each.fill.note], ['stop', each.fill.initialStop]];
+    if (each.kind === 'fill')
+      return [
+        ['price', each.fill.price],
+        ['note', each.fill.note],
+        ['stop', each.fill.initialStop],
+      ];
     if (each.kind === 'split') return [];
     const { entry, stop, thesis, targets = [] } = each.changes;
-    return [['entry', entry], ['stop', stop], ['thesis', thesis], ...targets.map(({ price }): Shown => ['target', price])];
+    return [
+      ['entry', entry],
+      ['stop', stop],
+      ['thesis', thesis],
+      ...targets.map(({ price }): Shown => ['target', price]),
+    ];
   });
 }
 
@@ -42,7 +52,13 @@ export class TypedValues {
   /** By field and value, the record that must survive for it to be owed. */
   private readonly owed = new Map<string, { tradeId: string; recordId: string }>();
 
-  note(before: Trade | null, after: Trade, recordId: string | undefined, typed: Typed, overrides: Overrides): void {
+  note(
+    before: Trade | null,
+    after: Trade,
+    recordId: string | undefined,
+    typed: Typed,
+    overrides: Overrides,
+  ): void {
     if (recordId === undefined) return;
     const stillInForce = new Set(inForce(after).map(keyOf));
     const stillReplaced = new Set(overrides === 'any' ? shownAsReplaced(after).map(keyOf) : []);
@@ -55,7 +71,10 @@ export class TypedValues {
     for (const shown of Object.entries(typed) as Shown[]) {
       // A note is offered with every exit, and kept only by one that closes the trade.
       if (shown[0] === 'note' && after.state !== 'closed') continue;
-      assert.ok(stillInForce.has(keyOf(shown)), `The ${keyOf(shown)} just typed into ${after.id} is not in force`);
+      assert.ok(
+        stillInForce.has(keyOf(shown)),
+        `The ${keyOf(shown)} just typed into ${after.id} is not in force`,
+      );
       this.owed.set(keyOf(shown), { tradeId: after.id, recordId });
     }
   }
@@ -66,7 +85,9 @@ export class TypedValues {
     const shown = new Set([...inForce(trade), ...shownAsReplaced(trade)].map(keyOf));
     for (const [key, { tradeId, recordId }] of this.owed) {
       if (tradeId !== log.id || shown.has(key) || !log.records.some(({ id }) => id === recordId)) continue;
-      throw new Error(`The ${key}, typed in ${recordId}, is neither in force nor shown as replaced`, { cause: log });
+      throw new Error(`The ${key}, typed in ${recordId}, is neither in force nor shown as replaced`, {
+        cause: log,
+      });
     }
   }
 }

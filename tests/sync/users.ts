@@ -74,7 +74,11 @@ export class Users {
     return this.random.pick(this.random.chance(0.8) ? favourites : [...open, ...finished])?.id;
   }
 
-  private async write(device: TestDevice, id: string, { command, typed = {}, overrides = [] }: Deed): Promise<void> {
+  private async write(
+    device: TestDevice,
+    id: string,
+    { command, typed = {}, overrides = [] }: Deed,
+  ): Promise<void> {
     const [before] = await device.journal.read([id]);
     const result = await device.journal.run(id, command);
     if (!result.ok) return;

@@ -26,7 +26,10 @@ describe('a trade from a later version', () => {
     expect(await recordsText(fresh, 't1')).toBe(await recordsText(later, 't1'));
     await fresh.journal.run('t1', adjustTrade({ stop: '49' }));
     await fresh.sync();
-    expect((await fresh.onServer()).get('t1').records.at(-1)).toMatchObject({ stop: '49', conviction: { of: [5, null, 'ü'] } });
+    expect((await fresh.onServer()).get('t1').records.at(-1)).toMatchObject({
+      stop: '49',
+      conviction: { of: [5, null, 'ü'] },
+    });
   });
 
   it('that needs a later format is stored, kept out of the Feed and the figures, and can be withdrawn', async () => {
@@ -42,7 +45,12 @@ describe('a trade from a later version', () => {
     device.launch();
     await device.journal.loadEverything();
     const sketch = { id: 't1', ticker: 'AAPL', isPublic: true };
-    expect(device.journal.state.getState()).toMatchObject({ open: [{ id: 't2' }], finished: [], needsUpdate: [sketch], unreadableCount: 0 });
+    expect(device.journal.state.getState()).toMatchObject({
+      open: [{ id: 't2' }],
+      finished: [],
+      needsUpdate: [sketch],
+      unreadableCount: 0,
+    });
     await device.journal.loadView('t1');
     expect(device.journal.view('t1')).toMatchObject({ status: 'needsUpdate', sketch });
     expect((await device.journal.run('t1', activate())).refusal).toEqual({ code: 'updateRequired' });
@@ -59,9 +67,16 @@ describe('a reply', () => {
     await other.plan('t1');
     await other.journal.sharedValues.set('size', '5000');
     await other.sync();
-    device.link.intercept = rewriting((body) => ({ ...body, trades: [{ id: 7 }, ...body.trades], values: [null, ...body.values] }));
+    device.link.intercept = rewriting((body) => ({
+      ...body,
+      trades: [{ id: 7 }, ...body.trades],
+      values: [null, ...body.values],
+    }));
     await device.sync();
-    expect([[...device.journal.listings.keys()], device.journal.sharedValues.get('size')]).toEqual([['t1'], '5000']);
+    expect([[...device.journal.listings.keys()], device.journal.sharedValues.get('size')]).toEqual([
+      ['t1'],
+      '5000',
+    ]);
     expect(device.reports).toEqual([['bad_reply', undefined]]);
 
     let wasAsked = false;
@@ -73,7 +88,9 @@ describe('a reply', () => {
     const device = await signedIn();
     for (const id of ['t1', 't2']) await device.plan(id);
     device.link.intercept = rewriting((body) =>
-      body.accepted ? { ...body, accepted: body.accepted.slice(1), refused: [{ id: 't1', code: 'on_hold' }] } : { ...body, trades: [] },
+      body.accepted
+        ? { ...body, accepted: body.accepted.slice(1), refused: [{ id: 't1', code: 'on_hold' }] }
+        : { ...body, trades: [] },
     );
     await device.sync();
     expect([device.syncOf('t1').refusal, device.syncOf('t2').dirty]).toEqual(['on_hold', false]);
@@ -103,7 +120,12 @@ describe('another protocol version', () => {
   it('in a release 1 server’s reply says to update the server, and nothing counts as synced', async () => {
     const device = await signedIn();
     await device.plan('t1');
-    device.link.intercept = rewriting(({ epoch, accepted, refused, receipt }) => ({ epoch, accepted, refused, receipt }));
+    device.link.intercept = rewriting(({ epoch, accepted, refused, receipt }) => ({
+      epoch,
+      accepted,
+      refused,
+      receipt,
+    }));
     await device.sync();
     expect([failureOf(device), device.syncOf('t1').dirty]).toEqual(['server_outdated', true]);
   });

@@ -1,7 +1,14 @@
 import { readFile, readdir, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { type PriceFileOptions, assetClassSchema, chartQuerySchema, exact, toDecimal, tradingDayOf } from '@journal/core';
+import {
+  type PriceFileOptions,
+  assetClassSchema,
+  chartQuerySchema,
+  exact,
+  toDecimal,
+  tradingDayOf,
+} from '@journal/core';
 import { z } from 'zod';
 import { type SeriesKey, storeCloses, storedCloses } from '../charts/price-store';
 import { readPrices } from '../charts/read-prices';
@@ -31,7 +38,12 @@ const flagsSchema = z.object({
 });
 type Flags = z.infer<typeof flagsSchema>;
 
-async function importFile(db: Database, path: string, key: SeriesKey, options: PriceFileOptions): Promise<string> {
+async function importFile(
+  db: Database,
+  path: string,
+  key: SeriesKey,
+  options: PriceFileOptions,
+): Promise<string> {
   if ((await stat(path)).size > MAX_FILE_BYTES)
     throw new OperatorError(`The file is over ${MAX_FILE_BYTES / 1e6} MB.`);
   const { points, skipped } = readPrices(await readFile(path, 'utf8'), options);

@@ -50,7 +50,10 @@ export async function markRestored(db: Database, time = Date.now()): Promise<voi
  */
 export async function startNewEpoch(db: Database, time = Date.now()): Promise<void> {
   const { restored_at } = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
-  await db.updateTable('installation').set({ restored_at: Math.max(time, restored_at + 1) }).execute();
+  await db
+    .updateTable('installation')
+    .set({ restored_at: Math.max(time, restored_at + 1) })
+    .execute();
   await db.updateTable('users').set({ epoch: newEpoch(), checkpoint_id: '' }).execute();
   await db.deleteFrom('checkpoints').execute();
   await db.deleteFrom('setups').execute();

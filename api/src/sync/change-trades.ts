@@ -70,7 +70,10 @@ async function commit({ db, now }: Context, writer: TradeWriter): Promise<SyncSt
       .executeTakeFirst();
     if (numUpdatedRows === 0n) return null;
 
-    await transaction.insertInto('checkpoints').values({ owner_id: state.id, id: moved.checkpoint_id }).execute();
+    await transaction
+      .insertInto('checkpoints')
+      .values({ owner_id: state.id, id: moved.checkpoint_id })
+      .execute();
     if (changedValues) await storeValues(transaction, state.id, moved.rev, changedValues);
     if (changed.size > 0) await storeTrades(transaction, writer, now());
     await storeSetups(transaction, state.id, setups, now());
@@ -79,7 +82,8 @@ async function commit({ db, now }: Context, writer: TradeWriter): Promise<SyncSt
 }
 
 /** Every deletion comes with a hide mark, which is far cheaper to look for than folding each trade. */
-const mayBeDeleted = (log: TradeLog): boolean => log.records.some(({ type }) => type === 'hidden') && !isErased(log);
+const mayBeDeleted = (log: TradeLog): boolean =>
+  log.records.some(({ type }) => type === 'hidden') && !isErased(log);
 
 async function storeTrades(db: Database, { state, changed }: TradeWriter, time: number): Promise<void> {
   const rows = [...changed.values()].map(({ log, json, bytes }, index) => ({

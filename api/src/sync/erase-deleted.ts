@@ -47,7 +47,10 @@ async function examine(context: ServerContext, ownerId: string, due: DueTrade[])
   });
 
   // One that this server cannot read is looked at again later, by when it may have been updated.
-  for (const [revs, time] of [[result.alive, null], [result.unreadable, context.now()]] as const) {
+  for (const [revs, time] of [
+    [result.alive, null],
+    [result.unreadable, context.now()],
+  ] as const) {
     if (revs.length === 0) continue;
     await context.db
       .updateTable('trades')

@@ -9,10 +9,13 @@ export function checkProtocol(scope: FastifyInstance): void {
     // No mismatch may keep a setup public, an account stored or a token alive.
     if (named === undefined || method === 'DELETE' || routeOptions.url === '/auth/sign-out') return;
     if (!/^\d{1,9}$/.test(String(named))) {
-      throw new ApiError('invalid_request', `${PROTOCOL_HEADER}: must be a whole number`, { field: PROTOCOL_HEADER });
+      throw new ApiError('invalid_request', `${PROTOCOL_HEADER}: must be a whole number`, {
+        field: PROTOCOL_HEADER,
+      });
     }
     const versions = `The app speaks protocol ${named} and the server ${PROTOCOL_VERSION}.`;
     if (Number(named) < PROTOCOL_VERSION) throw new ApiError('app_outdated', `${versions} Update the app.`);
-    if (Number(named) > PROTOCOL_VERSION) throw new ApiError('server_outdated', `${versions} Update the server.`);
+    if (Number(named) > PROTOCOL_VERSION)
+      throw new ApiError('server_outdated', `${versions} Update the server.`);
   });
 }

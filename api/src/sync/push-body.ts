@@ -30,7 +30,9 @@ export function limitJsonShape(scope: FastifyInstance): void {
   scope.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
     const { items, nesting } = shapeOf(body);
     if (items > pushItems || nesting > pushNesting) {
-      done(new ApiError('too_large', `A push may hold ${pushItems} JSON values, nested ${pushNesting} deep.`));
+      done(
+        new ApiError('too_large', `A push may hold ${pushItems} JSON values, nested ${pushNesting} deep.`),
+      );
     } else setImmediate(() => parse(request, body.toString(), done));
   });
 }

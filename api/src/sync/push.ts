@@ -28,7 +28,11 @@ const MESSAGES = {
   send_again: `One push is merged with ${API_LIMITS.mergeBytes} bytes of stored trades. Send this one in another.`,
 };
 
-const refusal = (id: string, code: keyof typeof MESSAGES): TradeRefusal => ({ id, code, message: MESSAGES[code] });
+const refusal = (id: string, code: keyof typeof MESSAGES): TradeRefusal => ({
+  id,
+  code,
+  message: MESSAGES[code],
+});
 
 export async function push(
   context: Pick<ServerContext, 'db' | 'now'>,

@@ -21,7 +21,8 @@ import { setVisibility } from './visibility';
 const pushEnvelopeSchema = pushRequestSchema.extend({ trades: z.array(z.looseObject({ id: z.string() })) });
 
 /** Fastify sends a string as it is. Checking megabytes of records again would hold up every other request. */
-const sendJson = (reply: FastifyReply, json: string): FastifyReply => reply.type('application/json').send(json);
+const sendJson = (reply: FastifyReply, json: string): FastifyReply =>
+  reply.type('application/json').send(json);
 
 export const syncRoutes: Routes = async (app, context) => {
   limitJsonShape(app);
@@ -32,7 +33,10 @@ export const syncRoutes: Routes = async (app, context) => {
       bodyLimit: API_LIMITS.pushBytes,
       validatorCompiler: (route) => validatorCompiler({ ...route, schema: pushEnvelopeSchema }),
       async preValidation({ body }) {
-        for (const [field, limit] of [['trades', API_LIMITS.pushTrades], ['values', API_LIMITS.pushValues]] as const) {
+        for (const [field, limit] of [
+          ['trades', API_LIMITS.pushTrades],
+          ['values', API_LIMITS.pushValues],
+        ] as const) {
           if (Array.isArray(body?.[field]) && body[field].length > limit) {
             throw new ApiError('too_large', `A push may hold ${limit} ${field}.`, { field });
           }

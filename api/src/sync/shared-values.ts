@@ -18,7 +18,12 @@ export async function valuesChangedBetween(
   return row ? JSON.parse(row.entries) : [];
 }
 
-export async function storeValues(db: Database, userId: string, rev: number, values: SharedValue[]): Promise<void> {
+export async function storeValues(
+  db: Database,
+  userId: string,
+  rev: number,
+  values: SharedValue[],
+): Promise<void> {
   const row = { rev, entries: JSON.stringify(values) };
   await db
     .insertInto('shared_values')
@@ -27,7 +32,8 @@ export async function storeValues(db: Database, userId: string, rev: number, val
     .execute();
 }
 
-const bytesOf = (value: SharedValue | undefined): number => (value ? Buffer.byteLength(JSON.stringify(value)) : 0);
+const bytesOf = (value: SharedValue | undefined): number =>
+  value ? Buffer.byteLength(JSON.stringify(value)) : 0;
 
 /** Key by key, leaving out any that would pass the limit. Returns `held` itself if nothing is taken. */
 export function mergeValues(held: SharedValue[], incoming: readonly SharedValue[]): SharedValue[] {

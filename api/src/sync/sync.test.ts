@@ -183,7 +183,10 @@ describe.each(setups)('sync on $name', ({ engine, instances }) => {
   it('refuses growth past the quota, but never a withdrawal', async () => {
     const { server, phone, viewer } = await start();
     await phone.push(after(planned('t'), publish(phone.epoch)));
-    await server.db.updateTable('users').set({ stored_bytes: 2 * API_LIMITS.accountBytes }).execute();
+    await server.db
+      .updateTable('users')
+      .set({ stored_bytes: 2 * API_LIMITS.accountBytes })
+      .execute();
     expect((await phone.push(planned('more'))).refused).toMatchObject([{ code: 'account_full' }]);
     expect((await phone.call('DELETE', '/setups/t')).status).toBe(200);
     expect(await feedOf(viewer)).toEqual([]);

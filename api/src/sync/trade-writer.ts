@@ -32,7 +32,8 @@ export class TradeWriter {
   }
 
   static async open(db: Database, state: SyncState, ids: readonly string[]): Promise<TradeWriter> {
-    const among = (keys: string[]) => db.selectFrom('trades').where('owner_id', '=', state.id).where('id', 'in', keys);
+    const among = (keys: string[]) =>
+      db.selectFrom('trades').where('owner_id', '=', state.id).where('id', 'in', keys);
     const keys = [...new Set(ids)].map(tradeKey);
     const found = keys.length > 0 ? await among(keys).select(['id', 'bytes']).execute() : [];
     const sizes = new Map(found.map(({ id, bytes }) => [id, bytes]));
@@ -43,7 +44,10 @@ export class TradeWriter {
       total += sizes.get(key)!;
       (within.length === 0 || total <= API_LIMITS.mergeBytes ? within : beyond).push(key);
     }
-    const rows = within.length > 0 ? await among(within).select(['id', 'records as json', 'bytes', 'rev']).execute() : [];
+    const rows =
+      within.length > 0
+        ? await among(within).select(['id', 'records as json', 'bytes', 'rev']).execute()
+        : [];
     const held = new Map<string, TradeEntry>(rows.map(({ id, ...entry }) => [tradeIdOf(id), entry]));
     return new TradeWriter(db, state, held, new Set(beyond.map(tradeIdOf)));
   }

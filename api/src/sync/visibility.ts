@@ -19,12 +19,17 @@ type Clock = Pick<ServerContext, 'now'>;
 const noSuchTrade = (): ApiError => new ApiError('not_found', 'You have no such trade on the server.');
 const tradeFull = (): ApiError => new ApiError('limit_reached', 'This trade has no room for another record.');
 
-const commandContext = ({ now }: Clock): CommandContext => ({ now: new Date(now()).toISOString(), newId: randomUUID });
+const commandContext = ({ now }: Clock): CommandContext => ({
+  now: new Date(now()).toISOString(),
+  newId: randomUUID,
+});
 
 function publishingError({ code }: Refusal): ApiError {
   if (code === 'tradeMissing') return noSuchTrade();
-  if (code === 'planRequired') return new ApiError('invalid_request', 'Only a trade with a plan can be public.');
-  if (code === 'updateRequired') return new ApiError('server_outdated', 'Update the server to publish this trade.');
+  if (code === 'planRequired')
+    return new ApiError('invalid_request', 'Only a trade with a plan can be public.');
+  if (code === 'updateRequired')
+    return new ApiError('server_outdated', 'Update the server to publish this trade.');
   return tradeFull();
 }
 

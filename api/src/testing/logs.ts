@@ -8,7 +8,12 @@ export const after = (log: TradeLog, ...commands: Command[]): TradeLog =>
 
 /** With a record from a later version, of this many bytes or so, that changes no result. */
 export const padded = (log: TradeLog, bytes: number): TradeLog => {
-  const padding = { id: randomUUID(), type: 'drawing', updatedAt: '2026-03-03T12:00:00.000Z', path: 'x'.repeat(bytes) };
+  const padding = {
+    id: randomUUID(),
+    type: 'drawing',
+    updatedAt: '2026-03-03T12:00:00.000Z',
+    path: 'x'.repeat(bytes),
+  };
   return { id: log.id, records: [...log.records, padding] };
 };
 

@@ -123,7 +123,8 @@ it('Webull updates an order that a later file shows further filled', () => {
   const order = (filled, price, day) =>
     `${headerOf(BROKER_FILES.webull, 'Filled Time')}\nZinc,ZINC,Buy,Filled,${filled},80,@8.10,${price},GTC,09/13/2025 09:45:00 EDT,09/${day}/2025 09:50:00 EDT`;
   const journal = new ImportingJournal();
-  for (const text of [order(30, '8.10', 13), order(80, '8.05', 16), order(30, '8.10', 13)]) journal.import(text);
+  for (const text of [order(30, '8.10', 13), order(80, '8.05', 16), order(30, '8.10', 13)])
+    journal.import(text);
   expect(journal.trades).toMatchObject([{ openQuantity: '80', averageEntry: '8.05' }]);
 });
 

@@ -2,7 +2,16 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { roundTo, sumOf } from '../amounts';
 import { plannedTrade } from '../testing';
-import { activate, adjustTrade, closeTrade, correctFill, markHit, partialExit, scaleIn, summarizeTrade } from '../trade';
+import {
+  activate,
+  adjustTrade,
+  closeTrade,
+  correctFill,
+  markHit,
+  partialExit,
+  scaleIn,
+  summarizeTrade,
+} from '../trade';
 import { breakevenStop, exitPnl, holdTimeOf, newlyDoubted, portionOfOpen, takesLastUnit } from './live';
 import { openTotals } from './live-totals';
 import { reviewTrade } from './review';
@@ -45,7 +54,12 @@ test('breakeven is offered after a hit, and never where it would loosen the stop
 });
 
 test('after an add that follows an exit, lots and breakeven use the cost of the open units', () => {
-  const { trade } = plannedTrade({ targets: [{ id: 'g1', price: '55', weightPct: '90' }, { id: 'g2', price: '70', weightPct: '10' }] }).run(
+  const { trade } = plannedTrade({
+    targets: [
+      { id: 'g1', price: '55', weightPct: '90' },
+      { id: 'g2', price: '70', weightPct: '10' },
+    ],
+  }).run(
     activate({ quantity: '100', isWholePosition: true }),
     markHit('g1'),
     scaleIn({ price: '62', quantity: '90' }),
@@ -79,8 +93,16 @@ test('open totals keep currencies apart, and a stop that locks in a gain offsets
     plannedTrade({ entry: '900', stop: '840', targets: [{ price: '1000', weightPct: '100' }] }),
   ].map(({ trade }) => summarizeTrade(trade));
   expect(openTotals(summaries, 'USD')).toMatchObject([
-    { currency: 'USD', active: { count: 2, atRisk: '100', invested: '3500' }, planned: { atRisk: '60', invested: '900' } },
-    { currency: 'EUR', active: { count: 0, atRisk: '0' }, planned: { count: 1, atRisk: '100', invested: '2500' } },
+    {
+      currency: 'USD',
+      active: { count: 2, atRisk: '100', invested: '3500' },
+      planned: { atRisk: '60', invested: '900' },
+    },
+    {
+      currency: 'EUR',
+      active: { count: 0, atRisk: '0' },
+      planned: { count: 1, atRisk: '100', invested: '2500' },
+    },
   ]);
 });
 

@@ -58,7 +58,13 @@ describe('a rate', () => {
   });
 
   it('is asked for the way round that people know it', () => {
-    const pairs = [pair('HKD', 'USD'), pair('JPY', 'GBP'), pair('USD', 'JPY'), pair('USD', 'EUR'), pair('BTC', 'USD')];
+    const pairs = [
+      pair('HKD', 'USD'),
+      pair('JPY', 'GBP'),
+      pair('USD', 'JPY'),
+      pair('USD', 'EUR'),
+      pair('BTC', 'USD'),
+    ];
     expect(pairs.map(isQuotedInverse)).toEqual([true, true, false, false, false]);
   });
 

@@ -14,7 +14,8 @@ export interface Quote {
 }
 
 const DOLLARS = ['USD', 'USDT', 'USDC'];
-const MANY_TO_THE_DOLLAR = 'BRL CNY CZK DKK HKD HUF IDR ILS INR JPY KRW MXN MYR NOK PHP PLN SEK THB TRY TWD ZAR'.split(' ');
+const MANY_TO_THE_DOLLAR =
+  'BRL CNY CZK DKK HKD HUF IDR ILS INR JPY KRW MXN MYR NOK PHP PLN SEK THB TRY TWD ZAR'.split(' ');
 /** No quote that a person types is longer. */
 const QUOTE_DIGITS = 10;
 

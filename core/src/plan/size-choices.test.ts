@@ -98,7 +98,11 @@ describe('the usual fee', () => {
   it("is that of the asset class, and only on a trade in the account's currency", () => {
     const settings = { ...defaultSettings('USD'), stockFee: rule };
     const feeOn = (assetClass, currency) => usualFeeOn({ assetClass, currency }, settings);
-    expect([feeOn('stock', 'USD'), feeOn('crypto', 'USD'), feeOn('stock', 'JPY')]).toEqual([rule, NO_FEE, NO_FEE]);
+    expect([feeOn('stock', 'USD'), feeOn('crypto', 'USD'), feeOn('stock', 'JPY')]).toEqual([
+      rule,
+      NO_FEE,
+      NO_FEE,
+    ]);
   });
 
   it('is not charged where nothing is traded', () => {

@@ -21,9 +21,12 @@ it.each(DISGUISED)('refuses to save a ticker with %s', (_, ticker) => {
   expect(() => plannedTrade({ ticker })).toThrow('tickerHidden');
 });
 
-it.each(DISGUISED)('opens and trades a stored ticker with %s, and shows it harmlessly', (_, stored, shown) => {
-  const log = JSON.parse(JSON.stringify(plannedTrade().log).replace('AAPL', stored));
-  expect(foldTrade(log).ticker).toBe(shown);
-  const { trade } = new TradeScript(log, 'later', '2026-03-03T12:00:00Z').run(activate());
-  expect(trade).toMatchObject({ ticker: shown, state: 'active' });
-});
+it.each(DISGUISED)(
+  'opens and trades a stored ticker with %s, and shows it harmlessly',
+  (_, stored, shown) => {
+    const log = JSON.parse(JSON.stringify(plannedTrade().log).replace('AAPL', stored));
+    expect(foldTrade(log).ticker).toBe(shown);
+    const { trade } = new TradeScript(log, 'later', '2026-03-03T12:00:00Z').run(activate());
+    expect(trade).toMatchObject({ ticker: shown, state: 'active' });
+  },
+);

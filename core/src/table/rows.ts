@@ -30,7 +30,9 @@ export const asKeyword = (text: string): string =>
 
 /** "Close/Last", " CLOSE* " and "Close (USD)" give closelast, close and close. */
 export const bareName = (heading: string): string =>
-  asKeyword(heading).toLowerCase().replace(/[([].*[)\]]|[^a-z\u00df-\u02af\u0370-\u1fff\u3040-\ud7af]/g, '');
+  asKeyword(heading)
+    .toLowerCase()
+    .replace(/[([].*[)\]]|[^a-z\u00df-\u02af\u0370-\u1fff\u3040-\ud7af]/g, '');
 
 export const isSummaryLabel = (text: string): boolean => SUMMARY_LABEL.test(text);
 

@@ -15,7 +15,10 @@ const isErasureMark = ({ type, id, updatedAt }: RecordEnvelope): boolean =>
 const isWork = ({ type }: RecordEnvelope): boolean => type !== 'hidden' && type !== 'published';
 
 function newestTime({ records }: TradeLog, counts: (record: RecordEnvelope) => boolean): string {
-  return records.reduce((newest, record) => (counts(record) && record.updatedAt > newest ? record.updatedAt : newest), '');
+  return records.reduce(
+    (newest, record) => (counts(record) && record.updatedAt > newest ? record.updatedAt : newest),
+    '',
+  );
 }
 
 /** Empty if the trade was never erased. */

@@ -43,7 +43,11 @@ async function persisterIn(journal: Journal): Promise<Persister> {
       .catch(() => undefined);
   }
   return createSyncStoragePersister({
-    storage: { getItem: () => stored ?? null, setItem: (_, text) => write(text), removeItem: () => write(null) },
+    storage: {
+      getItem: () => stored ?? null,
+      setItem: (_, text) => write(text),
+      removeItem: () => write(null),
+    },
     serialize,
     throttleTime: 0,
   });

@@ -15,8 +15,7 @@ const FEE_PLACES = 8;
 
 // Forex Statements has the same columns, and one more.
 const isCashBalance = (columns: Columns): boolean =>
-  columns.has('date', 'time', 'type', 'ref', 'description', 'amount', 'balance') &&
-  !columns.has('amountusd');
+  columns.has('date', 'time', 'type', 'ref', 'description', 'amount', 'balance') && !columns.has('amountusd');
 const isTradeHistory = (columns: Columns): boolean => columns.has('exectime', 'side', 'qty', 'poseffect');
 
 const time = (row: Row): string => row.text('exectime') || `${row.text('date')} ${row.text('time')}`.trim();

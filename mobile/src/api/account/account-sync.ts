@@ -32,7 +32,11 @@ function inAccountEpoch(
   const isCurrent = (): boolean => isWanted() && journal.generation === generation;
   return inServerEpoch(
     { journal, call: owner.call, isCurrent, report: device.report },
-    { epoch: account.epoch, onNewEpoch: (epoch) => owner.change({ epoch }), onSetupsLapsed: owner.onRestored },
+    {
+      epoch: account.epoch,
+      onNewEpoch: (epoch) => owner.change({ epoch }),
+      onSetupsLapsed: owner.onRestored,
+    },
     work,
   );
 }
@@ -44,10 +48,16 @@ export function downloadEverything(
   owner: Omit<SyncOwner, 'onStatus'>,
 ): Promise<void> {
   // From the start, since the cursor may have passed a trade that was not understood, or is now damaged.
-  return inAccountEpoch(device, account, owner, () => true, async (link) => {
-    const { skipped } = await pullChanges(link, { since: 0 });
-    if (skipped > 0) throw new ApiError('bad_reply');
-  });
+  return inAccountEpoch(
+    device,
+    account,
+    owner,
+    () => true,
+    async (link) => {
+      const { skipped } = await pullChanges(link, { since: 0 });
+      if (skipped > 0) throw new ApiError('bad_reply');
+    },
+  );
 }
 
 /** Syncs one account's own journal, for as long as its session and its sync switch stay as they are. */
@@ -70,7 +80,13 @@ export function startSync(device: Device, account: DeviceAccount, owner: SyncOwn
     const { generation } = journal;
     const { epoch } = device.state.get().account!;
     try {
-      await inAccountEpoch(device, { ...account, epoch }, owner, () => !isStopped, (link) => work(link, options));
+      await inAccountEpoch(
+        device,
+        { ...account, epoch },
+        owner,
+        () => !isStopped,
+        (link) => work(link, options),
+      );
     } catch (error) {
       const isExpected = error instanceof Superseded || hasCode(error, 'offline', 'unauthorized');
       // Another kind of error might quote a trade in its message.

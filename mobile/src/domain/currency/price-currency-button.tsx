@@ -64,13 +64,13 @@ export function PriceCurrencyButton({ value, currency, onChange }: PriceCurrency
         </Text>
         <Icon name="chevronDown" size={16} tone="muted" />
       </Touchable>
-      <Sheet
-        open={isOpen}
-        onClose={() => setOpen(false)}
-        title={t`Price currency`}
-      >
-<Text variant="caption" tone="muted" className="-mt-1 px-1">{t`What the prices are quoted in. Risk and P&L stay in ${currency}.`}</Text>
-<PriceCurrencyForm value={value} currency={currency} onChange={choose} />
+      <Sheet open={isOpen} onClose={() => setOpen(false)} title={t`Price currency`}>
+        <Text
+          variant="caption"
+          tone="muted"
+          className="-mt-1 px-1"
+        >{t`What the prices are quoted in. Risk and P&L stay in ${currency}.`}</Text>
+        <PriceCurrencyForm value={value} currency={currency} onChange={choose} />
       </Sheet>
     </>
   );

@@ -39,7 +39,9 @@ export function RungLabel({ rung }: { rung: Rung }) {
         </Text>
       ) : null}
       {details.filter(hasLongNumber).map((phrase) => (
-        <OneLineText key={phrase} variant="caption" tone="muted">{phrase}</OneLineText>
+        <OneLineText key={phrase} variant="caption" tone="muted">
+          {phrase}
+        </OneLineText>
       ))}
     </View>
   );

@@ -2,7 +2,15 @@ import type { RiskLevels } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { AmountField, FieldError, IconButton, OneLineText, Text, type TextFieldProps, useTextScale } from '@/components';
+import {
+  AmountField,
+  FieldError,
+  IconButton,
+  OneLineText,
+  Text,
+  type TextFieldProps,
+  useTextScale,
+} from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { shortSymbol } from './level-words';
 import { type TargetWidths, shownTarget, targetWidths } from './target-widths';
@@ -48,7 +56,12 @@ function TargetHeading({ index, caption, figure, characters }: HeadingProps) {
   const place = index + 1;
   const room = (useWindowDimensions().width - HEADING_MARGINS) / useTextScale();
   const isStacked = NAME_WIDTH + characters * CAPTION_CHARACTER_WIDTH > room;
-  const details = { variant: 'caption', tone: 'muted', testID: `target-units-${index}`, children: caption } as const;
+  const details = {
+    variant: 'caption',
+    tone: 'muted',
+    testID: `target-units-${index}`,
+    children: caption,
+  } as const;
   return (
     <View accessible className="px-1">
       <View className="flex-row flex-wrap gap-x-2">

@@ -92,12 +92,13 @@ function CurrencyForm({ onSaved }: { onSaved: () => void }) {
 export function CurrencySheet(sheet: SettingSheetProps) {
   const { t } = useLingui();
   return (
-    <Sheet
-      title={t`Currency`}
-      {...sheet}
-    >
-<Text variant="caption" tone="muted" className="-mt-1 px-1">{t`What your account is held in. Each plan names the currency of its prices.`}</Text>
-<CurrencyForm onSaved={sheet.onClose} />
+    <Sheet title={t`Currency`} {...sheet}>
+      <Text
+        variant="caption"
+        tone="muted"
+        className="-mt-1 px-1"
+      >{t`What your account is held in. Each plan names the currency of its prices.`}</Text>
+      <CurrencyForm onSaved={sheet.onClose} />
     </Sheet>
   );
 }

@@ -111,7 +111,9 @@ export function FeeSheet({ assetClass, open, onClose }: SettingSheetProps & { as
     <Sheet
       title={assetClass === 'stock' ? t`Usual fee for stocks` : t`Usual fee for crypto`}
 
-      open={open} onClose={close} dirty={isTyped}
+      open={open}
+      onClose={close}
+      dirty={isTyped}
     >
       <Text
         variant="caption"

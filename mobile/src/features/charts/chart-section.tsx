@@ -1,11 +1,4 @@
-import {
-  type ChartPoint,
-  type Trade,
-  exact,
-  lastDays,
-  toDecimal,
-  tradingDayOf,
-} from '@journal/core';
+import { type ChartPoint, type Trade, exact, lastDays, toDecimal, tradingDayOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
@@ -59,8 +52,7 @@ function ServerChart({ trade, onLoadFile }: { trade: Trade; onLoadFile: () => un
   const { t } = useLingui();
   const isOnline = useOnline();
   const { chart, error, isLoading, retry } = useServerPrices(trade);
-  const problem =
-    chart && hasCode(error, 'offline') ? null : chartProblem(error, trade.ticker);
+  const problem = chart && hasCode(error, 'offline') ? null : chartProblem(error, trade.ticker);
   const load = <TextButton label={t`Load prices from a file`} onPress={onLoadFile} />;
   const notice = problem && <Problem {...problem} onRetry={retry} />;
 

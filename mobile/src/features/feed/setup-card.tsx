@@ -40,7 +40,12 @@ export function SetupCard({ setup, showsAuthor }: { setup: PublicSetup; showsAut
           const place = index + 1;
           const weight = format.percent(target.weightPct);
           return (
-            <Figure key={place} label={t`T${place} · ${weight}`} value={price(target.price)} isHit={target.hit} />
+            <Figure
+              key={place}
+              label={t`T${place} · ${weight}`}
+              value={price(target.price)}
+              isHit={target.hit}
+            />
           );
         })}
       </View>

@@ -6,7 +6,11 @@ import { goBack, toast } from '@/components';
 import { askToJoin } from '../join-question';
 
 /** The user may still back out at the question about the device's trades. */
-export async function finishSignIn(serverUrl: string, session: Session, methods: SignInMethods): Promise<void> {
+export async function finishSignIn(
+  serverUrl: string,
+  session: Session,
+  methods: SignInMethods,
+): Promise<void> {
   const before = accounts.account;
   const name = session.email ?? `@${session.handle}`;
   if (!(await accounts.signIn(serverUrl, session, askToJoin(name)))) return;

@@ -102,7 +102,11 @@ export function OutcomesCard() {
   if (!whole) return null;
 
   const { currency, accountSize } = account;
-  const outcomes = planOutcomes(whole.plan, whole.sized, usualFeeOn({ assetClass: whole.plan.assetClass, currency }, settings));
+  const outcomes = planOutcomes(
+    whole.plan,
+    whole.sized,
+    usualFeeOn({ assetClass: whole.plan.assetClass, currency }, settings),
+  );
   const { stoppedAtOnce, stoppedAfter, allHit, breakEvenWinRate, allHitFees } = outcomes;
   const lineOf = (label: string, testID: string, { pnl, r }: PlanResult) => ({
     ...{ label, testID },
