@@ -11,9 +11,9 @@ import { TablePreviewCards } from './preview/table-preview';
 import { wordRefusal } from './problem-words';
 import { ProgressBar } from './progress-bar';
 import { type ImportState, useImport } from './use-import';
-import { backupTradeCount } from './work/backup-file';
-import type { Offer } from './work/read-picked';
-import { importedCount, newlyWaiting } from './work/store-import';
+import { backupTradeCount } from './steps/backup-file';
+import type { Offer } from './steps/read-picked';
+import { importedCount, newlyWaiting } from './steps/store-import';
 
 function Problem({ problem }: { problem: NonNullable<ImportState['problem']> }) {
   const { t } = useLingui();

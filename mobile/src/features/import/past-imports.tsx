@@ -7,9 +7,9 @@ import { useFormat } from '@/i18n/use-format';
 import { useJournal } from '@/storage/current-journal';
 import type { Journal } from '@/storage/journal';
 import { wordSource } from './problem-words';
-import { type PastImport, pastImports } from './work/ledger';
-import type { Progress } from './work/task';
-import { reviewImport, undoImport } from './work/undo-import';
+import { type PastImport, pastImports } from './steps/ledger';
+import type { Progress } from './steps/task';
+import { reviewImport, undoImport } from './steps/undo-import';
 
 const tradesOf = (count: number): string => plural(count, { one: '# trade', other: '# trades' });
 

@@ -7,11 +7,11 @@ import { useRegion } from '@/i18n/region';
 import type { IncomingFile } from '@/platform/file-types';
 import { currentJournal } from '@/storage/current-journal';
 import { settings } from '@/storage/settings';
-import { type BackupOffer, storeBackup } from './work/backup-file';
-import { type Offer, readPicked } from './work/read-picked';
-import { StoppedPartWay } from './work/store-import';
-import { replan, reread, storeTable } from './work/table-file';
-import { Cancelled, type Progress } from './work/task';
+import { type BackupOffer, storeBackup } from './steps/backup-file';
+import { type Offer, readPicked } from './steps/read-picked';
+import { StoppedPartWay } from './steps/store-import';
+import { replan, reread, storeTable } from './steps/table-file';
+import { Cancelled, type Progress } from './steps/task';
 
 export interface ImportState {
   fileName: string;

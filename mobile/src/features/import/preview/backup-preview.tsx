@@ -5,7 +5,7 @@ import { Banner, Card, SwitchRow } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useSettings } from '@/storage/settings';
 import type { ImportFlow } from '../use-import';
-import type { BackupOffer } from '../work/backup-file';
+import type { BackupOffer } from '../steps/backup-file';
 import { RestoreSwitch } from './restore-switch';
 import { TradeCounts } from './trade-counts';
 

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Card, SwitchRow } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import type { ImportFlow } from '../use-import';
-import type { TablePreview } from '../work/table-file';
+import type { TablePreview } from '../steps/table-file';
 import { RestoreSwitch } from './restore-switch';
 import { ShortList } from './short-list';
 

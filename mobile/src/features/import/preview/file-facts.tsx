@@ -4,7 +4,7 @@ import { Group, GroupRow } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { wordSource } from '../problem-words';
 import type { ImportFlow } from '../use-import';
-import type { TablePreview } from '../work/table-file';
+import type { TablePreview } from '../steps/table-file';
 import { ChoiceRow } from './choice-row';
 import { DATE_ORDER_NAMES } from './row-words';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Banner, Button, Card, Group, GroupRow, Text } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import type { ImportFlow } from '../use-import';
-import type { Question, TableOffer } from '../work/table-file';
+import type { Question, TableOffer } from '../steps/table-file';
 import { ColumnRows, FIELD_NAMES } from './column-rows';
 import { DATE_ORDER_NAMES } from './row-words';
 

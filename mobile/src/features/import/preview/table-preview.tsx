@@ -6,7 +6,7 @@ import { Banner, Card, SignedFigure, Text } from '@/components';
 import { DirectionChip, StateChip } from '@/domain/trade/trade-chips';
 import { useFormat } from '@/i18n/use-format';
 import type { ImportFlow } from '../use-import';
-import type { TablePreview } from '../work/table-file';
+import type { TablePreview } from '../steps/table-file';
 import { Decisions } from './decisions';
 import { FileFacts } from './file-facts';
 import { FileLine, LeftOutRows } from './left-out-rows';
