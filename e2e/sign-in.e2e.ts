@@ -195,6 +195,8 @@ test('deleting local data signs every tab out, and deletes nothing on the server
   const { page, context } = await openApp({ server, journal });
   const secondTab = await context.newPage();
   await secondTab.goto('/settings');
+  // A tab that starts while a code is awaited opens on the code step.
+  await expectVisible(byId(secondTab, 'settings-screen'));
   await page.bringToFront();
   await signIn(page, server, 'trader@example.com', 'Add to my account');
   await expectSynced(secondTab);
