@@ -27,7 +27,7 @@ export { dismissToast, ScreenToastDock, toast } from './overlays/toast';
 
 export * from './screens/app-frame';
 export * from './screens/header-bar';
-export * from './screens/list-cell';
+export * from './screens/long-list';
 export * from './screens/screen';
 export * from './screens/tab-bar';
 export * from './screens/tab-screen';

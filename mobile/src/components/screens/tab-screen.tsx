@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import {
@@ -12,7 +12,7 @@ import { OneLineText } from '../text/one-line-text';
 import { ScreenToastDock } from '../overlays/toast';
 import { Appear } from '../theme/motion';
 import { HEADER_TITLE, HeaderBar } from './header-bar';
-import { ListCell } from './list-cell';
+import { LongList } from './long-list';
 import { useTabBarTop } from './tab-bar';
 
 const LARGE_TITLE_HEIGHT = 40;
@@ -112,10 +112,7 @@ function TitledList<Item>({ title, leading, actions, testID, header, empty, ...l
   return (
     <TabRoot {...{ title, leading, actions, testID }}>
       {(scrolling) => (
-        <FlashList
-          CellRendererComponent={ListCell}
-          // Otherwise a row added at the top would arrive out of sight.
-          maintainVisibleContentPosition={{ disabled: true }}
+        <LongList
           ItemSeparatorComponent={RowGap}
           ListHeaderComponent={
             <View className="pb-3">

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type RefObject, useRef } from 'react';
 import { View } from 'react-native';
 import {
   Button,
   Divider,
-  ListCell,
+  LongList,
   OneLineText,
   SectionLabel,
   Sheet,
@@ -116,26 +116,24 @@ function Line({ id, line }: { id: string; line: TradeLine }) {
   );
 }
 
-interface LongListProps {
+interface TradeListProps {
   explanation: Explanation;
   onClose: () => void;
   /** Outlives the list, which is unmounted while one of its trades is open. */
   offsetRef: RefObject<number>;
 }
 
-function LongList({ explanation, onClose, offsetRef }: LongListProps) {
+function TradeList({ explanation, onClose, offsetRef }: TradeListProps) {
   const list = useRef<FlashListRef<{ id: string }>>(null);
   const { trades, lineAt } = explanation.listing;
   return (
-    <FlashList
+    <LongList
       ref={list}
-      CellRendererComponent={ListCell}
       data={trades}
       keyExtractor={(trade) => trade.id}
       renderItem={({ item, index }) => <Line id={item.id} line={lineAt(index)} />}
       ListHeaderComponent={<Working {...{ explanation, onClose }} />}
       contentContainerStyle={LIST_PADDING}
-      maintainVisibleContentPosition={{ disabled: true }}
       onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.y)}
       onLoad={() => list.current?.scrollToOffset({ offset: offsetRef.current, animated: false })}
     />
@@ -177,7 +175,7 @@ export function ExplainSheet({ view, topic, open, onClose }: ExplainSheetProps) 
           ))}
         </View>
       ) : (
-        <LongList {...{ explanation, onClose, offsetRef }} />
+        <TradeList {...{ explanation, onClose, offsetRef }} />
       )}
     </Sheet>
   );

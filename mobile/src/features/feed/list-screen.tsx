@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DeviceAccount } from '@/api/account/account-state';
 import { useSyncingAccount } from '@/api/current-account';
-import { ListCell, RowGap, Screen, goBack } from '@/components';
+import { LongList, RowGap, Screen, goBack } from '@/components';
 import { type NeedsSync, SyncExplainer } from './sync-explainer';
 
 export const backToFeed = (): void => goBack('/feed');
@@ -28,9 +28,7 @@ export function ListScreen({ onTurnOnSync, children, ...screen }: ListScreenProp
 export function CardList<Item>(list: FlashListProps<Item>) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={{ disabled: true }}
+    <LongList
       contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: bottom + 24 }}
       ItemSeparatorComponent={RowGap}
       {...list}

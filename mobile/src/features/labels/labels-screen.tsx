@@ -1,6 +1,5 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import {
   EmptyState,
   GroupRow,
   Icon,
-  ListCell,
+  LongList,
   Loading,
   Screen,
   SegmentedControl,
@@ -81,12 +80,10 @@ export function LabelsScreen() {
           />
         )}
       </View>
-      <FlashList
+      <LongList
         key={kind}
-        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottom + 24 }}
         data={labelsMatching(uses ?? [], typed)}
         keyExtractor={(label) => label.key}

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, ListCell, Sheet, Text } from '@/components';
+import { Button, Card, LongList, Sheet, Text } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 
 interface ListProps<Item> {
@@ -22,11 +21,10 @@ export function ListSheet<Item>({
 }: ListProps<Item> & { open: boolean; onClose: () => void }) {
   return (
     <Sheet title={title} scroll={false} {...sheet}>
-      <FlashList
+      <LongList
         data={items}
         extraData={render}
         tabIndex={0}
-        CellRendererComponent={ListCell}
         ListHeaderComponent={
           note ? (
             <Text variant="caption" tone="muted" className="px-5 pb-2">

@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type Ref, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/**
+ * Browsers report a layout late, to the handler of an earlier render, and FlashList throws if the list has by
+ * then shrunk past that row. This reports to the current one.
+ */
+function Cell({ index: _, onLayout, ...props }: ViewProps & { index: number }) {
+  const current = useRef(onLayout);
+  useLayoutEffect(() => {
+    current.current = onLayout;
+    return () => {
+      current.current = undefined;
+    };
+  }, [onLayout]);
+  return <View onLayout={(event) => current.current?.(event)} {...props} />;
+}
+
+/** How far past each edge rows are drawn: as on phones, where browsers would draw twice as far for every filter. */
+const DRAW_DISTANCE = 250;
+/** Each batch of first rows costs a layout of the whole page, so the first batch fills the screen. */
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+/** Otherwise a row added at the top would arrive out of sight. */
+const STAY_AT_TOP = { disabled: true };
+
+/** Draws only the rows in view. */
+export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_BATCH}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      {...props}
+    />
+  );
+}
