@@ -63,6 +63,9 @@ describe.each(engines)('the limits of a push on %s', (engine) => {
     };
     expect(await statusWith(JSON.parse('['.repeat(100) + ']'.repeat(100)))).toBe(413);
     expect(await statusWith(Array(API_LIMITS.pushItems).fill(0))).toBe(413);
+    const named = (count) => Array.from({ length: count }, (_, at) => ({ [`field${at}`]: 0 }));
+    expect(await statusWith(named(API_LIMITS.pushLayouts))).toBe(413);
+    expect(await statusWith(named(API_LIMITS.pushLayouts - 200))).toBe(200);
     expect(await statusWith(['\\', '"[{,'.repeat(API_LIMITS.pushItems)])).toBe(200);
   });
 
