@@ -80,12 +80,14 @@ type Read<Shape> = { [Field in keyof Shape]: Shape[Field] extends Reader<infer V
 
 export function objectOf<Shape extends Record<string, Reader<unknown>>>(shape: Shape): Reader<Read<Shape>> {
   const fields = Object.keys(shape);
+  const readers = Object.values(shape);
   return (value) => {
     if (!isObject(value)) return refuse('', mustBe('object', value));
-    const read: Record<string, unknown> = {};
+    // Starting with every field in place, since an object that gains dozens one by one becomes a slow table.
+    const read: Record<string, unknown> = { ...shape };
     let at = 0;
     try {
-      for (; at < fields.length; at++) read[fields[at]!] = shape[fields[at]!]!(value[fields[at]!]);
+      for (; at < fields.length; at++) read[fields[at]!] = readers[at]!(value[fields[at]!]);
     } catch (error) {
       throw within(`.${fields[at]}`, error);
     }
