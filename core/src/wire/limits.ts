@@ -9,8 +9,11 @@ export const API_LIMITS = {
   /** Of a push's JSON values, and their levels. The largest trade stays within both. */
   pushItems: 300_000,
   pushNesting: 32,
-  /** Of the different runs of field names that a push's objects start with. Real trades have some hundreds. */
-  pushLayouts: 20_000,
+  /**
+   * Of the different runs of field names that a push’s objects start with. Real trades have a few hundred, and past
+   * this many V8 stops sharing layouts, and parses several times more slowly.
+   */
+  pushLayouts: 1500,
   /** Of the stored trades that one push is merged with, which bounds its work and its reply. */
   mergeBytes: 8 * 1024 * 1024,
   /** Of one trade's records as JSON, after merging. */
