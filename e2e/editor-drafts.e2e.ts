@@ -30,6 +30,8 @@ test('an unsaved plan survives a restart, and Start over and leaving ask first',
   await button(page, 'Start over').click();
   await button(dialog(page), 'Start over').click();
   await expectValue(byId(page, 'entry'), '');
+  // The guard on Back follows the form a moment late, as the outcomes do.
+  await expectGone(byId(page, 'outcomes'));
   await byId(page, 'undo').click();
   await expectValue(byId(page, 'entry'), '50');
   await expectVisible(byId(page, 'outcomes'));
