@@ -13,7 +13,7 @@ test.for([
 });
 
 test('steps and amounts convert both ways without loss', () => {
-  const steps = fc.bigInt({ min: 0n, max: 10n ** 33n });
+  const steps = fc.bigInt({ min: -(10n ** 33n), max: 10n ** 33n });
   fc.assert(
     fc.property(steps, fc.integer({ min: 0, max: 18 }), (count, places) => {
       const amount = fromSteps(count, places);

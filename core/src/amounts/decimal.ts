@@ -71,11 +71,14 @@ export function trimZeros(value: string): Decimal {
   return end ? `${digits}.${fraction.slice(0, end)}` : digits;
 }
 
-/** The amount that some steps of 10^−places, none of them negative, come to. */
+/** The amount that some steps of 10^−places come to. */
 export function fromSteps(steps: bigint, places: number): Decimal {
-  const digits = String(steps).padStart(places, '0');
+  if (steps < 0n) return `-${fromSteps(-steps, places)}`;
+  const digits = String(steps).padStart(places + 1, '0');
   const point = digits.length - places;
-  return trimZeros(`${digits.slice(0, point)}.${digits.slice(point)}`);
+  let end = digits.length;
+  while (end > point && digits[end - 1] === '0') end--;
+  return end > point ? `${digits.slice(0, point)}.${digits.slice(point, end)}` : digits.slice(0, point);
 }
 
 export function fitsDigitLimits(value: Decimal): boolean {

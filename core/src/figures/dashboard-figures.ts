@@ -4,11 +4,11 @@ import { type Day, type Month, type TimeSpan, type TimeZone, dayAt, spanOfDays }
 import { type OutcomeFigures, outcomeFigures } from './outcomes';
 import { type Period, daysBeforePeriod, periodSchema, periodSpan } from './period';
 import { type PlanFigures, planFigures } from './plan-figures';
-import { type ClosedResult, selectResults } from './result';
+import type { ClosedResult } from './result';
+import { type Selector, selectorOf } from './selection';
 import { type DatedGroup, stretchesOf } from './stretches';
-import { sumsOf } from './sums';
 import { totalsFrom, withoutDust } from './totals';
-import { type TradeFilter, applyFilter } from './trade-filter';
+import type { TradeFilter } from './trade-filter';
 import { type Course, type Streaks, walkThrough } from './walk';
 
 export interface FigureOptions {
@@ -52,34 +52,27 @@ export function spanOfPeriod(options: FigureOptions): TimeSpan {
   return periodSpan(options.period, todayOf(options), options.timeZone);
 }
 
-function resultsIn(
-  results: readonly ClosedResult[],
-  span: TimeSpan,
-  { currency, filter }: FigureOptions,
-): readonly ClosedResult[] {
-  return applyFilter(selectResults(results, currency, span), filter);
-}
-
 /** The trades behind the figures, oldest close first. Streaks count places in this list. */
 export function periodResults(
   results: readonly ClosedResult[],
   options: FigureOptions,
 ): readonly ClosedResult[] {
-  return resultsIn(results, spanOfPeriod(options), options);
+  return selectorOf(results, options.currency, options.filter)(spanOfPeriod(options)).ordered;
 }
 
-function previousFigures(results: readonly ClosedResult[], options: FigureOptions): OutcomeFigures | null {
+function previousFigures(select: Selector, options: FigureOptions): OutcomeFigures | null {
   const days = daysBeforePeriod(options.period, todayOf(options));
-  const before = days ? resultsIn(results, spanOfDays(days.first, days.last, options.timeZone), options) : [];
-  return before.length > 0 ? outcomeFigures(sumsOf([before])) : null;
+  const before = days && select(spanOfDays(days.first, days.last, options.timeZone));
+  return before?.ordered.length ? outcomeFigures(before.sumUp([before.ordered])) : null;
 }
 
 /** Every figure of one period, currency and filter, from results in any order. */
 export function dashboardFigures(results: readonly ClosedResult[], options: FigureOptions): DashboardFigures {
   const span = spanOfPeriod(options);
-  const ordered = resultsIn(results, span, options);
+  const select = selectorOf(results, options.currency, options.filter);
+  const { ordered, sumUp } = select(span);
   const months = stretchesOf(ordered, 'month', options.timeZone);
-  const sums = sumsOf(months.map((month) => month.results));
+  const sums = sumUp(months.map((month) => month.results));
   const outcomes = outcomeFigures(sums);
   const plans = planFigures(sums);
   const tradesWithR = outcomes.inR.tradeCount;
@@ -105,6 +98,6 @@ export function dashboardFigures(results: readonly ClosedResult[], options: Figu
     months: months.map((month, place) =>
       Object.assign(totalsFrom(sums.byStretch[place]!), { key: month.key, span: month.span }),
     ),
-    previous: previousFigures(results, options),
+    previous: previousFigures(select, options),
   };
 }

@@ -1,3 +1,4 @@
+export { makeBooks } from './books';
 export type { Group } from './breakdowns';
 export * from './calendar-days';
 export { tradesAlong } from './curve';

@@ -2,6 +2,7 @@ import type { Decimal } from '../amounts';
 import { type AssetClass, type Direction, MAX_TARGETS } from '../plan';
 import { type Trade, type TradeSummary, summarizeTrade } from '../trade';
 import { type Addends, addendsOf } from './addends';
+import { makeBooks } from './books';
 import type { TimeSpan } from './calendar-days';
 import { type GroupIds, groupIdsOf } from './group-ids';
 import { rBinOf } from './r-bins';
@@ -135,37 +136,17 @@ export function byClose(a: ClosedResult, b: ClosedResult): number {
   return a.closedAt - b.closedAt || b.heldMs - a.heldMs || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 }
 
-/** One result for each closed trade, oldest close first. */
+/** One result for each closed trade, oldest close first, with their books made. */
 export function closedResults(trades: readonly Trade[]): ClosedResult[] {
   // Results that are made in the order in which they will be read lie together in memory, and are read faster.
-  return trades
+  const results = trades
     .filter((trade) => trade.state === 'closed' && !trade.deleted)
     .map((trade) => summarizeTrade(trade))
     .sort((a, b) => a.endedAt! - b.endedAt!)
     .map((summary) => closedResult(summary)!)
     .sort(byClose);
-}
-
-/** The results of one currency and span, oldest close first. It sorts only if they are out of order. */
-export function selectResults(
-  results: readonly ClosedResult[],
-  currency: string,
-  { from, to }: TimeSpan,
-): ClosedResult[] {
-  const selected = Array<ClosedResult>(results.length);
-  let count = 0;
-  let latest = -Infinity;
-  let inOrder = true;
-  for (let index = 0, { length } = results; index < length; index++) {
-    const result = results[index]!;
-    const { closedAt } = result;
-    if (closedAt < from || closedAt >= to || result.currency !== currency) continue;
-    if (closedAt <= latest && byClose(selected[count - 1]!, result) > 0) inOrder = false;
-    latest = closedAt;
-    selected[count++] = result;
-  }
-  selected.length = count;
-  return inOrder ? selected : selected.sort(byClose);
+  Array.from(makeBooks(results));
+  return results;
 }
 
 /** In results that are in order, the place of the first that closed at or after `time`. */

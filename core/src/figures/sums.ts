@@ -29,20 +29,27 @@ export interface Keyed<Key> {
   tally: Tally;
 }
 
+type Numbered<Key> = Keyed<Key> & { id: number };
+
+/** What some trades add up to, in a form that can be added to that of the trades after them. */
+export interface Subtotals {
+  byKind: Addends[];
+  /** One for each ticker, asset class and direction together, under its first trade. */
+  byMarket: Numbered<ClosedResult>[];
+  /** A name is spelled as on its first trade. */
+  bySetup: Numbered<string | null>[];
+  byTag: Numbered<string>[];
+  rHistogram: number[];
+  /** How many trades had each `ladder`. */
+  ladderCounts: number[];
+}
+
 /** All that a period's figures need which does not depend on the order of its trades. */
-export interface PeriodSums {
+export interface PeriodSums extends Subtotals {
   all: Sums;
   /** The sums of the trades of some kinds. */
   over: (counts: (kind: Kind) => boolean) => Sums;
   byStretch: Tally[];
-  /** One for each ticker, asset class and direction together, under its first trade. */
-  byMarket: Keyed<ClosedResult>[];
-  /** A name is spelled as on its first trade. */
-  bySetup: Keyed<string | null>[];
-  byTag: Keyed<string>[];
-  rHistogram: number[];
-  /** How many trades had each `ladder`. */
-  ladderCounts: number[];
 }
 
 /** One sort of group: its tallies by id, a way to open one, and the groups in the order opened. */
@@ -53,14 +60,16 @@ function ledger<Key>() {
     opened.push({ id, key });
     return 0n;
   };
-  const groups = (): Keyed<Key>[] => opened.map(({ id, key }) => ({ key, tally: byId[id]! }));
+  const groups = (): Numbered<Key>[] => opened.map(({ id, key }) => ({ id, key, tally: byId[id]! }));
   return [byId, open, groups] as const;
 }
 
 const addUp = (addends: readonly Addends[]): Addends => addends.reduce((sum, more) => sum + more, 0n);
 
-/** Adds up a period that is given in stretches, such as its months, reading each trade once. */
-export function sumsOf(stretches: readonly (readonly ClosedResult[])[]): PeriodSums {
+/** Adds up trades that are given in stretches, such as months, reading each trade once. */
+export function subtotalsOf(
+  stretches: readonly (readonly ClosedResult[])[],
+): Subtotals & Pick<PeriodSums, 'byStretch'> {
   const byKind = KINDS.map(() => 0n);
   const [byMarket, openMarket, markets] = ledger<ClosedResult>();
   const [bySetup, openSetup, setups] = ledger<string | null>();
@@ -88,13 +97,47 @@ export function sumsOf(stretches: readonly (readonly ClosedResult[])[]): PeriodS
     return tally;
   });
   return {
-    all: sumsFrom(addUp(byKind)),
-    over: (counts) => sumsFrom(addUp(byKind.filter((_, kind) => counts(KINDS[kind]!)))),
+    byKind,
     byStretch,
     byMarket: markets(),
     bySetup: setups(),
     byTag: tags(),
     rHistogram,
     ladderCounts,
+  };
+}
+
+function joinGroups<Key>(lists: readonly Numbered<Key>[][]): Numbered<Key>[] {
+  const [byId, open, groups] = ledger<Key>();
+  for (const list of lists) {
+    for (let place = 0, { length } = list; place < length; place++) {
+      const { id, key, tally } = list[place]!;
+      byId[id] = (byId[id] ?? open(id, key)) + tally;
+    }
+  }
+  return groups();
+}
+
+const joinCounts = (lists: readonly number[][]): number[] =>
+  lists.reduce((sums, counts) => sums.map((sum, place) => sum + counts[place]!));
+
+/** The subtotals of one or more parts together, given oldest first. */
+export function joinSubtotals(parts: readonly Subtotals[]): Subtotals {
+  return {
+    byKind: KINDS.map((_, kind) => addUp(parts.map(({ byKind }) => byKind[kind]!))),
+    byMarket: joinGroups(parts.map(({ byMarket }) => byMarket)),
+    bySetup: joinGroups(parts.map(({ bySetup }) => bySetup)),
+    byTag: joinGroups(parts.map(({ byTag }) => byTag)),
+    rHistogram: joinCounts(parts.map(({ rHistogram }) => rHistogram)),
+    ladderCounts: joinCounts(parts.map(({ ladderCounts }) => ladderCounts)),
+  };
+}
+
+export function periodSums(subtotals: Subtotals & Pick<PeriodSums, 'byStretch'>): PeriodSums {
+  const { byKind } = subtotals;
+  return {
+    ...subtotals,
+    all: sumsFrom(addUp(byKind)),
+    over: (counts) => sumsFrom(addUp(byKind.filter((_, kind) => counts(KINDS[kind]!)))),
   };
 }

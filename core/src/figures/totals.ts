@@ -72,9 +72,15 @@ export function currenciesOf(trades: readonly { currency: string }[]): string[] 
 
 /** One total for each currency, the most used first: currencies are never added together. */
 export function totalsByCurrency(results: readonly ClosedResult[]): (Totals & { currency: string })[] {
-  const currencies = currenciesOf(results);
-  return currencies.map((currency) => ({
-    currency,
-    ...totalsOf(currencies.length > 1 ? results.filter((result) => result.currency === currency) : results),
-  }));
+  const tallies = new Map<string, Tally>();
+  for (let index = 0, { length } = results; index < length;) {
+    // Most neighbours share a currency, so a run of them takes one look-up.
+    const { currency } = results[index]!;
+    let sum = tallies.get(currency) ?? 0n;
+    for (; index < length && results[index]!.currency === currency; index++) sum += results[index]!.tally;
+    tallies.set(currency, sum);
+  }
+  return Array.from(tallies, ([currency, tally]) => ({ currency, ...totalsFrom(tally) })).sort(
+    (a, b) => b.tradeCount - a.tradeCount || (a.currency < b.currency ? -1 : 1),
+  );
 }

@@ -18,7 +18,6 @@ export function toUnits(amount: Decimal): Units {
 const USUAL_PLACES = [2, 12, PLACES];
 
 export function fromUnits(units: Units): Decimal {
-  if (units < 0n) return `-${fromUnits(-units)}`;
   const places = USUAL_PLACES.find((count) => units % POWERS_OF_TEN[PLACES - count]! === 0n)!;
   return fromSteps(units / POWERS_OF_TEN[PLACES - places]!, places);
 }

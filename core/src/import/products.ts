@@ -15,5 +15,5 @@ export function sumOfProducts(terms: readonly (readonly Decimal[])[]): Decimal {
     for (; places < own; places++) total *= 10n;
     total += product;
   }
-  return total < 0n ? `-${fromSteps(-total, places)}` : fromSteps(total, places);
+  return fromSteps(total, places);
 }

@@ -1,6 +1,7 @@
 import '../global.css';
 import '@/domain/theme/follow-setting';
 import '@/platform/browser-back';
+import '@/platform/stray-caret';
 import { Stack } from 'expo-router';
 import { QueryProvider } from '@/api/query-provider';
 import { AppFrame } from '@/components';

@@ -28,6 +28,7 @@ export { dismissToast, ScreenToastDock, toast } from './overlays/toast';
 export * from './screens/app-frame';
 export * from './screens/header-bar';
 export * from './screens/long-list';
+export { Page } from './screens/page';
 export * from './screens/screen';
 export * from './screens/tab-bar';
 export * from './screens/tab-screen';

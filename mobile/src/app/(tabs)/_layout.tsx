@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar, type Tab } from '@/components';
-import { useFiguresAhead } from '@/domain/figures/use-figures-ahead';
 import { perJournalLayout } from '@/features/launch/per-journal';
+import { useTabsAhead } from '@/features/launch/use-tabs-ahead';
 
 export default function TabsLayout() {
   const { t } = useLingui();
-  useFiguresAhead();
+  const ahead = useTabsAhead();
   const tabs: Tab[] = [
     { name: 'index', label: t`Plans`, icon: 'plans' },
     { name: 'history', label: t`History`, icon: 'history' },
@@ -17,7 +17,7 @@ export default function TabsLayout() {
   return (
     <Tabs
       screenLayout={perJournalLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({ headerShown: false, lazy: !ahead.includes(route.name) })}
       tabBar={({ state, navigation }) => (
         <TabBar
           tabs={tabs.filter((tab) => state.routeNames.includes(tab.name))}

@@ -9,6 +9,7 @@ import { IconButton } from '../controls/icon-button';
 import { ScreenToastDock } from '../overlays/toast';
 import { Text } from '../text/text';
 import { HEADER_TITLE, HeaderBar } from './header-bar';
+import { Page } from './page';
 
 /** Goes back, or to `fallback` where there is nothing behind, as after a reload or a deep link. */
 export function goBack(fallback: Href = '/'): void {
@@ -50,7 +51,7 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View testID={testID} className="flex-1 bg-page">
+    <Page testID={testID}>
       <HeaderBar
         leading={<IconButton icon="back" label={t`Back`} onPress={onBack ?? (() => goBack())} />}
         hasOneLeading
@@ -95,6 +96,6 @@ export function Screen({
           </View>
         ) : null}
       </KeyboardStickyView>
-    </View>
+    </Page>
   );
 }

@@ -13,6 +13,7 @@ import { ScreenToastDock } from '../overlays/toast';
 import { Appear } from '../theme/motion';
 import { HEADER_TITLE, HeaderBar } from './header-bar';
 import { LongList } from './long-list';
+import { Page } from './page';
 import { useTabBarTop } from './tab-bar';
 
 const LARGE_TITLE_HEIGHT = 40;
@@ -43,7 +44,7 @@ function TabRoot({
   const onScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) =>
     setTitleGone(event.nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT);
   return (
-    <View testID={testID} className="flex-1 bg-page">
+    <Page testID={testID}>
       <HeaderBar leading={leading} actions={actions}>
         {titleGone && (
           <Appear>
@@ -60,7 +61,7 @@ function TabRoot({
         contentContainerStyle: { paddingHorizontal: 16, paddingBottom: tabBarTop + 24 },
       })}
       <ScreenToastDock clearance={tabBarTop} />
-    </View>
+    </Page>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ClosedResult, type TradeSummary, byClose, closedResult } from '@journal/core';
+import { type ClosedResult, type TradeSummary, byClose, closedResult, makeBooks } from '@journal/core';
 import { workSlices } from '@/storage/journal/work-slices';
 import { useFinishedTrades } from '@/storage/journal-hooks';
 
@@ -31,7 +31,7 @@ export function useClosedResults(): readonly ClosedResult[] | null {
   return finished && orderedResultsOf(finished);
 }
 
-/** Works the results out in slices, between frames. Resolves to null if they stop being wanted. */
+/** Works the results and their books out in slices, between frames. Resolves to null if they stop being wanted. */
 export async function prepareResults(
   finished: readonly TradeSummary[],
   isWanted: () => boolean,
@@ -42,5 +42,10 @@ export async function prepareResults(
     await pauseIfDue();
     if (!isWanted()) return null;
   }
-  return orderedResultsOf(finished);
+  const results = orderedResultsOf(finished);
+  for (const _page of makeBooks(results)) {
+    await pauseIfDue();
+    if (!isWanted()) return null;
+  }
+  return results;
 }

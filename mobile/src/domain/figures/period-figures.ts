@@ -8,7 +8,6 @@ import {
   type TradeSummary,
   currenciesOf,
   dashboardFigures,
-  dayAt,
   dayStart,
   periodSchema,
   tradeFilterSchema,
@@ -19,7 +18,7 @@ import { useToday } from '@/domain/calendar/use-today';
 import { useOpenTrades } from '@/storage/journal-hooks';
 import { defineJournalPreference } from '@/storage/journal-preferences';
 import { usePreference } from '@/storage/preferences';
-import { settings, useSettings } from '@/storage/settings';
+import { useSettings } from '@/storage/settings';
 import { useClosedResults } from './closed-results';
 
 export const figuresPeriod = defineJournalPreference('figures-period', periodSchema, 'all');
@@ -73,14 +72,6 @@ export function periodFiguresOf(
     kept.latest = { figures: dashboardFigures(results, options), options };
   return { ...kept.latest, results, currencies, hasSeveralCurrencies: currencies.length > 1 };
 }
-
-export const choicesNow = (): Choices => ({
-  period: figuresPeriod.get(),
-  filter: figuresFilter.get(),
-  picked: figuresCurrency.get(),
-  accountCurrency: settings.get().currency,
-  today: dayAt(Date.now()),
-});
 
 /** The figures of the remembered period, currency and filter; null while the journal is being read. */
 export function usePeriodFigures(): PeriodFigures | null {

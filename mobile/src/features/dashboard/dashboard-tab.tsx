@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import {
   HEADER_TITLE,
   HeaderBar,
   IconButton,
   Loading,
   OneLineText,
+  Page,
   SegmentedControl,
   storeOrWarn,
   useTabBarTop,
@@ -80,7 +81,7 @@ export function DashboardTab() {
   const [section, setSection] = useState<SectionName>('overview');
   const currency = period?.options.currency ?? accountCurrency;
   return (
-    <View testID="dashboard-screen" className="flex-1 bg-page">
+    <Page testID="dashboard-screen">
       <Header currency={currency} canShare={Boolean(period?.figures.tradeCount)} />
       <ScopeBar currency={currency} currencies={period?.currencies} earliest={period?.results[0]?.closedAt} />
       <SectionTabs value={section} onChange={setSection} />
@@ -93,6 +94,6 @@ export function DashboardTab() {
         {period ? <DashboardBody period={period} section={section} /> : !loadFailed && <Loading />}
       </ScrollView>
       <ScreenToastDock clearance={tabBarTop} />
-    </View>
+    </Page>
   );
 }

@@ -1,27 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useJournal } from '@/storage/current-journal';
 import type { Journal } from '@/storage/journal';
 import { prepareResults } from './closed-results';
-import { choicesNow, periodFiguresOf } from './period-figures';
 
 // Long enough for the change that the user made to be drawn first.
 const PREPARE_AFTER_MS = 300;
 
-function keepPrepared({ state }: Journal): () => void {
+function keepPrepared({ state }: Journal, onPrepared: (count: number) => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isWatching = true;
-  let hasFigures = false;
   const prepare = async (): Promise<void> => {
-    const { loaded, finished, open } = state.getState();
+    const { loaded, finished } = state.getState();
     if (loaded !== 'everything') return;
     const results = await prepareResults(
       finished,
       () => isWatching && state.getState().finished === finished,
     );
-    // Figures cannot be sliced, so working them out after every close would stall whatever the user does next.
-    if (!results || hasFigures) return;
-    hasFigures = true;
-    periodFiguresOf(results, open, choicesNow());
+    if (results) onPrepared(results.length);
   };
   const prepareSoon = (): void => {
     clearTimeout(timer);
@@ -38,8 +33,13 @@ function keepPrepared({ state }: Journal): () => void {
   };
 }
 
-/** Has the results ready before History or the Dashboard is opened, which would otherwise wait for them all. */
-export function useFiguresAhead(): void {
+/**
+ * Has the results ready before History or the Dashboard is opened, which would otherwise wait for them all.
+ * True once there are some.
+ */
+export function useResultsAhead(): boolean {
   const journal = useJournal();
-  useEffect(() => keepPrepared(journal), [journal]);
+  const [hasResults, setHasResults] = useState(false);
+  useEffect(() => keepPrepared(journal, (count) => setHasResults(count > 0)), [journal]);
+  return hasResults;
 }
