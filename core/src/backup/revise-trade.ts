@@ -6,6 +6,7 @@ import {
   type TermFields,
   type TradeRecord,
   annotate,
+  isSameJson,
   isSized,
   labelKey,
   ownSlot,
@@ -155,7 +156,7 @@ function reviseFills(file: Folded, choose: Choose, isCurrent: boolean): Command 
 
     const isSame =
       closeNote === trade.closeNote &&
-      JSON.stringify(terms) === JSON.stringify(plan.terms) &&
+      isSameJson(terms, plan.terms) &&
       fills.length === counted.fills.length &&
       counted.fills.every((held) => {
         const edit = fills.find(({ id }) => id === held.id);

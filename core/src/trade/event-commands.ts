@@ -6,6 +6,7 @@ import { fitsStorage, tidy } from './fill-rules';
 import { afterSameMinute, timeOfNewEvent, typedTime } from './fill-times';
 import type { Records } from './read-records';
 import { MAX_LABEL_LENGTH, type NewRecord, type TradeRecord } from './records';
+import { isSameJson } from './same-json';
 import { type Slot, nextInSlot, slotNamed, slotsOf } from './slots';
 
 export interface IncomeDetails {
@@ -37,7 +38,7 @@ function putInSlot(
   const slot = slotNamed(records, value.slot);
   const held = slot && carriedOver(slot.winner);
   const next = { ...held, ...value, removed: false };
-  return JSON.stringify(next) === JSON.stringify(held) ? [] : [{ ...next, ...nextInSlot(slot) } as NewRecord];
+  return isSameJson(next, held) ? [] : [{ ...next, ...nextInSlot(slot) } as NewRecord];
 }
 
 export function removalOf(slot: Slot<TradeRecord<Event>>): NewRecord[] {

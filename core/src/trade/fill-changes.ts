@@ -4,6 +4,7 @@ import { fitsStorage, openAfter } from './fill-rules';
 import type { CountedFill } from './fill-slots';
 import { invalidPlan } from './plan-commands';
 import type { NewRecord } from './records';
+import { isSameJson } from './same-json';
 import { nextInSlot } from './slots';
 import type { Trade } from './trade';
 
@@ -25,9 +26,7 @@ export function fillIfChanged(
   change: FillChange,
 ): NewRecord[] {
   const fields = Object.keys(change) as (keyof FillChange)[];
-  const isSame = fields.every(
-    (field) => JSON.stringify(change[field]) === JSON.stringify(counted.fill[field]),
-  );
+  const isSame = fields.every((field) => isSameJson(change[field], counted.fill[field]));
   return isSame ? [] : [changedFill(trade, counted, change)];
 }
 

@@ -40,3 +40,4 @@ export * from './summary';
 export * from './trade';
 export { type TradeSketch, isPublicIn, sketchOf, withHideMark } from './visibility';
 export * from './whole-trade-commands';
+export { isSameJson } from './same-json';

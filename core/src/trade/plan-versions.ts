@@ -4,6 +4,7 @@ import { tidy } from './fill-rules';
 import { changedFields, typedFieldsInForce, typedFieldsOf } from './plan-edits';
 import { isSameSetup } from './plan-in-force';
 import { type NewRecord, type PlannedTarget, TERM_FIELDS, type TermFields } from './records';
+import { isSameJson } from './same-json';
 
 export type VersionChange = Partial<
   TermFields & Pick<NewRecord<'plan'>, 'stop' | 'thesis' | 'cancelledAt' | 'deleted'>
@@ -65,7 +66,7 @@ export function nextPlanVersion({ plan, trade, now }: TradeInput, change: Versio
 
 export function versionIfChanged(input: TradeInput, change: VersionChange): NewRecord[] {
   const version = nextPlanVersion(input, change);
-  const isSame = JSON.stringify(version) === JSON.stringify(nextPlanVersion(input, {}));
+  const isSame = isSameJson(version, nextPlanVersion(input, {}));
   return isSame ? [] : [version];
 }
 

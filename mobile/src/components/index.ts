@@ -52,3 +52,7 @@ export * from './theme/cn';
 export { toneOf, type Tone } from './theme/tone';
 export * from './theme/use-colors';
 export { useReducedMotion } from './theme/motion';
+export * from './timing/drawn-later';
+export * from './timing/use-has-settled';
+export * from './timing/use-is-past-first-frame';
+export * from './timing/use-trailing';

@@ -1,4 +1,4 @@
-import { type Settings, defaultSettings, settingsSchema } from '@journal/core';
+import { type Settings, defaultSettings, isSameJson, settingsSchema } from '@journal/core';
 import type { Journal } from './journal';
 
 /** All but the theme, which belongs to the device. */
@@ -16,8 +16,6 @@ const keyOf = (field: string): string => `setting:${field}`;
 const ASSUMED_CURRENCY = keyOf('assumedCurrency');
 
 export const SETTING_KEYS = [...FIELDS.map(keyOf), ASSUMED_CURRENCY];
-
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** The fields of anything that hold a valid setting. One that does not is left out, and the rest stand. */
 function validSettings(fieldOf: (field: string) => unknown): Partial<JournalSettings> {
@@ -46,7 +44,8 @@ function knownChoices(
 ): Partial<JournalSettings> {
   const defaults: Record<string, unknown> = defaultSettings(localeCurrency);
   const isChoice = (field: string): boolean =>
-    !isSame(whole[field], defaults[field]) || (field === 'accountSize' && Boolean(whole.accountSizeSetAt));
+    !isSameJson(whole[field], defaults[field]) ||
+    (field === 'accountSize' && Boolean(whole.accountSizeSetAt));
   return validSettings((field) => (isChoice(field) ? whole[field] : undefined));
 }
 
@@ -70,7 +69,7 @@ export async function replaceSettings(
   const shown: Record<string, unknown> = settingsIn(journal, localeCurrency);
   const wanted: Record<string, unknown> = restored;
   const overrides = validSettings((field) =>
-    isSame(wanted[field], shown[field]) ? undefined : wanted[field],
+    isSameJson(wanted[field], shown[field]) ? undefined : wanted[field],
   );
   await journal.sharedValues.setAll(settingEntries(overrides, restored.currency ?? String(shown.currency)));
 }

@@ -1,4 +1,4 @@
-import { type LadderTemplate, ladderTemplateSchema } from '@journal/core';
+import { type LadderTemplate, isSameJson, ladderTemplateSchema } from '@journal/core';
 import { z } from 'zod';
 import type { Journal } from './journal';
 
@@ -42,7 +42,7 @@ export function templateEntries(
     const key = keyOf({ name });
     const before = held.get(key);
     held.delete(key);
-    if (before?.name === name && JSON.stringify(before.shape) === JSON.stringify(shape)) continue;
+    if (before?.name === name && isSameJson(before.shape, shape)) continue;
     entries[key] = { name, shape, place: before?.place ?? ++lastPlace };
   }
   for (const key of held.keys()) entries[key] = undefined;

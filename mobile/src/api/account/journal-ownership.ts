@@ -1,3 +1,4 @@
+import { isSameJson } from '@journal/core';
 import { z } from 'zod';
 import { type Journal, OWNER_META, isLive } from '@/storage/journal';
 import { idsWhere } from '../sync/backlog';
@@ -33,8 +34,7 @@ export async function writeOwner(journal: Journal, { userId, ...account }: Owner
   const details = ownerDetailsSchema.parse(account);
   const { generation } = journal;
   const held = await readOwner(journal);
-  const isStored =
-    held?.userId === userId && JSON.stringify(journal.localValues.get(OWNER_KEY)) === JSON.stringify(details);
+  const isStored = held?.userId === userId && isSameJson(journal.localValues.get(OWNER_KEY), details);
   if (isStored || generation !== journal.generation) return;
   await Promise.all([journal.localValues.set(OWNER_KEY, details), journal.writeMeta(OWNER_META, userId)]);
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import * as DropdownMenu from '@rn-primitives/dropdown-menu';
-import { useRef } from 'react';
+import { createContext, use, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
@@ -24,20 +24,44 @@ const isBrowser = Platform.OS === 'web';
 // The header above the menu, and a margin beneath it.
 const HEIGHT_AROUND = 80;
 
+type Items = readonly (MenuItem | false | null | undefined)[];
+
+// Items change with each render of their screen. Through this they redraw the rows, and not the library's wrappers.
+const ItemsContext = createContext<Items>([]);
+
 /** The "…" button of a header and the menu that drops from it. Falsy items are left out. */
-export function OverflowMenu({
-  items,
-  label,
-}: {
-  items: readonly (MenuItem | false | null | undefined)[];
-  label?: string;
-}) {
+export function OverflowMenu({ items, label }: { items: Items; label?: string }) {
+  return (
+    <ItemsContext value={items}>
+      <Menu label={label} />
+    </ItemsContext>
+  );
+}
+
+function Menu({ label }: { label?: string }) {
   const { t } = useLingui();
   const trigger = useRef<DropdownMenu.TriggerRef>(null);
+  return (
+    <DropdownMenu.Root>
+      <DropdownMenu.Trigger ref={trigger} asChild>
+        <IconButton
+          icon="more"
+          label={label ?? t`More actions`}
+          // In a browser the library opens on the way down, where a double tap's second half would close it again.
+          onPointerDown={(event) => isBrowser && event.preventDefault()}
+          onPress={() => isBrowser && trigger.current?.open()}
+        />
+      </DropdownMenu.Trigger>
+      <Dropped />
+    </DropdownMenu.Root>
+  );
+}
+
+function Dropped() {
+  const items = use(ItemsContext);
   const chosen = useRef<MenuItem>(null);
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const name = label ?? t`More actions`;
   const room = {
     maxWidth: window.width - 32,
     maxHeight: window.height - insets.top - insets.bottom - HEIGHT_AROUND,
@@ -87,27 +111,16 @@ export function OverflowMenu({
     </DropdownMenu.Content>
   );
   return (
-    <DropdownMenu.Root>
-      <DropdownMenu.Trigger ref={trigger} asChild>
-        <IconButton
-          icon="more"
-          label={name}
-          // In a browser the library opens on the way down, where a double tap's second half would close it again.
-          onPointerDown={(event) => isBrowser && event.preventDefault()}
-          onPress={() => isBrowser && trigger.current?.open()}
-        />
-      </DropdownMenu.Trigger>
-      <DropdownMenu.Portal>
-        {isBrowser ? (
-          content
-        ) : (
-          <DropdownMenu.Overlay asChild>
-            <Touchable role={undefined} className="active:opacity-100" style={StyleSheet.absoluteFill}>
-              {content}
-            </Touchable>
-          </DropdownMenu.Overlay>
-        )}
-      </DropdownMenu.Portal>
-    </DropdownMenu.Root>
+    <DropdownMenu.Portal>
+      {isBrowser ? (
+        content
+      ) : (
+        <DropdownMenu.Overlay asChild>
+          <Touchable role={undefined} className="active:opacity-100" style={StyleSheet.absoluteFill}>
+            {content}
+          </Touchable>
+        </DropdownMenu.Overlay>
+      )}
+    </DropdownMenu.Portal>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type Ref, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useHasSettled } from '../timing/use-has-settled';
 
 /**
  * Browsers report a layout late, to the handler of an earlier render, and FlashList throws if the list has by
@@ -24,12 +25,12 @@ const FIRST_BATCH = { initialDrawBatchSize: 12 };
 /** Otherwise a row added at the top would arrive out of sight. */
 const STAY_AT_TOP = { disabled: true };
 
-/** Draws only the rows in view. */
+/** Draws only the rows in view, and once its data has settled, those just out of it. */
 export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
       CellRendererComponent={Cell}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={useHasSettled(props.data) ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_BATCH}
       maintainVisibleContentPosition={STAY_AT_TOP}
       {...props}

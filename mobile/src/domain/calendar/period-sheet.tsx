@@ -5,6 +5,7 @@ import {
   dayAt,
   daysBeforePeriod,
   daysOfPeriod,
+  isSameJson,
   isoFromDay,
   monthOfDay,
   periodSchema,
@@ -104,7 +105,7 @@ function PeriodChoice(props: PeriodChoiceProps) {
     <FilterChip
       key={label}
       label={label}
-      selected={JSON.stringify(period) === JSON.stringify(value)}
+      selected={isSameJson(period, value)}
       onPress={() => onChange(period)}
     />
   );

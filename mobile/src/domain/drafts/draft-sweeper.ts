@@ -3,9 +3,8 @@ import { currentJournal, useJournal } from '@/storage/current-journal';
 import { forgetDraftsOfDeleted } from './draft-store';
 
 function sweep(): void {
-  const { loaded, open, finished } = currentJournal().state.getState();
-  if (loaded !== 'everything') return;
-  forgetDraftsOfDeleted((id) => [open, finished].some((trades) => trades.some((trade) => trade.id === id)));
+  const journal = currentJournal();
+  if (journal.state.getState().loaded === 'everything') forgetDraftsOfDeleted((id) => journal.has(id));
 }
 
 /** Drops the drafts of deleted trades, whether they were deleted here or on another device. */

@@ -43,7 +43,7 @@ export async function prepareResults(
     if (!isWanted()) return null;
   }
   const results = orderedResultsOf(finished);
-  for (const _page of makeBooks(results)) {
+  for (const pages = makeBooks(results); !pages.next().done;) {
     await pauseIfDue();
     if (!isWanted()) return null;
   }

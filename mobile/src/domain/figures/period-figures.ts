@@ -9,6 +9,7 @@ import {
   currenciesOf,
   dashboardFigures,
   dayStart,
+  periodResults,
   periodSchema,
   tradeFilterSchema,
 } from '@journal/core';
@@ -28,6 +29,8 @@ export const figuresFilter = defineJournalPreference('figures-filter', tradeFilt
 export interface PeriodFigures {
   figures: DashboardFigures;
   options: FigureOptions;
+  /** The trades behind the figures, oldest close first. */
+  trades: readonly ClosedResult[];
   /** All closed trades, whatever their period or currency. */
   results: readonly ClosedResult[];
   /** Those of closed and active trades, the most used first. */
@@ -46,8 +49,12 @@ interface Choices {
 
 interface Kept {
   closedIn: string[];
-  latest?: Pick<PeriodFigures, 'figures' | 'options'>;
+  /** By their options as JSON, the oldest first. */
+  recent: Map<string, Pick<PeriodFigures, 'figures' | 'options' | 'trades'>>;
 }
+
+/** Enough to go back and forth among the four periods, with and without a filter. */
+const MOST_KEPT = 8;
 
 // The Dashboard and its Share Card show the same figures, and a change to an open trade leaves them as they are.
 const keptByResults = new WeakMap<readonly ClosedResult[], Kept>();
@@ -57,7 +64,7 @@ export function periodFiguresOf(
   open: readonly TradeSummary[],
   { period, filter, picked, accountCurrency, today }: Choices,
 ): PeriodFigures {
-  const kept = keptByResults.get(results) ?? { closedIn: currenciesOf(results) };
+  const kept: Kept = keptByResults.get(results) ?? { closedIn: currenciesOf(results), recent: new Map() };
   keptByResults.set(results, kept);
   const activeIn = currenciesOf(open.filter((trade) => trade.state === 'active'));
   const currencies = [...new Set([...kept.closedIn, ...activeIn])];
@@ -68,9 +75,15 @@ export function periodFiguresOf(
     accountCurrency;
 
   const options = { period, currency, filter, now: new Date(dayStart(today)).toISOString() };
-  if (!kept.latest || JSON.stringify(kept.latest.options) !== JSON.stringify(options))
-    kept.latest = { figures: dashboardFigures(results, options), options };
-  return { ...kept.latest, results, currencies, hasSeveralCurrencies: currencies.length > 1 };
+  const { recent } = kept;
+  const key = JSON.stringify(options);
+  const worked = recent.get(key) ?? {
+    figures: dashboardFigures(results, options),
+    trades: periodResults(results, options),
+    options,
+  };
+  if (recent.set(key, worked).size > MOST_KEPT) recent.delete(recent.keys().next().value!);
+  return { ...worked, results, currencies, hasSeveralCurrencies: currencies.length > 1 };
 }
 
 /** The figures of the remembered period, currency and filter; null while the journal is being read. */

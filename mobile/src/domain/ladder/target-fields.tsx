@@ -10,6 +10,7 @@ import {
   Text,
   type TextFieldProps,
   useTextScale,
+  useTrailing,
 } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { shortSymbol } from './level-words';
@@ -106,7 +107,10 @@ export function TargetFields({
   const [isTypingR, setTypingR] = useState(false);
   const place = index + 1;
   const isInR = value.r !== null;
-  const shown = shownTarget(value, levels, format, currency);
+  // A keystroke redraws its own field at once, and the one that follows from it a moment later.
+  const shown = shownTarget(useTrailing(value), levels, format, currency);
+  const priceText = isInR ? shown.price : value.price;
+  const rText = isTypingR ? (value.r ?? shown.r) : shown.r;
 
   const columns = widths ?? targetWidths([value], levels, format);
   const widthOf = (characters: number) => FIELD_FRAME + characters * CHARACTER_WIDTH * scale;
@@ -133,7 +137,7 @@ export function TargetFields({
               testID={`target-price-${index}`}
               currency={currency}
               prefix={prefix}
-              value={shown.price}
+              value={priceText}
               onChangeText={(text) => onChange({ price: text, r: null })}
               invalid={Boolean(priceError) && !isInR}
               {...inputProps?.('price')}
@@ -152,7 +156,7 @@ export function TargetFields({
                 testID={`target-r-${index}`}
                 suffix="R"
                 inputClassName="text-right"
-                value={isTypingR ? (value.r ?? shown.r) : shown.r}
+                value={rText}
                 invalid={Boolean(priceError) && isInR}
                 {...rProps}
                 onChangeText={(text) => {

@@ -1,4 +1,4 @@
-import { applyFilter, openNow, periodResults } from '@journal/core';
+import { applyFilter, openNow } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused } from 'expo-router';
 import { type ComponentType, useState } from 'react';
@@ -28,7 +28,7 @@ const SECTIONS: Record<SectionName, ComponentType<{ view: DashboardView }>> = {
 
 export function DashboardBody({ period, section }: { period: PeriodFigures; section: SectionName }) {
   const { t } = useLingui();
-  const { figures, options, results } = period;
+  const { figures, options, trades, results } = period;
   const [sheet, setSheet] = useState<{ topic: Topic; open: boolean; opening: number } | null>(null);
   // The sheet steps aside while one of its trades is open, and is there again on the way back.
   const isFocused = useIsFocused();
@@ -36,7 +36,7 @@ export function DashboardBody({ period, section }: { period: PeriodFigures; sect
   const view: DashboardView = {
     figures,
     options,
-    trades: periodResults(results, options),
+    trades,
     hasClosedTrades: results.length > 0,
     open: openNow(applyFilter(openTrades ?? [], options.filter), options.currency),
     unit: usePreference(dashboardUnit),

@@ -25,9 +25,7 @@ export const dashboardUnit = defineJournalPreference('dashboard-unit', unitSchem
 export type Amount = Decimal | number;
 
 /** All that the tab's parts draw from. */
-export interface DashboardView extends Pick<PeriodFigures, 'figures' | 'options'> {
-  /** The period's trades, oldest close first. */
-  trades: readonly ClosedResult[];
+export interface DashboardView extends Pick<PeriodFigures, 'figures' | 'options' | 'trades'> {
   /** In any period, and whatever the filter. */
   hasClosedTrades: boolean;
   open: OpenNow;

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner, Card, IconButton, Screen, confirm } from '@/components';
+import { Banner, Card, DrawnLater, IconButton, Screen, confirm } from '@/components';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
@@ -140,18 +140,20 @@ export function PlanEditor({ opening, edited, publicSlot }: PlanEditorProps) {
             </Card>
           )}
           <TargetsCard controls={controls} />
-          <OutcomesCard />
-          <NotesCard controls={controls} />
-          {publicSlot && (
-            <form.Field name="isPublic">
-              {({ state }) => (
-                <publicSlot.Toggle
-                  value={state.value ?? edited?.isPublic ?? false}
-                  onChange={(isPublic) => controls.set({ isPublic })}
-                />
-              )}
-            </form.Field>
-          )}
+          <DrawnLater>
+            <OutcomesCard />
+            <NotesCard controls={controls} />
+            {publicSlot && (
+              <form.Field name="isPublic">
+                {({ state }) => (
+                  <publicSlot.Toggle
+                    value={state.value ?? edited?.isPublic ?? false}
+                    onChange={(isPublic) => controls.set({ isPublic })}
+                  />
+                )}
+              </form.Field>
+            )}
+          </DrawnLater>
         </View>
       </Screen>
     </FollowingProvider>

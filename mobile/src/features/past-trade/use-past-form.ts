@@ -2,6 +2,7 @@ import {
   type PastTrade,
   applyCommand,
   emptyLog,
+  isSameJson,
   newlyDoubted,
   recordTrade,
   suggestInstrument,
@@ -82,7 +83,7 @@ export function usePastForm() {
   const form = useForm({ defaultValues: BLANK_VALUES, onSubmit: ({ value }) => submit(value) });
   const values = useStore(form.store, (state) => state.values);
   const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
-  const leave = useLeaveWhenSaved(JSON.stringify(values) !== JSON.stringify(BLANK_VALUES), () =>
+  const leave = useLeaveWhenSaved(!isSameJson(values, BLANK_VALUES), () =>
     router.replace({ pathname: '/trade/[id]', params: { id } }),
   );
   const { obstacle, ...checked } = check(values);

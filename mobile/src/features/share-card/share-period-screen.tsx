@@ -1,4 +1,4 @@
-import { periodCardContent, periodCardDeductions, periodResults } from '@journal/core';
+import { periodCardContent, periodCardDeductions } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { Group } from '@/components';
 import { usePeriodFigures } from '@/domain/figures/period-figures';
@@ -27,7 +27,7 @@ export function SharePeriodScreen() {
   return (
     <ShareScreen
       content={content}
-      deductions={periodCardDeductions(content, periodResults(period.results, period.options))}
+      deductions={periodCardDeductions(content, period.trades)}
       currency={period.options.currency}
     >
       <Group>

@@ -1,5 +1,5 @@
 import { type Trade, type TradeLog, hasPlan, hasStop } from '@journal/core';
-import { type ComponentType, memo } from 'react';
+import type { ComponentType } from 'react';
 import { Corrections } from './cards/corrections-card';
 import { ExecutionsCard, IncomeCard } from './cards/executions-card';
 import { NotesCard, ReviewCard } from './cards/note-cards';
@@ -20,8 +20,8 @@ export interface ShownTrade {
   log: TradeLog;
 }
 
-/** What lies below the fold. It is memoized, so that it can be drawn after the cards that answer a tap. */
-export const LowerCards = memo(function LowerCards({
+/** What lies below the fold. */
+export function LowerCards({
   shown: { trade, log },
   desk,
   ChartSection,
@@ -48,4 +48,4 @@ export const LowerCards = memo(function LowerCards({
       {PublicToggle && hasPlan(trade) && <PublicToggle trade={trade} />}
     </>
   );
-});
+}

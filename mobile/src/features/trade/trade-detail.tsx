@@ -1,6 +1,6 @@
 import { hasPlan } from '@journal/core';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { Screen, type ScreenScroll } from '@/components';
+import { useEffect, useRef, useState } from 'react';
+import { DrawnLater, Screen, type ScreenScroll, useIsPastFirstFrame } from '@/components';
 import { EyeButton } from '@/domain/mask/eye-button';
 import { LevelsCard } from './cards/levels-card';
 import { EndingCard } from './cards/note-cards';
@@ -27,8 +27,8 @@ export function TradeDetail({ shown, onDeleted, ...slots }: TradeDetailProps) {
   const form = useEditForm(trade.id);
   const [desk] = useState((): Desk => ({ sheets: createSheetStore(), form, onDeleted }));
   const actions = useTradeActions(trade, desk);
-  // Save, Activate and Mark hit are answered by the top of the page, which must not wait for the rest.
-  const lower = useDeferredValue<ShownTrade | null>(shown, null);
+  // The screen arrives with its summary, and the ladder joins it a frame later.
+  const hasArrived = useIsPastFirstFrame();
 
   // A trade is often closed from far down the page, and its result is at the top.
   const scroller = useRef<ScreenScroll>(null);
@@ -57,8 +57,15 @@ export function TradeDetail({ shown, onDeleted, ...slots }: TradeDetailProps) {
       {trade.state === 'planned' && hasPlan(trade) && (
         <SizeNotices trade={trade} log={log} actions={actions} />
       )}
-      {isOpen ? <LevelsCard {...{ trade, log, form, actions }} /> : <EndingCard trade={trade} />}
-      {lower && <LowerCards shown={lower} desk={desk} {...slots} />}
+      {!isOpen && <EndingCard trade={trade} />}
+      {hasArrived && (
+        <>
+          {isOpen && <LevelsCard {...{ trade, log, form, actions }} />}
+          <DrawnLater>
+            <LowerCards shown={shown} desk={desk} {...slots} />
+          </DrawnLater>
+        </>
+      )}
       <SheetHost sheets={desk.sheets} trade={trade} log={log} />
     </Screen>
   );

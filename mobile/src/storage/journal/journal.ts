@@ -171,6 +171,12 @@ export class Journal {
     return this.index.listings;
   }
 
+  /** Whether a trade is here and not deleted. Complete once everything is loaded. */
+  has(id: string): boolean {
+    const listing = this.index.listings.get(id);
+    return listing !== undefined && isLive(listing);
+  }
+
   get dirtyIds(): ReadonlySet<string> {
     return this.index.dirtyIds;
   }

@@ -1,4 +1,4 @@
-import { type TradeSketch, type TradeSummary, compareText } from '@journal/core';
+import { type TradeSketch, type TradeSummary, compareText, isSameJson } from '@journal/core';
 import type { TradeListing } from './stored-trade';
 
 /** `null` where the trade is gone, `'unreadable'` where its value is damaged. */
@@ -21,9 +21,6 @@ const listedAt = (summary: TradeSummary): number =>
   summary.endedAt ?? summary.activatedAt ?? summary.createdAt;
 const newestFirst = (a: TradeSummary, b: TradeSummary): number =>
   listedAt(b) - listedAt(a) || compareText(a.id, b.id);
-
-const isSame = (a: unknown, b: unknown): boolean =>
-  a === b || (Boolean(a && b) && JSON.stringify(a) === JSON.stringify(b));
 
 /** Returns `list` itself if nothing changes, and never sorts it again. */
 function revised(
@@ -64,12 +61,12 @@ export class TradeIndex {
       const listing = change === 'unreadable' ? null : change;
       const before = this.listings.get(id)?.summary ?? null;
       const given = listing?.summary ?? null;
-      const after = isSame(before, given) ? before : given;
+      const after = before && isSameJson(before, given) ? before : given;
       if (before && before !== after) editsFor(before).removed.add(before);
       if (after && before !== after) editsFor(after).added.push(after);
 
       const sketch = listing?.sketch;
-      haveSketchesChanged ||= !isSame(this.sketches.get(id), sketch);
+      haveSketchesChanged ||= !isSameJson(this.sketches.get(id), sketch);
       if (sketch) this.sketches.set(id, sketch);
       else this.sketches.delete(id);
 

@@ -22,35 +22,35 @@ export function Footnote({ children }: { children: string | undefined }) {
   );
 }
 
+function Stat({ view, figure, columns }: { view: DashboardView; figure: Figure; columns: number }) {
+  const { label, text, caption, coverage, change, tone, phrase, testID, onPress } = readFigure(view, figure);
+  return (
+    <Touchable
+      aria-label={phrase}
+      onPress={onPress}
+      style={{ width: `${100 / columns}%` }}
+      className="min-h-11 pr-2"
+    >
+      <OneLineText variant="caption" tone="muted">
+        {label}
+      </OneLineText>
+      <OneLineText variant="title" tone={tone} testID={testID}>
+        {text}
+      </OneLineText>
+      <Footnote>{[caption, coverage, change?.text].filter(Boolean).join('\n')}</Footnote>
+    </Touchable>
+  );
+}
+
 /** Figures side by side in a card: three across, or fewer where the screen or the text size asks for it. */
 export function StatGrid({ view, figures }: FiguresProps) {
   const room = Math.min(useWindowDimensions().width, WIDEST_PAGE) - INSETS;
   const columns = Math.max(1, Math.min(3, Math.floor(room / useTextWidth()(COLUMN_WIDTH))));
   return (
     <View className="-mr-2 flex-row flex-wrap gap-y-3">
-      {figures.map((figure) => {
-        const { label, text, caption, coverage, change, tone, phrase, testID, onPress } = readFigure(
-          view,
-          figure,
-        );
-        return (
-          <Touchable
-            key={figure.id}
-            aria-label={phrase}
-            onPress={onPress}
-            style={{ width: `${100 / columns}%` }}
-            className="min-h-11 pr-2"
-          >
-            <OneLineText variant="caption" tone="muted">
-              {label}
-            </OneLineText>
-            <OneLineText variant="title" tone={tone} testID={testID}>
-              {text}
-            </OneLineText>
-            <Footnote>{[caption, coverage, change?.text].filter(Boolean).join('\n')}</Footnote>
-          </Touchable>
-        );
-      })}
+      {figures.map((figure) => (
+        <Stat key={figure.id} {...{ view, figure, columns }} />
+      ))}
     </View>
   );
 }

@@ -63,7 +63,8 @@ export function GroupedResults<Key extends string | null>({
   const ranked = view.unit === 'r' ? [...groups].sort((a, b) => (b.totalR ?? 0) - (a.totalR ?? 0)) : groups;
   const hidden = ranked.length - bestShown - WORST_SHOWN;
 
-  const row = (group: Group<Key>) => {
+  // Keyed by place, so that another period rewrites the rows' text and builds none anew.
+  const row = (group: Group<Key>, place: number) => {
     const name = nameOf(group.key);
     const explain = () => {
       const definition = t`What this group's trades made or lost in the period, after fees.`;
@@ -74,7 +75,7 @@ export function GroupedResults<Key extends string | null>({
           : groupTopic(name, definition, (trades) => applyFilter(trades, members), members),
       );
     };
-    return <ResultRow key={group.key ?? ''} {...{ view, group, name }} onPress={explain} />;
+    return <ResultRow key={place} {...{ view, group, name }} onPress={explain} />;
   };
   const more = view.format.count(Math.min(hidden, MORE_AT_ONCE));
   return (

@@ -2,7 +2,7 @@ import { type DatedGroup, type Month, firstDayOfMonth, isoFromDay, spanOfPeriod 
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { Card, Chip, OneLineText, Text, useTextScale } from '@/components';
+import { Card, Chip, DrawnLater, OneLineText, Text, useTextScale } from '@/components';
 import { periodText } from '@/domain/calendar/period-words';
 import { MonthLines } from '../calendar/month-lines';
 import { MonthTiles } from '../calendar/month-tiles';
@@ -67,7 +67,9 @@ export function CalendarSection({ view }: { view: DashboardView }) {
   return (
     <>
       <CalendarCard view={view} />
-      <MonthsCard view={view} />
+      <DrawnLater>
+        <MonthsCard view={view} />
+      </DrawnLater>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { R_BINS, rBinRange } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { toneOf } from '@/components';
+import { DrawnLater, toneOf } from '@/components';
 import { ASSET_CLASS_NAMES, DIRECTION_NAMES } from '@/domain/trade/trade-chips';
 import type { Format } from '@/i18n/use-format';
 import * as edge from '../figures/edge-figures';
@@ -79,22 +79,24 @@ export function DetailsSection({ view }: { view: DashboardView }) {
           membersOf={(direction) => ({ direction })}
         />
       </TitledCard>
-      <TitledCard icon="wallet" title={t`By asset class`} testID="breakdown-assetClass">
-        <GroupedResults
-          view={view}
-          groups={byAssetClass}
-          nameOf={(assetClass) => t(ASSET_CLASS_NAMES[assetClass])}
-          membersOf={(assetClass) => ({ assetClass })}
-        />
-      </TitledCard>
-      <TitledCard icon="chart" title={t`By ticker`} testID="breakdown-ticker">
-        <GroupedResults
-          view={view}
-          groups={byTicker}
-          nameOf={String}
-          membersOf={(ticker) => (trade) => trade.ticker === ticker}
-        />
-      </TitledCard>
+      <DrawnLater>
+        <TitledCard icon="wallet" title={t`By asset class`} testID="breakdown-assetClass">
+          <GroupedResults
+            view={view}
+            groups={byAssetClass}
+            nameOf={(assetClass) => t(ASSET_CLASS_NAMES[assetClass])}
+            membersOf={(assetClass) => ({ assetClass })}
+          />
+        </TitledCard>
+        <TitledCard icon="chart" title={t`By ticker`} testID="breakdown-ticker">
+          <GroupedResults
+            view={view}
+            groups={byTicker}
+            nameOf={String}
+            membersOf={(ticker) => (trade) => trade.ticker === ticker}
+          />
+        </TitledCard>
+      </DrawnLater>
     </>
   );
 }

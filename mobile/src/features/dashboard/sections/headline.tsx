@@ -2,7 +2,7 @@ import { NO_VALUE } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, OneLineText, Text, Touchable, useTextWidth } from '@/components';
+import { Card, DrawnLater, OneLineText, Text, Touchable, useTextWidth } from '@/components';
 import { CurveCard } from '../curve/curve-card';
 import { expectancy, fees, sqn } from '../figures/edge-figures';
 import { type Figure, readFigure } from '../figures/figure';
@@ -123,15 +123,17 @@ export function HeadlineSection({ view }: { view: DashboardView }) {
       <Card className="py-3.5">
         <StatGrid view={view} figures={STATS} />
       </Card>
-      {view.open.trades.length > 0 && (
-        <TitledCard
-          icon="activate"
-          title={t`Open now`}
-          caption={t`Not in the period's figures until they close`}
-        >
-          <StatGrid view={view} figures={OPEN_STATS} />
-        </TitledCard>
-      )}
+      <DrawnLater>
+        {view.open.trades.length > 0 && (
+          <TitledCard
+            icon="activate"
+            title={t`Open now`}
+            caption={t`Not in the period's figures until they close`}
+          >
+            <StatGrid view={view} figures={OPEN_STATS} />
+          </TitledCard>
+        )}
+      </DrawnLater>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { Button, Text } from '@/components';
+import { Button, DrawnLater, Text } from '@/components';
 import { GroupedResults } from '../parts/grouped-results';
 import { TitledCard } from '../parts/titled-card';
 import type { DashboardView } from '../view';
@@ -22,27 +22,29 @@ export function SetupsSection({ view }: { view: DashboardView }) {
           membersOf={(setup) => ({ setup })}
         />
       </TitledCard>
-      <TitledCard
-        icon="tag"
-        title={t`By tag`}
-        caption={byTag.length > 1 ? t`A trade counts under each of its tags` : undefined}
-        testID="breakdown-tag"
-      >
-        {byTag.length > 0 ? (
-          <GroupedResults view={view} groups={byTag} nameOf={String} membersOf={(tag) => ({ tag })} />
-        ) : (
-          <Text tone="muted">{t`Tag a habit or a mistake when you close a trade, and see here what it made or cost.`}</Text>
+      <DrawnLater>
+        <TitledCard
+          icon="tag"
+          title={t`By tag`}
+          caption={byTag.length > 1 ? t`A trade counts under each of its tags` : undefined}
+          testID="breakdown-tag"
+        >
+          {byTag.length > 0 ? (
+            <GroupedResults view={view} groups={byTag} nameOf={String} membersOf={(tag) => ({ tag })} />
+          ) : (
+            <Text tone="muted">{t`Tag a habit or a mistake when you close a trade, and see here what it made or cost.`}</Text>
+          )}
+        </TitledCard>
+        {(!hasSetups || byTag.length === 0) && (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="select"
+            label={t`Tag past trades in History`}
+            onPress={() => router.navigate('/history')}
+          />
         )}
-      </TitledCard>
-      {(!hasSetups || byTag.length === 0) && (
-        <Button
-          variant="tinted"
-          size="small"
-          icon="select"
-          label={t`Tag past trades in History`}
-          onPress={() => router.navigate('/history')}
-        />
-      )}
+      </DrawnLater>
     </>
   );
 }

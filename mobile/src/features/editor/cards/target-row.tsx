@@ -50,6 +50,7 @@ export const TargetRow = memo(function TargetRow({
   controls,
   ...fields
 }: TargetRowProps) {
+  const { key } = target;
   const type = (change: Partial<TypedTarget>) => {
     const part = change.weight !== undefined ? 'weight' : change.price !== undefined ? 'price' : 'r';
     const targets = controls
@@ -58,7 +59,7 @@ export const TargetRow = memo(function TargetRow({
     controls.type(`${part}-${index}`, change[part] ?? '', { targets });
   };
   const remove = () =>
-    controls.set({ targets: controls.values().targets.filter(({ key }) => key !== target.key) });
+    controls.set({ targets: controls.values().targets.filter((each) => each.key !== key) });
   return (
     <TargetFields
       index={index}

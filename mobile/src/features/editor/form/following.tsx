@@ -1,13 +1,13 @@
 import { useStore as useFormStore } from '@tanstack/react-form';
 import { type ReactNode, createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useTrailing } from '@/components';
 import type { FieldProblem } from '@/domain/plan/field-problems';
 import { useFormat } from '@/i18n/use-format';
 import { isSizeUnsettled, problemsOf, problemsToShow } from './editor-problems';
 import type { EditorValues } from './editor-values';
 import type { FormControls } from './form-controls';
 import type { Reading } from './read-values';
-import { useTrailing } from './use-trailing';
 
 export type Read = (values: EditorValues) => Reading;
 

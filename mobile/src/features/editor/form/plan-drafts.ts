@@ -24,9 +24,7 @@ export const planDrafts = defineDrafts({
 /** An app that is closed just after Save leaves the draft behind, which must not be offered to be saved again. */
 function unsavedDraft(source: string, locale: string): ReturnType<typeof planDrafts.get> {
   const kept = planDrafts.get(source, locale);
-  if (!kept?.newPlanId) return kept;
-  const { open, finished } = currentJournal().state.getState();
-  return [open, finished].some((trades) => trades.some(({ id }) => id === kept.newPlanId)) ? null : kept;
+  return kept?.newPlanId && currentJournal().has(kept.newPlanId) ? null : kept;
 }
 
 export interface Opening {

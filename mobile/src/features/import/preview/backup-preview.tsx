@@ -1,4 +1,4 @@
-import type { Settings } from '@journal/core';
+import { type Settings, isSameJson } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Banner, Card, SwitchRow } from '@/components';
@@ -14,7 +14,7 @@ export function changesSettings({ settings }: BackupOffer, current: Settings): b
     ([name, value]) =>
       name !== 'accountSizeSetAt' &&
       value !== undefined &&
-      JSON.stringify(value) !== JSON.stringify(current[name as keyof Settings]),
+      !isSameJson(value, current[name as keyof Settings]),
   );
 }
 

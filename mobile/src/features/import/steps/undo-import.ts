@@ -8,16 +8,11 @@ import {
   retract,
   undeleteTrade,
 } from '@journal/core';
-import { type Journal, type TradeChange, changedLocally, inPages, isLive } from '@/storage/journal';
+import { type Journal, type TradeChange, changedLocally, inPages } from '@/storage/journal';
 import * as ledger from './ledger';
 import type { Progress } from './task';
 
 export const TRADES_A_WRITE = 50;
-
-const isInJournal = (journal: Journal, id: string): boolean => {
-  const listing = journal.listings.get(id);
-  return listing !== undefined && isLive(listing);
-};
 
 /** How many of an import's trades are still there, and how many of those have changed since. */
 export async function reviewImport(
@@ -26,7 +21,7 @@ export async function reviewImport(
 ): Promise<{ added: number; changed: number; edited: number }> {
   const [trace] = await Promise.all([ledger.traceOf(past.id).read(journal), journal.loadEverything()]);
   const [added, changed] = [trace.added, Object.keys(trace.changed)].map((ids) =>
-    ids.filter((id) => isInJournal(journal, id)),
+    ids.filter((id) => journal.has(id)),
   );
   let edited = 0;
   await inPages([...added!, ...changed!], async (page) => {

@@ -1,4 +1,11 @@
-import { type Execution, type FillEdit, type Trade, type TradeCorrection, addsUnits } from '@journal/core';
+import {
+  type Execution,
+  type FillEdit,
+  type Trade,
+  type TradeCorrection,
+  addsUnits,
+  isSameJson,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { type TypedRate, typedRateOf } from '@/domain/currency/typed-rate';
 import { formReader } from '@/domain/trade/form-reader';
@@ -53,8 +60,6 @@ const editOf = (fill: Execution): FillEdit => {
   return { id, adds: addsUnits(fill), ...traded, fee, rate, at };
 };
 
-const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
-
 /**
  * Lays what the user changed since `start` over the trade as it now is, so that a correction made meanwhile
  * on another device survives. `isContested` says that both changed one value.
@@ -72,10 +77,10 @@ export function readCorrection(
   const typed = values.fills.flatMap((fill, index): FillEdit[] => {
     const seen = start.fills.find(({ key }) => key === fill.key);
     const held = trade.executions.find(({ id }) => id === fill.key);
-    const changed = FILL_FIELDS.filter((field) => !seen || differs(fill[field], seen[field]));
+    const changed = FILL_FIELDS.filter((field) => !seen || !isSameJson(fill[field], seen[field]));
     if (!held && changed.length === 0) return [];
     const now = current.fills.find(({ key }) => key === fill.key);
-    isContested ||= changed.some((field) => seen && differs(now?.[field], seen[field]));
+    isContested ||= changed.some((field) => seen && !isSameJson(now?.[field], seen[field]));
 
     const edit = {
       price: read.amount(`price-${index}`, fill.price, t`Enter the price`),

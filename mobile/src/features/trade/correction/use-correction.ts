@@ -4,6 +4,7 @@ import {
   type TradeLog,
   applyCommand,
   correctTrade,
+  isSameJson,
   newlyDoubted,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
@@ -76,7 +77,7 @@ export function useCorrection(trade: Trade, log: TradeLog) {
   const form = useForm({ defaultValues: start, onSubmit: ({ value }) => submit(value) });
   const values = useStore(form.store, (state) => state.values);
   const wasSubmitted = useStore(form.store, (state) => state.submissionAttempts > 0);
-  const isDirty = JSON.stringify(values) !== JSON.stringify(start);
+  const isDirty = !isSameJson(values, start);
   const leave = useLeaveWhenSaved(isDirty, () =>
     goBack({ pathname: '/trade/[id]', params: { id: trade.id } }),
   );

@@ -1,4 +1,11 @@
-import { type AdjustmentDraft, type Trade, hasStop, initialLevelsOf, parseAmount } from '@journal/core';
+import {
+  type AdjustmentDraft,
+  type Trade,
+  hasStop,
+  initialLevelsOf,
+  isSameJson,
+  parseAmount,
+} from '@journal/core';
 import { z } from 'zod';
 import { defineDrafts } from '@/domain/drafts/draft-store';
 import { readTarget, retypedTarget } from '@/domain/ladder/typed-target';
@@ -78,8 +85,7 @@ export function changesIn(draft: EditDraft, trade: Trade, format: Format): Edite
   if (fieldsIn(draft).length === 0) return {};
   const current = seenIn(trade);
   const unchanged = [current, { ...current, ...draft.seen }].map((values) => textOf(values, trade, format));
-  const isChanged = (field: EditedField) =>
-    unchanged.every((text) => JSON.stringify(text[field]) !== JSON.stringify(draft[field]));
+  const isChanged = (field: EditedField) => unchanged.every((text) => !isSameJson(text[field], draft[field]));
   return Object.fromEntries(
     fieldsIn(draft).flatMap((field) => (isChanged(field) ? [[field, draft[field]]] : [])),
   );

@@ -1,4 +1,12 @@
-import { type Execution, type Trade, annotate, doubtAbout, newlyDoubted, removeFill } from '@journal/core';
+import {
+  type Execution,
+  type Trade,
+  annotate,
+  doubtAbout,
+  isSameJson,
+  newlyDoubted,
+  removeFill,
+} from '@journal/core';
 import { t } from '@lingui/core/macro';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
@@ -106,7 +114,7 @@ export function useFillForm(request: FillRequest, sheet: TradeSheetProps) {
     values,
     tagsSeen,
     isUrgent: wasSubmitted || check.showsAtOnce,
-    isDirty: JSON.stringify(values) !== JSON.stringify(defaultValues),
+    isDirty: !isSameJson(values, defaultValues),
     hasTypedNote: values.note !== defaultValues.note && values.note !== '',
     remove: canRemove ? () => void removeAfterAsking(request.fill.id) : null,
   };
