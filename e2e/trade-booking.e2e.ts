@@ -1,4 +1,4 @@
-import { adjustTrade, markHit, scaleIn } from '@journal/core';
+import { adjustTrade, closeTrade, markHit, recordSplit, scaleIn } from '@journal/core';
 import { plannedTrade } from '@journal/core/testing';
 import { expect } from 'vitest';
 import {
@@ -142,6 +142,23 @@ test('a split restates the levels and no money, and income counts apart from fee
   await byText(page, 'Cost').click();
   await submitSheet(page);
   await expectText(byId(page, 'trade-pnl'), '+$7.50');
+});
+
+test('a mistyped split is corrected after the close, together with its exit', async ({ openApp }) => {
+  const { page } = await openApp(
+    on(
+      activeTrade({ entry: '890', stop: '840', targets: targets('990'), quantity: '1' }).run(
+        recordSplit({ newUnits: '3', oldUnits: '1' }),
+        closeTrade({ price: '450', note: 'Done' }),
+      ),
+    ),
+  );
+  await chooseFromMenu(page, 'Correct a mistake');
+  await byId(page, 'correct-newUnits-0').fill('2');
+  await expectVisible(byId(page, 'correct-failure'));
+  await byId(page, 'correct-quantity-1').fill('2');
+  await byId(page, 'save-correction').click();
+  await expectTexts(page, { 'trade-pnl': '+$10.00', split: /2-for-1 split/ });
 });
 
 test('a write-off closes 100 at 2 for −200, unqueried', async ({ openApp }) => {

@@ -1,6 +1,7 @@
 import { type PlanVersion, type TradeRecord, isSized, tidyLabel } from '../trade';
 import { tagSlot } from '../trade/annotations';
-import { incomeSlot, splitSlot } from '../trade/event-commands';
+import { incomeSlot } from '../trade/event-commands';
+import { splitSlot } from '../trade/split-slots';
 import { deriveFills } from './derive-fills';
 import { deriveTerms } from './derive-terms';
 import { refuse } from './field-readers';

@@ -175,8 +175,10 @@ function reviseEvents(file: Folded, isCurrent: boolean): Command {
         isCurrent || !records.income.some((held) => held.amount === amount && held.at === at),
     );
     const splits = file.trade.splits.filter(
-      ({ newUnits, at }) =>
-        isCurrent || !records.split.some((held) => held.newUnits === newUnits && held.at === at),
+      ({ newUnits, oldUnits, at }) =>
+        !(isCurrent ? input.trade.splits : records.split).some(
+          (held) => held.newUnits === newUnits && held.oldUnits === oldUnits && held.at === at,
+        ),
     );
     const listed = new Set(
       [...file.records.income, ...file.records.split].flatMap(({ id, slot }) => [id, slot]),

@@ -1,5 +1,5 @@
-import { type Decimal, type Money, type Price, exact, ratioOf, toDecimal, toMoney } from '../amounts';
-import { type PositionSize, gainPerUnit, isBeyond, sizePosition, splitAcrossTargets } from '../plan';
+import { type Decimal, type Money, type Price, exact, ratioOf, toDecimal } from '../amounts';
+import { type PositionSize, isBeyond, sizePosition, splitAcrossTargets } from '../plan';
 import {
   type Doubt,
   type Execution,
@@ -8,6 +8,7 @@ import {
   type Trade,
   adjustmentProblems,
   doubtAbout,
+  exitGain,
   planOf,
   unrounded,
 } from '../trade';
@@ -36,14 +37,8 @@ export function plannedSizeOf(trade: PlannedTrade): PositionSize {
   return sizePosition({ ...planOf(trade), entry, stop, quantity: trade.quantity });
 }
 
-/** What exiting a lot would book before fees: against the cost of the open units, or else the planned entry. */
-export function exitPnl(trade: RiskedTrade, { price, quantity }: Lot): Money {
-  const valueAt = (level: Price): Money => toMoney(exact(level).times(quantity), trade.latestRate);
-  const cost =
-    trade.openCost === null
-      ? valueAt(trade.entry)
-      : exact(trade.openCost).times(quantity).div(trade.openQuantity);
-  return toDecimal(gainPerUnit(trade.direction, cost, valueAt(price)));
+export function exitPnl(trade: RiskedTrade, lot: Lot): Money {
+  return toDecimal(exitGain(trade, lot));
 }
 
 export function fillOfTarget(trade: Trade, targetId: string): Execution | undefined {

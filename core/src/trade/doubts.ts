@@ -1,5 +1,5 @@
-import { type Decimal, type Exact, type Price, exact, ratioOf, toDecimal, toMoney } from '../amounts';
-import { gainPerUnit } from '../plan';
+import { type Decimal, type Exact, type Price, exact, ratioOf, toDecimal } from '../amounts';
+import { exitGain } from './exit-gain';
 import { addsUnits } from './fill-slots';
 import { pnlOfExits } from './position';
 import { type Execution, type Trade, hasPlan } from './trade';
@@ -25,11 +25,7 @@ const isFar = (value: Decimal, reference: Decimal): boolean =>
 function bookedBy(trade: Trade, fill: DoubtedFill): Exact {
   if (addsUnits(fill)) return exact('0');
   if (fill.replacing !== undefined) return exact(pnlOfExits(trade).get(fill.replacing)!);
-  const cost = exact(trade.openCost ?? '0')
-    .times(fill.quantity)
-    .div(trade.openQuantity);
-  const value = toMoney(exact(fill.price).times(fill.quantity), fill.rate ?? trade.latestRate);
-  return gainPerUnit(trade.direction, cost, value);
+  return exitGain(trade, fill, fill.rate);
 }
 
 /** Why a fill should be queried before it is recorded, as 540 typed for 54 should, or a rate of 92 for 0.92. */

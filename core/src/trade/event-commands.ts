@@ -1,6 +1,14 @@
 import { type Decimal, type Money, signOf } from '../amounts';
 import { tidyLabel } from './annotations';
-import { type Command, type Decision, type TradeInput, carriedOver, isRefusal, whenIn } from './command';
+import {
+  type Command,
+  type Decision,
+  type TradeInput,
+  allOf,
+  carriedOver,
+  isRefusal,
+  whenIn,
+} from './command';
 import { ifStillSound } from './fill-changes';
 import { fitsStorage, tidy } from './fill-rules';
 import { afterSameMinute, timeOfNewEvent, typedTime } from './fill-times';
@@ -8,6 +16,7 @@ import type { Records } from './read-records';
 import { MAX_LABEL_LENGTH, type NewRecord, type TradeRecord } from './records';
 import { isSameJson } from './same-json';
 import { type Slot, nextInSlot, slotNamed, slotsOf } from './slots';
+import { countedSplits, splitSlot, splitSlotsOf } from './split-slots';
 
 export interface IncomeDetails {
   /** Negative for a cost. */
@@ -25,9 +34,6 @@ export interface SplitDetails {
 type Event = 'income' | 'split';
 
 export const incomeSlot = (key: string): string => `income:${key}`;
-
-/** By its day, so that two devices that record one split count it once. */
-export const splitSlot = (at: string): string => `split:${at.slice(0, 10)}`;
 
 type Value<Type extends Event> = Omit<NewRecord<Type>, 'counter' | 'removed'>;
 
@@ -62,13 +68,21 @@ export function incomeIn(
     : putInSlot(records.income, { type: 'income', slot, amount, at, label, ref: details.ref });
 }
 
-export function splitIn(records: Records, details: SplitDetails, at: string): Decision {
+/** `besides` is given for a split that the user typed. */
+export function splitIn(records: Records, details: SplitDetails, at: string, besides?: string[]): Decision {
   const [newUnits, oldUnits] = [tidy(details.newUnits), tidy(details.oldUnits)];
   const isValid =
     newUnits !== oldUnits && [newUnits, oldUnits].every((units) => signOf(units) > 0 && fitsStorage(units));
   return isValid
-    ? putInSlot(records.split, { type: 'split', slot: splitSlot(at), newUnits, oldUnits, at })
+    ? putInSlot(records.split, { type: 'split', slot: splitSlot(at), newUnits, oldUnits, at, besides })
     : { code: 'splitInvalid' };
+}
+
+/** Makes a trade's splits exactly these, none of them an echo of another. */
+export function setSplits(records: Records, splits: readonly Required<SplitDetails>[]): Decision {
+  const days = new Set(splits.map(({ at }) => splitSlot(at)));
+  const dropped = slotsOf(records.split).filter(({ winner }) => !days.has(winner.slot));
+  return allOf([...dropped.map(removalOf), ...splits.map((split) => splitIn(records, split, split.at))]);
 }
 
 const slotWithId = (records: readonly TradeRecord<Event>[], id: string | undefined) =>
@@ -87,20 +101,31 @@ export function recordIncome({ id, ...details }: IncomeDetails & { id?: string }
   });
 }
 
+/** An echo would count again once the split that it repeats was changed or removed, so each such change ends it. */
+function endOfEchoes({ split }: Records, exceptSlot?: string): NewRecord[] {
+  return splitSlotsOf(split)
+    .echoes.filter(({ winner }) => winner.slot !== exceptSlot)
+    .flatMap(removalOf);
+}
+
 export function recordSplit(details: SplitDetails): Command {
   return whenIn(['active'], (input) => {
+    const { records } = input;
     const at = timeOfNewEvent(input, details.at);
     if (isRefusal(at)) return at;
+    const slot = splitSlot(at);
+    const seen = countedSplits(records.split);
     // Recording the day's split again corrects its ratio, and must not move it past the fills since.
-    const held = slotNamed(input.records.split, splitSlot(at))?.winner;
-    const decision = splitIn(input.records, details, held && !held.removed && !details.at ? held.at : at);
-    return isRefusal(decision) ? decision : ifStillSound(input, decision);
+    const held = seen.find((each) => each.slot === slot);
+    const besides = seen.filter((each) => each !== held).map((each) => each.slot);
+    const decision = splitIn(records, details, held && !details.at ? held.at : at, besides);
+    return isRefusal(decision) ? decision : ifStillSound(input, [...decision, ...endOfEchoes(records, slot)]);
   });
 }
 
-function removeEvent(input: TradeInput, type: Event, id: string): Decision {
+function removeEvent(input: TradeInput, type: Event, id: string, also: NewRecord[] = []): Decision {
   const slot = slotWithId(input.records[type], id);
-  return slot ? ifStillSound(input, removalOf(slot)) : { code: 'fillMissing' };
+  return slot ? ifStillSound(input, [...removalOf(slot), ...also]) : { code: 'fillMissing' };
 }
 
 export function removeIncome(id: string): Command {
@@ -108,5 +133,5 @@ export function removeIncome(id: string): Command {
 }
 
 export function removeSplit(id: string): Command {
-  return whenIn(['active', 'closed'], (input) => removeEvent(input, 'split', id));
+  return whenIn(['active', 'closed'], (input) => removeEvent(input, 'split', id, endOfEchoes(input.records)));
 }

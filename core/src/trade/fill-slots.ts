@@ -3,6 +3,7 @@ import { compareText, oldestFirst } from './envelope';
 import type { Records } from './read-records';
 import { ENTRY_SLOT, type ExecutionKind, type Fill, isSized } from './records';
 import { type Slot, slotsOf, valuesOf } from './slots';
+import { countedSplits } from './split-slots';
 import { Restating } from './splits';
 
 /** One execution: the record that counts in a slot, under the id of the slot's first record. */
@@ -109,7 +110,7 @@ export function countFills(records: Records): CountedFills {
   if (!entry) return { slots, fills: [], closing: null, restating: NO_SPLITS };
 
   const fills = [entry, ...later];
-  const restating = records.split.length > 0 ? new Restating(valuesOf(records.split)) : NO_SPLITS;
+  const restating = records.split.length > 0 ? new Restating(countedSplits(records.split)) : NO_SPLITS;
   const marked = later.find(({ fill }) => fill.slot === closingSlot && !addsUnits(fill));
   const isFlat = balance(fills, marked, restating);
   return { slots, fills, closing: marked ?? (isFlat ? lastExitOf(fills) : null), restating };

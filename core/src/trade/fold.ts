@@ -9,9 +9,10 @@ import { type CountedFill, type CountedFills, countFills, lastExitOf } from './f
 import { type PlanInForce, planInForce, stopMovesOf } from './plan-in-force';
 import { positionOf } from './position';
 import { type Records, readRecords } from './read-records';
-import { type TradeRecord, isSized } from './records';
+import { isSized } from './records';
 import { replacedIn } from './replaced';
 import { slotsOf } from './slots';
+import { splitSlotsOf } from './split-slots';
 import type { Restating } from './splits';
 import { targetsOf } from './targets';
 import type { Execution, MergeFlag, StopMove, Trade, TradeState } from './trade';
@@ -35,12 +36,28 @@ function executionOf(tradeId: string, { id, fill, quantity }: CountedFill, resta
   };
 }
 
-/** The values of some slots by time, each under the id of its slot's first record. */
-function datedValues<Record extends TradeRecord<'income' | 'split'>>(records: readonly Record[]): Record[] {
-  return slotsOf(records)
+/** Income by time, each under the id of its slot's first record. */
+function incomeOf({ income }: Records): Trade['income'] {
+  return slotsOf(income)
     .filter(({ winner }) => !winner.removed)
-    .map((slot) => ({ ...slot.winner, id: slot.records[0]!.id }))
-    .sort((a, b) => compareText(a.at, b.at) || compareText(a.slot, b.slot));
+    .sort(({ winner: a }, { winner: b }) => compareText(a.at, b.at) || compareText(a.slot, b.slot))
+    .map(({ records, winner: { amount, at, label = null, ref = null } }) => ({
+      id: records[0]!.id,
+      amount,
+      at,
+      label,
+      ref,
+    }));
+}
+
+function splitsOf({ split }: Records): Trade['splits'] {
+  if (split.length === 0) return [];
+  return splitSlotsOf(split).counted.map(({ records, winner: { newUnits, oldUnits, at } }) => ({
+    id: records[0]!.id,
+    newUnits,
+    oldUnits,
+    at,
+  }));
 }
 
 function flagsOf({ fills, closing }: CountedFills): MergeFlag[] {
@@ -115,13 +132,7 @@ export function foldRecords(log: TradeLog, records: Records): Folded {
 
   const rate = fixed.rate ?? fills[0]?.fill.rate ?? '1';
   const latestRate = fills[fills.length - 1]?.fill.rate ?? rate;
-  const income = datedValues(records.income).map(({ id, amount, at, label = null, ref = null }) => ({
-    id,
-    amount,
-    at,
-    label,
-    ref,
-  }));
+  const income = incomeOf(records);
   const stop = basis.stop && plan.stop!;
   const position = positionOf(
     { direction, stop, riskAmount: basis.riskAmount, latestRate, income: income.map(({ amount }) => amount) },
@@ -176,12 +187,7 @@ export function foldRecords(log: TradeLog, records: Records): Folded {
     })),
     executions,
     income,
-    splits: datedValues(records.split).map(({ id, newUnits, oldUnits, at }) => ({
-      id,
-      newUnits,
-      oldUnits,
-      at,
-    })),
+    splits: splitsOf(records),
     unroundedLevels: unroundedLevelsOf(plan, counted),
     stopMoves,
     isPastStop: state === 'active' && isPastStop(direction, basis.stop, executions, stopMoves),

@@ -5,6 +5,7 @@ import {
   annotate,
   cancelPlan,
   closeTrade,
+  correctTrade,
   correctFill,
   deleteTrade,
   editPlan,
@@ -171,6 +172,62 @@ describe('a split', () => {
       state: 'closed',
       flags: [],
     });
+  });
+
+  describe('typed on two devices on different days', () => {
+    const onDay = (day, newUnits = '3') => ({ newUnits, oldUnits: '1', at: `2026-03-${day}T15:00:00Z` });
+    function merged(second = onDay(12)) {
+      const script = active(plan).fork('a', '2026-03-20T15:00:00Z');
+      const other = script.fork('b').run(recordSplit(second));
+      return script.run(recordSplit(onDay(10))).merge(other);
+    }
+
+    it('counts once, from the earlier day', () => {
+      expect(merged().trade).toMatchObject({
+        openQuantity: '3',
+        stop: '280',
+        splits: [{ at: '2026-03-10T15:00:00.000Z' }],
+      });
+      expect(merged({ ...onDay(12, '6'), oldUnits: '2' }).trade.openQuantity).toBe('3');
+    });
+
+    it('does not come back when it is corrected or removed', () => {
+      expect(merged().run(recordSplit(onDay(10, '2'))).trade.openQuantity).toBe('2');
+      const script = merged();
+      expect(script.run(removeSplit(script.trade.splits[0].id)).trade).toMatchObject({
+        openQuantity: '1',
+        splits: [],
+      });
+    });
+
+    it('is two splits where the ratios differ, or the second was typed in sight of the first', () => {
+      expect(merged(onDay(12, '2')).trade.openQuantity).toBe('6');
+      expect(merged().run(recordSplit(onDay(12))).trade.openQuantity).toBe('9');
+      expect(merged().run(recordSplit(onDay('08'))).trade.openQuantity).toBe('9');
+    });
+  });
+
+  it('is corrected or removed on a closed trade, together with the exit that followed it', () => {
+    const script = active(plan).run(threeForOne, closeTrade({ price: '450', note }));
+    const { executions, splits } = script.trade;
+    const fillsWith = (exit) =>
+      executions.map(({ id, kind, traded, at }) => ({
+        ...{ id, at, adds: kind === 'entry', ...traded },
+        ...(kind !== 'entry' && exit),
+      }));
+    const twoForOne = [{ ...splits[0], newUnits: '2' }];
+    expect(script.attempt(correctTrade({ fills: fillsWith({}), splits: twoForOne }))).toMatchObject({
+      code: 'exitBeforeUnits',
+    });
+    expect(
+      script.run(correctTrade({ fills: fillsWith({ quantity: '2' }), splits: twoForOne })).trade,
+    ).toMatchObject({
+      realizedPnl: '10',
+      flags: [],
+      splits: [{ newUnits: '2' }],
+    });
+    const unsplit = correctTrade({ fills: fillsWith({ quantity: '1', price: '900' }), splits: [] });
+    expect(script.run(unsplit).trade).toMatchObject({ realizedPnl: '10', flags: [], splits: [] });
   });
 
   it('counts once from two devices, and is not removed from under later fills', () => {

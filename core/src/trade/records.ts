@@ -165,6 +165,8 @@ export const RECORD_SCHEMAS = {
     newUnits: positiveAmountSchema,
     oldUnits: positiveAmountSchema,
     at: instantSchema,
+    /** On one that was typed, the slots of the other splits that its author saw. */
+    besides: z.array(slotSchema).optional(),
   }),
   /** The setup, the review, the reason for cancelling or one tag. None competes with a plan edit. */
   annotation: z.object({

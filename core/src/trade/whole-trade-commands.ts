@@ -23,8 +23,7 @@ import {
   incomeIn,
   incomeSlot,
   removalOf,
-  splitIn,
-  splitSlot,
+  setSplits,
 } from './event-commands';
 import { ifStillSound } from './fill-changes';
 import type { SizeAnswer } from './fill-commands';
@@ -38,6 +37,7 @@ import { noRecords } from './read-records';
 import { type NewRecord, type TermFields, type Terms, isSized } from './records';
 import { type FillEdit, setFills } from './set-fills';
 import { slotsOf, valuesOf } from './slots';
+import { countedSplits, splitSlot } from './split-slots';
 import { Restating } from './splits';
 
 const firstOf = (fills: readonly FillEdit[]): FillEdit | undefined =>
@@ -51,10 +51,12 @@ export interface TradeCorrection extends SizeAnswer {
   closeNote?: string;
   /** All of them. One that is left out is removed. */
   fills: readonly FillEdit[];
+  /** Likewise, where they are given. */
+  splits?: readonly Required<SplitDetails>[];
 }
 
-/** Mends a closed trade's fills, dates, ticker and note at once. It stays closed. */
-export function correctTrade({ fills, isWholePosition, ...correction }: TradeCorrection): Command {
+/** Mends a closed trade's fills, splits, dates, ticker and note at once. It stays closed. */
+export function correctTrade({ fills, splits, isWholePosition, ...correction }: TradeCorrection): Command {
   return whenIn(['closed'], (input) => {
     const { trade, counted, plan } = input;
     const ticker = normalizeTicker(correction.ticker ?? trade.ticker);
@@ -64,8 +66,11 @@ export function correctTrade({ fills, isWholePosition, ...correction }: TradeCor
 
     const fixed = isRenamed ? { ...plan.terms!, ticker } : plan.terms!;
     const closeNote = correction.closeNote ?? trade.closeNote ?? undefined;
+    const events = splits ? setSplits(input.records, splits) : [];
+    if (isRefusal(events)) return events;
+    const restating = restatingAfter(input, events);
     const corrected = (terms: Terms): Decision =>
-      setFills(input, { fills, terms, restating: counted.restating, closeNote });
+      allOf([setFills(input, { fills, terms, restating, closeNote }), events]);
     const unanswered = corrected(fixed);
     if (isRefusal(unanswered)) return unanswered;
 
@@ -166,13 +171,17 @@ function pairedWithHeld(fills: PastTrade['fills'], folded: Folded | null): FillE
 /** A list that is given replaces the trade's own, except for income that the user typed. */
 function eventsOf(past: PastTrade, { folded, now, newId }: CommandInput): Decision {
   const records = folded?.records ?? noRecords();
-  const { income = [], splits = [] } = past;
+  const { income = [] } = past;
   const refs = new Set(income.map(({ ref }) => ref));
-  const days = new Set(splits.map(({ at }) => splitSlot(at)));
-  const dropped = [
-    ...slotsOf(past.income ? records.income : []).filter(({ winner }) => winner.ref && !refs.has(winner.ref)),
-    ...slotsOf(past.splits ? records.split : []).filter(({ winner }) => !days.has(winner.slot)),
-  ];
+  const dropped = slotsOf(past.income ? records.income : []).filter(
+    ({ winner }) => winner.ref && !refs.has(winner.ref),
+  );
+  const splits: Required<SplitDetails>[] = [];
+  for (const split of past.splits ?? []) {
+    const at = typedTime(split.at, now);
+    if (isRefusal(at)) return at;
+    splits.push({ ...split, at });
+  }
   const isTypedAlready = ({ ref, amount, at }: (typeof income)[number]): boolean =>
     !ref && valuesOf(records.income).some((held) => !held.ref && held.amount === amount && held.at === at);
   return allOf([
@@ -180,17 +189,14 @@ function eventsOf(past: PastTrade, { folded, now, newId }: CommandInput): Decisi
       .filter((each) => !isTypedAlready(each))
       .map((each) => incomeIn(records, incomeSlot(each.ref ?? newId()), each, now)),
     ...dropped.map(removalOf),
-    ...splits.map((split) => {
-      const at = typedTime(split.at, now);
-      return isRefusal(at) ? at : splitIn(records, split, at);
-    }),
+    past.splits ? setSplits(records, splits) : [],
   ]);
 }
 
 /** The splits that a trade has, with those among the new records in their place. */
 function restatingAfter(folded: Folded | null, events: readonly NewRecord[]): Restating {
   const splits = [
-    ...valuesOf(folded?.records.split ?? []),
+    ...countedSplits(folded?.records.split ?? []),
     ...events.filter((event) => event.type === 'split'),
   ];
   return new Restating(

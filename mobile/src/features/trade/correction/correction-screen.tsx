@@ -12,6 +12,7 @@ import { useTrade } from '@/storage/journal-hooks';
 import { UnopenedTrade } from '../unopened-trade';
 import { blankFill } from './correction-values';
 import { FillCard } from './fill-card';
+import { SplitCard } from './split-card';
 import { type Correction, useCorrection } from './use-correction';
 
 function CorrectionFooter({ correction }: { correction: Correction }) {
@@ -64,6 +65,9 @@ function CorrectionForm({ trade, log }: { trade: Trade; log: TradeLog }) {
       {values.fills.map(({ key }, index) => (
         <FillCard key={`${index} ${key}`} correction={correction} index={index} />
       ))}
+      {values.splits.map(({ id }, index) => (
+        <SplitCard key={`${index} ${id}`} correction={correction} index={index} />
+      ))}
       <View className="flex-row flex-wrap gap-2">
         <Button
           size="small"
@@ -103,7 +107,7 @@ function CorrectionForm({ trade, log }: { trade: Trade; log: TradeLog }) {
   );
 }
 
-/** Mends a closed trade's fills, dates, ticker and note, all at once. */
+/** Mends a closed trade's fills, splits, dates, ticker and note, all at once. */
 export function CorrectionScreen({ id }: { id: string }) {
   const view = useTrade(id);
   if (view.status !== 'ready') return <UnopenedTrade id={id} view={view} />;

@@ -1,6 +1,7 @@
 import {
   type Execution,
   type FillEdit,
+  type Split,
   type Trade,
   type TradeCorrection,
   addsUnits,
@@ -22,15 +23,18 @@ export interface TypedFill {
   at: string;
 }
 
+type TypedSplit = Pick<Split, 'id' | 'at' | 'newUnits' | 'oldUnits'>;
+
 export interface CorrectionValues {
   ticker: string;
   closeNote: string;
   fills: TypedFill[];
+  splits: TypedSplit[];
 }
 
 const FILL_FIELDS = ['price', 'quantity', 'fee', 'rate', 'at'] as const;
 type FillField = (typeof FILL_FIELDS)[number];
-export type CorrectionPlace = 'ticker' | 'closeNote' | `${FillField}-${number}`;
+export type CorrectionPlace = 'ticker' | 'closeNote' | `${FillField | 'newUnits' | 'oldUnits'}-${number}`;
 
 function typedFill(fill: Execution, trade: Trade, format: Format): TypedFill {
   return {
@@ -46,7 +50,13 @@ function typedFill(fill: Execution, trade: Trade, format: Format): TypedFill {
 
 export function valuesOf(trade: Trade, format: Format): CorrectionValues {
   const fills = trade.executions.map((fill) => typedFill(fill, trade, format));
-  return { ticker: trade.ticker, closeNote: trade.closeNote ?? '', fills };
+  const splits = trade.splits.map(({ id, at, newUnits, oldUnits }) => ({
+    id,
+    at,
+    newUnits: format.typed(newUnits),
+    oldUnits: format.typed(oldUnits),
+  }));
+  return { ticker: trade.ticker, closeNote: trade.closeNote ?? '', fills, splits };
 }
 
 /** An entry starts at the first fill's time and an exit at the last one's, where each is sure to fit. */
@@ -96,7 +106,15 @@ export function readCorrection(
 
   const texts = (['ticker', 'closeNote'] as const).filter((field) => values[field] !== start[field]);
   isContested ||= texts.some((field) => current[field] !== start[field]);
+  const changesSplits = !isSameJson(values.splits, start.splits);
+  isContested ||= changesSplits && !isSameJson(current.splits, start.splits);
+  const readSplit = ({ at, newUnits, oldUnits }: TypedSplit, index: number) => ({
+    at,
+    newUnits: read.amount(`newUnits-${index}`, newUnits, t`Enter a number`),
+    oldUnits: read.amount(`oldUnits-${index}`, oldUnits, t`Enter a number`),
+  });
   const correction: TradeCorrection = {
+    splits: changesSplits ? values.splits.map(readSplit) : undefined,
     fills: [...typed, ...arrived.map(editOf)],
     ...Object.fromEntries(texts.map((field) => [field, values[field]])),
   };
