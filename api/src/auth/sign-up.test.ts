@@ -34,6 +34,8 @@ describe.each(engines)('SIGN_UP on %s', (engine) => {
     ['unset, on every address', { HOST: '0.0.0.0' }, {}, 'closed'],
     ['unset, with a public address', { PUBLIC_URL }, {}, 'closed'],
     ['unset, through a proxy that no setting names', {}, { 'x-forwarded-for': '203.0.113.9' }, 'closed'],
+    ['unset, from a public page through a proxy that adds no header', {}, { origin: PUBLIC_URL }, 'closed'],
+    ['unset, from a page on its own machine', {}, { origin: 'http://localhost:8081' }, 'open'],
     ['open', { PUBLIC_URL, SIGN_UP: ' Open' }, {}, 'open'],
     ['closed', { SIGN_UP: 'closed' }, {}, 'closed'],
   ])('%s', async (_, env, headers, policy) => {

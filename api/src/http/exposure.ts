@@ -22,7 +22,16 @@ const cameThroughProxy = ({ headers, raw }: FastifyRequest): boolean =>
 export const hidesItsClient = (request: FastifyRequest): boolean =>
   cameThroughProxy(request) && (request.ips?.length ?? 0) < 2;
 
+/** A proxy that hides the name that was asked for still passes on the address of the page that asked. */
+const isFromPublicPage = ({ headers }: FastifyRequest): boolean =>
+  [headers.origin, headers.referer].some((url) => url && /^https?:/.test(url) && !isLoopbackUrl(url));
+
 /** As `servesThisMachineAlone`, and the request shows no sign of a proxy or tunnel that the settings do not mention. */
 export function isLocalRequest(settings: Settings, request: FastifyRequest): boolean {
-  return servesThisMachineAlone(settings) && isLoopbackHost(request.hostname) && !cameThroughProxy(request);
+  return (
+    servesThisMachineAlone(settings) &&
+    isLoopbackHost(request.hostname) &&
+    !cameThroughProxy(request) &&
+    !isFromPublicPage(request)
+  );
 }
