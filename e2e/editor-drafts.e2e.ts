@@ -44,6 +44,18 @@ test('an unsaved plan survives a restart, and Start over and leaving ask first',
   await expectValue(byId(page, 'entry'), '');
 });
 
+test("the browser's Back asks first on a draft that was only restored", async ({ openApp }) => {
+  const { page } = await openApp(EDITOR);
+  await leaveDraft(page, PLAN);
+  await page.goto('/');
+  await byId(page, 'new-plan').click();
+  await expectVisible(byId(page, 'outcomes'));
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expectValue(byId(page, 'entry'), '50');
+  expect(new URL(page.url()).pathname).toBe('/editor');
+});
+
 test('a draft that outlives its saved plan is not offered again', async ({ openApp }) => {
   const { page } = await openApp(EDITOR);
   await leaveDraft(page, PLAN);

@@ -158,6 +158,7 @@ test('a template keeps the R that was typed, and the default one starts each new
   await button(page, 'Templates').click();
   await expectText(byId(page, 'template-blocked'), /fill in a valid entry and stop/);
   await button(page, 'Dismiss').click();
+  await expectGone(byId(page, 'template-blocked'));
 
   await fill(page, { ticker: 'sndl', entry: '1.20', stop: '1.17', 'target-r-0': '1.5' });
   await button(page, 'Templates').click();

@@ -158,3 +158,22 @@ test('several trades are tagged at once, and a tag is renamed, merged and delete
   await button(page, 'Undo').click();
   await expectVisible(button(page, /^Imported 5 trades/));
 });
+
+test('a filter follows its setup through a new name, and back on Undo', async ({ openApp }) => {
+  const { page } = await openApp({ journal, path: '/history' });
+  await button(page, 'Filter by setup or tag').click();
+  await button(page, 'Breakout').click();
+  await button(page, 'Done').click();
+  await button(page, 'More actions').click();
+  await page.getByRole('menuitem', { name: 'Setups and tags' }).click();
+  await button(page, /^Breakout 2 trades/i).click();
+  await byId(page, 'label-name').fill('Base break');
+  await button(page, 'Rename').click();
+  await expectGone(byId(page, 'label-sheet'));
+  await button(page, 'Back').click();
+  await expectVisible(button(page, 'Remove filter: Base break'));
+  await expectHistory(page, ['AAPL', 'MSFT']);
+  await button(page, 'Undo').click();
+  await expectVisible(button(page, /^Remove filter: Breakout/i));
+  await expectHistory(page, ['AAPL', 'MSFT']);
+});

@@ -116,3 +116,21 @@ test('an unknown address leads back to Plans', async ({ openApp }) => {
   await button(page, 'Back').click();
   await expectVisible(byText(page, 'No plans yet'));
 });
+
+test('a setting’s sheet asks before it drops what was typed, and only then', async ({ openApp }) => {
+  const { page } = await openApp({ path: '/settings' });
+  for (const [row, field] of [
+    [/^Account size/, 'account-size'],
+    [/^Default risk/, 'default-risk'],
+  ]) {
+    await button(page, row).click();
+    await byId(page, field).fill('3');
+    await button(page, 'Dismiss').click();
+    await button(page, 'Discard').click();
+    await expectGone(byId(page, field));
+
+    await button(page, row).click();
+    await button(page, 'Dismiss').click();
+    await expectGone(byId(page, field));
+  }
+});

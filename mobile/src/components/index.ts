@@ -23,6 +23,7 @@ export { choose, confirm } from './overlays/dialog';
 export * from './overlays/overflow-menu';
 export * from './overlays/store-or-warn';
 export * from './overlays/sheet';
+export { useSheetTyping } from './overlays/sheet-typing';
 export { dismissToast, ScreenToastDock, toast } from './overlays/toast';
 
 export * from './screens/app-frame';

@@ -9,7 +9,6 @@ let hold: Hold | null = null;
 // Chromium calls a window's listeners in the order in which they were added, capturing or not, so the root
 // layout imports this before the router adds its own.
 addEventListener('popstate', async (event) => {
-  // A screen that opens on a kept draft is held before the router gives it its address. Its draft stays kept.
   if (!hold || location.href === hold.href) return;
   event.stopImmediatePropagation();
   history.pushState(hold.state, '', hold.href);
@@ -23,9 +22,13 @@ addEventListener('popstate', async (event) => {
  * answers Back by resetting its root, which removes a nested screen, and its typing, without asking it.
  */
 export function holdBrowserBack(mayLeave: () => Promise<boolean>): () => void {
-  const own = { state: history.state, href: location.href, mayLeave };
+  const place = () => ({ state: history.state, href: location.href });
+  const own = { ...place(), mayLeave };
   hold = own;
+  // A screen that opens on a kept draft is held before the router gives it its address.
+  const addressed = setTimeout(() => Object.assign(own, place()));
   return () => {
+    clearTimeout(addressed);
     if (hold === own) hold = null;
   };
 }

@@ -20,6 +20,7 @@ import { useReducedMotion } from '../theme/motion';
 import { confirmDiscard } from './confirm-discard';
 import { cancelDialog, DialogHost } from './dialog';
 import { layers, useIsPresented } from './layers';
+import { TypingContext } from './sheet-typing';
 import { SheetToastDock } from './toast';
 
 const SLIDE_MS = 220;
@@ -32,7 +33,9 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
-  /** Holds typed input, so leaving asks first. */
+  /** A line of help above the content, which scrolls with it. */
+  intro?: string;
+  /** Holds typed input, so leaving asks first. A form inside can say so with `useSheetTyping`. */
   dirty?: boolean;
   /** Stays in view beneath the content and above the keyboard. */
   footer?: ReactNode;
@@ -63,6 +66,7 @@ function PresentedSheet({
   onClose,
   title,
   subtitle,
+  intro,
   dirty = false,
   footer,
   scroll = true,
@@ -74,6 +78,8 @@ function PresentedSheet({
   const { height } = useWindowDimensions();
   const duration = useReducedMotion() ? 0 : SLIDE_MS;
   const [drop] = useState(() => new Animated.Value(height));
+  const [hasTyping, setHasTyping] = useState(false);
+  const content = <TypingContext value={setHasTyping}>{children}</TypingContext>;
 
   useEffect(() => {
     const easing = open ? Easing.out(Easing.cubic) : Easing.in(Easing.quad);
@@ -82,7 +88,7 @@ function PresentedSheet({
 
   const askToClose = async () => {
     if (cancelDialog()) return;
-    if (!dirty || (await confirmDiscard())) onClose();
+    if (!(dirty || hasTyping) || (await confirmDiscard())) onClose();
   };
   const settle = () => Animated.timing(drop, { toValue: 0, duration, useNativeDriver }).start();
   const drag = PanResponder.create({
@@ -167,10 +173,15 @@ function PresentedSheet({
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-4 px-4 pb-4 pt-1"
               >
-                {children}
+                {intro ? (
+                  <Text variant="caption" tone="muted" className="-mt-1 px-1">
+                    {intro}
+                  </Text>
+                ) : null}
+                {content}
               </ScrollView>
             ) : (
-              <View className="flex-1">{children}</View>
+              <View className="flex-1">{content}</View>
             )}
             {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
           </View>

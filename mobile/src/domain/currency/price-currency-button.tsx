@@ -64,12 +64,12 @@ export function PriceCurrencyButton({ value, currency, onChange }: PriceCurrency
         </Text>
         <Icon name="chevronDown" size={16} tone="muted" />
       </Touchable>
-      <Sheet open={isOpen} onClose={() => setOpen(false)} title={t`Price currency`}>
-        <Text
-          variant="caption"
-          tone="muted"
-          className="-mt-1 px-1"
-        >{t`What the prices are quoted in. Risk and P&L stay in ${currency}.`}</Text>
+      <Sheet
+        open={isOpen}
+        onClose={() => setOpen(false)}
+        title={t`Price currency`}
+        intro={t`What the prices are quoted in. Risk and P&L stay in ${currency}.`}
+      >
         <PriceCurrencyForm value={value} currency={currency} onChange={choose} />
       </Sheet>
     </>

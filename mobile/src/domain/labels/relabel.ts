@@ -20,12 +20,14 @@ export async function relabel(
   ids: readonly string[],
   change: Command,
   doneMessage: string,
+  onUndo?: () => void,
 ): Promise<string[]> {
   const results = await journal.runOnEach(ids, () => change);
   const added = new Map<string, string[]>();
   for (const [id, result] of results) if (result.ok && result.added.length > 0) added.set(id, result.added);
 
   const undo = async (): Promise<void> => {
+    onUndo?.();
     const failed = failuresIn(await journal.runOnEach([...added.keys()], (id) => retract(added.get(id)!)));
     if (failed.length > 0) toast({ kind: 'error', message: failureText(failed) });
   };

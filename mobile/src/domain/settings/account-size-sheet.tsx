@@ -20,6 +20,7 @@ import {
   ValueLine,
   storeOrWarn,
   toneOf,
+  useSheetTyping,
 } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { useFinishedTrades } from '@/storage/journal-hooks';
@@ -79,6 +80,9 @@ function AccountSizeForm({ onSave }: { onSave: SaveSize }) {
     },
   });
   const step = useStore(form.store, (state) => state.values.step);
+  useSheetTyping(
+    useStore(form.store, ({ values }) => !['', format.typed(accountSize)].includes(values.amount)),
+  );
   const submit = () => form.handleSubmit();
 
   const check = (amount: Decimal) => {

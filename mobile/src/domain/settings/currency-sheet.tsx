@@ -1,7 +1,7 @@
 import { type FeeRule, type Settings, parseAmount, signOf } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
 import { useForm, useStore } from '@tanstack/react-form';
-import { AmountField, Button, Sheet, Text, storeOrWarn } from '@/components';
+import { AmountField, Button, Sheet, storeOrWarn } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { changeSettings, isAccountSizeChosen, useSettings } from '@/storage/settings';
 import { COMMON_CURRENCIES, CurrencyChoice, readCurrency } from '../currency/currency-choice';
@@ -92,12 +92,11 @@ function CurrencyForm({ onSaved }: { onSaved: () => void }) {
 export function CurrencySheet(sheet: SettingSheetProps) {
   const { t } = useLingui();
   return (
-    <Sheet title={t`Currency`} {...sheet}>
-      <Text
-        variant="caption"
-        tone="muted"
-        className="-mt-1 px-1"
-      >{t`What your account is held in. Each plan names the currency of its prices.`}</Text>
+    <Sheet
+      title={t`Currency`}
+      {...sheet}
+      intro={t`What your account is held in. Each plan names the currency of its prices.`}
+    >
       <CurrencyForm onSaved={sheet.onClose} />
     </Sheet>
   );

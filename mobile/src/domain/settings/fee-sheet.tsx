@@ -8,9 +8,8 @@ import {
   parseAmount,
 } from '@journal/core';
 import { t } from '@lingui/core/macro';
-import { useForm } from '@tanstack/react-form';
-import { useState } from 'react';
-import { AmountField, Button, Sheet, Text, storeOrWarn } from '@/components';
+import { useForm, useStore } from '@tanstack/react-form';
+import { AmountField, Button, Sheet, storeOrWarn, useSheetTyping } from '@/components';
 import { useFormat, type Format } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
 import { wordUnitMoney } from '../ladder/level-words';
@@ -38,11 +37,10 @@ export function wordFeeRule(
 
 interface FeeFormProps {
   assetClass: AssetClass;
-  onTyped: () => void;
   onSaved: () => void;
 }
 
-function FeeForm({ assetClass, onTyped, onSaved }: FeeFormProps) {
+function FeeForm({ assetClass, onSaved }: FeeFormProps) {
   const format = useFormat();
   const settings = useSettings();
   const { perFill, perUnit, pctOfValue } = feeRuleFor(settings, assetClass);
@@ -50,7 +48,6 @@ function FeeForm({ assetClass, onTyped, onSaved }: FeeFormProps) {
   const read = (text: string) => parseAmount(text, format.locale) ?? '0';
   const form = useForm({
     defaultValues: { perFill: typed(perFill), perUnit: typed(perUnit), pctOfValue: typed(pctOfValue) },
-    listeners: { onChange: onTyped },
     onSubmit: async ({ value }) => {
       const rule = {
         perFill: read(value.perFill),
@@ -61,6 +58,7 @@ function FeeForm({ assetClass, onTyped, onSaved }: FeeFormProps) {
       if (await storeOrWarn(() => changeSettings(change))) onSaved();
     },
   });
+  useSheetTyping(useStore(form.store, (state) => !state.isDefaultValue));
   const submit = () => form.handleSubmit();
   const labels = {
     perFill: t`Amount a fill`,
@@ -101,26 +99,14 @@ function FeeForm({ assetClass, onTyped, onSaved }: FeeFormProps) {
   );
 }
 
-export function FeeSheet({ assetClass, open, onClose }: SettingSheetProps & { assetClass: AssetClass }) {
-  const [isTyped, setTyped] = useState(false);
-  const close = () => {
-    setTyped(false);
-    onClose();
-  };
+export function FeeSheet({ assetClass, ...sheet }: SettingSheetProps & { assetClass: AssetClass }) {
   return (
     <Sheet
       title={assetClass === 'stock' ? t`Usual fee for stocks` : t`Usual fee for crypto`}
-
-      open={open}
-      onClose={close}
-      dirty={isTyped}
+      {...sheet}
+      intro={t`The parts are added together and filled in on every fill. They never change the quantity.`}
     >
-      <Text
-        variant="caption"
-        tone="muted"
-        className="-mt-1 px-1"
-      >{t`The parts are added together and filled in on every fill. They never change the quantity.`}</Text>
-      <FeeForm assetClass={assetClass} onTyped={() => setTyped(true)} onSaved={close} />
+      <FeeForm assetClass={assetClass} onSaved={sheet.onClose} />
     </Sheet>
   );
 }

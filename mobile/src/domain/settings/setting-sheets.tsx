@@ -1,7 +1,7 @@
 import { isRiskPctInRange, parseAmount } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useForm } from '@tanstack/react-form';
-import { AmountField, Button, Sheet, type SheetProps, storeOrWarn } from '@/components';
+import { useForm, useStore } from '@tanstack/react-form';
+import { AmountField, Button, Sheet, type SheetProps, storeOrWarn, useSheetTyping } from '@/components';
 import { useFormat } from '@/i18n/use-format';
 import { changeSettings, useSettings } from '@/storage/settings';
 import { wordRiskRange } from '../plan/problem-words';
@@ -19,6 +19,7 @@ function DefaultRiskForm({ onSaved }: { onSaved: () => void }) {
       if (await storeOrWarn(() => changeSettings({ defaultRiskPct }))) onSaved();
     },
   });
+  useSheetTyping(useStore(form.store, (state) => !state.isDefaultValue));
   const submit = () => form.handleSubmit();
   const check = (risk: string) => (isRiskPctInRange(risk) ? undefined : wordRiskRange(format));
   return (

@@ -6,9 +6,10 @@ import { ChipRow, FilterChip, Icon, IconButton, TextField } from '@/components';
 import { PeriodSheet } from '@/domain/calendar/period-sheet';
 import { periodText } from '@/domain/calendar/period-words';
 import { AppliedFilterChips, FilterSheet } from '@/domain/figures/filter-sheet';
+import { historyFilter } from '@/domain/figures/history-filter';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
-import { changeFilter, historyFilter } from './history-filter';
+import { changeFilter } from './change-filter';
 
 const ROLLING_PERIODS: readonly Period[] = ['30d', '90d', '1y', 'all'];
 const setPeriod = (period: Period) => changeFilter({ period });

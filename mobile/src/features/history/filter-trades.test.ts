@@ -1,15 +1,9 @@
 import { dayFromIso } from '@journal/core';
 import { closedSummary } from '@journal/core/testing';
 import { expect, test } from 'vitest';
-import {
-  NO_FILTER,
-  filterTrades,
-  isWholeTicker,
-  searchTrades,
-  withMatchShown,
-  wordPatterns,
-} from './filter-trades';
+import { filterTrades, isWholeTicker, searchTrades, withMatchShown, wordPatterns } from './filter-trades';
 
+const NO_FILTER = { outcome: null, period: 'all', trades: {} };
 const trades = [
   closedSummary('200', '2026-05-17T19:16:00Z', { ticker: 'MSFT', setup: 'Breakout', tags: ['Earnings'] }),
   closedSummary('-0.001', '2026-05-17T15:59:59Z', { ticker: 'MS' }),

@@ -5,20 +5,9 @@ import {
   applyFilter,
   normalizeTicker,
   outcomeOf,
-  periodSchema,
   periodSpan,
-  tradeFilterSchema,
 } from '@journal/core';
-import { z } from 'zod';
-
-export const historyFilterSchema = z.object({
-  outcome: z.enum(['win', 'loss', 'breakeven']).nullable(),
-  period: periodSchema,
-  trades: tradeFilterSchema,
-});
-export type HistoryFilter = z.infer<typeof historyFilterSchema>;
-
-export const NO_FILTER: HistoryFilter = { outcome: null, period: 'all', trades: {} };
+import type { HistoryFilter } from '@/domain/figures/history-filter';
 
 /** A cancelled trade has no outcome, and is dated by when it was cancelled. */
 export function filterTrades(

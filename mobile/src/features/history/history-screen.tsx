@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState, Loading, TabList } from '@/components';
 import { useToday } from '@/domain/calendar/use-today';
+import { NO_FILTER, historyFilter } from '@/domain/figures/history-filter';
 import { ImportButton } from '@/domain/import/import-button';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { EyeButton } from '@/domain/mask/eye-button';
@@ -13,17 +14,10 @@ import { TradeRow } from '@/domain/trade/trade-row';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useFinishedTrades, useJournalState } from '@/storage/journal-hooks';
 import { usePreference } from '@/storage/preferences';
+import { changeFilter } from './change-filter';
 import { FilterBar } from './filter-bar';
-import {
-  NO_FILTER,
-  filterTrades,
-  isWholeTicker,
-  searchTrades,
-  withMatchShown,
-  wordPatterns,
-} from './filter-trades';
+import { filterTrades, isWholeTicker, searchTrades, withMatchShown, wordPatterns } from './filter-trades';
 import { HistoryActions, SelectionLine, TagSelected } from './history-actions';
-import { changeFilter, historyFilter } from './history-filter';
 import { SelectableRow } from './selectable-row';
 import { TotalsLine } from './totals-line';
 import { useSelection } from './use-selection';

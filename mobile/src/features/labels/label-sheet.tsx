@@ -8,6 +8,7 @@ import { LabelPicker } from '@/domain/labels/label-picker';
 import type { LabelKind, LabelUse } from '@/domain/labels/label-uses';
 import { relabel } from '@/domain/labels/relabel';
 import { useJournal } from '@/storage/current-journal';
+import { followInFilters } from './follow-in-filters';
 
 interface LabelSheetProps extends Pick<SheetProps, 'open' | 'onClose'> {
   kind: LabelKind;
@@ -28,7 +29,7 @@ export function LabelSheet({ kind, label, others, ...sheet }: LabelSheetProps) {
     const ids = applyFilter([...open, ...finished], { [kind]: name }).map(({ id }) => id);
     const change =
       kind === 'setup' ? { setup: newName } : { removeTags: [name], addTags: newName ? [newName] : [] };
-    await relabel(journal, ids, annotate(change), doneMessage);
+    await relabel(journal, ids, annotate(change), doneMessage, followInFilters(kind, name, newName));
     sheet.onClose();
   };
   const mergeInto = async (other: string) => {

@@ -1,4 +1,4 @@
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import { type ReactNode, useState } from 'react';
 import {
   Button,
@@ -6,6 +6,7 @@ import {
   Card,
   TextField,
   type TextFieldProps,
+  useSheetTyping,
   useSingleFlight,
 } from '@/components';
 
@@ -35,6 +36,7 @@ export function OneFieldForm({
     defaultValues: { typed: initial },
     onSubmit: async ({ value }) => setFailure((await onSubmit(value.typed)) ?? null),
   });
+  useSheetTyping(useStore(form.store, (state) => !state.isDefaultValue));
   const submit = useSingleFlight(() => form.handleSubmit());
   return (
     <Card className={className}>

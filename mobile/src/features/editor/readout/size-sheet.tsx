@@ -24,6 +24,7 @@ import {
   Sheet,
   SwitchRow,
   Text,
+  useSheetTyping,
   wordAmountProblem,
 } from '@/components';
 import { wordRiskRange } from '@/domain/plan/problem-words';
@@ -58,6 +59,7 @@ function SizeForm({ by, sizing, currency, controls, onClose }: Omit<SizeSheetPro
   });
   const typed = useStore(form.store, (state) => state.values.typed);
   const hasTried = useStore(form.store, (state) => state.submissionAttempts > 0);
+  useSheetTyping(typed !== null);
   const submit = () => form.handleSubmit();
 
   const amount = typed ? parseAmount(typed.text, format.locale) : sizePosition(sizing).quantity;

@@ -6,10 +6,10 @@ import {
   templateProblem,
 } from '@journal/core';
 import { useLingui } from '@lingui/react/macro';
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Sheet, Text, TextField, storeOrWarn } from '@/components';
+import { Banner, Button, Sheet, TextField, storeOrWarn, useSheetTyping } from '@/components';
 import { givenTarget } from '@/domain/ladder/typed-target';
 import { useFormat } from '@/i18n/use-format';
 import { usePreference } from '@/storage/preferences';
@@ -34,6 +34,7 @@ function NewTemplate({ shape }: { shape: LadderShape }) {
       if (await storeOrWarn(() => savedTemplates.set([...savedTemplates.get(), template]))) formApi.reset();
     },
   });
+  useSheetTyping(useStore(form.store, (state) => !state.isDefaultValue));
   const submit = () => form.handleSubmit();
   return (
     <View className="gap-3">
@@ -92,12 +93,12 @@ export function TemplatesButton({ onApply }: { onApply: (shape: LadderShape) => 
         label={t`Templates`}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={isOpen} onClose={() => setOpen(false)} title={t`Your templates`}>
-        <Text
-          variant="caption"
-          tone="muted"
-          className="-mt-1 px-1"
-        >{t`Targets in R and weight, which fit any entry and stop. New plans start from the starred one.`}</Text>
+      <Sheet
+        open={isOpen}
+        onClose={() => setOpen(false)}
+        title={t`Your templates`}
+        intro={t`Targets in R and weight, which fit any entry and stop. New plans start from the starred one.`}
+      >
         {saved.length > 0 && (
           <View>
             {saved.map((template) => (
