@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { exact, fromSteps, toDecimal, wholeSteps } from './decimal';
+import { exact, fromSteps, toDecimal, trimZeros, wholeSteps } from './decimal';
 
 test.for([
   ['12', 2, 1200n],
@@ -10,6 +10,20 @@ test.for([
   ['7.9', 0, 7n],
 ])('%s at %i places is %s whole steps', ([amount, places, steps]) => {
   expect(wholeSteps(amount, places)).toBe(steps);
+});
+
+test.each([
+  ['007.2500', '7.25'],
+  ['100', '100'],
+  ['100.', '100'],
+  ['100.00', '100'],
+  ['000', '0'],
+  ['.50', '0.5'],
+  ['.0', '0'],
+  ['.', '0'],
+  ['0.010', '0.01'],
+])('%s without its spare zeros is %s', (written, trimmed) => {
+  expect(trimZeros(written)).toBe(trimmed);
 });
 
 test('steps and amounts convert both ways without loss', () => {

@@ -64,11 +64,11 @@ export function signOf(value: Decimal): -1 | 0 | 1 {
 
 /** Drops the leading and trailing zeros of an unsigned amount, so that equal amounts are equal text. */
 export function trimZeros(value: string): Decimal {
-  const [whole = '', fraction = ''] = value.split('.');
-  const digits = whole.replace(/^0+/, '') || '0';
-  let end = fraction.length;
-  while (fraction[end - 1] === '0') end--;
-  return end ? `${digits}.${fraction.slice(0, end)}` : digits;
+  const point = value.includes('.') ? value.indexOf('.') : value.length;
+  let [start, end] = [0, value.length];
+  while (start < point - 1 && value[start] === '0') start++;
+  while (end > point && (value[end - 1] === '0' || end - 1 === point)) end--;
+  return point === 0 ? `0${value.slice(0, end)}` : value.slice(start, end);
 }
 
 /** The amount that some steps of 10^−places come to. */
@@ -76,9 +76,7 @@ export function fromSteps(steps: bigint, places: number): Decimal {
   if (steps < 0n) return `-${fromSteps(-steps, places)}`;
   const digits = String(steps).padStart(places + 1, '0');
   const point = digits.length - places;
-  let end = digits.length;
-  while (end > point && digits[end - 1] === '0') end--;
-  return end > point ? `${digits.slice(0, point)}.${digits.slice(point, end)}` : digits.slice(0, point);
+  return trimZeros(`${digits.slice(0, point)}.${digits.slice(point)}`);
 }
 
 export function fitsDigitLimits(value: Decimal): boolean {

@@ -12,6 +12,7 @@ const CURRENCY_SIGN = '(?:[A-Z]{0,3}[$¥£]|[¢¤฿\\u20a0-\\u20c0\\uffe0\\uffe
 const DECORATED = new RegExp(`^(?:${CURRENCY_SIGN} ?(.*)|% ?(.*)|(.*?) ?(?:${CURRENCY_SIGN}|%))$`);
 const GROUPED_WHOLE = /^[1-9]\d{0,2}(?:_\d{3})+$|^[1-9]\d?(?:_\d{2})+_\d{3}$/;
 const EITHER_READING = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const AS_STORED = /^(?:0|[1-9]\d{0,8})(?:\.\d{0,7}[1-9])?$/;
 const ARABIC_DECIMAL = '٫';
 
 /** Leaves digits, `.`, `,`, the Arabic decimal mark, and a space for each mark that can only group. */
@@ -50,6 +51,9 @@ function readDigits(text: string, decimalMark: string | undefined): AmountReadin
 export function readAmountIn(typed: string, marks: NumberMarks): AmountReading {
   if (typed.trim() === '') return { ok: false, problem: 'empty' };
   if (typed.length > MAX_TYPED_LENGTH) return { ok: false, problem: 'tooManyDigits' };
+  // The Editor reads a dozen fields for each keystroke, and most are already spelled as they are stored.
+  if (AS_STORED.test(typed) && (marks.decimalMark === '.' || !EITHER_READING.test(typed)))
+    return { ok: true, value: typed };
   const text = withoutDecoration(typed);
   if (/^[-−–]\D{0,4}\d/.test(text)) return { ok: false, problem: 'negative' };
   if (!/^[\d., ٫]+$/.test(text) || !/\d/.test(text)) return { ok: false, problem: 'notANumber' };

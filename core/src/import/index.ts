@@ -19,3 +19,4 @@ export { type FileReading, type ReadChoices, readOpenedFile } from './reading/re
 export type { Steps as ImportSteps } from './steps';
 export { tickerStem } from './symbols';
 export * from './trade-file-error';
+export { sumOfProducts } from './products';

@@ -36,6 +36,7 @@ export function* planImport(
 ): Steps<ImportPlan> {
   const trades = [...journal.held.values()].map(({ trade }) => trade);
   const { lanes, untouched } = yield* asPart(lanesOf(reading.movements, journal.waiting, trades), 0, 0.1);
+  yield 0.1;
   const span = reading.span ?? { from: 0, to: 0 };
   const order = withOrderOf(journal.order, reading.hasWholeTrades ? [] : reading.movements, span);
   // With no earlier file, the rows are in order as they are.

@@ -68,6 +68,7 @@ export function* readOpenedFile(
   const layout = layoutOf(file, choices.mapping);
   const rows = yield* asPart(readRows(file, layout, account, choices.decimalMark), 0, 0.4);
   const dates = findDateOrder(datesOf(rows), now, layout.dateOrder, choices.dateOrder);
+  yield 0.4;
   const timeZone = choices.timeZone ?? layout.timeZone ?? account.timeZone;
   const calendar = { order: dates.order, now, instantOf: instantReader(timeZone, account.timeZone) };
   const placed = yield* asPart(placeRows(rows, calendar, layout.isNewestFirst ?? false), 0.4, 0.6);

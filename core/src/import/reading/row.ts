@@ -94,7 +94,7 @@ export class Row {
   }
 
   sum(...columns: Column[]): Decimal {
-    const values = columns.flatMap((column) => this.number(column) ?? []);
+    const values = columns.map((column) => this.number(column)).filter((value) => value !== null);
     return values.length > 1 ? toDecimal(sumOf(values)) : (values[0] ?? '0');
   }
 }

@@ -12,7 +12,7 @@ export interface LabelUse {
 
 type Labelled = Pick<TradeSummary, 'setup' | 'tags'>;
 
-function labelsOn({ setup, tags }: Labelled, kind: LabelKind): readonly string[] {
+export function labelsOn({ setup, tags }: Labelled, kind: LabelKind): readonly string[] {
   if (kind === 'tag') return tags;
   return setup === null ? [] : [setup];
 }

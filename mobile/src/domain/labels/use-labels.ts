@@ -1,18 +1,22 @@
 import { isSameJson } from '@journal/core';
 import type { JournalState } from '@/storage/journal';
 import { useFinishedTrades, useJournalState } from '@/storage/journal-hooks';
-import { type LabelKind, type LabelUse, labelUses } from './label-uses';
+import { type LabelKind, type LabelUse, labelUses, labelsOn } from './label-uses';
 
-const latest: Partial<Record<LabelKind, Pick<JournalState, 'open' | 'finished'> & { uses: LabelUse[] }>> = {};
+interface Counted {
+  finished: JournalState['finished'];
+  onOpen: string[];
+  uses: LabelUse[];
+}
 
-/** The same array until a label or its count changes, so that a tap on an open trade redraws no chips. */
+const latest: Partial<Record<LabelKind, Counted>> = {};
+
+/** The same array while the open trades carry the same labels, so that a tap on one of them redraws no chips. */
 function steadyUses({ open, finished }: JournalState, kind: LabelKind): LabelUse[] {
+  const onOpen = open.flatMap((trade) => labelsOn(trade, kind)).sort();
   const last = latest[kind];
-  if (last?.open === open && last.finished === finished) return last.uses;
-  const counted = labelUses([finished, open], kind);
-  const uses = last && isSameJson(last.uses, counted) ? last.uses : counted;
-  latest[kind] = { open, finished, uses };
-  return uses;
+  if (last?.finished === finished && isSameJson(last.onOpen, onOpen)) return last.uses;
+  return (latest[kind] = { finished, onOpen, uses: labelUses([finished, open], kind) }).uses;
 }
 
 /** The journal's setups or tags, the most used first; null while it is being read. */

@@ -20,6 +20,9 @@ export interface ImportState {
   problem: { kind: 'refused'; error: unknown } | { kind: 'notStored' | 'stoppedPartWay' } | null;
 }
 
+/** Redrawing the bar after every slice of work would take a fifth of an import's time. */
+const PROGRESS_EVERY_MS = 250;
+
 const IDLE: ImportState = { fileName: '', offer: null, work: null, problem: null };
 
 /** From picking a file to storing it. Nothing changes before `store`, and newer work cancels older. */
@@ -101,8 +104,11 @@ export class ImportFlow {
     const turn = ++this.turn;
     this.percent.setState(0, true);
     this.state.setState({ work, problem: null });
+    let drawAt = 0;
     return (share) => {
       if (turn !== this.turn) throw new Cancelled();
+      if (Date.now() < drawAt) return;
+      drawAt = Date.now() + PROGRESS_EVERY_MS;
       this.percent.setState(Math.floor(share * 100), true);
     };
   }

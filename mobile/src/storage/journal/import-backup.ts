@@ -17,8 +17,8 @@ import { workSlices } from './work-slices';
 
 type OnProgress = (share: number) => void;
 
-/** About thirty trades. */
-const STEP_BYTES = 32 * 1024;
+/** About eight trades. */
+const STEP_BYTES = 8 * 1024;
 
 /** Reads a backup without freezing the screen. Rejects with a `BackupError`. */
 export async function readBackupFile(

@@ -13,8 +13,9 @@ function tickersWith(
   reason: LeftOutReason,
   chosen: readonly string[],
 ): string[] {
-  const traded = new Set(reading.movements.flatMap(({ kind, ticker }) => (kind === 'fill' ? ticker : [])));
-  const leftOut = plan.leftOut.flatMap((row) => (row.reason === reason ? row.ticker! : []));
+  const leftOut = plan.leftOut.filter((row) => row.reason === reason).map(({ ticker }) => ticker!);
+  if (leftOut.length + chosen.length === 0) return [];
+  const traded = new Set(reading.movements.filter(({ kind }) => kind === 'fill').map(({ ticker }) => ticker));
   return [...new Set([...leftOut, ...chosen])].filter((ticker) => traded.has(ticker)).sort();
 }
 

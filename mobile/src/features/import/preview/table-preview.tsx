@@ -1,4 +1,4 @@
-import { type ImportedChange, sumOf, toDecimal } from '@journal/core';
+import { type ImportedChange, sumOfProducts } from '@journal/core';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
@@ -54,8 +54,8 @@ function Totals({ trades }: { trades: readonly ImportedChange[] }) {
   return (
     <Card className="items-center">
       {[...new Set(closed.map(({ currency }) => currency))].map((currency) => {
-        const total = toDecimal(
-          sumOf(closed.flatMap((trade) => (trade.currency === currency ? trade.pnl! : []))),
+        const total = sumOfProducts(
+          closed.filter((trade) => trade.currency === currency).map(({ pnl }) => [pnl!]),
         );
         return (
           <SignedFigure key={currency} variant="display" value={total} testID={`import-pnl-${currency}`}>
