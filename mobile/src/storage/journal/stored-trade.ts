@@ -125,7 +125,14 @@ export function encodeTrade(log: TradeLog, { sync, summary, sketch }: TradeListi
   return `${JSON.stringify(header)}\n${records}`;
 }
 
-const headerJson = (text: string): unknown => JSON.parse(text.slice(0, text.indexOf('\n')));
+let lastHeader: { text: string; json: unknown } | undefined;
+
+/** A write reads one value's header twice running: for its sync state, and then for its summary. */
+function headerJson(text: string): unknown {
+  if (lastHeader?.text !== text) lastHeader = { text, json: JSON.parse(text.slice(0, text.indexOf('\n'))) };
+  return lastHeader.json;
+}
+
 const recordsLine = (text: string): string => text.slice(text.indexOf('\n') + 1);
 
 /** Null if the value is damaged, or from a newer store. `lastRead` is reused if it is current. */
