@@ -26,7 +26,7 @@ export async function withApp<T>(
       return phone;
     };
     const result = await work({ browser, server, openApp });
-    for (const phone of phones) await phone.close();
+    for (const phone of phones) if (!phone.page.isClosed()) await phone.close();
     return result;
   } finally {
     await browser?.close();

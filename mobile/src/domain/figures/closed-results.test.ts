@@ -1,8 +1,7 @@
 import { closedSummary } from '@journal/core/testing';
 import { expect, test, vi } from 'vitest';
-import { prepareResults, resultsOf } from './closed-results';
+import { isNearlyPrepared, prepareResults, resultsOf } from './closed-results';
 
-vi.mock('@/storage/journal-hooks', () => ({}));
 vi.mock('@/storage/journal/work-slices', () => ({ workSlices: () => () => undefined }));
 
 test('closing one trade computes only that trade’s result', () => {
@@ -31,4 +30,13 @@ test.each([
   read.clear();
   expect(resultsOf(finished)).toHaveLength(250);
   expect(read.size).toBe(250 - prepared);
+});
+
+test('a screen works out a few new results as it draws, and waits for many', async () => {
+  const closed = (count) => Array.from({ length: count }, () => closedSummary('1', '2026-06-10T15:00:00Z'));
+  const imported = closed(201);
+  expect(isNearlyPrepared(imported)).toBe(false);
+  await prepareResults(imported, () => true);
+  expect(isNearlyPrepared([...closed(200), ...imported])).toBe(true);
+  expect(isNearlyPrepared([...closed(201), ...imported])).toBe(false);
 });

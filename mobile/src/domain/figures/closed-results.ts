@@ -1,8 +1,9 @@
 import { type ClosedResult, type TradeSummary, byClose, closedResult, makeBooks } from '@journal/core';
 import { workSlices } from '@/storage/journal/work-slices';
-import { useFinishedTrades } from '@/storage/journal-hooks';
 
 const PREPARED_AT_ONCE = 100;
+/** A page of sync, which a slow phone works out within a frame's allowance. */
+const MOST_IN_A_FRAME = 200;
 
 // An unchanged trade keeps its summary object, so closing one trade computes only that trade's result.
 const resultBySummary = new WeakMap<TradeSummary, ClosedResult | null>();
@@ -19,16 +20,18 @@ export function resultsOf(summaries: readonly TradeSummary[]): ClosedResult[] {
   return results;
 }
 
-function orderedResultsOf(finished: readonly TradeSummary[]): readonly ClosedResult[] {
+/** Oldest close first. */
+export function orderedResultsOf(finished: readonly TradeSummary[]): readonly ClosedResult[] {
   let results = resultsByList.get(finished);
   if (!results) resultsByList.set(finished, (results = resultsOf(finished).reverse().sort(byClose)));
   return results;
 }
 
-/** The result of every closed trade, oldest close first; null while the journal is being read. */
-export function useClosedResults(): readonly ClosedResult[] | null {
-  const finished = useFinishedTrades();
-  return finished && orderedResultsOf(finished);
+/** Whether so few results are still to be worked out that a screen can do it as it draws. */
+export function isNearlyPrepared(finished: readonly TradeSummary[]): boolean {
+  if (resultsByList.has(finished)) return true;
+  let missing = 0;
+  return finished.every((summary) => resultBySummary.has(summary) || ++missing <= MOST_IN_A_FRAME);
 }
 
 /** Works the results and their books out in slices, between frames. Resolves to null if they stop being wanted. */

@@ -16,11 +16,12 @@ import {
 import { z } from 'zod';
 import { useLastShown } from '@/platform/use-last-shown';
 import { useToday } from '@/domain/calendar/use-today';
-import { useOpenTrades } from '@/storage/journal-hooks';
+import { useFinishedTrades, useOpenTrades } from '@/storage/journal-hooks';
 import { defineJournalPreference } from '@/storage/journal-preferences';
 import { usePreference } from '@/storage/preferences';
 import { useSettings } from '@/storage/settings';
-import { useClosedResults } from './closed-results';
+import { orderedResultsOf } from './closed-results';
+import { useHasResults } from './use-has-results';
 
 export const figuresPeriod = defineJournalPreference('figures-period', periodSchema, 'all');
 export const figuresCurrency = defineJournalPreference('figures-currency', z.string().nullable(), null);
@@ -86,9 +87,10 @@ export function periodFiguresOf(
   return { ...worked, results, currencies, hasSeveralCurrencies: currencies.length > 1 };
 }
 
-/** The figures of the remembered period, currency and filter; null while the journal is being read. */
+/** The figures of the remembered period, currency and filter; null while they are being read and worked out. */
 export function usePeriodFigures(): PeriodFigures | null {
-  const results = useLastShown(useClosedResults());
+  const finished = useLastShown(useFinishedTrades());
+  const results = useHasResults(finished) ? orderedResultsOf(finished!) : null;
   const open = useLastShown(useOpenTrades());
   const choices = {
     period: usePreference(figuresPeriod),

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, EmptyState, Loading, TabList } from '@/components';
 import { useToday } from '@/domain/calendar/use-today';
 import { NO_FILTER, historyFilter } from '@/domain/figures/history-filter';
+import { useHasResults } from '@/domain/figures/use-has-results';
 import { ImportButton } from '@/domain/import/import-button';
 import { JournalNotices } from '@/domain/journal/journal-notices';
 import { EyeButton } from '@/domain/mask/eye-button';
@@ -60,6 +61,7 @@ export function HistoryScreen() {
   const { t } = useLingui();
   const finished = useLastShown(useFinishedTrades());
   const all = finished ?? NONE;
+  const hasResults = useHasResults(finished);
   // Not deferred: FlashList changes its layouts while rendering, and throws if that render is then dropped.
   const [search, setSearch] = useState('');
   const [widenedFor, setWidenedFor] = useState<string | null>(null);
@@ -124,7 +126,7 @@ export function HistoryScreen() {
             (ids ? (
               <SelectionLine {...{ shown, selection }} count={selected.length} />
             ) : (
-              <TotalsLine trades={shown} />
+              <TotalsLine trades={shown} hasResults={hasResults} />
             ))}
         </>
       }

@@ -14,11 +14,13 @@ function totalsOfList(trades: readonly TradeSummary[]) {
 }
 
 /** The counts on the left, and on the right the net of each currency. */
-export function TotalsLine({ trades }: { trades: readonly TradeSummary[] }) {
+export function TotalsLine({ trades, hasResults }: { trades: readonly TradeSummary[]; hasResults: boolean }) {
   const { t } = useLingui();
   const format = useFormat();
-  const totals = totalsOfList(trades);
-  const closedCount = totals.reduce((count, { tradeCount }) => count + tradeCount, 0);
+  const totals = hasResults ? totalsOfList(trades) : [];
+  const closedCount = hasResults
+    ? totals.reduce((count, { tradeCount }) => count + tradeCount, 0)
+    : trades.filter(({ state }) => state === 'closed').length;
   const closed = format.count(closedCount);
   const cancelled = format.count(trades.length - closedCount);
   const counts = [
@@ -31,6 +33,7 @@ export function TotalsLine({ trades }: { trades: readonly TradeSummary[] }) {
         {counts.filter(Boolean).join(' · ')}
       </Text>
       <View className="max-w-full items-end">
+        {!hasResults && <Text tone="muted">{t`Adding up…`}</Text>}
         {totals.map(({ currency, realizedPnl }) => (
           <View key={currency} accessible className="max-w-full flex-row items-baseline gap-1.5">
             <Text variant="caption" tone="muted">{t`Net`}</Text>
