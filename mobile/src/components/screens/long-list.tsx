@@ -25,12 +25,23 @@ const FIRST_BATCH = { initialDrawBatchSize: 12 };
 /** Otherwise a row added at the top would arrive out of sight. */
 const STAY_AT_TOP = { disabled: true };
 
+/** FlashList lays out every row that it is given, so a new list gets the rest once it is on screen. */
+const FIRST_ROWS = 40;
+
+interface LongListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** For a list that is scrolled to an earlier place at once. */
+  startsWhole?: boolean;
+}
+
 /** Draws only the rows in view, and once its data has settled, those just out of it. */
-export function LongList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function LongList<Item>({ data, startsWhole, ...props }: LongListProps<Item>) {
+  const isWhole = useHasSettled(Boolean(data?.length)) || startsWhole;
   return (
     <FlashList
+      data={isWhole || !data || data.length <= FIRST_ROWS ? data : data.slice(0, FIRST_ROWS)}
       CellRendererComponent={Cell}
-      drawDistance={useHasSettled(props.data) ? DRAW_DISTANCE : 0}
+      drawDistance={useHasSettled(data) ? DRAW_DISTANCE : 0}
       overrideProps={FIRST_BATCH}
       maintainVisibleContentPosition={STAY_AT_TOP}
       {...props}

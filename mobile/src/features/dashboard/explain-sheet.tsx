@@ -24,8 +24,6 @@ import { tradeCountText } from './words';
 
 /** Up to this many trades, the sheet is only as tall as they are. */
 const SHORT_LIST = 3;
-/** The list lays out every line that it is given, so it gets the rest once the sheet has slid in. */
-const FIRST_LINES = 40;
 const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
 
 function SumLine({ operator, label, children }: { operator?: string; label: string; children: ReactNode }) {
@@ -124,16 +122,17 @@ interface TradeListProps {
   onClose: () => void;
   /** Outlives the list, which is unmounted while one of its trades is open. */
   offsetRef: RefObject<number>;
-  isWhole: boolean;
+  wasShown: boolean;
 }
 
-function TradeList({ explanation, onClose, offsetRef, isWhole }: TradeListProps) {
+function TradeList({ explanation, onClose, offsetRef, wasShown }: TradeListProps) {
   const list = useRef<FlashListRef<{ id: string }>>(null);
   const { trades, lineAt } = explanation.listing;
   return (
     <LongList
       ref={list}
-      data={isWhole ? trades : trades.slice(0, FIRST_LINES)}
+      data={trades}
+      startsWhole={wasShown}
       keyExtractor={(trade) => trade.id}
       renderItem={({ item, index }) => <Line id={item.id} line={lineAt(index)} />}
       ListHeaderComponent={<Working {...{ explanation, onClose }} />}
@@ -155,7 +154,7 @@ interface ExplainSheetProps {
 export function ExplainSheet({ view, topic, open, onClose }: ExplainSheetProps) {
   const { t } = useLingui();
   const offsetRef = useRef(0);
-  const isWhole = useHasSettled();
+  const wasShown = useHasSettled();
   const explanation = topic(view);
   const { trades, lineAt } = explanation.listing;
   const isShort = trades.length <= SHORT_LIST;
@@ -180,7 +179,7 @@ export function ExplainSheet({ view, topic, open, onClose }: ExplainSheetProps) 
           ))}
         </View>
       ) : (
-        <TradeList {...{ explanation, onClose, offsetRef, isWhole }} />
+        <TradeList {...{ explanation, onClose, offsetRef, wasShown }} />
       )}
     </Sheet>
   );
