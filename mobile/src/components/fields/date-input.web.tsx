@@ -6,8 +6,13 @@ import { INCOMPLETE_DATE, type DateInputProps } from './date-input-props';
 import { FieldFrame } from './field';
 
 const INPUTS = {
-  date: { type: 'date', pattern: 'yyyy-MM-dd', latest: '9999-12-31' },
-  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", latest: '9999-12-31T23:59' },
+  date: { type: 'date', pattern: 'yyyy-MM-dd', latest: '9999-12-31', largest: '8vw' },
+  datetime: {
+    type: 'datetime-local',
+    pattern: "yyyy-MM-dd'T'HH:mm",
+    latest: '9999-12-31T23:59',
+    largest: '5.3vw',
+  },
 } as const;
 
 export function DateInput({
@@ -24,7 +29,7 @@ export function DateInput({
   const messageId = useId();
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState('');
-  const { type, pattern, latest } = INPUTS[mode];
+  const { type, pattern, latest, largest } = INPUTS[mode];
   const asText = (date: Date | null | undefined) => (date ? lightFormat(date, pattern) : undefined);
   const report = (input: HTMLInputElement) => {
     setTyped(input.value);
@@ -49,7 +54,8 @@ export function DateInput({
         onKeyUp={({ currentTarget }) => currentTarget.value === '' && report(currentTarget)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={{ colorScheme }}
+        // A date cannot wrap or scroll, so it grows with the text size only as far as the screen has room.
+        style={{ colorScheme, fontSize: `min(var(--text-title), ${largest})` }}
         className="min-h-12 min-w-0 flex-1 bg-transparent font-sans text-title text-foreground tabular-nums outline-none"
       />
     </FieldFrame>

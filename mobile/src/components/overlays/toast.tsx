@@ -62,19 +62,20 @@ function ToastDock({ isActive, clearance = 0, className }: DockProps) {
           <Appear key={shown.message}>
             <View
               testID="toast"
-              className="min-h-11 flex-row items-center gap-2 rounded-card border border-line bg-raised px-3"
+              className="min-h-11 flex-row flex-wrap items-center gap-x-2 rounded-card border border-line bg-raised px-3"
             >
               {shown.kind === 'error' ? (
                 <Icon name="error" tone="loss" />
               ) : (
                 <Icon name="success" tone="accent" />
               )}
-              <Text className="min-w-0 flex-1 py-2 font-medium">{shown.message}</Text>
+              {/* Under large text the action drops to a line of its own, so that no word or price is broken. */}
+              <Text className="min-w-0 shrink grow basis-[6.5rem] py-2 font-medium">{shown.message}</Text>
               {shown.action && (
                 <Button
                   variant="plain"
                   size="small"
-                  className="-mr-3 px-3"
+                  className="-mr-3 ml-auto px-3"
                   label={shown.action.label}
                   onPress={act}
                 />
