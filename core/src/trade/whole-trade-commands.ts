@@ -68,7 +68,7 @@ export function correctTrade({ fills, splits, isWholePosition, ...correction }: 
     const closeNote = correction.closeNote ?? trade.closeNote ?? undefined;
     const events = splits ? setSplits(input.records, splits) : [];
     if (isRefusal(events)) return events;
-    const restating = restatingAfter(input, events);
+    const restating = splits ? restatingAfter(input, events) : counted.restating;
     const corrected = (terms: Terms): Decision =>
       allOf([setFills(input, { fills, terms, restating, closeNote }), events]);
     const unanswered = corrected(fixed);
